@@ -1,0 +1,54 @@
+/** A calendar date in India, as YYYY-MM-DD. Such strings compare in date order. */
+export type Day = string;
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+// India keeps one offset all year, so the collector's per-debit sums need no zone database.
+const INDIA_OFFSET_MS = 5.5 * HOUR_MS;
+
+const utcDay = (epochMs: number): Day => new Date(epochMs).toISOString().slice(0, 10);
+
+export function dayOf(instant: Date): Day {
+  return utcDay(instant.getTime() + INDIA_OFFSET_MS);
+}
+
+export function startOfDay(day: Day): Date {
+  return new Date(Date.parse(day) - INDIA_OFFSET_MS);
+}
+
+/** The first instant after the day. */
+export function endOfDay(day: Day): Date {
+  return later(startOfDay(day), DAY_MS);
+}
+
+export function msIntoDay(instant: Date): number {
+  return (instant.getTime() + INDIA_OFFSET_MS) % DAY_MS;
+}
+
+export function addDays(day: Day, days: number): Day {
+  return utcDay(Date.parse(day) + days * DAY_MS);
+}
+
+export function daysBetween(from: Day, to: Day): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+export function monthOf(day: Day): { from: Day; to: Day } {
+  const from = `${day.slice(0, 7)}-01`;
+  const nextMonth = `${addDays(from, 31).slice(0, 7)}-01`;
+  return { from, to: addDays(nextMonth, -1) };
+}
+
+export function later(instant: Date, ms: number): Date {
+  return new Date(instant.getTime() + ms);
+}
+
+export function latest(first: Date, second: Date): Date {
+  return first > second ? first : second;
+}
+
+export function earliest(first: Date, second: Date): Date {
+  return first < second ? first : second;
+}

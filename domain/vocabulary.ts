@@ -1,0 +1,143 @@
+// The closed sets of words that app, server and database share. Free of zod, so that the app's
+// first screen can import it cheaply.
+
+export const LANGUAGES = ['en', 'hi'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export const BUSINESS_CATEGORIES = [
+  'fmcg',
+  'electronics',
+  'mobiles',
+  'grocery',
+  'clothing',
+  'pharma',
+  'jewellery',
+  'restaurant',
+  'online_seller',
+  'coaching',
+  'tuition',
+  'landlord',
+  'housing_society',
+  'other',
+] as const;
+export type BusinessCategory = (typeof BUSINESS_CATEGORIES)[number];
+
+export const BUSINESS_TYPES = [
+  'individual',
+  'proprietorship',
+  'partnership',
+  'llp',
+  'private_limited',
+  'public_limited',
+  'trust',
+  'society',
+] as const;
+export type BusinessType = (typeof BUSINESS_TYPES)[number];
+
+export const BUSINESS_STATUSES = ['kyc_pending', 'active', 'rejected'] as const;
+export type BusinessStatus = (typeof BUSINESS_STATUSES)[number];
+
+export const ENACH_STATUSES = ['not_started', 'pending', 'active', 'rejected'] as const;
+export type EnachStatus = (typeof ENACH_STATUSES)[number];
+
+export const PURPOSES = [
+  'emi_credit',
+  'subscription',
+  'rent_maintenance',
+  'loan',
+  'deposit_advance',
+  'other',
+] as const;
+export type Purpose = (typeof PURPOSES)[number];
+
+export const AMOUNT_TYPES = ['fixed', 'variable_max'] as const;
+export type AmountType = (typeof AMOUNT_TYPES)[number];
+
+export const FREQUENCIES = ['one_time', 'daily', 'weekly', 'monthly'] as const;
+export type Frequency = (typeof FREQUENCIES)[number];
+
+export const RAILS = ['upi', 'enach'] as const;
+export type RailName = (typeof RAILS)[number];
+
+export const MANDATE_STATUSES = [
+  'draft',
+  'pending_authorisation',
+  'active',
+  'paused',
+  'revoked',
+  'expired',
+  'completed',
+  'failed',
+] as const;
+export type MandateStatus = (typeof MANDATE_STATUSES)[number];
+
+/** Why a mandate ended, which also says who ended it. */
+export const END_REASONS = [
+  'cancelled_by_merchant',
+  'revoked_by_payer',
+  'account_closed',
+  'mandate_inactive',
+  'approval_declined',
+  'approval_lapsed',
+  'completed',
+  'expired',
+] as const;
+export type EndReason = (typeof END_REASONS)[number];
+
+export const DEBIT_STATUSES = [
+  'scheduled',
+  'notified',
+  'processing',
+  'succeeded',
+  'failed',
+  'skipped',
+] as const;
+export type DebitStatus = (typeof DEBIT_STATUSES)[number];
+/** A debit that an ending removed stays in the books, as money left uncollected, but is never shown. */
+export type StoredDebitStatus = DebitStatus | 'removed';
+
+export const FAILURE_REASONS = [
+  'insufficient_funds',
+  'bank_unavailable',
+  'limit_exceeded',
+  'payer_declined',
+  'account_closed',
+  'mandate_inactive',
+  'notice_refused',
+  'missed',
+  'other',
+] as const;
+export type FailureReason = (typeof FAILURE_REASONS)[number];
+
+export const SKIP_REASONS = ['paused', 'skipped_by_merchant', 'paid_outside'] as const;
+export type SkipReason = (typeof SKIP_REASONS)[number];
+
+export const RETRY_KINDS = ['manual', 'automatic'] as const;
+export type RetryKind = (typeof RETRY_KINDS)[number];
+
+/** Why a failed debit has no Retry. Each is also a problem code. */
+export const RETRY_BARS = [
+  'attempts_exhausted',
+  'mandate_not_active',
+  'past_validity',
+  'retry_booked',
+] as const;
+export type RetryBar = (typeof RETRY_BARS)[number];
+
+export const ATTEMPT_STATES = ['sending', 'unknown', 'pending', 'succeeded', 'failed'] as const;
+export type AttemptState = (typeof ATTEMPT_STATES)[number];
+
+export const ATTENTION_KINDS = [
+  'debit_failed',
+  'mandate_revoked',
+  'approval_lapsed',
+  'approval_declined',
+  'link_expiring',
+] as const;
+export type AttentionKind = (typeof ATTENTION_KINDS)[number];
+
+export const ATTENTION_ACTIONS = ['retry', 'send_again', 'share', 'call'] as const;
+export type AttentionAction = (typeof ATTENTION_ACTIONS)[number];
+
+export const FEEDBACK_CATEGORIES = ['issue', 'suggestion'] as const;
+export type FeedbackCategory = (typeof FEEDBACK_CATEGORIES)[number];

@@ -1,0 +1,164 @@
+import type { Day } from '../../domain/calendar';
+import type { PaymentResult, RailEvent, RailDetails } from '../../domain/rail-events';
+import type { BusinessCategory, BusinessType, Language, RailName } from '../../domain/vocabulary';
+
+/** How a call ends when it does not do what was asked. `detail` is the provider's or network's text. */
+export type Setback =
+  /** The provider read the request and said no. */
+  | { kind: 'refused'; detail: string }
+  /** The provider certainly did not act: no connection, a 429, or our credentials were rejected. */
+  | { kind: 'never_sent'; detail: string }
+  /** It may have acted: a timeout, a cut connection, a 5xx, or an answer that we cannot read. */
+  | { kind: 'unknown'; detail: string };
+
+export type Outcome<Value> = { kind: 'ok'; value: Value } | Setback;
+
+/** The provider holds a payment for the attempt, decided or not. */
+export type PaymentState = { kind: 'pending'; paymentRef: string | null } | PaymentResult;
+
+export interface Merchant {
+  businessId: string;
+  name: string;
+  category: BusinessCategory;
+  mobile: string;
+  pan: string;
+  bankIfsc: string;
+  bankAccount: string;
+  /** Asked for only when eNACH is turned on. */
+  enach?: {
+    email: string;
+    ownerName: string;
+    /** The signatory's own PAN, where the business's is not a person's. */
+    ownerPan?: string;
+    businessType: BusinessType;
+    address: { street: string; city: string; state: string; postalCode: string };
+    /** Where the provider's terms were accepted from. */
+    ip: string;
+  };
+}
+
+/** Onboarding takes several calls. Each id is saved as it arrives, so that a later try resumes. */
+export interface OnboardingProgress {
+  saved: RailDetails;
+  save(details: RailDetails): Promise<void>;
+}
+
+export interface Payer {
+  name: string;
+  mobile: string;
+  email: string | null;
+}
+
+export interface MandateOffer {
+  /** Letters and digits, like every id and reference in this file. */
+  mandateId: string;
+  /** The merchant's account at this provider. */
+  account: string;
+  businessName: string;
+  payer: Payer;
+  maxAmountPaise: number;
+  validUntil: Day;
+  approveBy: Date;
+  /** New for each request, and its idempotency key. */
+  requestId: string;
+  returnUrl: string;
+}
+
+/** A short-lived `upi://` request. */
+export interface ApprovalRequest {
+  uri: string;
+  expiresAt: Date;
+}
+
+export interface Registration {
+  mandateRef: string;
+  /** The provider's own approval page, where it has one that lasts until `approveBy`. */
+  link: string | null;
+  details: RailDetails;
+}
+
+export interface RegisteredMandate {
+  account: string;
+  mandateRef: string;
+  /** What debits are drawn on. Null until the payer approves. */
+  token: string | null;
+  /** The registration's details, with those of later events merged in. */
+  details: RailDetails;
+}
+
+interface DebitCall {
+  mandate: RegisteredMandate & { token: string };
+  payer: Payer;
+  debitId: string;
+  /** Names one notice and the one attempt that it serves. Every resend repeats it. */
+  attemptRef: string;
+  /** Counts the mandate's notices from 1. */
+  noticeNo: number;
+  amountPaise: number;
+  /** A call still waiting for its turn at this time is dropped, as never sent. */
+  sendBy: Date;
+}
+
+export interface NoticeCall extends DebitCall {
+  billingDate: Day;
+  businessName: string;
+  language: Language;
+  /** What this debit's last accepted notice returned, if it had one. */
+  earlierNoticeRef: string | null;
+}
+
+export interface ChargeCall extends DebitCall {
+  noticeRef: string;
+  returnUrl: string;
+}
+
+export interface Webhook {
+  /** What follows `/webhooks/`, such as `adyen/tokens`. */
+  endpoint: string;
+  headers: Record<string, string | string[] | undefined>;
+  body: string;
+}
+
+export interface ReceivedEvent {
+  /** The same for each redelivery, and unique among all providers. */
+  id: string;
+  /** The provider's own name for the event. */
+  type: string;
+  event: RailEvent;
+  /** The provider's body, without PANs, account numbers and contact details. */
+  original: unknown;
+}
+
+/** One way to collect. No method throws for anything that a provider or the network does. */
+export interface Rail {
+  readonly name: RailName;
+  readonly webhookEndpoints: readonly string[];
+  /**
+   * Opens the merchant's account, or corrects the one in `progress`, and returns its id. Absent
+   * where accounts are made by hand and linked by the operator.
+   */
+  onboard?(merchant: Merchant, progress: OnboardingProgress): Promise<Outcome<string>>;
+  register(offer: MandateOffer): Promise<Outcome<Registration>>;
+  /** Present where the payer approves through short-lived requests. */
+  requestApproval?(offer: MandateOffer, form: 'qr' | 'intent'): Promise<Outcome<ApprovalRequest>>;
+  /** Present where webhooks about approval are not promised: what they would have said so far. */
+  pollApproval?(mandate: RegisteredMandate): Promise<Outcome<RailEvent[]>>;
+  /** Tells the payer, and returns the `noticeRef` that the charge must carry. */
+  notify(call: NoticeCall): Promise<Outcome<string>>;
+  /** `refused` means that no payment was made; a payment that the bank declined is `failed`. */
+  charge(call: ChargeCall): Promise<PaymentState | Setback>;
+  /**
+   * Present where a charge may not simply be sent again under its key. `absent` means that the
+   * provider certainly holds no payment for this attempt.
+   */
+  lookUp?(call: ChargeCall): Promise<PaymentState | { kind: 'absent' } | Setback>;
+  /** Ends the token, or the unapproved registration. Something already gone counts as `ok`. */
+  cancel(mandate: RegisteredMandate): Promise<Outcome<null>>;
+  readWebhook(webhook: Webhook): ReceivedEvent[] | 'bad_signature' | 'malformed';
+}
+
+export interface Providers {
+  /** A rail without keys is absent. */
+  rails: Partial<Record<RailName, Rail>>;
+  sendSignInCode(mobile: string, code: string): Promise<Outcome<null>>;
+}
