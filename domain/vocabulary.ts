@@ -141,3 +141,25 @@ export type AttentionAction = (typeof ATTENTION_ACTIONS)[number];
 
 export const FEEDBACK_CATEGORIES = ['issue', 'suggestion'] as const;
 export type FeedbackCategory = (typeof FEEDBACK_CATEGORIES)[number];
+
+/** What brought about a row of a mandate's timeline. */
+export const HISTORY_CAUSES = [
+  'created',
+  'sent',
+  'approved',
+  'awaiting_bank',
+  'resumed',
+  'collect_now',
+  'notice_sent',
+  'attempt_started',
+  'never_sent',
+  'paid',
+  'wrong_amount',
+  'retry_booked',
+  'auto_retry_booked',
+  'retry_dropped',
+  ...END_REASONS,
+  ...FAILURE_REASONS,
+  ...SKIP_REASONS,
+] as const;
+export type HistoryCause = (typeof HISTORY_CAUSES)[number];

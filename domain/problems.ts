@@ -1,0 +1,96 @@
+/** Every error that the API gives, by its stable code, with its English wording. */
+export const PROBLEMS = {
+  // 422: something typed or sent is wrong.
+  required: 'This is needed.',
+  invalid_value: 'This value is not valid.',
+  malformed_request: 'The request could not be read.',
+  too_long: 'This is too long.',
+  invalid_characters: 'This has characters that cannot be saved.',
+  invalid_mobile: 'Enter a 10-digit mobile number that starts with 6, 7, 8 or 9.',
+  invalid_code: 'Enter the 6-digit code.',
+  wrong_code: 'That code is wrong or has expired.',
+  invalid_pan: 'A PAN has 5 letters, 4 digits and a letter, like ABCPE1234F.',
+  personal_pan_needed: "Enter the owner's own PAN. Its fourth letter is P.",
+  invalid_ifsc: 'An IFSC has 4 letters, a zero and 6 letters or digits, like HDFC0001234.',
+  invalid_account: 'An account number has 9 to 18 digits.',
+  account_mismatch: 'This is not the account that the business was set up with.',
+  invalid_upi_id: 'A UPI ID looks like name@bank.',
+  invalid_email: 'Enter an email address like name@example.com.',
+  invalid_postal_code: 'A PIN code has 6 digits.',
+  name_too_short: 'Enter the full name, with at least 4 letters.',
+  terms_not_accepted: 'Accept the terms to go on.',
+  feedback_length: 'Write between 10 and 1,000 characters.',
+  invalid_date: 'Enter a real date.',
+  invalid_cursor: 'That page marker is not valid.',
+  invalid_amount: 'Enter an amount in rupees, with at most two decimals.',
+  amount_too_small: 'The smallest amount is ₹1.',
+  amount_too_large: 'The largest amount is ₹10,00,000.',
+  amount_above_upi_limit: 'UPI Autopay allows up to ₹1,00,000. Use eNACH for more.',
+  amount_above_maximum: "This is more than the mandate's maximum.",
+  start_too_early: 'This is too early: the customer must get notice before the first debit.',
+  end_before_start: 'The end date is before the start date.',
+  end_date_or_count: 'Give either an end date or the number of debits.',
+  one_time_has_one_debit: 'A one-time mandate has exactly one debit.',
+  invalid_count: 'Enter a whole number of debits, 1 or more.',
+  too_many_debits: 'A mandate can have at most 730 debits.',
+  too_many_years: 'A mandate must end within 30 years.',
+  email_needed: "eNACH needs the customer's email address.",
+  exceeds_owed: 'This adds up to more than the customer still owes on the old mandate.',
+  other_customer: 'The old mandate belongs to another customer.',
+
+  // 409: right input, wrong moment.
+  business_needed: 'Set up your business first.',
+  business_exists: 'Your business is already set up.',
+  kyc_not_approved: 'Mandates can be created once your business is approved.',
+  bank_details_locked: 'The PAN and bank account can be changed only through support.',
+  enach_not_active: 'Turn on eNACH first.',
+  enach_already_started: 'eNACH is already on, or under review.',
+  rail_unavailable: 'This way of collecting is not available.',
+  customer_has_mandate:
+    'This customer has a mandate that is pending, active or paused. Cancel it first.',
+  customer_has_debit: 'A debit of this customer is with the bank. Wait for its result.',
+  wrong_mandate_status: "The mandate's status does not allow this.",
+  wrong_debit_status: "The debit's status does not allow this.",
+  debit_processing: 'A debit is with the bank and cannot be recalled. Wait for its result.',
+  mandate_not_active: 'The mandate is not active.',
+  not_variable: 'Collect now is for variable-amount mandates.',
+  period_already_collected: 'This period already has a debit.',
+  past_validity: 'The mandate ends before this debit could run.',
+  attempts_exhausted: 'All 3 attempts have been used.',
+  retry_booked: 'A retry is already booked.',
+  nothing_owed: 'Nothing is owed on the old mandate.',
+  already_replaced: 'These dues have moved to a new mandate.',
+  idempotency_key_reused: 'This request key was already used for something else.',
+  request_in_progress: 'This request is still being handled.',
+
+  unauthorised: 'Sign in again.',
+  not_found: 'Not found.',
+  too_large: 'The request is too large.',
+  too_many_requests: 'Too many tries. Wait a little and try again.',
+  provider_refused: 'The payment provider refused.',
+  provider_unreachable: 'The payment provider could not be reached. Try again.',
+  internal_error: 'Something went wrong on our side. Try again.',
+} as const;
+
+export type ProblemCode = keyof typeof PROBLEMS;
+
+export interface FieldProblem {
+  field: string;
+  code: ProblemCode;
+}
+
+export function isProblemCode(text: string): text is ProblemCode {
+  return Object.hasOwn(PROBLEMS, text);
+}
+
+/** A request that the rules do not allow. With `field`, the input is at fault; without, the moment. */
+export class Refusal extends Error {
+  readonly code: ProblemCode;
+  readonly field: string | undefined;
+
+  constructor(code: ProblemCode, field?: string) {
+    super(PROBLEMS[code]);
+    this.code = code;
+    this.field = field;
+  }
+}
