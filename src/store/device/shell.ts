@@ -1,0 +1,18 @@
+import { Capacitor } from '@capacitor/core';
+
+function registerServiceWorker(): void {
+  // Browsers offer none on plain http, and may refuse one in a private window. The app still works
+  // online there.
+  navigator.serviceWorker?.register(`${import.meta.env.BASE_URL}service-worker.js`).catch(() => {});
+}
+
+/** Fits the app to where it runs: a phone's bars and buttons, or a browser's offline start. */
+export function startShell(): void {
+  if (Capacitor.isNativePlatform()) {
+    void import('./phone-shell').then(({ startPhoneShell }) => startPhoneShell());
+  } else if (import.meta.env.PROD) {
+    // After load, so that fetching the whole app does not slow the first screen.
+    if (document.readyState === 'complete') registerServiceWorker();
+    else window.addEventListener('load', registerServiceWorker);
+  }
+}

@@ -1,0 +1,35 @@
+import react from '@vitejs/plugin-react';
+import { defineConfig, loadEnv } from 'vite';
+import { version } from './package.json' with { type: 'json' };
+import { readBuildSettings } from './scripts/vite/build-settings';
+import { installable } from './scripts/vite/installable';
+import { precompress } from './scripts/vite/precompress';
+import { splitIonic } from './scripts/vite/split-ionic';
+
+const WEB_BASE = '/app/';
+
+export default defineConfig(({ mode }) => {
+  const native = mode === 'native';
+  const { apiAddress } = readBuildSettings(loadEnv(mode, import.meta.dirname), native);
+
+  return {
+    base: native ? '/' : WEB_BASE,
+    // public/ holds the web app's icons; the phone projects have their own.
+    publicDir: native ? false : 'public',
+    plugins: [react(), splitIonic(), !native && [installable(WEB_BASE), precompress()]],
+    define: {
+      'import.meta.env.VITE_API_URL': JSON.stringify(apiAddress),
+      'import.meta.env.VITE_RELEASE': JSON.stringify(`upi-autopay@${version}`),
+    },
+    build: {
+      outDir: native ? 'dist/native' : 'dist/app',
+      // The oldest browsers that Ionic 8 supports.
+      target: ['chrome89', 'safari15', 'firefox115'],
+      reportCompressedSize: false,
+    },
+    server: {
+      host: '127.0.0.1',
+      proxy: { '^/(?!app(/|$)).': 'http://127.0.0.1:8100' },
+    },
+  };
+});
