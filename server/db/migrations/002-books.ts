@@ -1,0 +1,163 @@
+export const books: string[] = [
+  `create table mandates (
+    id text collate "C" primary key,
+    business_id text collate "C" not null references businesses,
+    customer_id text collate "C" not null references customers,
+    purpose text not null,
+    label text,
+    amount_paise integer not null,
+    amount_type text not null,
+    frequency text not null,
+    rail text not null,
+    start_date date not null,
+    end_date date,
+    total_debits integer,
+    period_count integer not null check (period_count between 1 and 730),
+    valid_until date not null check (valid_until >= start_date),
+    replaces_mandate_id text collate "C" references mandates,
+    status text not null,
+    payer jsonb,
+    provider_account text,
+    provider_mandate_ref text collate "C" unique,
+    provider_link text,
+    approval_token text collate "C" unique,
+    approve_by timestamptz,
+    provider_details jsonb not null,
+    token text collate "C",
+    awaiting_bank boolean not null,
+    approved_at timestamptz,
+    notices_sent integer not null,
+    next_debit_date date,
+    last_debit_paid boolean not null,
+    ended_at timestamptz,
+    end_reason text,
+    dismissed boolean not null,
+    due_at timestamptz,
+    created_at timestamptz not null,
+    updated_at timestamptz not null,
+    check (amount_paise between 100 and case rail when 'upi' then 10000000 else 100000000 end),
+    check (status not in ('active', 'paused') or token is not null)
+  ) with (fillfactor = 85)`,
+  `create index mandates_due on mandates (due_at) where due_at is not null`,
+  `create index mandates_by_token on mandates (token) where token is not null`,
+  `create index mandates_by_customer on mandates (customer_id)`,
+  `create unique index mandates_one_successor on mandates (replaces_mandate_id)
+    where replaces_mandate_id is not null
+      and (status = 'pending_authorisation' or approved_at is not null)`,
+
+  `create table debits (
+    id text collate "C" primary key,
+    mandate_id text collate "C" not null references mandates,
+    business_id text collate "C" not null,
+    sequence_no integer not null,
+    scheduled_date date not null,
+    amount_paise integer not null check (amount_paise between 100 and 100000000),
+    status text not null,
+    attempts integer not null check (attempts between 0 and 3),
+    run_date date,
+    mandate_active boolean not null,
+    notice_no integer,
+    notice_ref text,
+    notice_sent_at timestamptz,
+    notice_date date,
+    notice_amount_paise integer,
+    attempted_at timestamptz,
+    provider_payment_ref text,
+    settled_at timestamptz,
+    failure_reason text,
+    failure_detail text,
+    retry_kind text,
+    next_attempt_at timestamptz,
+    skip_reason text,
+    dismissed boolean not null,
+    due_at timestamptz,
+    claimed boolean not null,
+    setbacks integer not null,
+    unique (mandate_id, sequence_no),
+    check ((status = 'succeeded') = (settled_at is not null))
+  ) with (autovacuum_vacuum_scale_factor = 0.02, autovacuum_analyze_scale_factor = 0.02)`,
+  `create index debits_due on debits (due_at, business_id) where due_at is not null`,
+  `create index debits_claimed on debits (due_at) where claimed`,
+  `create index debits_under_way on debits (mandate_id)
+    where run_date is not null and status <> 'scheduled'`,
+  `create index debits_scheduled on debits (mandate_id, run_date) where status = 'scheduled'`,
+
+  `create table attempts (
+    id text collate "C" primary key,
+    debit_id text collate "C" not null references debits,
+    attempt_no integer not null check (attempt_no between 1 and 3),
+    state text not null,
+    payment_ref text collate "C",
+    started_at timestamptz not null,
+    closed_at timestamptz,
+    unique (debit_id, attempt_no)
+  )`,
+  `create unique index attempts_by_payment on attempts (payment_ref) where payment_ref is not null`,
+
+  `create table history (
+    id bigint generated always as identity,
+    mandate_id text collate "C" not null,
+    debit_id text collate "C",
+    from_status text,
+    to_status text not null,
+    cause text not null,
+    at timestamptz not null,
+    primary key (mandate_id, id)
+  )`,
+
+  `create table provider_events (
+    id text collate "C" primary key,
+    rail text not null,
+    type text not null,
+    provider_ref text collate "C",
+    payload json not null,
+    received_at timestamptz not null,
+    processed boolean not null,
+    due_at timestamptz
+  )`,
+  `create index provider_events_due on provider_events (due_at) where due_at is not null`,
+  `create index provider_events_waiting on provider_events (provider_ref) where not processed`,
+
+  `create table cancellations (
+    id bigint generated always as identity primary key,
+    mandate_id text collate "C" not null references mandates,
+    rail text not null,
+    account text not null,
+    mandate_ref text not null,
+    token text,
+    details jsonb not null,
+    due_at timestamptz not null,
+    setbacks integer not null default 0
+  )`,
+  `create index cancellations_due on cancellations (due_at)`,
+
+  `create table cases (
+    id bigint generated always as identity primary key,
+    kind text not null,
+    subject text not null,
+    mandate_id text collate "C" references mandates,
+    debit_id text collate "C" references debits,
+    detail text not null,
+    raised_at timestamptz not null,
+    settled_at timestamptz,
+    settlement text,
+    unique (kind, subject)
+  )`,
+
+  `create table daily_totals (
+    business_id text collate "C" not null,
+    day date not null,
+    expected_paise bigint not null,
+    received_paise bigint not null,
+    upcoming_paise bigint not null,
+    upcoming_debits integer not null,
+    collected_paise bigint not null,
+    failed_paise bigint not null,
+    primary key (business_id, day)
+  ) with (fillfactor = 70)`,
+
+  `create table mandate_totals (
+    business_id text collate "C" primary key,
+    active_mandates integer not null
+  )`,
+];

@@ -1,0 +1,26 @@
+import pg from 'pg';
+import { type Database, databaseOn, PARSERS } from './database';
+
+const CONNECT_TIMEOUT_MS = 10_000;
+// A process that freezes inside a transaction must not hold its mandates' locks for ever.
+const IDLE_IN_TRANSACTION_MS = 60_000;
+
+export function openPostgres(
+  url: string,
+  { connections = 10, onError }: { connections?: number; onError: (error: Error) => void },
+): Database {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: connections,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_IN_TRANSACTION_MS,
+    // Compiling costs more than it saves on short statements.
+    options: '-c jit=off',
+    types: { getTypeParser: (oid: number) => PARSERS[oid] ?? pg.types.getTypeParser(oid) },
+  });
+  // A connection that the server drops emits an error, which unheard would end the process. The
+  // pool reports only idle connections; one in use also fails its query, which is reported there.
+  pool.on('error', onError);
+  pool.on('connect', (client) => client.on('error', () => {}));
+  return databaseOn(pool);
+}

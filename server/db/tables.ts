@@ -1,0 +1,52 @@
+import type { Generated } from 'kysely';
+import type {
+  Attempt,
+  Cancellation,
+  DebitState,
+  HistoryEntry,
+  MandateState,
+  RaisedCase,
+} from '../../domain/book/book';
+import type { DayTotals } from '../../domain/book/totals';
+import type { Day } from '../../domain/calendar';
+import type { RailEvent } from '../../domain/rail-events';
+import type { RailName } from '../../domain/vocabulary';
+import type { AccountTables } from './account-tables';
+
+export interface ProviderEventRow {
+  id: string;
+  rail: RailName;
+  type: string;
+  /** The reference or token by which it finds its record. */
+  providerRef: string | null;
+  payload: { event: RailEvent; original: unknown };
+  receivedAt: Date;
+  processed: boolean;
+  /** When to look again for its record, while it is not processed. */
+  dueAt: Date | null;
+}
+
+export interface CancellationRow extends Cancellation {
+  id: Generated<number>;
+  dueAt: Date;
+  setbacks: Generated<number>;
+}
+
+export interface CaseRow extends RaisedCase {
+  id: Generated<number>;
+  settledAt: Generated<Date | null>;
+  settlement: Generated<string | null>;
+}
+
+/** Keys are camelCase here and snake_case in the database. */
+export interface Tables extends AccountTables {
+  mandates: MandateState;
+  debits: DebitState;
+  attempts: Attempt;
+  history: HistoryEntry & { id: Generated<number> };
+  providerEvents: ProviderEventRow;
+  cancellations: CancellationRow;
+  cases: CaseRow;
+  dailyTotals: DayTotals & { businessId: string; day: Day };
+  mandateTotals: { businessId: string; activeMandates: number };
+}
