@@ -1,10 +1,10 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig, loadEnv } from 'vite';
-import { version } from './package.json' with { type: 'json' };
-import { readBuildSettings } from './scripts/vite/build-settings';
-import { installable } from './scripts/vite/installable';
-import { precompress } from './scripts/vite/precompress';
-import { splitIonic } from './scripts/vite/split-ionic';
+import manifest from './package.json' with { type: 'json' };
+import { readBuildSettings } from './scripts/vite/build-settings.js';
+import { installable } from './scripts/vite/installable.js';
+import { precompress } from './scripts/vite/precompress.js';
+import { splitIonic } from './scripts/vite/split-ionic.js';
 
 const WEB_BASE = '/app/';
 
@@ -19,7 +19,7 @@ export default defineConfig(({ mode }) => {
     plugins: [react(), splitIonic(), !native && [installable(WEB_BASE), precompress()]],
     define: {
       'import.meta.env.VITE_API_URL': JSON.stringify(apiAddress),
-      'import.meta.env.VITE_RELEASE': JSON.stringify(`upi-autopay@${version}`),
+      'import.meta.env.VITE_RELEASE': JSON.stringify(`upi-autopay@${manifest.version}`),
     },
     build: {
       outDir: native ? 'dist/native' : 'dist/app',

@@ -1,6 +1,6 @@
 import type { Plugin } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
-import { APP_NAME, BRAND_COLOUR, GROUND_COLOUR } from '../brand/brand';
+import { APP_NAME, BRAND_COLOUR, GROUND_COLOUR } from '../brand/brand.js';
 
 /** The manifest, icon links and service worker that let the web app install and start offline. */
 export function installable(base: string): Plugin[] {
