@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import type { Plugin } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import { APP_NAME, BRAND_COLOUR, GROUND_COLOUR } from '../brand/brand.js';
@@ -17,7 +18,7 @@ export function installable(base: string): Plugin[] {
     iconLinks,
     ...VitePWA({
       strategies: 'injectManifest',
-      srcDir: 'src/store/device',
+      srcDir: join(import.meta.dirname, '../../src/store/device'),
       filename: 'service-worker.ts',
       injectRegister: false,
       includeManifestIcons: false,
