@@ -1,0 +1,56 @@
+import { sql } from 'kysely';
+import type { CustomerQuery } from '../../../domain/schemas/queries';
+import type { Balance, Customer, CustomerDetail, Page } from '../../../domain/schemas/records';
+import { loadMandatesOf } from './mandates';
+import { allOf, BY_ID, found, type Listing, readPage } from './paging';
+import { customerMatches, folded } from './search';
+import type { View } from './view';
+
+const activeMandates = sql<number>`(
+  select count(*) from mandates where customer_id = customers.id and status = 'active')`;
+
+async function loadCustomers({ db, businessId }: View, ids: string[]): Promise<Customer[]> {
+  const rows = await db
+    .selectFrom('customers')
+    .select(['id', 'businessId', 'name', 'mobile', 'upiId', 'email', 'notes'])
+    .select([activeMandates.as('activeMandates'), 'createdAt', 'updatedAt'])
+    .where('businessId', '=', businessId)
+    .where('deletedAt', 'is', null)
+    .where(sql<boolean>`id = any(${ids})`)
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    createdAt: row.createdAt.toISOString(),
+    updatedAt: row.updatedAt.toISOString(),
+  }));
+}
+
+export async function findCustomer(view: View, id: string): Promise<CustomerDetail> {
+  const customer = found(await loadCustomers(view, [id]));
+  const mandates = await loadMandatesOf(view, id);
+  const total = (figure: keyof Balance): number =>
+    mandates.reduce((sum, { balance }) => sum + balance[figure], 0);
+  return {
+    ...customer,
+    balance: {
+      paidPaise: total('paidPaise'),
+      overduePaise: total('overduePaise'),
+      toComePaise: total('toComePaise'),
+      uncollectedPaise: total('uncollectedPaise'),
+    },
+  };
+}
+
+const ORDERS: Record<'name' | 'recent', Omit<Listing, 'sources'>> = {
+  name: { keys: [[folded('name'), 'text'], BY_ID] },
+  recent: { keys: [[sql`last_used_at`, 'timestamptz'], BY_ID], descending: true },
+};
+
+export function listCustomers(view: View, query: CustomerQuery): Promise<Page<Customer>> {
+  const source = allOf(
+    sql`customers where business_id = ${view.businessId} and deleted_at is null`,
+    query.q && customerMatches(query.q),
+  );
+  const listing = { sources: [source], ...ORDERS[query.sort ?? 'name'] };
+  return readPage(view.db, listing, query, (ids) => loadCustomers(view, ids));
+}

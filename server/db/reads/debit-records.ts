@@ -1,0 +1,90 @@
+import { sql } from 'kysely';
+import { retryBar } from '../../../domain/book/retries';
+import { debitAllows } from '../../../domain/debit-lifecycle';
+import { hasEnded } from '../../../domain/mandate-lifecycle';
+import type { Debit } from '../../../domain/schemas/records';
+import type { DebitStatus } from '../../../domain/vocabulary';
+import { carriedOver } from './dues';
+import type { View } from './view';
+
+const COLUMNS = [
+  'debits.id',
+  'mandateId',
+  'debits.businessId',
+  'customerId',
+  'customers.name as customerName',
+  'customers.mobile as customerMobile',
+  'purpose',
+  'label',
+  'rail',
+  'validUntil',
+  'mandates.status as mandateStatus',
+  'sequenceNo',
+  'scheduledDate',
+  'runDate',
+  'debits.amountPaise',
+  'noticeSentAt',
+  'debits.status',
+  'attempts',
+  'failureReason',
+  'failureDetail',
+  'providerPaymentRef',
+  'settledAt',
+  'skipReason',
+  'nextAttemptAt',
+  'retryKind',
+] as const;
+
+const lastFailedAt = sql<Date | null>`case when debits.status = 'failed' then (
+  select max(closed_at) from attempts where debit_id = debits.id and state = 'failed') end`;
+
+function selectRows({ db, businessId }: View, ids: string[]) {
+  return db
+    .selectFrom('debits')
+    .innerJoin('mandates', 'mandates.id', 'debits.mandateId')
+    .innerJoin('customers', 'customers.id', 'mandates.customerId')
+    .select(COLUMNS)
+    .select([
+      sql<boolean>`mandates.approved_at is not null`.as('mandateApproved'),
+      carriedOver.as('carriedOver'),
+      lastFailedAt.as('lastFailedAt'),
+    ])
+    .where('debits.businessId', '=', businessId)
+    .where('debits.status', '<>', 'removed')
+    .where(sql<boolean>`debits.id = any(${ids})`)
+    .$narrowType<{ status: DebitStatus }>()
+    .execute();
+}
+
+export type DebitRow = Awaited<ReturnType<typeof selectRows>>[number];
+
+export async function readDebitRows(view: View, ids: string[]): Promise<DebitRow[]> {
+  return ids.length > 0 ? selectRows(view, ids) : [];
+}
+
+function toDebit(row: DebitRow, { now, noticeLeadHours }: View): Debit {
+  const { mandateStatus, mandateApproved, validUntil, lastFailedAt, ...debit } = row;
+  const failed = debit.status === 'failed';
+  const { rail } = debit;
+  const bar = failed
+    ? retryBar({ mandateStatus, validUntil, rail, debit, lastFailedAt, now, noticeLeadHours })
+    : null;
+  const hasSuccessor = debit.carriedOver !== null;
+  const canChange = !hasSuccessor && (mandateApproved || !hasEnded(mandateStatus));
+
+  return {
+    ...debit,
+    noticeSentAt: debit.noticeSentAt?.toISOString() ?? null,
+    settledAt: debit.settledAt?.toISOString() ?? null,
+    nextAttemptAt: debit.nextAttemptAt?.toISOString() ?? null,
+    canRetry: failed && bar === null,
+    retryBar: bar,
+    canSkip: canChange && debitAllows(debit.status, 'skip'),
+    canMarkPaid: canChange && debitAllows(debit.status, 'pay_outside'),
+    carriedOver: failed && debit.carriedOver === true,
+  };
+}
+
+export async function loadDebits(view: View, ids: string[]): Promise<Debit[]> {
+  return (await readDebitRows(view, ids)).map((row) => toDebit(row, view));
+}
