@@ -124,8 +124,8 @@ export const RETRY_BARS = [
 ] as const;
 export type RetryBar = (typeof RETRY_BARS)[number];
 
-export const ATTEMPT_STATES = ['sending', 'unknown', 'pending', 'succeeded', 'failed'] as const;
-export type AttemptState = (typeof ATTEMPT_STATES)[number];
+/** `disputed`: the provider reports a success for another amount, and an operator must decide. */
+export type AttemptState = 'sending' | 'unknown' | 'pending' | 'disputed' | 'succeeded' | 'failed';
 
 export const ATTENTION_KINDS = [
   'debit_failed',

@@ -86,6 +86,8 @@ export interface DebitState {
   noticeAmountPaise: number | null;
 
   attemptedAt: Date | null;
+  /** When we learnt that its last attempt had failed. */
+  lastFailedAt: Date | null;
   providerPaymentRef: string | null;
   settledAt: Date | null;
   failureReason: FailureReason | null;
@@ -163,6 +165,8 @@ export interface Book {
   readonly noticeLeadHours: number;
   readonly business: { name: string; language: Language; active: boolean; autoRetry: boolean };
   readonly mandate: MandateState;
+  /** A new mandate for its dues is waiting for approval, or was approved. */
+  readonly hasSuccessor: boolean;
   /**
    * Not the whole schedule, which may hold 730 debits, but enough to decide anything: those asked
    * for, every one under way or booked for a retry, and the first other one that is still scheduled.

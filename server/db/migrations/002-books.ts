@@ -62,6 +62,7 @@ export const books: string[] = [
     notice_date date,
     notice_amount_paise integer,
     attempted_at timestamptz,
+    last_failed_at timestamptz,
     provider_payment_ref text,
     settled_at timestamptz,
     failure_reason text,

@@ -1,0 +1,83 @@
+// An attempt from its start until the provider gives its result.
+import { DAY_MS, earliest, HOUR_MS, later, MINUTE_MS } from '../calendar';
+import type { RailName } from '../vocabulary';
+import { attemptRef, attemptsOf } from './attempts';
+import type { Attempt, Book, DebitState } from './book';
+import { guardRefusal } from './guard';
+import { moveDebit, raiseCase } from './moves';
+import type { Payment } from './payments';
+import { backOff } from './timing';
+
+/** An eNACH result can take two working days. */
+const RAISE_AFTER_MS: Record<RailName, number> = { upi: DAY_MS, enach: 4 * DAY_MS };
+/** Long enough for a lost request to have landed, so that not finding it means that it never will. */
+const LOOK_UP_UNKNOWN_AFTER_MS = 15 * MINUTE_MS;
+const LOOK_UP_PENDING_EVERY_MS = 6 * HOUR_MS;
+const STOP_LOOKING_AFTER_MS = 30 * DAY_MS;
+
+/** The one place where an attempt starts. Returns the guard's reason when it may not. */
+export function startAttempt(book: Book, debit: DebitState): Attempt | string {
+  const refusal = guardRefusal(book, debit);
+  if (refusal) return refusal;
+
+  moveDebit(book, debit, 'start', 'attempt_started');
+  debit.attempts += 1;
+  debit.attemptedAt = book.now;
+  debit.providerPaymentRef = null;
+  debit.nextAttemptAt = null;
+  const attempt: Attempt = {
+    id: attemptRef(debit),
+    debitId: debit.id,
+    attemptNo: debit.attempts,
+    state: 'sending',
+    paymentRef: null,
+    startedAt: book.now,
+    closedAt: null,
+  };
+  book.attempts.push(attempt);
+  return attempt;
+}
+
+/** Its only call certainly never left, so the attempt is not spent. The next has the same key. */
+export function unsendAttempt({ book, debit, attempt }: Payment): void {
+  book.attempts = book.attempts.filter((other) => other !== attempt);
+  const previous = attemptsOf(book, debit).find(
+    ({ attemptNo }) => attemptNo === attempt.attemptNo - 1,
+  );
+  debit.attempts -= 1;
+  debit.attemptedAt = previous?.startedAt ?? null;
+  debit.providerPaymentRef = previous?.paymentRef ?? null;
+  debit.dueAt = null;
+  if (debit.status === 'processing' && previous?.state !== 'disputed') {
+    moveDebit(book, debit, 'unsend', 'never_sent');
+  }
+}
+
+/** Books the next look at an attempt that has no result, and raises one that has waited too long. */
+export function followUp(
+  { book, debit, attempt }: Payment,
+  { canLookUp }: { canLookUp: boolean },
+): void {
+  const { now } = book;
+  const raiseAt = later(attempt.startedAt, RAISE_AFTER_MS[book.mandate.rail]);
+  const mayNeedResend = attempt.state === 'unknown' && book.today === debit.runDate;
+
+  if (now >= raiseAt) {
+    raiseCase(
+      book,
+      'unresolved_debit',
+      attempt,
+      `The provider has given no result (${attempt.state}).`,
+    );
+    const keepLooking = canLookUp && now < later(attempt.startedAt, STOP_LOOKING_AFTER_MS);
+    debit.dueAt = keepLooking ? later(now, DAY_MS) : null;
+  } else if (canLookUp) {
+    const waitMs = mayNeedResend ? LOOK_UP_UNKNOWN_AFTER_MS : LOOK_UP_PENDING_EVERY_MS;
+    debit.dueAt = earliest(later(now, waitMs), raiseAt);
+  } else if (mayNeedResend) {
+    debit.setbacks += 1;
+    debit.dueAt = backOff(now, debit.setbacks);
+  } else {
+    debit.dueAt = raiseAt;
+  }
+}

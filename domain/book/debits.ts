@@ -1,0 +1,93 @@
+// A debit's birth, and the ways in which its run is closed.
+import type { Day } from '../calendar';
+import type { DebitStep } from '../debit-lifecycle';
+import { periodOf } from '../schedule';
+import type { FailureReason, HistoryCause, SkipReason } from '../vocabulary';
+import type { Book, DebitState } from './book';
+import { moveDebit, note } from './moves';
+
+type NewDebit = Pick<DebitState, 'id' | 'sequenceNo' | 'scheduledDate' | 'amountPaise'>;
+
+export function addDebit(book: Book, fields: NewDebit): DebitState {
+  const debit: DebitState = {
+    ...fields,
+    mandateId: book.mandate.id,
+    businessId: book.mandate.businessId,
+    status: 'scheduled',
+    attempts: 0,
+    runDate: fields.scheduledDate,
+    mandateActive: false,
+    noticeNo: null,
+    noticeRef: null,
+    noticeSentAt: null,
+    noticeDate: null,
+    noticeAmountPaise: null,
+    attemptedAt: null,
+    lastFailedAt: null,
+    providerPaymentRef: null,
+    settledAt: null,
+    failureReason: null,
+    failureDetail: null,
+    retryKind: null,
+    nextAttemptAt: null,
+    skipReason: null,
+    dismissed: false,
+    dueAt: null,
+    claimed: false,
+    setbacks: 0,
+  };
+  book.debits.push(debit);
+  return debit;
+}
+
+/** Forgets the notice and the worker of the run before, so that a late answer to either is ignored. */
+export function setRunDate(debit: DebitState, runDate: Day | null): void {
+  debit.runDate = runDate;
+  debit.noticeNo = null;
+  debit.retryKind = null;
+  debit.nextAttemptAt = null;
+  debit.dueAt = null;
+  debit.claimed = false;
+  debit.setbacks = 0;
+}
+
+export function closeRun(
+  book: Book,
+  debit: DebitState,
+  step: DebitStep,
+  cause: HistoryCause,
+): void {
+  moveDebit(book, debit, step, cause);
+  setRunDate(debit, null);
+}
+
+export function failDebit(
+  book: Book,
+  debit: DebitState,
+  reason: FailureReason,
+  detail: string | null,
+): void {
+  closeRun(book, debit, 'fail', reason);
+  debit.failureReason = reason;
+  debit.failureDetail = detail;
+  debit.dismissed = false;
+}
+
+/** The debit goes back to `failed`, with the reason that it had. */
+export function dropRetry(book: Book, debit: DebitState): void {
+  if (debit.status === 'failed') note(book, debit, 'retry_dropped');
+  else moveDebit(book, debit, 'fail', 'retry_dropped');
+  setRunDate(debit, null);
+}
+
+export function notePaid({ mandate }: Book, debit: DebitState): void {
+  const period =
+    mandate.amountType === 'fixed' ? debit.sequenceNo : periodOf(mandate, debit.scheduledDate) + 1;
+  if (period === mandate.periodCount) mandate.lastDebitPaid = true;
+}
+
+export function skipDebit(book: Book, debit: DebitState, reason: SkipReason): void {
+  closeRun(book, debit, reason === 'paid_outside' ? 'pay_outside' : 'skip', reason);
+  debit.skipReason = reason;
+  if (reason === 'paid_outside') notePaid(book, debit);
+}

@@ -1,0 +1,27 @@
+import type { Day } from '../calendar';
+import type { Book, DebitState } from './book';
+import { moveDebit } from './moves';
+
+/** A notice that is sent again after a lost reply keeps its number, and with it its key. */
+export function numberNotice({ mandate }: Book, debit: DebitState): void {
+  debit.noticeNo ??= ++mandate.noticesSent;
+}
+
+/** False once the debit was skipped, booked anew or told of by another worker. */
+export function awaitsNotice(debit: DebitState, noticeNo: number): boolean {
+  return debit.noticeNo === noticeNo && (debit.status === 'scheduled' || debit.status === 'failed');
+}
+
+/** The notice is dated when we record it, which is never before the provider accepted it. */
+export function acceptNotice(
+  book: Book,
+  debit: DebitState,
+  notice: { ref: string; billingDate: Day; amountPaise: number },
+): void {
+  moveDebit(book, debit, 'notify', 'notice_sent');
+  debit.noticeRef = notice.ref;
+  debit.noticeSentAt = book.now;
+  debit.noticeDate = notice.billingDate;
+  debit.noticeAmountPaise = notice.amountPaise;
+  debit.setbacks = 0;
+}

@@ -1,0 +1,79 @@
+import { addDays, type Day } from '../calendar';
+import { Refusal } from '../problems';
+import type { FailureReason, MandateStatus, RetryBar, RetryKind } from '../vocabulary';
+import type { Book, DebitState } from './book';
+import { setRunDate } from './debits';
+import { note } from './moves';
+import { planDebit } from './plan';
+import { earliestRunDate, MAX_ATTEMPTS, type RunConditions } from './timing';
+
+/** Long enough for a salary or a day's takings to come in. */
+const AUTOMATIC_RETRY_DAYS = 3;
+const PASSING_FAILURES: readonly FailureReason[] = [
+  'insufficient_funds',
+  'bank_unavailable',
+  'limit_exceeded',
+];
+
+export interface RetryConditions extends Omit<RunConditions, 'lastFailedAt'> {
+  mandateStatus: MandateStatus;
+  validUntil: Day;
+  debit: Pick<DebitState, 'attempts' | 'retryKind' | 'lastFailedAt'>;
+}
+
+const earliestRetryDate = (conditions: RetryConditions): Day =>
+  earliestRunDate({ ...conditions, lastFailedAt: conditions.debit.lastFailedAt });
+
+/** Why a failed debit has no Retry, or null when it has. An automatic retry can be brought forward. */
+export function retryBar(conditions: RetryConditions): RetryBar | null {
+  const { debit } = conditions;
+  if (debit.attempts >= MAX_ATTEMPTS) return 'attempts_exhausted';
+  if (conditions.mandateStatus !== 'active') return 'mandate_not_active';
+  if (debit.retryKind === 'manual') return 'retry_booked';
+  return earliestRetryDate(conditions) > conditions.validUntil ? 'past_validity' : null;
+}
+
+function conditionsOf({ mandate, now, noticeLeadHours }: Book, debit: DebitState): RetryConditions {
+  const { status: mandateStatus, validUntil, rail } = mandate;
+  return { mandateStatus, validUntil, rail, debit, now, noticeLeadHours };
+}
+
+/** Books the first date from `from` on that no other retry of the mandate has. */
+function bookRetry(book: Book, debit: DebitState, kind: RetryKind, from: Day): boolean {
+  const others = book.debits.filter((other) => other !== debit && other.retryKind);
+  const taken = new Set(others.map((other) => other.runDate));
+  let date = from;
+  while (taken.has(date)) date = addDays(date, 1);
+  if (date > book.mandate.validUntil) return false;
+
+  if (debit.runDate === null || date < debit.runDate) setRunDate(debit, date);
+  debit.retryKind = kind;
+  note(book, debit, kind === 'manual' ? 'retry_booked' : 'auto_retry_booked');
+  planDebit(book, debit);
+  return true;
+}
+
+export function retryByHand(book: Book, debit: DebitState): void {
+  // A second tap, or a tap as a retry starts, changes nothing.
+  if (debit.retryKind === 'manual' || (debit.retryKind && debit.status !== 'failed')) return;
+  if (debit.status !== 'failed') {
+    throw new Refusal(debit.status === 'processing' ? 'debit_processing' : 'wrong_debit_status');
+  }
+  const conditions = conditionsOf(book, debit);
+  const bar = retryBar(conditions);
+  if (bar) throw new Refusal(bar);
+  if (!bookRetry(book, debit, 'manual', earliestRetryDate(conditions))) {
+    throw new Refusal('past_validity');
+  }
+}
+
+/** Never on a daily mandate, whose next debit is tomorrow, or on eNACH, where each return has a fee. */
+export function retryAutomatically(book: Book, debit: DebitState, reason: FailureReason): void {
+  const { business, mandate } = book;
+  if (!business.autoRetry || mandate.rail !== 'upi' || mandate.frequency === 'daily') return;
+  const conditions = conditionsOf(book, debit);
+  if (!PASSING_FAILURES.includes(reason) || retryBar(conditions)) return;
+  const wanted = addDays(book.today, AUTOMATIC_RETRY_DAYS);
+  const lawful = earliestRetryDate(conditions);
+  bookRetry(book, debit, 'automatic', wanted > lawful ? wanted : lawful);
+}

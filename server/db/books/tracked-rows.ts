@@ -1,0 +1,55 @@
+import type { Database } from '../database';
+import { insertRows, updateRows } from './bulk';
+
+function isSame(before: unknown, after: unknown): boolean {
+  if (before instanceof Date && after instanceof Date) return before.getTime() === after.getTime();
+  return before === after;
+}
+
+/** Remembers one table's rows as they were loaded, so that only what changed is written back. */
+export class TrackedRows<Row extends { id: string }> {
+  readonly loaded = new Map<string, Readonly<Row>>();
+  private readonly table: 'mandates' | 'debits' | 'attempts';
+
+  constructor(table: 'mandates' | 'debits' | 'attempts') {
+    this.table = table;
+  }
+
+  track(row: Row): Row {
+    this.loaded.set(row.id, { ...row });
+    return row;
+  }
+
+  /** Makes the table hold `rows` in place of those that were loaded. */
+  async save(db: Database, rows: readonly Row[]): Promise<void> {
+    const added: Row[] = [];
+    const changed: Row[] = [];
+    const changedKeys = new Set<keyof Row & string>();
+    const gone = new Set(this.loaded.keys());
+
+    for (const row of rows) {
+      const before = this.loaded.get(row.id);
+      if (!before) {
+        added.push(row);
+        continue;
+      }
+      gone.delete(row.id);
+      let differs = false;
+      for (const key in row) {
+        if (isSame(before[key], row[key])) continue;
+        changedKeys.add(key);
+        differs = true;
+      }
+      if (differs) changed.push(row);
+    }
+
+    if (gone.size > 0) {
+      await db
+        .deleteFrom(this.table)
+        .where('id', 'in', [...gone])
+        .execute();
+    }
+    await insertRows(db, this.table, added);
+    await updateRows(db, this.table, [...changedKeys], changed);
+  }
+}
