@@ -1,0 +1,120 @@
+import type { PaymentsApi } from '@adyen/api-library/lib/src/services/checkout/paymentsApi';
+import type { RecurringApi as TokensApi } from '@adyen/api-library/lib/src/services/checkout/recurringApi';
+import type { RecurringApi } from '@adyen/api-library/lib/src/services/recurring/recurringApi';
+import type { PaymentResponse } from '@adyen/api-library/lib/src/typings/checkout/paymentResponse';
+import { later, MINUTE_MS } from '../../../domain/calendar';
+import { ok, type Gateway } from '../gateway';
+import { optionalId } from '../json';
+import type { ApprovalRequest, MandateOffer, Outcome, PaymentState, Rail } from '../rail';
+import type { AdyenSettings } from '../settings';
+import { connect, type CallOptions } from './library';
+import { createOnboarding } from './onboarding';
+import { shopperReferenceOf } from './references';
+import { readRefusal } from './refusals';
+import { debitRequest, noticeRequest, setUpRequest } from './requests';
+import { createWebhookReader } from './webhooks';
+
+/** What Adyen advises where its answer names no expiry. */
+const APPROVAL_REQUEST_MS = 5 * MINUTE_MS;
+/** It becomes a link on the payer's page, so it must open a UPI app and nothing else. */
+const UPI_URI = /^(?!javascript:|data:|vbscript:|file:|blob:|http:)[a-z][a-z0-9+.-]*:\/\/\S/i;
+/** "Contract not found" and "PaymentDetail not found". */
+const TOKEN_GONE = /^80[03]\b/;
+
+const refusalIn = (response: PaymentResponse): ReturnType<typeof readRefusal> =>
+  readRefusal(response.refusalReason, response.additionalData?.refusalReasonRaw);
+
+/** Null for a result that does not say what became of the payment. */
+function readPayment(response: PaymentResponse, amountPaise: number): PaymentState | null {
+  const paymentRef = optionalId.parse(response.pspReference) ?? null;
+  switch (String(response.resultCode)) {
+    case 'Received':
+    case 'Pending':
+      return { kind: 'pending', paymentRef };
+    case 'Authorised':
+      return { kind: 'succeeded', paymentRef, amountPaise: response.amount?.value ?? amountPaise };
+    case 'Refused':
+    case 'Cancelled': {
+      const { reading, detail } = refusalIn(response);
+      if (reading === 'undecided') return { kind: 'pending', paymentRef };
+      return { kind: 'failed', paymentRef, reason: reading, detail };
+    }
+    default:
+      return null;
+  }
+}
+
+export function createAdyenRail(settings: AdyenSettings, gateway: Gateway, now: () => Date): Rail {
+  const checkout = { gateway, apiKey: settings.apiKey, url: settings.checkoutUrl };
+  const recurring = { ...checkout, url: settings.recurringUrl };
+  const payments = connect<PaymentsApi>(checkout, 'checkout/paymentsApi', 'PaymentsApi');
+  const tokens = connect<TokensApi>(checkout, 'checkout/recurringApi', 'RecurringApi');
+  const notices = connect<RecurringApi>(recurring, 'recurring/recurringApi', 'RecurringApi');
+
+  async function requestApproval(
+    offer: MandateOffer,
+    form: 'qr' | 'intent',
+  ): Promise<Outcome<ApprovalRequest>> {
+    const request = setUpRequest(offer, form);
+    const sent = await payments((api) =>
+      api.payments(request, { idempotencyKey: offer.requestId }),
+    );
+    if (sent.kind !== 'ok') return sent;
+    if (['Refused', 'Error', 'Cancelled'].includes(String(sent.value.resultCode))) {
+      return gateway.setback('refused', refusalIn(sent.value).detail);
+    }
+    const action: { qrCodeData?: string; url?: string; expiresAt?: string } =
+      sent.value.action ?? {};
+    const uri = action.qrCodeData ?? action.url;
+    if (typeof uri !== 'string' || !UPI_URI.test(uri)) return gateway.unreadable();
+    const stated = new Date(action.expiresAt ?? NaN);
+    return ok({ uri, expiresAt: stated > now() ? stated : later(now(), APPROVAL_REQUEST_MS) });
+  }
+
+  return {
+    name: 'upi',
+    ...createWebhookReader(settings, now),
+    ...(settings.onboarding && {
+      onboard: createOnboarding(settings.onboarding, settings.apiKey, gateway),
+    }),
+    requestApproval,
+
+    // Adyen keeps nothing until the payer approves. A first request shows that it takes the terms.
+    async register(offer) {
+      const requested = await requestApproval(offer, 'qr');
+      if (requested.kind !== 'ok') return requested;
+      return ok({ mandateRef: shopperReferenceOf(offer.mandateId), link: null, details: {} });
+    },
+
+    async notify(call) {
+      const request = noticeRequest(call);
+      const options: CallOptions = { idempotencyKey: request.reference, sendBy: call.sendBy };
+      const sent = await notices((api) => api.notifyShopper(request, options));
+      if (sent.kind !== 'ok') return sent;
+      const { resultCode, shopperNotificationReference: noticeRef, message } = sent.value;
+      if (resultCode === 'Success' && noticeRef) return ok(String(noticeRef));
+      if (resultCode === 'Refused') return gateway.setback('refused', String(message ?? 'Refused'));
+      return gateway.unreadable();
+    },
+
+    async charge(call) {
+      const options: CallOptions = { idempotencyKey: call.attemptRef, sendBy: call.sendBy };
+      const sent = await payments((api) => api.payments(debitRequest(call), options));
+      if (sent.kind !== 'ok') return sent;
+      return (
+        readPayment(sent.value, call.amountPaise) ??
+        gateway.setback('unknown', `Adyen's result was ${sent.value.resultCode ?? 'missing'}`)
+      );
+    },
+
+    async cancel({ token, mandateRef, account }) {
+      // An open request cannot be withdrawn. It runs out within minutes.
+      if (!token) return ok(null);
+      const sent = await tokens((api) =>
+        api.deleteTokenForStoredPaymentDetails(token, mandateRef, account),
+      );
+      const gone = sent.kind === 'ok' || (sent.kind === 'refused' && TOKEN_GONE.test(sent.detail));
+      return gone ? ok(null) : sent;
+    },
+  };
+}

@@ -1,0 +1,92 @@
+import * as z from 'zod/mini';
+import { optionalText, providerId } from '../json';
+import { scrub } from '../redact';
+import { IGNORED, type Meaning } from '../webhook-parts';
+import { isAttemptRef, isOurShopper, mandateOfSetUp } from './references';
+import { readRefusal } from './refusals';
+
+export const PaymentItem = z.object({
+  eventCode: z.string(),
+  success: z.string(),
+  pspReference: z.string(),
+  originalReference: optionalText,
+  merchantAccountCode: z.string(),
+  merchantReference: optionalText,
+  amount: z.object({ value: z.int(), currency: z.string() }),
+  // The signature covers none of what follows, so it never names a mandate, token or payment.
+  eventDate: optionalText,
+  reason: optionalText,
+  additionalData: z.catch(
+    z.object({ hmacSignature: optionalText, refusalReasonRaw: optionalText }),
+    { hmacSignature: undefined, refusalReasonRaw: undefined },
+  ),
+});
+
+const CHARGEBACKS = ['NOTIFICATION_OF_CHARGEBACK', 'CHARGEBACK', 'SECOND_CHARGEBACK'];
+
+export function readPaymentItem(item: z.infer<typeof PaymentItem>): Meaning {
+  const reference = item.merchantReference ?? '';
+  const attemptRef = isAttemptRef(reference) ? reference : null;
+  const mandateRef = mandateOfSetUp(reference);
+
+  if (CHARGEBACKS.includes(item.eventCode) && !mandateRef) {
+    const paymentRef = item.originalReference || item.pspReference;
+    const detail = scrub(`${item.eventCode} ${item.reason ?? ''}`.trim());
+    return { kind: 'chargeback', attemptRef, paymentRef, detail };
+  }
+  if (item.eventCode !== 'AUTHORISATION') return IGNORED;
+
+  const names = { attemptRef, paymentRef: item.pspReference };
+  if (item.success === 'true') {
+    // An approved set-up is learnt from the token's own webhook.
+    return attemptRef ? { kind: 'succeeded', ...names, amountPaise: item.amount.value } : IGNORED;
+  }
+  if (item.success !== 'false') return IGNORED;
+
+  const refusal = readRefusal(item.reason, item.additionalData.refusalReasonRaw);
+  const { reading, detail } = refusal;
+  if (mandateRef && !refusal.unanswered)
+    return { kind: 'declined', mandateRef, token: null, detail };
+  if (!attemptRef || reading === 'undecided') return IGNORED;
+  return { kind: 'failed', ...names, reason: reading, detail };
+}
+
+export const TokenData = z.object({
+  merchantAccount: z.string(),
+  shopperReference: z.string(),
+  storedPaymentMethodId: providerId,
+  type: optionalText,
+});
+
+export function readToken(type: string, data: z.infer<typeof TokenData>): Meaning {
+  if (!isOurShopper(data.shopperReference)) return IGNORED;
+  const names = { mandateRef: data.shopperReference, token: data.storedPaymentMethodId };
+  if (type === 'recurring.token.disabled') return { kind: 'revoked', ...names };
+  const upiType = data.type === 'upi_intent' ? 'upi_intent' : 'upi_qr';
+  return { kind: 'approved', ...names, details: { upiType } };
+}
+
+const VerificationError = z.object({ type: optionalText, message: optionalText });
+const Capability = z.object({
+  verificationStatus: optionalText,
+  problems: z.catch(z.array(z.object({ verificationErrors: z.array(VerificationError) })), []),
+});
+
+export const MerchantData = z.object({
+  merchantId: z.string(),
+  status: z.string(),
+  capabilities: z.catch(z.record(z.string(), Capability), {}),
+});
+
+export function readMerchant({ status, capabilities }: z.infer<typeof MerchantData>): Meaning {
+  const all = Object.values(capabilities);
+  const errors = all.flatMap(({ problems }) => problems.flatMap((one) => one.verificationErrors));
+  const isRejected = all.some(({ verificationStatus }) => verificationStatus === 'rejected');
+  if (status === 'Active' && !isRejected) return { kind: 'kyc', verdict: 'approved', detail: null };
+
+  // Wrong details count as a rejection, because only then can the merchant correct them.
+  const isWrong = errors.some(({ type }) => type === 'invalidInput');
+  if (!isRejected && !isWrong && !/^(Inactive|Closed)/.test(status)) return IGNORED;
+  const reasons = [...new Set(errors.flatMap(({ message }) => message ?? []))].join(' ');
+  return { kind: 'kyc', verdict: 'rejected', detail: scrub(reasons) || null };
+}

@@ -1,0 +1,22 @@
+// Adyen's standard signature covers `merchantReference` and nothing else of ours, so each
+// reference says by itself what it is for.
+
+export const shopperReferenceOf = (mandateId: string): string => `M${mandateId}`;
+
+export const isOurShopper = (reference: string): boolean => /^M[A-Za-z0-9]+$/.test(reference);
+
+export const setUpReference = (mandateId: string, requestId: string): string =>
+  `S${mandateId}${requestId}`;
+
+/** The shopper reference of the mandate that a set-up was for. */
+export function mandateOfSetUp(reference: string): string | null {
+  const mandateId = /^S([A-Za-z0-9]{20})/.exec(reference)?.[1];
+  return mandateId ? shopperReferenceOf(mandateId) : null;
+}
+
+export const isAttemptRef = (reference: string): boolean => /^D[A-Za-z0-9]+N\d+$/.test(reference);
+
+export const noticeReference = (attemptRef: string): string => `N${attemptRef}`;
+
+/** Adyen takes 2 to 999. A daily mandate with retries can use them up, and then starts over. */
+export const sequenceNumber = (noticeNo: number): string => String(2 + ((noticeNo - 1) % 998));

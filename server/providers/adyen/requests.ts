@@ -1,0 +1,67 @@
+import type { PaymentRequest } from '@adyen/api-library/lib/src/typings/checkout/paymentRequest';
+import type { NotifyShopperRequest } from '@adyen/api-library/lib/src/typings/recurring/notifyShopperRequest';
+import { SET_UP_CHARGE_PAISE } from '../../../domain/money';
+import { asciiName } from '../names';
+import type { ChargeCall, MandateOffer, NoticeCall } from '../rail';
+import { noticeReference, sequenceNumber, setUpReference, shopperReferenceOf } from './references';
+
+// The casts stand for the library's enums, whose values would have to be imported at start-up.
+
+const MAX_REMARKS_LENGTH = 20;
+
+const inRupees = (value: number): PaymentRequest['amount'] => ({ currency: 'INR', value });
+
+export function setUpRequest(offer: MandateOffer, form: 'qr' | 'intent'): PaymentRequest {
+  return {
+    merchantAccount: offer.account,
+    reference: setUpReference(offer.mandateId, offer.requestId),
+    shopperReference: shopperReferenceOf(offer.mandateId),
+    countryCode: 'IN',
+    returnUrl: offer.returnUrl,
+    amount: inRupees(0),
+    additionalAmount: inRupees(SET_UP_CHARGE_PAISE),
+    paymentMethod: { type: `upi_${form}` },
+    storePaymentMethod: true,
+    shopperInteraction: 'Ecommerce',
+    recurringProcessingModel: 'UnscheduledCardOnFile',
+    // The schedule is ours, so every mandate is "as presented, up to a cap".
+    mandate: {
+      amount: String(Math.max(offer.maxAmountPaise, SET_UP_CHARGE_PAISE)),
+      amountRule: 'max',
+      frequency: 'adhoc',
+      endsAt: offer.validUntil,
+      remarks: asciiName(offer.businessName, MAX_REMARKS_LENGTH) ?? 'UPI Autopay',
+    },
+  } as PaymentRequest;
+}
+
+export function noticeRequest(call: NoticeCall): NotifyShopperRequest {
+  return {
+    merchantAccount: call.mandate.account,
+    reference: noticeReference(call.attemptRef),
+    shopperReference: call.mandate.mandateRef,
+    storedPaymentMethodId: call.mandate.token,
+    amount: inRupees(call.amountPaise),
+    billingDate: call.billingDate,
+    billingSequenceNumber: sequenceNumber(call.noticeNo),
+  };
+}
+
+export function debitRequest(call: ChargeCall): PaymentRequest {
+  return {
+    merchantAccount: call.mandate.account,
+    reference: call.attemptRef,
+    shopperReference: call.mandate.mandateRef,
+    countryCode: 'IN',
+    returnUrl: call.returnUrl,
+    amount: inRupees(call.amountPaise),
+    paymentMethod: {
+      type: call.mandate.details.upiType ?? 'upi_qr',
+      storedPaymentMethodId: call.mandate.token,
+      shopperNotificationReference: call.noticeRef,
+      billingSequenceNumber: sequenceNumber(call.noticeNo),
+    },
+    shopperInteraction: 'ContAuth',
+    recurringProcessingModel: 'UnscheduledCardOnFile',
+  } as PaymentRequest;
+}

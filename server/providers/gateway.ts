@@ -1,0 +1,69 @@
+import { parseJson } from './json';
+import { createPacer, type PacerOptions } from './pacer';
+import type { Outcome, Setback } from './rail';
+import { scrub } from './redact';
+import type { HttpRequest, Transport } from './transport';
+
+/** A 2xx, or a 4xx whose meaning only the adapter knows. */
+export interface Answer {
+  kind: 'answered';
+  accepted: boolean;
+  status: number;
+  headers: Record<string, string | string[] | undefined>;
+  body: string;
+  /** Undefined where the body is not JSON. */
+  json: unknown;
+}
+
+/** The paced way to one provider, which settles what HTTP alone can tell. */
+export interface Gateway {
+  send(request: HttpRequest, sendBy?: Date): Promise<Answer | Setback>;
+  setback<Kind extends Setback['kind']>(kind: Kind, text: string): { kind: Kind; detail: string };
+  unreadable(): Setback;
+}
+
+export interface GatewayOptions extends PacerOptions {
+  provider: string;
+  transport: Transport;
+  /** Our keys, in case the provider quotes one back. */
+  secrets: string[];
+}
+
+export const ok = <Value>(value: Value): Outcome<Value> => ({ kind: 'ok', value });
+
+/** A request timeout or a conflict does not say that the provider did nothing. */
+const isInDoubt = (status: number): boolean =>
+  status >= 500 || (status >= 300 && status < 400) || status === 408 || status === 409;
+
+export function createGateway(options: GatewayOptions): Gateway {
+  const { provider, transport, secrets, now } = options;
+  const pacer = createPacer(options);
+  const setback: Gateway['setback'] = (kind, text) => ({ kind, detail: scrub(text, secrets) });
+
+  async function send(request: HttpRequest, sendBy?: Date): Promise<Answer | Setback> {
+    if (!(await pacer.takeTurn())) {
+      return setback('never_sent', `Too many calls are waiting for ${provider}`);
+    }
+    if (sendBy && now() >= sendBy) return setback('never_sent', 'The time to send it had passed');
+
+    const result = await transport(request);
+    if (result.kind !== 'answered') return setback(result.kind, `${provider}: ${result.detail}`);
+
+    const { status, headers, body } = result;
+    if (status === 429) {
+      pacer.backOff(headers['retry-after']?.toString());
+      return setback('never_sent', `${provider} asked us to slow down (HTTP 429)`);
+    }
+    if (status === 401 || status === 403) {
+      return setback('never_sent', `${provider} rejected our credentials (HTTP ${status}) ${body}`);
+    }
+    if (isInDoubt(status)) return setback('unknown', `${provider} answered HTTP ${status} ${body}`);
+    return { ...result, accepted: status < 300, json: parseJson(body) };
+  }
+
+  return {
+    send,
+    setback,
+    unreadable: () => setback('unknown', `${provider}'s answer could not be read`),
+  };
+}

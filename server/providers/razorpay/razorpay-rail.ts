@@ -1,0 +1,26 @@
+import type { Gateway } from '../gateway';
+import type { SendNotice } from '../msg91/sms';
+import type { Rail } from '../rail';
+import type { RazorpaySettings } from '../settings';
+import { createApi } from './api';
+import { createDebits } from './debits';
+import { createMandates } from './mandates';
+import { onboard } from './onboarding';
+import { readWebhook } from './webhooks';
+
+export function createRazorpayRail(
+  settings: RazorpaySettings,
+  gateway: Gateway,
+  sendNotice: SendNotice,
+  now: () => Date,
+): Rail {
+  const api = createApi(settings, gateway);
+  return {
+    name: 'enach',
+    webhookEndpoints: ['razorpay'],
+    onboard: (merchant, progress) => onboard(api, merchant, progress),
+    ...createMandates(api, now),
+    ...createDebits(api, sendNotice),
+    readWebhook: (webhook) => readWebhook(webhook, settings.webhookSecrets, now),
+  };
+}
