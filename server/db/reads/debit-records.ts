@@ -26,6 +26,7 @@ const COLUMNS = [
   'noticeSentAt',
   'debits.status',
   'attempts',
+  'lastFailedAt',
   'failureReason',
   'failureDetail',
   'providerPaymentRef',
@@ -34,9 +35,6 @@ const COLUMNS = [
   'nextAttemptAt',
   'retryKind',
 ] as const;
-
-const lastFailedAt = sql<Date | null>`case when debits.status = 'failed' then (
-  select max(closed_at) from attempts where debit_id = debits.id and state = 'failed') end`;
 
 function selectRows({ db, businessId }: View, ids: string[]) {
   return db
@@ -47,7 +45,6 @@ function selectRows({ db, businessId }: View, ids: string[]) {
     .select([
       sql<boolean>`mandates.approved_at is not null`.as('mandateApproved'),
       carriedOver.as('carriedOver'),
-      lastFailedAt.as('lastFailedAt'),
     ])
     .where('debits.businessId', '=', businessId)
     .where('debits.status', '<>', 'removed')
@@ -63,11 +60,11 @@ export async function readDebitRows(view: View, ids: string[]): Promise<DebitRow
 }
 
 function toDebit(row: DebitRow, { now, noticeLeadHours }: View): Debit {
-  const { mandateStatus, mandateApproved, validUntil, lastFailedAt, ...debit } = row;
+  const { mandateStatus, mandateApproved, validUntil, lastFailedAt: _, ...debit } = row;
   const failed = debit.status === 'failed';
   const { rail } = debit;
   const bar = failed
-    ? retryBar({ mandateStatus, validUntil, rail, debit, lastFailedAt, now, noticeLeadHours })
+    ? retryBar({ mandateStatus, validUntil, rail, debit: row, now, noticeLeadHours })
     : null;
   const hasSuccessor = debit.carriedOver !== null;
   const canChange = !hasSuccessor && (mandateApproved || !hasEnded(mandateStatus));
