@@ -1,0 +1,85 @@
+import { createHash } from 'node:crypto';
+import { z } from 'zod';
+import { groupName } from '../books/books';
+import {
+  type Answer,
+  type Call,
+  enforce,
+  type Handler,
+  type Provider,
+  readBody,
+  type Refusal,
+  type Reply,
+  reply,
+} from '../protocol';
+import { CREDENTIALS } from '../settings';
+import { DAY_MS } from '../time';
+import type { World } from '../world';
+import { debit, notifyShopper } from './debits';
+import { deleteToken, requestMandate } from './mandates';
+import { onboardingRoutes } from './onboarding';
+
+const MAX_KEY_LENGTH = 64;
+/** The least that Adyen promises. */
+const KEY_LIFE_MS = 7 * DAY_MS;
+
+const interactionSchema = z.object({ shopperInteraction: z.enum(['Ecommerce', 'ContAuth']) });
+
+/**
+ * A repeat under the same Idempotency-Key gets the first answer. `cutsReply` loses only that first
+ * answer, so that the caller can recover it.
+ */
+function once(world: World, call: Call, handler: Handler, cutsReply = false): Answer {
+  const { adyenAnswers } = world.books;
+  const key = call.headers['idempotency-key'] ?? '';
+  enforce(key.length <= MAX_KEY_LENGTH, 'idempotency_key', 'The idempotency key is too long.');
+  const name = groupName(call.path, key);
+  const digest = createHash('sha256').update(call.body).digest('base64');
+  const first = adyenAnswers.get(name);
+  if (first && world.now() - first.at < KEY_LIFE_MS) {
+    enforce(first.digest === digest, 'idempotency_key', `${key} was used for another request.`);
+    return reply(JSON.parse(first.body));
+  }
+  const answer = handler(world, call);
+  if (key && typeof answer !== 'string') {
+    adyenAnswers.put(name, { digest, body: answer.body, at: world.now() });
+  }
+  return cutsReply ? 'cut' : answer;
+}
+
+function pay(world: World, call: Call): Answer {
+  const { debits, mandates } = world.behaviour;
+  if (readBody(call, interactionSchema).shopperInteraction === 'Ecommerce') {
+    return mandates === 'unreachable' ? mandates : once(world, call, requestMandate);
+  }
+  return debits === 'unreachable' ? debits : once(world, call, debit, debits === 'drop_reply');
+}
+
+function notify(world: World, call: Call): Answer {
+  const { notices } = world.behaviour;
+  return notices === 'unreachable' ? notices : once(world, call, notifyShopper);
+}
+
+function wordRefusal({ message, wording }: Refusal, { path }: Call): Reply {
+  const { status = 422, code: errorCode = status === 401 ? '000' : '702' } = wording;
+  const errorType = status === 401 ? 'security' : 'validation';
+  if (!path.startsWith('/management/')) {
+    return reply({ status, errorCode, message, errorType }, status);
+  }
+  const type = `https://docs.adyen.com/errors/${errorType}`;
+  return reply({ status, errorCode, type, title: 'Request refused', detail: message }, status);
+}
+
+export const adyen: Provider = {
+  name: 'adyen',
+  routes: {
+    'POST /checkout/v72/payments': pay,
+    'POST /recurring/v68/notifyShopper': notify,
+    'DELETE /checkout/v72/storedPaymentMethods/:id': deleteToken,
+    ...onboardingRoutes,
+  },
+  isAuthorised: ({ path, headers }) =>
+    headers['x-api-key'] ===
+    (path.startsWith('/lem/') ? CREDENTIALS.ADYEN_LEGAL_ENTITY_API_KEY : CREDENTIALS.ADYEN_API_KEY),
+  wordRefusal,
+};

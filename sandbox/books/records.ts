@@ -1,0 +1,146 @@
+// Times are milliseconds on the sandbox's clock. No record holds a PAN, an account number or a
+// sign-in code, because the journal lies on the same disk as the server's own data.
+import type { FailureName, PaymentResult } from '../failures';
+
+export type Notes = Record<string, string | number>;
+
+export interface Token {
+  id: string;
+  mandateRef: string;
+  account: string;
+  /** The Adyen request's UPI type, or Razorpay's `emandate`. */
+  method: string;
+  customerId: string | null;
+  capPaise: number;
+  endsAt: number;
+  /** `revoked` is the payer's doing, `cancelled` the merchant's, `rejected` the bank's. */
+  status: 'pending' | 'active' | 'rejected' | 'revoked' | 'cancelled';
+  /** False while its revocation has overtaken the news of its approval. */
+  announced: boolean;
+  at: number;
+}
+
+export interface Notice {
+  id: string;
+  mandateRef: string;
+  amountPaise: number;
+  billingDate: string;
+  /** Adyen's notices name a token and a sequence number; an SMS has neither. */
+  token?: string;
+  sequence?: string;
+  at: number;
+}
+
+export interface Charge {
+  paymentRef: string;
+  mandateRef: string;
+  reference: string | null;
+  token: string;
+  noticeId: string;
+  amountPaise: number;
+  status: 'pending' | 'succeeded' | 'failed';
+  at: number;
+}
+
+export interface Violation {
+  provider: string;
+  rule: string;
+  call: string;
+  detail: string;
+  at: number;
+}
+
+export interface SetupRequest {
+  pspReference: string;
+  reference: string;
+  shopperReference: string;
+  account: string;
+  method: string;
+  firstChargePaise: number;
+  capPaise: number;
+  endsAt: number;
+  approved: boolean;
+}
+
+export interface AdyenResource {
+  kind: 'legalEntities' | 'businessLines' | 'transferInstruments' | 'merchants';
+  /** What its answers must repeat. */
+  fields: Record<string, string | undefined>;
+}
+
+export interface RazorpayAccount {
+  id: string;
+  name: string;
+  stakeholderId: string | null;
+  productId: string | null;
+  status: 'needs_clarification' | 'activated' | 'rejected';
+  verdictAt: number;
+}
+
+export interface Invoice {
+  id: string;
+  account: string;
+  customerId: string;
+  customer: { name: string; email: string; contact: string };
+  orderId: string;
+  paymentId: string | null;
+  description: string;
+  receipt: string | null;
+  notes: Notes;
+  capPaise: number;
+  endsAt: number;
+  expireBy: number | null;
+  status: 'issued' | 'paid' | 'cancelled' | 'expired';
+  at: number;
+}
+
+export interface Order {
+  id: string;
+  account: string;
+  amountPaise: number;
+  receipt: string | null;
+  notes: Notes;
+  at: number;
+}
+
+export interface RazorpayPayment {
+  id: string;
+  account: string;
+  orderId: string;
+  /** Only the ₹0 payment of a registration has one. */
+  invoiceId: string | null;
+  tokenId: string;
+  customerId: string;
+  email: string;
+  contact: string;
+  amountPaise: number;
+  notes: Notes;
+  status: 'created' | 'captured' | 'failed';
+  failure: FailureName | null;
+  at: number;
+}
+
+/** It holds a path, not a URL, so that it still arrives after the server's address changes. */
+export interface Webhook {
+  path: string;
+  headers: Record<string, string>;
+  body: string;
+}
+
+export type Task =
+  | { kind: 'confirm_token'; token: string }
+  | { kind: 'expire_invoice'; invoiceId: string }
+  | { kind: 'decide_payment'; paymentRef: string; result: PaymentResult };
+
+export interface Delivery {
+  kind: 'deliver';
+  /** Sent one after another. */
+  webhooks: Webhook[];
+  failingSince?: number;
+}
+
+export interface Job {
+  serial: number;
+  dueAt: number;
+  work: Task | Delivery;
+}

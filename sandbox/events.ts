@@ -1,0 +1,103 @@
+// Scripted events and delayed tasks, passed to the provider whose record they name.
+import { chargeBack, decideDebit } from './adyen/debits';
+import { approveRequest, declineRequest, openRequest, revokeMandate } from './adyen/mandates';
+import { decideMerchant } from './adyen/onboarding';
+import type { Task, Webhook } from './books/records';
+import { type Failure, FAILURES, isFailureName } from './failures';
+import { decidePayment, dispute } from './razorpay/debits';
+import { decideAccount } from './razorpay/onboarding';
+import {
+  approveLink,
+  confirmToken,
+  declineLink,
+  expireLink,
+  revokeLink,
+} from './razorpay/registration';
+import { readInstant, type SentEvent, type TestEvent } from './script';
+import type { World } from './world';
+
+const DEFAULT_REJECTION = 'The documents could not be verified.';
+const DEFAULT_DISPUTE = 'The payer does not recognise this debit.';
+
+/** A reason that is none of ours becomes the bank's own words. */
+function declineFor(reason = 'payer_declined'): Failure {
+  if (isFailureName(reason)) return FAILURES[reason];
+  const { adyen, razorpay } = FAILURES.payer_declined;
+  return { adyen, upi: `ZA : ${reason}`, razorpay: { ...razorpay, description: reason } };
+}
+
+function mandateEvent(world: World, event: TestEvent, at: number): Webhook[] | undefined {
+  const { type, providerRef, reason } = event;
+  const invoice = world.books.invoices.get(providerRef);
+  if (invoice) {
+    if (type === 'authorised') return approveLink(world, invoice, at);
+    if (type === 'revoked') return revokeLink(world, invoice, at);
+    return declineLink(world, invoice, declineFor(reason).razorpay.description, at);
+  }
+  const request = openRequest(world, providerRef);
+  if (!request) return undefined;
+  if (type === 'authorised') return approveRequest(world, request, at);
+  if (type === 'revoked') return revokeMandate(world, request, at);
+  return declineRequest(request, declineFor(reason), at);
+}
+
+function paymentEvent(world: World, event: TestEvent, at: number): Webhook[] | undefined {
+  const { type, providerRef, reason } = event;
+  const charge = world.books.charges.get(providerRef);
+  if (!charge) return undefined;
+  const isEnach = world.books.payments.get(providerRef) !== undefined;
+  if (type === 'chargeback') {
+    return (isEnach ? dispute : chargeBack)(world, charge, reason ?? DEFAULT_DISPUTE, at);
+  }
+  const failure = isFailureName(reason) ? reason : 'insufficient_funds';
+  const result = type === 'debit_succeeded' ? 'succeeded' : failure;
+  return (isEnach ? decidePayment : decideDebit)(world, charge, result, at);
+}
+
+function applyEvent(world: World, event: TestEvent): Webhook[] | undefined {
+  const { providerRef, reason: rejection = DEFAULT_REJECTION } = event;
+  const at = event.at ? readInstant(event.at) : world.now();
+  switch (event.type) {
+    case 'authorised':
+    case 'declined':
+    case 'revoked':
+      return mandateEvent(world, event, at);
+    case 'debit_succeeded':
+    case 'debit_failed':
+    case 'chargeback':
+      return paymentEvent(world, event, at);
+    case 'kyc_approved':
+      return decideMerchant(world, providerRef, null, at);
+    case 'kyc_rejected':
+      return decideMerchant(world, providerRef, rejection, at);
+    case 'enach_approved':
+      return decideAccount(world, providerRef, null, at);
+    case 'enach_rejected':
+      return decideAccount(world, providerRef, rejection, at);
+  }
+}
+
+/** Null if no provider knows the reference as what this type of event is about. */
+export function sendEvent(world: World, event: TestEvent): SentEvent | null {
+  const { sentEvents } = world.books;
+  const id = event.id ?? world.newId('test');
+  const earlier = sentEvents.get(id);
+  const webhooks = earlier ? [...earlier] : applyEvent(world, event);
+  if (!webhooks) return null;
+  if (!earlier) sentEvents.put(id, webhooks);
+  world.send(webhooks);
+  return { id, webhooks: webhooks.length };
+}
+
+export function performTask(world: World, task: Task, at: number): Webhook[] {
+  switch (task.kind) {
+    case 'confirm_token':
+      return confirmToken(world, task.token, at);
+    case 'expire_invoice':
+      return expireLink(world, task.invoiceId, at);
+    case 'decide_payment': {
+      const charge = world.books.charges.require(task.paymentRef);
+      return charge.status === 'pending' ? decidePayment(world, charge, task.result, at) : [];
+    }
+  }
+}

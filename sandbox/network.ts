@@ -1,0 +1,22 @@
+/** Over HTTP the sandbox cannot refuse a connection for one kind of call, so it answers with this. */
+export const UNREACHABLE_HEADER = 'x-sandbox-unreachable';
+
+interface NeverSent {
+  kind: 'never_sent';
+  detail: string;
+}
+
+/** Wraps a transport so that a provider scripted as unreachable looks like a refused connection. */
+export function simulateNetwork<
+  Request,
+  Result extends { kind: string; headers?: Record<string, unknown> },
+>(
+  transport: (request: Request) => Promise<Result>,
+): (request: Request) => Promise<Result | NeverSent> {
+  return async (request) => {
+    const result = await transport(request);
+    return result.headers?.[UNREACHABLE_HEADER]
+      ? { kind: 'never_sent', detail: 'The provider could not be reached (simulated).' }
+      : result;
+  };
+}

@@ -1,0 +1,104 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { SandboxControl } from './control';
+import { SECOND_MS } from './time';
+
+export interface Survey {
+  due: number;
+  claimed: number;
+  nextDueAt: Date | null;
+}
+
+/** The server's side of the work that time makes due. */
+export interface ServerWork {
+  /** Runs this process's collector until nothing is due or in flight. Absent if it has none. */
+  drain?: () => Promise<void>;
+  survey(): Promise<Survey>;
+}
+
+export interface Sides {
+  control: SandboxControl;
+  work: ServerWork;
+  /** How long the counts may stand still before nobody is taken to be working on them. */
+  patienceMs?: number;
+}
+
+/** Several of a worker's polls, and still short enough to wait for in a test. */
+const DEFAULT_PATIENCE_MS = 4 * SECOND_MS;
+const POLL_MS = 20;
+
+/** Brings the server and the sandbox to rest, for one request: it gives up on a stall only once. */
+export class Settling {
+  readonly #control: SandboxControl;
+  readonly #work: ServerWork;
+  readonly #patienceMs: number;
+  #hasNoWorker = false;
+  /** Rows that a dead worker holds until their lease ends. */
+  #abandoned = 0;
+
+  private constructor({ control, work, patienceMs = DEFAULT_PATIENCE_MS }: Sides) {
+    this.#control = control;
+    this.#work = work;
+    this.#patienceMs = patienceMs;
+  }
+
+  /** The server is evidently up, so webhooks that it missed need not wait out their back-off. */
+  static async begin(sides: Sides): Promise<Settling> {
+    const settling = new Settling(sides);
+    await sides.control.retryWebhooks();
+    await settling.settle();
+    return settling;
+  }
+
+  /** Alternates the two sides until neither has anything to do. */
+  async settle(): Promise<Survey> {
+    let delivered = await this.#control.settle();
+    let lastCounts = '';
+    let changedAt = 0;
+    for (;;) {
+      await this.#work.drain?.();
+      const survey = await this.#work.survey();
+      const deliveredBefore = delivered;
+      delivered = await this.#control.settle();
+      if (delivered !== deliveredBefore) {
+        lastCounts = '';
+        continue;
+      }
+
+      this.#abandoned = Math.min(this.#abandoned, survey.claimed);
+      const isQuiet = survey.due === 0 && survey.claimed === this.#abandoned;
+      if (isQuiet || this.#hasNoWorker) return survey;
+
+      const counts = `${survey.due} ${survey.claimed}`;
+      if (counts !== lastCounts) {
+        lastCounts = counts;
+        changedAt = performance.now();
+      } else if (performance.now() - changedAt >= this.#patienceMs) {
+        this.#hasNoWorker = survey.due > 0;
+        this.#abandoned = survey.claimed;
+        return survey;
+      }
+      await sleep(POLL_MS);
+    }
+  }
+
+  async jumpTo(target: number): Promise<void> {
+    await this.#control.setClock(new Date(target));
+    await this.settle();
+  }
+
+  /** Stops at each time that either side has work due, and does it there. */
+  async walkTo(target: number): Promise<void> {
+    // Work that stays in the past must not hold the clock, so each such stop steps further.
+    let leastStepMs = 0;
+    for (;;) {
+      const survey = await this.settle();
+      const dueTimes = [survey.nextDueAt, await this.#control.nextDueAt()];
+      const next = Math.min(...dueTimes.map((dueAt) => dueAt?.getTime() ?? Infinity));
+      const now = this.#control.estimateNow().getTime();
+      const stop = next > now ? next : now + leastStepMs;
+      if (stop >= target || this.#hasNoWorker) return this.jumpTo(target);
+      leastStepMs = next > now ? 0 : leastStepMs * 2 + 1;
+      await this.#control.setClock(new Date(stop));
+    }
+  }
+}
