@@ -82,7 +82,7 @@ export class Settling {
   }
 
   async jumpTo(target: number): Promise<void> {
-    await this.#control.setClock(new Date(target));
+    await this.#setClock(target);
     await this.settle();
   }
 
@@ -98,7 +98,13 @@ export class Settling {
       const stop = next > now ? next : now + leastStepMs;
       if (stop >= target || this.#hasNoWorker) return this.jumpTo(target);
       leastStepMs = next > now ? 0 : leastStepMs * 2 + 1;
-      await this.#control.setClock(new Date(stop));
+      await this.#setClock(stop);
     }
+  }
+
+  async #setClock(at: number): Promise<void> {
+    // The lease may end with this step, and a live worker's claim on those rows counts the same.
+    this.#abandoned = 0;
+    await this.#control.setClock(new Date(at));
   }
 }
