@@ -21,10 +21,12 @@ export interface BusinessRow {
   pan: string;
   bankIfsc: string;
   bankAccountMasked: string;
+  /** A keyed hash, by which the number is recognised when it is typed again. */
+  bankAccountHash: string;
   providerMerchantId: string | null;
   status: BusinessStatus;
   rejectionReason: string | null;
-  /** The time of the newest verdict or submission, so that an older verdict never undoes it. */
+  /** The time of the newest verdict, so that an older verdict never undoes it. */
   verdictAt: Date | null;
   enachMerchantId: string | null;
   enachStatus: EnachStatus;
@@ -61,5 +63,22 @@ export interface AccountTables {
     category: FeedbackCategory;
     text: string;
     createdAt: Date;
+  };
+  /** One row. `secret` stands in for the SECRET setting, in sandbox mode only. */
+  installation: { mode: 'sandbox' | 'live'; secret: string | null };
+
+  // These expire in real time, whatever the sandbox's clock says.
+  signInCodes: { mobile: string; codeHash: string; tries: number; expiresAt: Date };
+  sessions: { tokenHash: string; ownerUid: string; expiresAt: Date };
+  tryCounts: { name: string; tries: number; expiresAt: Date };
+  leases: { name: string; holder: string; expiresAt: Date };
+  idempotencyKeys: {
+    ownerUid: string;
+    key: string;
+    requestHash: string;
+    /** Null until the request has a definite answer. */
+    status: number | null;
+    body: string | null;
+    expiresAt: Date;
   };
 }

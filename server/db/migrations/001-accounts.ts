@@ -12,6 +12,7 @@ export const accounts: string[] = [
     pan text not null,
     bank_ifsc text not null,
     bank_account_masked text not null,
+    bank_account_hash text not null,
     provider_merchant_id text unique,
     status text not null,
     rejection_reason text,
@@ -53,4 +54,48 @@ export const accounts: string[] = [
     text text not null,
     created_at timestamptz not null
   )`,
+
+  `create table installation (
+    only_row boolean primary key default true check (only_row),
+    mode text not null,
+    secret text
+  )`,
+
+  `create table sign_in_codes (
+    mobile text primary key,
+    code_hash text not null,
+    tries integer not null,
+    expires_at timestamptz not null
+  )`,
+
+  `create table sessions (
+    token_hash text collate "C" primary key,
+    owner_uid text collate "C" not null references owners,
+    expires_at timestamptz not null
+  )`,
+  `create index sessions_expiry on sessions (expires_at)`,
+
+  `create table try_counts (
+    name text collate "C" primary key,
+    tries integer not null,
+    expires_at timestamptz not null
+  )`,
+
+  // A lease lasts seconds, so it is not worth a disk flush.
+  `create unlogged table leases (
+    name text collate "C" primary key,
+    holder text not null,
+    expires_at timestamptz not null
+  )`,
+
+  `create table idempotency_keys (
+    owner_uid text collate "C" not null references owners,
+    key text collate "C" not null,
+    request_hash text not null,
+    status integer,
+    body text,
+    expires_at timestamptz not null,
+    primary key (owner_uid, key)
+  )`,
+  `create index idempotency_keys_expiry on idempotency_keys (expires_at)`,
 ];
