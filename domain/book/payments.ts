@@ -100,3 +100,19 @@ function applyFailure(payment: Payment, result: Extract<PaymentResult, { kind: '
     endMandate(book, reason);
   }
 }
+
+export function settleByOperator(
+  payment: Payment,
+  result: 'succeeded' | 'failed',
+  note: string,
+): void {
+  const { book, debit, attempt } = payment;
+  attempt.state = 'pending';
+  applyResult(
+    payment,
+    result === 'succeeded'
+      ? { kind: 'succeeded', paymentRef: null, amountPaise: debit.amountPaise }
+      : { kind: 'failed', paymentRef: null, reason: 'other', detail: note },
+    book.now,
+  );
+}

@@ -49,5 +49,5 @@ export async function updateRows<Row extends { id: string }>(
   await sql`
     update ${sql.table(table)} as stored set ${sql.raw(assignments.join(', '))}
     from ${recordSet(table, ['id', ...keys], rows)} as fresh
-    where stored.id = fresh.id and stored.id = any(${rows.map((row) => row.id)})`.execute(db);
+    where stored.id = fresh.id`.execute(db);
 }

@@ -1,0 +1,14 @@
+import { skipByHand } from '../../../domain/book/skips';
+import { changeDebit } from '../change-books';
+import type { Context } from '../context';
+
+/** The customer paid by cash, cheque or transfer, so the debit must never be charged. */
+export function markPaidOutside(
+  context: Context,
+  businessId: string,
+  debitId: string,
+): Promise<void> {
+  return changeDebit(context, businessId, debitId, (book, debit) =>
+    skipByHand(book, debit, 'paid_outside'),
+  );
+}

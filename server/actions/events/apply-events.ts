@@ -1,0 +1,75 @@
+import { applyMandateEvent } from '../../../domain/book/approvals';
+import { raiseCase } from '../../../domain/book/moves';
+import { applyResult } from '../../../domain/book/payments';
+import { lockMandates } from '../../db/books/locks';
+import type { Database } from '../../db/database';
+import type { ProviderEventRow } from '../../db/tables';
+import { changeLockedBooks, type OpenBooks } from '../change-books';
+import type { Context } from '../context';
+import { applyVerdict } from './apply-verdict';
+import { findSubjects, isAboutMandate, isAboutPayment, type Subject } from './find-subjects';
+
+export interface Applied {
+  /** Events whose record is not known yet. */
+  waiting: ProviderEventRow[];
+  /** References that these events made known, for `wakeWaitingEvents` after the commit. */
+  learnt: string[];
+}
+
+export async function applyEvents(
+  context: Context,
+  trx: Database,
+  rows: readonly ProviderEventRow[],
+): Promise<Applied> {
+  const applied: Applied = { waiting: [], learnt: [] };
+  const subjects = await findSubjects(
+    trx,
+    rows.map((row) => row.payload.event),
+  );
+  const matched: { row: ProviderEventRow; subject: Subject }[] = [];
+
+  for (const row of rows) {
+    const { event } = row.payload;
+    if (event.kind === 'ignored') continue;
+    const subject = subjects.get(row.providerRef);
+    if (subject) matched.push({ row, subject });
+    else if (event.kind !== 'kyc' || !(await applyVerdict(trx, row.rail, event)))
+      applied.waiting.push(row);
+  }
+  if (matched.length === 0) return applied;
+
+  const keys = matched.map(({ subject }) => subject);
+  await lockMandates(
+    trx,
+    keys.map((key) => key.mandateId),
+  );
+  await changeLockedBooks(context, trx, keys, (open) => {
+    for (const { row, subject } of matched) {
+      const { event } = row.payload;
+      if (!applyToBook(open, subject, row)) applied.waiting.push(row);
+      else if (event.kind === 'approved' || event.kind === 'payer_finished') {
+        applied.learnt.push(event.token, event.mandateRef ?? event.token);
+      }
+    }
+  });
+  return applied;
+}
+
+function applyToBook(open: OpenBooks, subject: Subject, row: ProviderEventRow): boolean {
+  const { event } = row.payload;
+  const book = open.book(subject.mandateId);
+  const { rail, providerAccount } = book.mandate;
+  if (row.rail !== rail || (event.account ?? providerAccount) !== providerAccount) return false;
+  if (isAboutMandate(event)) return applyMandateEvent(book, event, new Date(event.at));
+
+  const attempt = book.attempts.find(({ id }) => id === subject.attemptId);
+  if (!attempt || !isAboutPayment(event)) return false;
+  if (event.kind === 'chargeback') raiseCase(book, 'chargeback', attempt, event.detail);
+  else
+    applyResult(
+      { ...open.debit(subject.mandateId, attempt.debitId), attempt },
+      event,
+      new Date(event.at),
+    );
+  return true;
+}

@@ -1,0 +1,80 @@
+import { sql } from 'kysely';
+import type { MandateEvent, PaymentEvent, RailEvent } from '../../../domain/rail-events';
+import type { Database } from '../../db/database';
+
+export interface Subject {
+  mandateId: string;
+  debitId?: string;
+  attemptId?: string;
+}
+
+export const isAboutPayment = (event: RailEvent): event is RailEvent & PaymentEvent =>
+  'attemptRef' in event;
+export const isAboutMandate = (event: RailEvent): event is RailEvent & MandateEvent =>
+  'mandateRef' in event;
+
+/** The name by which an event finds its record: ours where it has one, or else the provider's. */
+export function refOf(event: RailEvent): string | null {
+  if (isAboutPayment(event)) return event.attemptRef ?? event.paymentRef;
+  if (isAboutMandate(event)) return event.mandateRef ?? event.token;
+  return event.account;
+}
+
+type Found = Subject & { ref: string };
+
+async function attemptsBy(
+  db: Database,
+  column: 'id' | 'paymentRef',
+  refs: string[],
+): Promise<Found[]> {
+  if (refs.length === 0) return [];
+  const { rows } = await sql<Found>`
+    select ${sql.ref(column)} as ref, id as attempt_id, debit_id,
+      (select mandate_id from debits where id = debit_id) as mandate_id
+    from attempts where ${sql.ref(column)} = any(${refs})`.execute(db);
+  return rows;
+}
+
+async function mandatesBy(
+  db: Database,
+  column: 'providerMandateRef' | 'token',
+  refs: string[],
+): Promise<Found[]> {
+  if (refs.length === 0) return [];
+  const { rows } = await sql<Found>`
+    select ${sql.ref(column)} as ref, id as mandate_id
+    from mandates where ${sql.ref(column)} = any(${refs})`.execute(db);
+  return rows;
+}
+
+/** The records that the events are about, by `refOf`. */
+export async function findSubjects(
+  db: Database,
+  events: RailEvent[],
+): Promise<Map<string | null, Subject>> {
+  const payments = events.filter(isAboutPayment);
+  const mandates = events.filter(isAboutMandate);
+  const found = [
+    ...(await attemptsBy(
+      db,
+      'id',
+      payments.flatMap((event) => event.attemptRef ?? []),
+    )),
+    ...(await attemptsBy(
+      db,
+      'paymentRef',
+      payments.flatMap((event) => (event.attemptRef ? [] : (event.paymentRef ?? []))),
+    )),
+    ...(await mandatesBy(
+      db,
+      'providerMandateRef',
+      mandates.flatMap((event) => event.mandateRef ?? []),
+    )),
+    ...(await mandatesBy(
+      db,
+      'token',
+      mandates.flatMap((event) => (event.mandateRef ? [] : (event.token ?? []))),
+    )),
+  ];
+  return new Map(found.map((subject) => [subject.ref, subject]));
+}

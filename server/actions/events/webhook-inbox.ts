@@ -1,0 +1,23 @@
+import type { Webhook } from '../../providers/rail';
+import { batched } from '../batching';
+import type { Context } from '../context';
+import { type RailsEvent, receiveEvents } from './receive-events';
+
+export type WebhookInbox = (
+  webhook: Webhook,
+) => Promise<'accepted' | 'bad_signature' | 'malformed' | 'unknown_endpoint'>;
+
+/** Answers `accepted` only once the webhook's events are committed. */
+export function createWebhookInbox(context: Context): WebhookInbox {
+  const receive = batched<RailsEvent>((events) => receiveEvents(context, events));
+  const rails = Object.values(context.providers.rails);
+
+  return async (webhook) => {
+    const rail = rails.find(({ webhookEndpoints }) => webhookEndpoints.includes(webhook.endpoint));
+    if (!rail) return 'unknown_endpoint';
+    const events = rail.readWebhook(webhook);
+    if (!Array.isArray(events)) return events;
+    await Promise.all(events.map((event) => receive({ ...event, rail: rail.name })));
+    return 'accepted';
+  };
+}

@@ -1,0 +1,47 @@
+import { periodCount, validUntil } from '../../../domain/schedule';
+import type { MandateRequest } from '../../../domain/schemas/requests';
+import type { Context } from '../context';
+import { checkMandate } from './check-mandate';
+
+/** Does nothing if `id` exists, so that a request repeated after a crash makes one draft. */
+export async function createMandate(
+  context: Context,
+  businessId: string,
+  request: MandateRequest,
+  id: string,
+): Promise<void> {
+  await context.db.transaction().execute(async (trx) => {
+    if (await trx.selectFrom('mandates').select('id').where('id', '=', id).executeTakeFirst())
+      return;
+    await checkMandate(context, trx, { ...request, businessId });
+
+    const now = context.clock.now();
+    await trx
+      .insertInto('mandates')
+      .values({
+        ...request,
+        id,
+        businessId,
+        periodCount: periodCount(request),
+        validUntil: validUntil(request),
+        status: 'draft',
+        providerDetails: {},
+        awaitingBank: false,
+        noticesSent: 0,
+        lastDebitPaid: false,
+        dismissed: false,
+        createdAt: now,
+        updatedAt: now,
+      })
+      .execute();
+    await trx
+      .insertInto('history')
+      .values({ mandateId: id, toStatus: 'draft', cause: 'created', at: now })
+      .execute();
+    await trx
+      .updateTable('customers')
+      .set({ lastUsedAt: now })
+      .where('id', '=', request.customerId)
+      .execute();
+  });
+}

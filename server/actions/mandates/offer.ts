@@ -1,0 +1,28 @@
+import type { Book } from '../../../domain/book/book';
+import type { MandateOffer, Payer } from '../../providers/rail';
+import type { Context } from '../context';
+
+export interface SentTerms {
+  account: string;
+  payer: Payer;
+  approveBy: Date;
+  approvalToken: string;
+}
+
+export function offerOf(
+  context: Context,
+  { mandate, business }: Book,
+  sent: SentTerms,
+): MandateOffer {
+  return {
+    mandateId: mandate.id,
+    account: sent.account,
+    businessName: business.name,
+    payer: sent.payer,
+    maxAmountPaise: mandate.amountPaise,
+    validUntil: mandate.validUntil,
+    approveBy: sent.approveBy,
+    requestId: context.newId(),
+    returnUrl: `${context.publicUrl}/a/${sent.approvalToken}`,
+  };
+}

@@ -1,0 +1,13 @@
+import { moveMandate } from '../../../domain/book/moves';
+import { changeMandate } from '../change-books';
+import type { Context } from '../context';
+
+export function resumeMandate(
+  context: Context,
+  businessId: string,
+  mandateId: string,
+): Promise<void> {
+  return changeMandate(context, businessId, mandateId, (book) =>
+    moveMandate(book, 'resume', 'resumed'),
+  );
+}

@@ -1,0 +1,91 @@
+import { APPROVAL_WINDOW_MS, watchApproval } from '../../../domain/book/approval-deadline';
+import type { Book } from '../../../domain/book/book';
+import { addDebit } from '../../../domain/book/debits';
+import { moveMandate, statusAfter } from '../../../domain/book/moves';
+import { later } from '../../../domain/calendar';
+import { Refusal } from '../../../domain/problems';
+import { debitDates } from '../../../domain/schedule';
+import type { Registration } from '../../providers/rail';
+import { changeMandate } from '../change-books';
+import type { Context } from '../context';
+import { wakeWaitingEvents } from '../events/wake-waiting-events';
+import { availableRail, valueOrFailure } from '../provider-failure';
+import { checkMandate } from './check-mandate';
+import { offerOf, type SentTerms } from './offer';
+
+export async function sendMandate(
+  context: Context,
+  businessId: string,
+  mandateId: string,
+): Promise<void> {
+  const { rail, sent, offer } = await changeMandate(
+    context,
+    businessId,
+    mandateId,
+    async (book, trx) => {
+      statusAfter(book, 'send');
+      const terms: SentTerms = {
+        ...(await checkMandate(context, trx, book.mandate)),
+        approveBy: later(book.now, APPROVAL_WINDOW_MS),
+        approvalToken: context.newId() + context.newId(),
+      };
+      return {
+        rail: availableRail(context, book.mandate.rail),
+        sent: terms,
+        offer: offerOf(context, book, terms),
+      };
+    },
+  );
+
+  const registration = valueOrFailure(await rail.register(offer));
+
+  try {
+    // No lock was held during the call, so everything is checked again.
+    await changeMandate(context, businessId, mandateId, async (book, trx) => {
+      moveMandate(book, 'send', 'sent');
+      await checkMandate(context, trx, book.mandate);
+      keepRegistration(context, book, sent, registration);
+      watchApproval(book, { polled: rail.pollApproval !== undefined });
+    });
+  } catch (error) {
+    if (error instanceof Refusal && registration.link) {
+      await changeMandate(context, businessId, mandateId, (book) =>
+        withdraw(book, sent, registration),
+      );
+    }
+    throw error;
+  }
+  await wakeWaitingEvents(context, [registration.mandateRef]);
+}
+
+function keepRegistration(
+  context: Context,
+  book: Book,
+  sent: SentTerms,
+  registration: Registration,
+): void {
+  const { mandate } = book;
+  mandate.payer = sent.payer;
+  mandate.providerAccount = sent.account;
+  mandate.approveBy = sent.approveBy;
+  mandate.approvalToken = registration.link ? null : sent.approvalToken;
+  mandate.providerMandateRef = registration.mandateRef;
+  mandate.providerLink = registration.link;
+  mandate.providerDetails = registration.details;
+  debitDates(mandate).forEach((scheduledDate, index) => {
+    const { amountPaise } = mandate;
+    addDebit(book, { id: context.newId(), sequenceNo: index + 1, scheduledDate, amountPaise });
+  });
+}
+
+/** The mandate was sent by another request, or cancelled, while this link was being made. */
+function withdraw(
+  { mandate, cancellations }: Book,
+  sent: SentTerms,
+  registration: Registration,
+): void {
+  const { mandateRef, details } = registration;
+  if (mandate.status === 'draft' || mandate.providerMandateRef === mandateRef) return;
+  const { id: mandateId, rail } = mandate;
+  cancellations.push({ mandateId, rail, account: sent.account, mandateRef, token: null, details });
+}

@@ -1,0 +1,36 @@
+import type { Selectable } from 'kysely';
+import { backOff } from '../../domain/book/timing';
+import { HOUR_MS } from '../../domain/calendar';
+import type { Context } from '../actions/context';
+import { saveCases } from '../db/books/shelf';
+import type { CancellationRow } from '../db/tables';
+
+const LONGEST_WAIT_MS = 12 * HOUR_MS;
+/** With the waits doubling from a minute, this is about a day and a half. */
+const RAISE_AT_SETBACKS = 12;
+
+/** Ends a registration or token at the provider, trying until it lands. */
+export async function cancelAtProvider(
+  context: Context,
+  row: Selectable<CancellationRow>,
+): Promise<void> {
+  const { db } = context;
+  const outcome = await context.providers.rails[row.rail]?.cancel(row);
+  if (outcome?.kind === 'ok') {
+    await db.deleteFrom('cancellations').where('id', '=', row.id).execute();
+    return;
+  }
+
+  const now = context.clock.now();
+  const setbacks = row.setbacks + 1;
+  if (setbacks === RAISE_AT_SETBACKS) {
+    const detail = `${row.mandateRef} is not cancelled yet: ${outcome?.detail ?? 'its rail has no keys'}`;
+    const about = { subject: String(row.id), mandateId: row.mandateId, debitId: null };
+    await saveCases(db, [{ kind: 'cancellation_stuck', ...about, detail, raisedAt: now }]);
+  }
+  await db
+    .updateTable('cancellations')
+    .set({ setbacks, dueAt: backOff(now, setbacks, LONGEST_WAIT_MS) })
+    .where('id', '=', row.id)
+    .execute();
+}

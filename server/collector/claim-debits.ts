@@ -1,0 +1,71 @@
+import { backOff } from '../../domain/book/timing';
+import { isolating } from '../actions/batching';
+import { changeBooks, changeLockedBooks, type OpenBooks } from '../actions/change-books';
+import type { Context } from '../actions/context';
+import { type DueDebit, lockDueDebits, postponeBrokenDebit, type Turn } from '../db/books/due-work';
+import type { DebitJob } from './debit-jobs';
+import { isDue, nextDebitJob } from './next-debit-job';
+
+export interface ClaimedDebits {
+  jobs: DebitJob[];
+  /** How many due debits were taken a step on, with or without a call. */
+  handled: number;
+  /** Where the next claim should go on from, so that businesses take turns. */
+  nextTurn: Turn | null;
+}
+
+export function stepDebits(
+  context: Context,
+  open: OpenBooks,
+  due: readonly DueDebit[],
+): DebitJob[] {
+  return due.flatMap(({ mandateId, debitId }) => {
+    const { book, debit } = open.debit(mandateId, debitId);
+    // Another worker may have dealt with it between our seeing it and our getting the lock.
+    return (isDue(book, debit) && nextDebitJob(context, book, debit)) || [];
+  });
+}
+
+/** Commits the next step of up to `limit` due debits. No provider has been called when it returns. */
+export async function claimDebits(
+  context: Context,
+  limit: number,
+  turn: Turn | null = null,
+): Promise<ClaimedDebits> {
+  let due: DueDebit[] = [];
+  let jobs: DebitJob[] = [];
+  try {
+    jobs = await context.db.transaction().execute(async (trx) => {
+      due = await lockDueDebits(trx, context.clock.now(), limit, turn);
+      if (due.length === 0) return [];
+      return changeLockedBooks(context, trx, due, (open) => stepDebits(context, open, due));
+    });
+  } catch (error) {
+    if (due.length === 0) throw error;
+    jobs = await claimAroundBrokenDebits(context, due);
+  }
+  return {
+    jobs,
+    handled: due.length,
+    nextTurn: due.length === limit ? (due.at(-1) ?? null) : null,
+  };
+}
+
+async function claimAroundBrokenDebits(context: Context, due: DueDebit[]): Promise<DebitJob[]> {
+  const jobs: DebitJob[] = [];
+  await isolating(
+    due,
+    async (some) => {
+      jobs.push(...(await changeBooks(context, some, (open) => stepDebits(context, open, some))));
+    },
+    async ({ debitId }, error) => {
+      context.log.error(
+        { err: error, debitId },
+        'Could not take a debit on; trying it again later',
+      );
+      const now = context.clock.now();
+      await postponeBrokenDebit(context.db, debitId, now, backOff(now, Infinity));
+    },
+  );
+  return jobs;
+}

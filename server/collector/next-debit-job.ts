@@ -1,0 +1,116 @@
+import { attemptInFlight, attemptRef } from '../../domain/book/attempts';
+import type { Attempt, Book, DebitState } from '../../domain/book/book';
+import { followUp, startAttempt } from '../../domain/book/charges';
+import { mayResend } from '../../domain/book/guard';
+import { numberNotice } from '../../domain/book/notices';
+import { planDebit, postponeDebit } from '../../domain/book/plan';
+import type { Context } from '../actions/context';
+import type { ChargeCall } from '../providers/rail';
+import type { ChargeJob, DebitJob } from './debit-jobs';
+import { leaseEnd, sendingDeadline } from './lease';
+
+/** Takes a due debit one step on, and returns the provider call that the step needs, if any. */
+export function nextDebitJob(context: Context, book: Book, debit: DebitState): DebitJob | null {
+  // Due and still claimed means that the lease ran out: its worker died, perhaps in mid-call.
+  const abandoned = debit.claimed;
+  debit.claimed = false;
+  debit.dueAt = null;
+
+  const inFlight = attemptInFlight(book, debit);
+  if (inFlight) return followUpJob(context, book, debit, inFlight, abandoned);
+
+  planDebit(book, debit);
+  if (!isDue(book, debit)) return null;
+  if (debit.status !== 'notified') return noticeJob(context, book, debit);
+
+  const attempt = startAttempt(book, debit);
+  if (typeof attempt !== 'string') return chargeJob(context, book, debit, attempt, 'charge');
+  context.log.warn({ debitId: debit.id, condition: attempt }, 'The guard held a debit back');
+  postponeDebit(book, debit);
+  return null;
+}
+
+export function isDue({ now }: Book, { dueAt }: DebitState): boolean {
+  return dueAt !== null && dueAt <= now;
+}
+
+function followUpJob(
+  context: Context,
+  book: Book,
+  debit: DebitState,
+  attempt: Attempt,
+  abandoned: boolean,
+): DebitJob | null {
+  if (attempt.state === 'sending') attempt.state = 'unknown';
+  const canLookUp = context.providers.rails[book.mandate.rail]?.lookUp !== undefined;
+  // Without an idempotency key, a call that may only just have left must be given time to show up.
+  const resend = attempt.state === 'unknown' && mayResend(book, debit) && !(canLookUp && abandoned);
+  if (resend || canLookUp)
+    return chargeJob(context, book, debit, attempt, resend ? 'resend' : 'look_up');
+  followUp({ book, debit, attempt }, { canLookUp });
+  return null;
+}
+
+function noticeJob(context: Context, book: Book, debit: DebitState): DebitJob | null {
+  if (!book.business.active || !debit.runDate) {
+    postponeDebit(book, debit);
+    return null;
+  }
+  numberNotice(book, debit);
+  const call = {
+    ...debitCall(context, book, debit, attemptRef(debit)),
+    billingDate: debit.runDate,
+    businessName: book.business.name,
+    language: book.business.language,
+    earlierNoticeRef: debit.noticeRef,
+  };
+  return { ...claim(context, book, debit), kind: 'notice', call };
+}
+
+function chargeJob(
+  context: Context,
+  book: Book,
+  debit: DebitState,
+  attempt: Attempt,
+  kind: ChargeJob['kind'],
+): ChargeJob {
+  if (!debit.noticeRef) throw new Error(`Debit ${debit.id} has an attempt but no notice.`);
+  const call = {
+    ...debitCall(context, book, debit, attempt.id),
+    noticeRef: debit.noticeRef,
+    returnUrl: context.publicUrl,
+  };
+  return { ...claim(context, book, debit), kind, call };
+}
+
+function claim(context: Context, book: Book, debit: DebitState): Omit<DebitJob, 'kind' | 'call'> {
+  debit.claimed = true;
+  debit.dueAt = leaseEnd(context, book.now);
+  return {
+    mandateId: debit.mandateId,
+    debitId: debit.id,
+    rail: book.mandate.rail,
+    leaseEnd: debit.dueAt,
+  };
+}
+
+function debitCall(
+  context: Context,
+  { mandate, now }: Book,
+  debit: DebitState,
+  ref: string,
+): Omit<ChargeCall, 'noticeRef' | 'returnUrl'> {
+  const { providerAccount: account, providerMandateRef: mandateRef, token, payer } = mandate;
+  if (!account || !mandateRef || !token || !payer) {
+    throw new Error(`Mandate ${mandate.id} has a due debit but no registration.`);
+  }
+  return {
+    mandate: { account, mandateRef, token, details: mandate.providerDetails },
+    payer,
+    debitId: debit.id,
+    attemptRef: ref,
+    noticeNo: debit.noticeNo ?? 0,
+    amountPaise: debit.amountPaise,
+    sendBy: sendingDeadline(context, now),
+  };
+}

@@ -1,0 +1,93 @@
+import { awaitsResult } from '../../domain/book/attempts';
+import type { Book, DebitState } from '../../domain/book/book';
+import { followUp, unsendAttempt } from '../../domain/book/charges';
+import { failDebit } from '../../domain/book/debits';
+import { acceptNotice, awaitsNotice } from '../../domain/book/notices';
+import { applyResult, keepPaymentRef } from '../../domain/book/payments';
+import { planDebit, postponeDebit } from '../../domain/book/plan';
+import { isolating } from '../actions/batching';
+import { changeBooks } from '../actions/change-books';
+import type { Context } from '../actions/context';
+import type { ChargeReport, DebitReport, NoticeReport } from './debit-jobs';
+
+/** Saves what the provider said. A report that cannot be saved is made good when its lease ends. */
+export function recordReports(context: Context, reports: readonly DebitReport[]): Promise<void> {
+  return isolating(
+    reports,
+    (some) =>
+      changeBooks(context, some, (open) => {
+        for (const report of some) {
+          const { book, debit } = open.debit(report.mandateId, report.debitId);
+          // A webhook, the merchant or another worker may have moved the debit on meanwhile.
+          const stillOurs = debit.claimed && debit.dueAt?.getTime() === report.leaseEnd.getTime();
+          if (stillOurs) debit.claimed = false;
+          if (report.kind === 'notice') recordNotice(book, debit, report, stillOurs);
+          else recordCharge(context, book, debit, report, stillOurs);
+        }
+      }),
+    ({ debitId }, error) =>
+      context.log.error({ err: error, debitId }, "Could not save a provider's answer"),
+  );
+}
+
+function recordNotice(
+  book: Book,
+  debit: DebitState,
+  report: NoticeReport,
+  stillOurs: boolean,
+): void {
+  const { call, outcome } = report;
+  const awaited = awaitsNotice(debit, call.noticeNo);
+  if (awaited && outcome.kind === 'ok') {
+    acceptNotice(book, debit, {
+      ref: outcome.value,
+      billingDate: call.billingDate,
+      amountPaise: call.amountPaise,
+    });
+    planDebit(book, debit);
+  } else if (!stillOurs) {
+    return;
+  } else if (!awaited) {
+    planDebit(book, debit);
+  } else if (outcome.kind === 'refused') {
+    failDebit(book, debit, 'notice_refused', outcome.detail);
+  } else {
+    postponeDebit(book, debit);
+  }
+}
+
+function recordCharge(
+  context: Context,
+  book: Book,
+  debit: DebitState,
+  { call, outcome, rail }: ChargeReport,
+  stillOurs: boolean,
+): void {
+  const attempt = book.attempts.find(({ id }) => id === call.attemptRef);
+  if (!attempt) return;
+  const payment = { book, debit, attempt };
+  // Once any call for the attempt was in doubt, only the payment's own result closes it.
+  const onlyCall = attempt.state === 'sending' && stillOurs;
+
+  if (outcome.kind === 'succeeded' || outcome.kind === 'failed') {
+    applyResult(payment, outcome, book.now);
+  } else if (outcome.kind === 'pending') {
+    keepPaymentRef(payment, outcome.paymentRef);
+    if (awaitsResult(attempt)) attempt.state = 'pending';
+  } else if (onlyCall && outcome.kind === 'refused') {
+    applyResult(
+      payment,
+      { kind: 'failed', paymentRef: null, reason: 'other', detail: outcome.detail },
+      book.now,
+    );
+  } else if (onlyCall && outcome.kind === 'never_sent') {
+    unsendAttempt(payment);
+    return postponeDebit(book, debit);
+  } else if (onlyCall) {
+    attempt.state = 'unknown';
+  }
+
+  if (stillOurs && awaitsResult(attempt)) {
+    followUp(payment, { canLookUp: context.providers.rails[rail]?.lookUp !== undefined });
+  }
+}

@@ -1,0 +1,66 @@
+import { sql } from 'kysely';
+import type { RaisedCase } from '../../domain/book/book';
+import { DAY_MS, later } from '../../domain/calendar';
+import { isolating } from '../actions/batching';
+import type { Context } from '../actions/context';
+import { applyEvents } from '../actions/events/apply-events';
+import { wakeWaitingEvents } from '../actions/events/wake-waiting-events';
+import { updateRows } from '../db/books/bulk';
+import { saveCases } from '../db/books/shelf';
+import type { ProviderEventRow } from '../db/tables';
+
+const SHORTEST_WAIT_MS = 5000;
+/** After this an event is raised and looked at again only when its reference becomes known. */
+const GIVE_UP_AFTER_MS = DAY_MS;
+
+/** Each wait is as long as the event has waited so far. */
+function nextLook({ receivedAt }: ProviderEventRow, now: Date): Date | null {
+  const ageMs = now.getTime() - receivedAt.getTime();
+  return ageMs >= GIVE_UP_AFTER_MS ? null : later(now, Math.max(SHORTEST_WAIT_MS, ageMs));
+}
+
+function unmatchedCase(row: ProviderEventRow, now: Date): RaisedCase {
+  const detail = `A ${row.type} event names ${row.providerRef}, which matches none of our records.`;
+  return {
+    kind: 'unmatched_event',
+    subject: row.id,
+    mandateId: null,
+    debitId: null,
+    detail,
+    raisedAt: now,
+  };
+}
+
+/** Applies stored events that arrived ahead of their records, or could not be applied at first. */
+export async function replayEvents(
+  context: Context,
+  leased: readonly ProviderEventRow[],
+): Promise<void> {
+  await isolating(
+    leased.map(({ id }) => id),
+    async (ids) => {
+      const learnt = await context.db.transaction().execute(async (trx) => {
+        const now = context.clock.now();
+        const { rows } = await sql<ProviderEventRow>`
+          select * from provider_events where id = any(${ids}) and not processed
+          order by received_at, id for no key update`.execute(trx);
+        const applied = await applyEvents(context, trx, rows);
+
+        for (const row of rows) {
+          row.processed = !applied.waiting.includes(row);
+          row.dueAt = row.processed ? null : nextLook(row, now);
+        }
+        await updateRows(trx, 'providerEvents', ['processed', 'dueAt'], rows);
+        const givenUp = applied.waiting.filter((row) => row.dueAt === null);
+        await saveCases(
+          trx,
+          givenUp.map((row) => unmatchedCase(row, now)),
+        );
+        return applied.learnt;
+      });
+      await wakeWaitingEvents(context, learnt);
+    },
+    (eventId, error) =>
+      context.log.error({ err: error, eventId }, 'Could not apply a stored event'),
+  );
+}
