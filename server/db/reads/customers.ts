@@ -3,7 +3,7 @@ import type { CustomerQuery } from '../../../domain/schemas/queries';
 import type { Balance, Customer, CustomerDetail, Page } from '../../../domain/schemas/records';
 import { loadMandatesOf } from './mandates';
 import { allOf, BY_ID, found, type Listing, readPage } from './paging';
-import { customerMatches, folded } from './search';
+import { customerSearch, folded } from './search';
 import type { View } from './view';
 
 const activeMandates = sql<number>`(
@@ -46,10 +46,10 @@ const ORDERS: Record<'name' | 'recent', Omit<Listing, 'sources'>> = {
   recent: { keys: [[sql`last_used_at`, 'timestamptz'], BY_ID], descending: true },
 };
 
-export function listCustomers(view: View, query: CustomerQuery): Promise<Page<Customer>> {
+export async function listCustomers(view: View, query: CustomerQuery): Promise<Page<Customer>> {
   const source = allOf(
     sql`customers where business_id = ${view.businessId} and deleted_at is null`,
-    query.q && customerMatches(query.q),
+    query.q && (await customerSearch(view, query.q)),
   );
   const listing = { sources: [source], ...ORDERS[query.sort ?? 'name'] };
   return readPage(view.db, listing, query, (ids) => loadCustomers(view, ids));

@@ -4,7 +4,7 @@ import type { MandateQuery } from '../../../domain/schemas/queries';
 import type { Mandate, Page } from '../../../domain/schemas/records';
 import { balanceOf, carriedOver, debitSums, owedOn, successorOf } from './dues';
 import { allOf, BY_ID, found, type Listing, readPage, type Sql } from './paging';
-import { customerMatches, textMatches } from './search';
+import { mandateSearch } from './search';
 import type { View } from './view';
 
 const COLUMNS = [
@@ -134,16 +134,14 @@ const SOONEST_THEN_NEWEST: Listing['keys'] = [
   BY_ID,
 ];
 
-export function listMandates(view: View, query: MandateQuery): Promise<Page<Mandate>> {
+export async function listMandates(view: View, query: MandateQuery): Promise<Page<Mandate>> {
   const { status, purpose, customerId, q } = query;
   const source = allOf(
     sql`mandates where business_id = ${view.businessId}`,
     status && sql`status = ${status}`,
     purpose && sql`purpose = ${purpose}`,
     customerId && sql`customer_id = ${customerId}`,
-    q &&
-      sql`(${textMatches('label', q)} or customer_id in (
-        select id from customers where business_id = ${view.businessId} and ${customerMatches(q)}))`,
+    q && (await mandateSearch(view, q)),
   );
   const listing = { sources: [source], keys: SOONEST_THEN_NEWEST };
   return readPage(view.db, listing, query, (ids) => loadMandates(view, ids));
