@@ -1,8 +1,7 @@
 import { Readable } from 'node:stream';
 import { stringify } from 'csv-stringify/sync';
 import { sql } from 'kysely';
-import { type Day, dayOf, endOfDay, monthOf, startOfDay } from '../../../domain/calendar';
-import { Refusal } from '../../../domain/problems';
+import { endOfDay, startOfDay } from '../../../domain/calendar';
 import type { Page } from '../../../domain/schemas/records';
 import type { Language } from '../../../domain/vocabulary';
 import { type DebitRow, readDebitRows } from './debit-records';
@@ -51,14 +50,6 @@ async function* chunks(view: View, period: Period, language: Language): AsyncGen
   }
 }
 
-/** Each end defaults to that of the current month. */
-export function streamStatement(
-  view: View,
-  { from, to }: { from?: Day | null; to?: Day | null },
-  language: Language,
-): Readable {
-  const month = monthOf(dayOf(view.now));
-  const period = { from: from ?? month.from, to: to ?? month.to };
-  if (period.from > period.to) throw new Refusal('end_before_start', 'to');
+export function streamStatement(view: View, period: Period, language: Language): Readable {
   return Readable.from(chunks(view, period, language), { objectMode: false });
 }
