@@ -88,7 +88,9 @@ export function createAdyenRail(settings: AdyenSettings, gateway: Gateway, now: 
 
     async notify(call) {
       const request = noticeRequest(call);
-      const options: CallOptions = { idempotencyKey: request.reference, sendBy: call.sendBy };
+      // With the date in the key, the answer for one date can never pass for another's notice.
+      const idempotencyKey = `${request.reference}-${call.billingDate}`;
+      const options: CallOptions = { idempotencyKey, sendBy: call.sendBy };
       const sent = await notices((api) => api.notifyShopper(request, options));
       if (sent.kind !== 'ok') return sent;
       const { resultCode, shopperNotificationReference: noticeRef, message } = sent.value;

@@ -4,7 +4,7 @@ import { providerId } from '../json';
 import type { SendNotice } from '../msg91/sms';
 import type { ChargeCall, NoticeCall, Outcome, PaymentState, Rail, Setback } from '../rail';
 import type { Api } from './api';
-import { listOf, Order, Payment, stateOf } from './entities';
+import { failureReason, listOf, Order, Payment, stateOf } from './entities';
 
 // Razorpay has no idempotency key. Each debit has one order, which can be paid only once, and a
 // notice records how many payments that order had seen: any more than that are this attempt's.
@@ -79,7 +79,7 @@ async function lookUp(
   return { kind: 'unknown', detail: `The order is ${status}, but its payment is not listed` };
 }
 
-async function charge(api: Api, call: ChargeCall): Promise<PaymentState | Setback> {
+async function charge(api: Api, call: ChargeCall, at: Date): Promise<PaymentState | Setback> {
   const { account, token, details } = call.mandate;
   const sent = await api({
     method: 'POST',
@@ -108,13 +108,16 @@ async function charge(api: Api, call: ChargeCall): Promise<PaymentState | Setbac
   if (found.kind === 'succeeded') return found;
   const inDoubt = { kind: 'unknown', detail: sent.detail } as const;
   if (ALREADY_PAID.test(sent.detail)) return inDoubt;
-  if (found.kind === 'absent') return sent;
-  return found.kind === 'failed' || found.kind === 'pending' ? found : inDoubt;
+  if (found.kind === 'failed' || found.kind === 'pending') return found;
+  if (found.kind !== 'absent') return inDoubt;
+  const reason = failureReason(sent.detail.split(':')[0], at.getTime(), details.confirmedAt);
+  return reason ? { kind: 'failed', paymentRef: null, reason, detail: sent.detail } : sent;
 }
 
 export function createDebits(
   api: Api,
   sendNotice: SendNotice,
+  now: () => Date,
 ): Pick<Rail, 'notify' | 'charge' | 'lookUp'> {
   return {
     async notify(call) {
@@ -129,7 +132,7 @@ export function createDebits(
       const sent = await sendNotice(call);
       return sent.kind === 'ok' ? ok(noticeRefOf(order.value)) : sent;
     },
-    charge: (call) => charge(api, call),
+    charge: (call) => charge(api, call, now()),
     lookUp: (call) => lookUp(api, call),
   };
 }

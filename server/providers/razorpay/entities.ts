@@ -67,10 +67,15 @@ const REASONS = new Map<string, FailureReason>([
   ['incorrect_ifsc', 'account_closed'],
 ]);
 
-function failureReason({ error_reason, created_at, notes }: Payment): FailureReason {
-  if (error_reason !== 'mandate_not_active') return REASONS.get(error_reason ?? '') ?? 'other';
+/** Undefined for a reason that we have no word for. */
+export function failureReason(
+  reason: string | undefined,
+  debitedAtMs: number,
+  confirmedAt: string | undefined,
+): FailureReason | undefined {
+  if (reason !== 'mandate_not_active') return REASONS.get(reason ?? '');
   // Without either time the comparison is false, which leaves the debit retryable.
-  const isFinal = created_at * 1000 - Date.parse(notes?.confirmed ?? '') > SETTLING_IN_MS;
+  const isFinal = debitedAtMs - Date.parse(confirmedAt ?? '') > SETTLING_IN_MS;
   return isFinal ? 'mandate_inactive' : 'bank_unavailable';
 }
 
@@ -79,11 +84,12 @@ export function stateOf(payment: Payment, status: string = payment.status): Paym
   const paymentRef = payment.id;
   if (status === 'captured') return { kind: 'succeeded', paymentRef, amountPaise: payment.amount };
   if (status !== 'failed') return { kind: 'pending', paymentRef };
-  const text = [payment.error_reason, payment.error_description].filter(Boolean).join(': ');
+  const { error_reason, error_description, created_at, notes } = payment;
+  const text = [error_reason, error_description].filter(Boolean).join(': ');
   return {
     kind: 'failed',
     paymentRef,
-    reason: failureReason(payment),
+    reason: failureReason(error_reason, created_at * 1000, notes?.confirmed) ?? 'other',
     detail: scrub(text || 'Failed'),
   };
 }

@@ -20,7 +20,7 @@ export function createRazorpayRail(
     webhookEndpoints: ['razorpay'],
     onboard: (merchant, progress) => onboard(api, merchant, progress),
     ...createMandates(api, now),
-    ...createDebits(api, sendNotice),
+    ...createDebits(api, sendNotice, now),
     readWebhook: (webhook) => readWebhook(webhook, settings.webhookSecrets, now),
   };
 }

@@ -1,0 +1,110 @@
+import { afterEach, beforeEach, expect, test } from 'vitest';
+import { debitCall, offer, PAYER } from './fixtures';
+import { startRig, valueOf } from './rig';
+
+let rig;
+beforeEach(async () => {
+  rig = await startRig('enach');
+});
+afterEach(() => rig.close());
+
+const kinds = (events) => events.map(({ kind }) => kind);
+const retryOf = ({ debitId, noticeRef }) => ({ debitId, noticeNo: 2, earlierNoticeRef: noticeRef });
+
+async function bounced() {
+  const mandate = await rig.approved();
+  await rig.control.setBehaviour({ debits: 'fail' });
+  const first = await rig.notified(mandate);
+  const { paymentRef } = await rig.rail.charge(first);
+  return { mandate, first, paymentRef };
+}
+
+test('polling follows a slow bank whose token webhooks never come', async () => {
+  await rig.control.setBehaviour({ bankDelayHours: 72, tokenWebhooks: 'withhold' });
+  const mandate = await rig.registered();
+  const poll = async () => kinds(valueOf(await rig.rail.pollApproval(mandate)));
+  expect(await poll()).toEqual([]);
+  expect(kinds(await rig.send('authorised', mandate.mandateRef))).toEqual(['payer_finished']);
+  expect(await poll()).toEqual(['payer_finished']);
+  await rig.wait(4);
+  expect(await rig.news()).toEqual([]);
+  expect(await poll()).toEqual(['payer_finished', 'approved']);
+});
+
+test('polling finds a rejection', async () => {
+  const mandate = await rig.registered();
+  await rig.send('declined', mandate.mandateRef);
+  expect(kinds(valueOf(await rig.rail.pollApproval(mandate)))).toContain('declined');
+});
+
+test('cancelling a link that the payer has just finished deletes its token', async () => {
+  const mandate = await rig.registered();
+  await rig.send('authorised', mandate.mandateRef);
+  valueOf(await rig.rail.cancel(mandate));
+  expect((await rig.control.ledger()).tokens).toMatchObject([{ status: 'cancelled' }]);
+});
+
+test('a payer without an email address is refused before any call', async () => {
+  const terms = offer('acc_1', rig.now(), { payer: { ...PAYER, email: null } });
+  expect(await rig.rail.register(terms)).toEqual({
+    kind: 'refused',
+    detail: expect.stringContaining('email'),
+  });
+  expect(rig.exchanges).toEqual([]);
+});
+
+test('a notice that is tried again keeps to the one order', async () => {
+  const call = debitCall(await rig.approved(), rig.now());
+  await rig.control.setBehaviour({ notices: 'unreachable' });
+  await rig.rail.notify(call);
+  await rig.control.setBehaviour({ notices: 'accept' });
+  valueOf(await rig.rail.notify(call));
+  expect(rig.exchanges.filter(({ request }) => request.url.endsWith('/orders'))).toHaveLength(1);
+});
+
+test("a look-up tells a retry's payment from the bounce before it", async () => {
+  const { mandate, first, paymentRef } = await bounced();
+  const retry = await rig.notified(mandate, retryOf(first));
+  expect(await rig.rail.lookUp(first)).toMatchObject({ kind: 'failed', paymentRef });
+  expect(await rig.rail.lookUp(retry)).toEqual({ kind: 'absent' });
+  await rig.control.setBehaviour({ debits: 'hold' });
+  const held = await rig.rail.charge(retry);
+  expect((await rig.rail.lookUp(retry)).kind).toBe('pending');
+  await rig.send('debit_succeeded', held.paymentRef);
+  expect(await rig.rail.lookUp(retry)).toMatchObject({
+    kind: 'succeeded',
+    paymentRef: held.paymentRef,
+  });
+});
+
+test('no notice goes for an order that is already paid', async () => {
+  const { mandate, first, paymentRef } = await bounced();
+  await rig.send('debit_succeeded', paymentRef);
+  const refusal = await rig.rail.notify(debitCall(mandate, rig.now(), retryOf(first)));
+  expect(refusal).toEqual({ kind: 'refused', detail: expect.stringContaining('already paid') });
+  expect((await rig.control.ledger()).notices).toHaveLength(1);
+});
+
+test('a retry on an order that was paid late ends as that payment', async () => {
+  const { mandate, first, paymentRef } = await bounced();
+  const retry = await rig.notified(mandate, retryOf(first));
+  await rig.send('debit_succeeded', paymentRef);
+  expect(await rig.rail.charge(retry)).toMatchObject({ kind: 'succeeded', paymentRef });
+  expect((await rig.control.ledger()).charges).toHaveLength(1);
+});
+
+test('an inactive mandate can be retried within five days of its confirmation', async () => {
+  await rig.control.setBehaviour({ failureReason: 'mandate_inactive' });
+  const { first } = await bounced();
+  expect(await rig.news()).toMatchObject([{ kind: 'failed', reason: 'bank_unavailable' }]);
+  await rig.wait(10);
+  expect((await rig.rail.lookUp(first)).reason).toBe('bank_unavailable');
+});
+
+test('the sign-in code goes by SMS', async () => {
+  valueOf(await rig.providers.sendSignInCode('9123456789', '012345'));
+  expect(JSON.parse(rig.exchanges[0].request.body)).toMatchObject({
+    mobiles: '919123456789',
+    code: '012345',
+  });
+});

@@ -1,0 +1,48 @@
+import { afterEach, beforeEach, expect, test } from 'vitest';
+import { debitCall, newId } from './fixtures';
+import { startRig, valueOf } from './rig';
+
+let rig;
+beforeEach(async () => {
+  rig = await startRig('upi');
+});
+afterEach(() => rig.close());
+
+test.each(['qr', 'intent'])(
+  'a %s request is short-lived, and its token keeps its type',
+  async (form) => {
+    const { terms, mandateRef, link } = await rig.registered();
+    expect([mandateRef, link]).toEqual([`M${terms.mandateId}`, null]);
+    const request = valueOf(await rig.rail.requestApproval({ ...terms, requestId: newId() }, form));
+    expect(request.uri).toMatch(/^upi:\/\/mandate\?/);
+    expect(request.expiresAt - rig.now()).toBeLessThanOrEqual(5 * 60_000);
+    expect(await rig.send('authorised', mandateRef)).toMatchObject([
+      { details: { upiType: `upi_${form}` } },
+    ]);
+  },
+);
+
+test('a notice sent again is the same notice', async () => {
+  const call = debitCall(await rig.approved(), rig.now());
+  const noticeRef = valueOf(await rig.rail.notify(call));
+  expect(valueOf(await rig.rail.notify(call))).toBe(noticeRef);
+  expect((await rig.control.ledger()).notices).toHaveLength(1);
+});
+
+test("one date's notice does not pass for another's", async () => {
+  const call = debitCall(await rig.approved(), rig.now());
+  valueOf(await rig.rail.notify(call));
+  const keys = () => rig.exchanges.at(-1).request.headers['idempotency-key'];
+  const first = keys();
+  await rig.wait(1);
+  await rig.rail.notify(debitCall(call.mandate, rig.now(), { debitId: call.debitId }));
+  expect(keys()).not.toBe(first);
+});
+
+test.each([1, 998, 999])(
+  'notice number %i has a sequence number that Adyen takes',
+  async (noticeNo) => {
+    const call = await rig.notified(await rig.approved(), { noticeNo });
+    expect((await rig.rail.charge(call)).kind).toBe('pending');
+  },
+);
