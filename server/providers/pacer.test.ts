@@ -1,0 +1,76 @@
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { createPacer } from './pacer';
+
+const START = Date.parse('2027-01-05T01:30:00.123Z');
+beforeEach(() => vi.useFakeTimers({ now: START }));
+afterEach(() => vi.useRealTimers());
+
+const pacerOf = (rate, maxWaitMs = 10_000) =>
+  createPacer({ rate, maxWaitMs, now: () => new Date() });
+const ask = (pacer, count) => {
+  const from = Date.now();
+  const turn = async () => ((await pacer.takeTurn()) ? Date.now() - from : 'no');
+  return Promise.all(Array.from({ length: count }, turn));
+};
+async function waits(pacer, count) {
+  const asked = ask(pacer, count);
+  await vi.runAllTimersAsync();
+  return asked;
+}
+
+test('calls within the rate set no timer', async () => {
+  const pacer = pacerOf(50);
+  for (let second = 0; second < 5; second += 1) {
+    const asked = ask(pacer, 50);
+    expect(vi.getTimerCount()).toBe(0);
+    expect(await asked).toEqual(Array(50).fill(0));
+    vi.advanceTimersByTime(1000);
+  }
+});
+
+test('calls above the rate wait, and those that would wait too long are turned away', async () => {
+  expect(await waits(pacerOf(2, 2000), 7)).toEqual([0, 0, 1000, 1000, 2000, 2000, 'no']);
+});
+
+test('repeated 429s double the wait, and a quiet spell resets it', async () => {
+  const pacer = pacerOf(100);
+  for (const [quietMs, leastMs] of [
+    [0, 1000],
+    [0, 2000],
+    [0, 4000],
+    [120_000, 1000],
+  ]) {
+    vi.advanceTimersByTime(quietMs);
+    pacer.backOff(undefined);
+    pacer.backOff('soon');
+    const [waited] = await waits(pacer, 1);
+    expect(waited).toBeGreaterThan(leastMs);
+    expect(waited).toBeLessThanOrEqual(leastMs * 1.25);
+  }
+});
+
+test.each(['6', new Date(START + 7000).toUTCString()])(
+  'Retry-After: %s is honoured',
+  async (header) => {
+    const pacer = pacerOf(100);
+    pacer.backOff(header);
+    expect((await waits(pacer, 1))[0]).toBeGreaterThanOrEqual(6000);
+  },
+);
+
+test('a call that was already waiting respects a later 429', async () => {
+  const pacer = pacerOf(1);
+  const asked = ask(pacer, 2);
+  pacer.backOff('3600');
+  await vi.runAllTimersAsync();
+  expect((await asked)[1]).toBe('no');
+  vi.advanceTimersByTime(20 * 60_000);
+  expect(await waits(pacer, 1)).toEqual([0]);
+});
+
+test('a clock that is set back stalls nothing', async () => {
+  const pacer = pacerOf(1);
+  await pacer.takeTurn();
+  vi.setSystemTime(START - 3_600_000);
+  expect(await waits(pacer, 1)).toEqual([1000]);
+});
