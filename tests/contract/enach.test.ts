@@ -85,11 +85,20 @@ test('no notice goes for an order that is already paid', async () => {
   expect((await rig.control.ledger()).notices).toHaveLength(1);
 });
 
-test('a retry on an order that was paid late ends as that payment', async () => {
+test('a retry on an order that was paid late takes nothing, and is no failure', async () => {
   const { mandate, first, paymentRef } = await bounced();
   const retry = await rig.notified(mandate, retryOf(first));
   await rig.send('debit_succeeded', paymentRef);
-  expect(await rig.rail.charge(retry)).toMatchObject({ kind: 'succeeded', paymentRef });
+  expect((await rig.rail.charge(retry)).kind).toBe('unknown');
+  expect((await rig.rail.lookUp(retry)).kind).toBe('unknown');
+  expect(await rig.rail.lookUp(first)).toMatchObject({ kind: 'succeeded', paymentRef });
+  expect((await rig.control.ledger()).charges).toHaveLength(1);
+});
+
+test('a charge repeated on its paid order ends as its own payment', async () => {
+  const call = await rig.notified(await rig.approved());
+  const { paymentRef } = await rig.rail.charge(call);
+  expect(await rig.rail.charge(call)).toMatchObject({ kind: 'succeeded', paymentRef });
   expect((await rig.control.ledger()).charges).toHaveLength(1);
 });
 

@@ -22,6 +22,8 @@ const Accepted = z.object({ razorpay_payment_id: providerId });
 
 const ALREADY_PAID = /already.{0,6}paid/i;
 
+const isAlive = ({ status }: Payment): boolean => status !== 'failed';
+
 const readOrder = (api: Api, account: string, orderId: string): Promise<Outcome<Order>> =>
   api({ method: 'GET', path: `/v1/orders/${orderId}`, account, reply: Order });
 
@@ -58,15 +60,15 @@ async function lookUp(
   const listed = await api({ method: 'GET', path, account, reply: Payments });
   if (listed.kind !== 'ok') return stillInDoubt(listed);
 
-  // An earlier attempt's payment can turn good after it was reported failed, so those count too.
   const payments = listed.value.items;
   const own = payments.filter(({ notes }) => notes?.attempt === call.attemptRef);
-  const telling =
-    payments.find(({ status }) => status === 'captured') ??
-    own.find(({ status }) => status !== 'failed');
+  const telling = own.find(({ status }) => status === 'captured') ?? own.find(isAlive);
   if (telling) return stateOf(telling);
-  if (payments.some(({ status }) => status !== 'failed')) {
-    return { kind: 'unknown', detail: 'An earlier payment on this order is not settled' };
+  // An earlier attempt's payment can turn good after it was reported failed. That result is its
+  // own attempt's, and this one must not become retryable meanwhile.
+  const revived = payments.find(isAlive);
+  if (revived) {
+    return { kind: 'unknown', detail: `The order's earlier ${revived.id} is ${revived.status}` };
   }
   if (own[0]) return stateOf(own[0]);
 
