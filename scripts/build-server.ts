@@ -1,0 +1,20 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { build } from 'esbuild';
+
+const outdir = process.argv[2] ?? 'dist';
+
+// Only the chunks: the app's build lives in the same folder.
+await rm(join(outdir, 'server'), { recursive: true, force: true });
+await build({
+  entryPoints: ['server/cli.ts'],
+  outdir,
+  chunkNames: 'server/[name]-[hash]',
+  bundle: true,
+  splitting: true,
+  format: 'esm',
+  platform: 'node',
+  target: 'node20',
+  packages: 'external',
+  logLevel: 'warning',
+});

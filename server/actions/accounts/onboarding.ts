@@ -1,0 +1,64 @@
+import type { RailDetails } from '../../../domain/rail-events';
+import type { RailName } from '../../../domain/vocabulary';
+import type { BusinessRow } from '../../db/account-tables';
+import type { Merchant } from '../../providers/rail';
+import { valueOrFailure } from '../provider-failure';
+import { type AccountContext, keyedHash } from './account-context';
+import { hideInReason } from './hide-in-reason';
+import { takeLease } from './lease';
+
+/** All that is kept of an account number. */
+export function accountTraces(
+  context: AccountContext,
+  ownerUid: string,
+  bankAccount: string,
+): Pick<BusinessRow, 'bankAccountMasked' | 'bankAccountHash'> {
+  return {
+    bankAccountMasked: bankAccount.slice(-4).padStart(bankAccount.length, 'X'),
+    bankAccountHash: keyedHash(context, 'account', ownerUid, bankAccount),
+  };
+}
+
+/** One owner's submissions take turns, so that two at once cannot open two accounts. */
+export async function inOwnersTurn(
+  context: AccountContext,
+  ownerUid: string,
+  submit: () => Promise<void>,
+): Promise<void> {
+  const release = await takeLease(context, `onboarding ${ownerUid}`);
+  try {
+    await submit();
+  } finally {
+    await release();
+  }
+}
+
+/** Returns the merchant's account at the provider, or null where the operator links one by hand. */
+export async function onboard(
+  { db, providers }: AccountContext,
+  { ownerUid, rail }: { ownerUid: string; rail: RailName },
+  merchant: Merchant,
+): Promise<string | null> {
+  const provider = providers.rails[rail];
+  if (!provider?.onboard) return null;
+
+  const earlier = await db
+    .selectFrom('onboardings')
+    .select('progress')
+    .where((where) => where.and({ ownerUid, rail }))
+    .executeTakeFirst();
+  const saved = earlier?.progress ?? {};
+  let progress = saved;
+
+  async function save(details: RailDetails): Promise<void> {
+    progress = { ...progress, ...details };
+    await db
+      .insertInto('onboardings')
+      .values({ ownerUid, rail, progress })
+      .onConflict((conflict) => conflict.columns(['ownerUid', 'rail']).doUpdateSet({ progress }))
+      .execute();
+  }
+
+  const outcome = await provider.onboard(merchant, { saved, save });
+  return valueOrFailure(hideInReason(outcome, merchant.bankAccount));
+}

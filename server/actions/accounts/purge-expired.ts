@@ -1,0 +1,9 @@
+import type { Database } from '../../db/database';
+
+const EXPIRING = ['signInCodes', 'sessions', 'tryCounts', 'leases', 'idempotencyKeys'] as const;
+
+export async function purgeExpired(db: Database): Promise<void> {
+  for (const table of EXPIRING) {
+    await db.deleteFrom(table).where('expiresAt', '<=', new Date()).execute();
+  }
+}

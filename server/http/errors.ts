@@ -1,0 +1,69 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isProblemCode, type ProblemCode, Refusal } from '../../domain/problems';
+import type { ErrorBody } from '../../domain/schemas/records';
+import { TooManyTries } from '../actions/accounts/try-limits';
+import { ProviderFailure } from '../actions/provider-failure';
+
+const STATUSES: Partial<Record<ProblemCode, number>> = {
+  unauthorised: 401,
+  not_found: 404,
+  too_large: 413,
+  too_many_requests: 429,
+  internal_error: 500,
+  provider_refused: 502,
+  provider_unreachable: 502,
+};
+
+// The socket's errors, and PostgreSQL's classes for connections, resources and shutdown.
+const OUTAGE_CODE =
+  /^(?:E(?:CONN\w+|PIPE|TIMEDOUT|\w+UNREACH|NOTFOUND|AI_AGAIN)|(?:08|53|57)\w{3})$/;
+// The driver gives these no code.
+const OUTAGE_MESSAGE =
+  /^Connection terminated|timeout exceeded when trying to connect|not queryable/;
+
+function refusalFor(error: FastifyError): Refusal {
+  if (error instanceof Refusal) return error;
+  const [issue] = error.validation ?? [];
+  if (issue) {
+    // What cannot be an id names no record.
+    if (error.validationContext === 'params') return new Refusal('not_found');
+    const { message = '', instancePath } = issue;
+    const field = instancePath.slice(1).replaceAll('/', '.') || 'body';
+    return new Refusal(isProblemCode(message) ? message : 'invalid_value', field);
+  }
+  const { statusCode = 500 } = error;
+  if (statusCode === 413) return new Refusal('too_large');
+  if ([403, 404, 414].includes(statusCode)) return new Refusal('not_found');
+  if (statusCode >= 500) return new Refusal('internal_error');
+  return new Refusal('malformed_request', error.code === 'FST_ERR_BAD_URL' ? 'url' : 'body');
+}
+
+/** Sets the status and headers that an error calls for, logs it if it is ours, and describes it. */
+export function describeError(error: FastifyError, reply: FastifyReply): ErrorBody {
+  const refusal = refusalFor(error);
+  const { code, message, field } = refusal;
+  const status = STATUSES[code] ?? (field ? 422 : 409);
+  reply.code(status);
+
+  if (status === 500) {
+    reply.log.error({ err: error, route: reply.request.routeOptions.url }, 'A request failed');
+    if (OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message)) reply.code(503);
+  }
+  if (status === 401) reply.header('www-authenticate', 'Bearer');
+  if (refusal instanceof TooManyTries) reply.header('retry-after', refusal.retryAfterSeconds);
+  return {
+    code,
+    message,
+    field,
+    reason: status === 409 ? message : undefined,
+    providerReason: refusal instanceof ProviderFailure ? refusal.providerReason : undefined,
+  };
+}
+
+export function answerError(
+  error: FastifyError,
+  _request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  void reply.type('application/json').send(describeError(error, reply));
+}

@@ -1,0 +1,82 @@
+import type { FastifyError, FastifyRequest } from 'fastify';
+import * as z from 'zod/mini';
+import { MINUTE_MS } from '../../../domain/calendar';
+import { Refusal } from '../../../domain/problems';
+import * as field from '../../../domain/schemas/fields';
+import { type Language, LANGUAGES } from '../../../domain/vocabulary';
+import { countTry, TooManyTries } from '../../actions/accounts/try-limits';
+import type { Context } from '../../actions/context';
+import { requestApproval } from '../../actions/mandates/request-approval';
+import { answers, type Api, type HttpOptions } from '../api';
+import { readTextBodies, textOf } from '../bodies';
+import { answerError, describeError } from '../errors';
+import { PAGE_HEADERS } from './frame';
+import { findOffer, type Offer } from './offer';
+import { noticePage, offerPage, type Tap } from './pages';
+
+/** Each tap is a call to the provider, and anyone who has the link can tap. */
+const TAPS = { most: 10, windowMs: 10 * MINUTE_MS };
+const MAX_FORM_BYTES = 1024;
+
+const params = z.object({ token: field.id });
+
+function chosenLanguage({ query }: FastifyRequest): Language | undefined {
+  return LANGUAGES.find((language) => language === (query as { lang?: unknown }).lang);
+}
+
+/** A phone can open its own UPI app. Anything else shows a code for a phone to scan. */
+function chosenForm({ body, headers }: FastifyRequest): 'qr' | 'intent' {
+  const asked = new URLSearchParams(textOf(body)).get('form');
+  if (asked === 'qr' || asked === 'intent') return asked;
+  return /Android|iPhone|Mobile/.test(headers['user-agent'] ?? '') ? 'intent' : 'qr';
+}
+
+async function tap(
+  context: Context,
+  { mandate }: Offer,
+  form: 'qr' | 'intent',
+): Promise<[status: number, Tap]> {
+  try {
+    await countTry(context.db, { name: `tap on ${mandate.id}`, ...TAPS });
+    const request = await requestApproval(context, mandate.businessId, mandate.id, form);
+    return [200, { request, form }];
+  } catch (error) {
+    if (error instanceof TooManyTries) return [429, { hitch: 'too_many_taps' }];
+    // Should the mandate have just ended, the page finds that out by itself.
+    if (error instanceof Refusal) return [502, { hitch: 'provider_down' }];
+    throw error;
+  }
+}
+
+export function payerRoutes(api: Api, { context, mode }: HttpOptions): void {
+  readTextBodies(api, MAX_FORM_BYTES);
+  api.setErrorHandler((error: FastifyError, request, reply) => {
+    const notice = describeError(error, reply).code === 'not_found' ? 'unknown' : 'broken';
+    return reply.headers(PAGE_HEADERS).send(noticePage(notice, chosenLanguage(request) ?? 'en'));
+  });
+
+  // Only POST asks the provider for anything, because chat apps fetch links to preview them.
+  api.route({
+    method: ['GET', 'POST'],
+    url: '/a/:token',
+    schema: { summary: "The payer's page. POST gets a fresh UPI request", params },
+    async handler(request, reply) {
+      const offer = await findOffer(context, request.params.token);
+      const language = chosenLanguage(request) ?? offer.language;
+      reply.headers(PAGE_HEADERS);
+      if (offer.state !== 'waiting') return noticePage(offer.state, language, offer.businessName);
+
+      const [status, result] =
+        request.method === 'POST' ? await tap(context, offer, chosenForm(request)) : [200];
+      reply.code(status);
+      return offerPage(offer, { language, sandbox: mode === 'sandbox', tap: result });
+    },
+  });
+
+  const response = answers(z.object({ state: z.string() }));
+  api.get(
+    '/a/:token/state',
+    { schema: { summary: 'Whether it still waits', params, response }, errorHandler: answerError },
+    async (request) => ({ state: (await findOffer(context, request.params.token)).state }),
+  );
+}

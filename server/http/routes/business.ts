@@ -1,0 +1,56 @@
+import type { FastifyRequest } from 'fastify';
+import { type Business, business } from '../../../domain/schemas/records';
+import { businessChange, businessRequest, enachRequest } from '../../../domain/schemas/requests';
+import { changeBusiness } from '../../actions/accounts/change-business';
+import { createBusiness } from '../../actions/accounts/create-business';
+import { findBusiness } from '../../actions/accounts/find-business';
+import { turnOnEnach } from '../../actions/accounts/turn-on-enach';
+import type { Context } from '../../actions/context';
+import { answers, type Api, type HttpOptions } from '../api';
+
+const response = answers(business);
+
+async function ownBusiness({ db }: Context, { session }: FastifyRequest): Promise<Business> {
+  const row = await findBusiness(db, session.ownerUid);
+  return { ...row, createdAt: row.createdAt.toISOString() };
+}
+
+function submitter(request: FastifyRequest): { ownerUid: string; isRepeat: boolean; ip: string } {
+  const { session, keyClaim, ip } = request;
+  return { ownerUid: session.ownerUid, isRepeat: keyClaim?.isRepeat ?? false, ip };
+}
+
+export function businessRoutes(api: Api, { context }: HttpOptions): void {
+  api.get('/business', { schema: { summary: 'Read the business', response } }, (request) =>
+    ownBusiness(context, request),
+  );
+
+  api.post(
+    '/business',
+    { schema: { summary: 'Set up the business', body: businessRequest, response } },
+    async (request) => {
+      await createBusiness(context, submitter(request), request.body);
+      return ownBusiness(context, request);
+    },
+  );
+
+  api.put(
+    '/business',
+    { schema: { summary: 'Change the business', body: businessChange, response } },
+    async (request) => {
+      await changeBusiness(context, request.session.ownerUid, request.body);
+      return ownBusiness(context, request);
+    },
+  );
+}
+
+export function enachRoute(api: Api, { context }: HttpOptions): void {
+  api.post(
+    '/business/enach',
+    { schema: { summary: 'Turn on eNACH', body: enachRequest, response } },
+    async (request) => {
+      await turnOnEnach(context, submitter(request), request.body);
+      return ownBusiness(context, request);
+    },
+  );
+}

@@ -1,0 +1,60 @@
+import { debitQuery, pageQuery } from '../../../domain/schemas/queries';
+import { debit, pageOf } from '../../../domain/schemas/records';
+import { collectRequest } from '../../../domain/schemas/requests';
+import { markPaidOutside } from '../../actions/debits/mark-paid-outside';
+import { retryDebit } from '../../actions/debits/retry-debit';
+import { skipDebit } from '../../actions/debits/skip-debit';
+import { collectNow } from '../../actions/mandates/collect-now';
+import { findDebit, listDebits, listMandateDebits, listUpcoming } from '../../db/reads/debits';
+import { answers, type Api, byId, type HttpOptions } from '../api';
+import { newRecordId } from '../idempotency';
+import { viewOf } from './view-of';
+
+const STEPS = [
+  ['retry', retryDebit, 'Book a retry of a failed debit'],
+  ['skip', skipDebit, 'Skip a debit'],
+  ['paid-outside', markPaidOutside, 'Mark a debit as paid in another way'],
+] as const;
+
+export function debitRoutes(api: Api, { context }: HttpOptions): void {
+  const list = { querystring: debitQuery, response: answers(pageOf(debit)) };
+  const one = { params: byId, response: answers(debit) };
+
+  api.get('/debits', { schema: { summary: 'List debits', ...list } }, (request) =>
+    listDebits(viewOf(context, request), request.query),
+  );
+
+  api.get(
+    '/debits/upcoming',
+    { schema: { summary: "List the next seven days' debits", ...list, querystring: pageQuery } },
+    (request) => listUpcoming(viewOf(context, request), request.query),
+  );
+
+  api.get(
+    '/mandates/:id/debits',
+    { schema: { summary: "List a mandate's debits", params: byId, ...list } },
+    (request) => listMandateDebits(viewOf(context, request), request.params.id, request.query),
+  );
+
+  api.post(
+    '/mandates/:id/collect',
+    { schema: { summary: 'Collect on a variable mandate', body: collectRequest, ...one } },
+    async (request) => {
+      const { businessId, params, body } = request;
+      const id = newRecordId(context, request);
+      await collectNow(context, businessId, params.id, body.amountPaise, id);
+      return findDebit(viewOf(context, request), id);
+    },
+  );
+
+  api.get('/debits/:id', { schema: { summary: 'Read a debit', ...one } }, (request) =>
+    findDebit(viewOf(context, request), request.params.id),
+  );
+
+  for (const [step, action, summary] of STEPS) {
+    api.post(`/debits/:id/${step}`, { schema: { summary, ...one } }, async (request) => {
+      await action(context, request.businessId, request.params.id);
+      return findDebit(viewOf(context, request), request.params.id);
+    });
+  }
+}

@@ -1,0 +1,80 @@
+// The sandbox as start-up sees it. The entry file hands it in, and live mode never loads it.
+import { join } from 'node:path';
+import type { FastifyPluginAsync } from 'fastify';
+import type { Clock } from '../actions/context';
+import { lockDirectory } from '../db/directory-lock';
+import type { Transport } from '../providers/transport';
+import type { OnClose } from './parts';
+import type { Settings } from './settings';
+
+interface Address {
+  host: string;
+  port: number;
+  /** Where webhooks go. */
+  publicUrl: string;
+}
+
+interface Work {
+  drain?: () => Promise<void>;
+  survey(): Promise<{ due: number; claimed: number; nextDueAt: Date | null }>;
+}
+
+export interface SimulatorKit<Control = unknown> {
+  listenSandbox(
+    options: Address & { journalDir?: string },
+  ): Promise<{ url: string; control: Control; close(): Promise<void> }>;
+  remoteControl(url: string): Control;
+  sandboxSettings(url: string): Record<string, string>;
+  simulateNetwork(transport: Transport): Transport;
+  sandboxClock(control: Control): Clock;
+  testRoutes(sides: { control: Control; work: Work }): FastifyPluginAsync;
+}
+
+export interface Simulator {
+  env: Record<string, string>;
+  clock: Clock;
+  simulateNetwork(transport: Transport): Transport;
+  testRoutes(work: Work): FastifyPluginAsync;
+}
+
+export async function startSimulator(
+  kit: SimulatorKit,
+  { dataDir, ...address }: Address & Pick<Settings, 'dataDir'>,
+  onClose: OnClose,
+): Promise<{ url: string; control: unknown }> {
+  const journalDir = dataDir && join(dataDir, 'sandbox');
+  try {
+    if (journalDir) onClose(lockDirectory(journalDir));
+  } catch (cause) {
+    const advice = 'Processes share one sandbox through `upi-autopay sandbox` and SANDBOX_URL.';
+    throw new Error(`${(cause as Error).message}\n${advice}`);
+  }
+  const sandbox = await kit.listenSandbox({ ...address, journalDir });
+  onClose(() => sandbox.close());
+  return sandbox;
+}
+
+/** The sandbox at SANDBOX_URL, or else one started in this process. */
+export async function openSimulator(
+  kit: SimulatorKit,
+  {
+    sandboxUrl,
+    dataDir,
+    publicUrl,
+  }: Pick<Settings, 'sandboxUrl' | 'dataDir'> & { publicUrl: string },
+  onClose: OnClose,
+): Promise<Simulator> {
+  const { url, control } = sandboxUrl
+    ? { url: sandboxUrl, control: kit.remoteControl(sandboxUrl) }
+    : await startSimulator(kit, { host: '127.0.0.1', port: 0, publicUrl, dataDir }, onClose);
+  const clock = kit.sandboxClock(control);
+  await clock.sync().catch((cause: Error) => {
+    throw new Error(`SANDBOX_URL: ${cause.message}`);
+  });
+  return {
+    env: kit.sandboxSettings(url),
+    clock,
+    simulateNetwork: kit.simulateNetwork,
+    testRoutes: (work) => kit.testRoutes({ control, work }),
+  };
+}
