@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { retryBar } from '../../../domain/book/retries';
+import { skipBar } from '../../../domain/book/skips';
 import { debitAllows } from '../../../domain/debit-lifecycle';
-import { hasEnded } from '../../../domain/mandate-lifecycle';
 import type { Debit } from '../../../domain/schemas/records';
 import type { DebitStatus } from '../../../domain/vocabulary';
 import { carriedOver } from './dues';
@@ -19,6 +19,8 @@ const COLUMNS = [
   'rail',
   'validUntil',
   'mandates.status as mandateStatus',
+  'approvedAt',
+  'replacesMandateId',
   'sequenceNo',
   'scheduledDate',
   'runDate',
@@ -42,10 +44,7 @@ function selectRows({ db, businessId }: View, ids: string[]) {
     .innerJoin('mandates', 'mandates.id', 'debits.mandateId')
     .innerJoin('customers', 'customers.id', 'mandates.customerId')
     .select(COLUMNS)
-    .select([
-      sql<boolean>`mandates.approved_at is not null`.as('mandateApproved'),
-      carriedOver.as('carriedOver'),
-    ])
+    .select(carriedOver.as('carriedOver'))
     .where('debits.businessId', '=', businessId)
     .where('debits.status', '<>', 'removed')
     .where(sql<boolean>`debits.id = any(${ids})`)
@@ -60,14 +59,24 @@ export async function readDebitRows(view: View, ids: string[]): Promise<DebitRow
 }
 
 function toDebit(row: DebitRow, { now, noticeLeadHours }: View): Debit {
-  const { mandateStatus, mandateApproved, validUntil, lastFailedAt: _, ...debit } = row;
+  const {
+    mandateStatus,
+    approvedAt,
+    replacesMandateId,
+    validUntil,
+    lastFailedAt: _,
+    ...debit
+  } = row;
   const failed = debit.status === 'failed';
   const { rail } = debit;
   const bar = failed
     ? retryBar({ mandateStatus, validUntil, rail, debit: row, now, noticeLeadHours })
     : null;
   const hasSuccessor = debit.carriedOver !== null;
-  const canChange = !hasSuccessor && (mandateApproved || !hasEnded(mandateStatus));
+  const canChange = !skipBar(
+    { status: mandateStatus, approvedAt, replacesMandateId },
+    hasSuccessor,
+  );
 
   return {
     ...debit,

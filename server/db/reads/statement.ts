@@ -40,7 +40,7 @@ async function* chunks(view: View, period: Period, language: Language): AsyncGen
         { limit: CHUNK_ROWS, cursor },
         (ids) => readDebitRows(view, ids),
       );
-      const approved = page.items.filter((debit) => debit.mandateApproved);
+      const approved = page.items.filter((debit) => debit.approvedAt);
       yield stringify(
         approved.map((debit) => statementRow(debit, period, language)),
         format,
