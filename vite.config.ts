@@ -26,6 +26,8 @@ export default defineConfig(({ mode }) => {
       // The oldest browsers that Ionic 8 supports.
       target: ['chrome89', 'safari15', 'firefox115'],
       reportCompressedSize: false,
+      // React and Ionic's shell alone pass Vite's 500 kB, and the first screen needs both.
+      chunkSizeWarningLimit: 800,
     },
     server: {
       host: '127.0.0.1',

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import type { Plugin } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
-import { APP_NAME, BRAND_COLOUR, GROUND_COLOUR } from '../brand/brand.js';
+import { APP_NAME, GROUND_COLOUR } from '../brand/brand.js';
 
 /** The manifest, icon links and service worker that let the web app install and start offline. */
 export function installable(base: string): Plugin[] {
@@ -30,7 +30,7 @@ export function installable(base: string): Plugin[] {
         description: 'Collect dues by UPI Autopay and eNACH mandates',
         lang: 'en-IN',
         display: 'standalone',
-        theme_color: BRAND_COLOUR,
+        theme_color: GROUND_COLOUR,
         background_color: GROUND_COLOUR,
         icons: [
           { src: 'icon-192.png', sizes: '192x192', type: 'image/png' },
