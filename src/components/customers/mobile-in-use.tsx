@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Customer } from '../../../domain/schemas/records';
+import { Button } from '../controls/button';
+import { Notice } from '../feedback/notice';
+
+interface Props {
+  owner: Customer;
+  action: string;
+  onAction: () => void;
+}
+
+export function MobileInUse({ owner, action, onAction }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      action={
+        <Button look="plain" onClick={onAction}>
+          {action}
+        </Button>
+      }
+    >
+      {t('customers.mobileInUse', { name: owner.name })}
+    </Notice>
+  );
+}

@@ -1,0 +1,95 @@
+import { documentTextOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatRupees } from '../../../domain/money';
+import type { Debit } from '../../../domain/schemas/records';
+import { Icon } from '../controls/icon';
+import { Notice } from '../feedback/notice';
+import { DebitPill } from '../feedback/status';
+import { Facts } from '../layout/section';
+import { Avatar, Row } from '../lists/row';
+import { useDates } from '../wording/dates';
+import { dotted, formatMobile } from '../wording/phrases';
+
+interface SummaryProps {
+  debit: Debit;
+  onOpenCustomer: () => void;
+  onOpenMandate: () => void;
+}
+
+export function DebitSummary({ debit, onOpenCustomer, onOpenMandate }: SummaryProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <div className="card rows">
+      <div className="headline headline-top">
+        <p className="amount large">{formatRupees(debit.amountPaise)}</p>
+        <span role="status">
+          <DebitPill debit={debit} />
+        </span>
+      </div>
+      <Row
+        start={<Avatar name={debit.customerName} />}
+        title={debit.customerName}
+        note={formatMobile(debit.customerMobile)}
+        onOpen={onOpenCustomer}
+      />
+      <Row
+        start={<Icon icon={documentTextOutline} className="row-icon" />}
+        title={t('mandate.title')}
+        note={dotted(t(`purpose.${debit.purpose}`), debit.label)}
+        onOpen={onOpenMandate}
+      />
+    </div>
+  );
+}
+
+export function DebitNotices({ debit }: { debit: Debit }): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const { status, failureReason, retryBar, nextAttemptAt, retryKind, skipReason } = debit;
+  return (
+    <>
+      {status === 'failed' && (
+        <Notice tone="bad" title={t(`cause.${failureReason ?? 'other'}`)}>
+          {retryBar &&
+            retryBar !== 'retry_booked' &&
+            t('debit.noRetry', { reason: t(`problems.${retryBar}`) })}
+        </Notice>
+      )}
+      {nextAttemptAt && (
+        <Notice
+          tone="waiting"
+          title={t(`cause.${retryKind === 'automatic' ? 'auto_retry_booked' : 'retry_booked'}`)}
+        >
+          {t('debit.retryAt', { time: dates.moment(nextAttemptAt) })}
+        </Notice>
+      )}
+      {status === 'processing' && <Notice tone="waiting">{t('debit.processingNote')}</Notice>}
+      {status === 'skipped' && skipReason && (
+        <Notice>
+          {skipReason === 'paused' ? t('debit.skippedInPause') : t(`cause.${skipReason}`)}
+        </Notice>
+      )}
+      {debit.carriedOver && <Notice>{t('problems.already_replaced')}</Notice>}
+    </>
+  );
+}
+
+export function DebitFacts({ debit }: { debit: Debit }): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const { noticeSentAt, settledAt, status } = debit;
+  return (
+    <Facts
+      facts={[
+        [t('debit.scheduledDate'), dates.day(debit.scheduledDate)],
+        [t('debit.noticeSent'), noticeSentAt ? dates.moment(noticeSentAt) : t('debit.notSent')],
+        [t('debit.attempts'), String(debit.attempts)],
+        [t('debit.paidAt'), status === 'succeeded' && settledAt && dates.moment(settledAt)],
+        [t('field.rail'), t(`rail.${debit.rail}`)],
+        [t('debit.reference'), debit.providerPaymentRef],
+        [t('debit.providerSays'), status === 'failed' && debit.failureDetail],
+      ]}
+    />
+  );
+}

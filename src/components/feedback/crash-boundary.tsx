@@ -1,0 +1,38 @@
+import { alertCircleOutline } from 'ionicons/icons';
+import { Component, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../controls/button';
+import { Empty } from './placeholders';
+
+function Crashed(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Empty
+      icon={alertCircleOutline}
+      title={t('crash.title')}
+      text={t('crash.text')}
+      action={<Button onClick={() => window.location.reload()}>{t('crash.reload')}</Button>}
+    />
+  );
+}
+
+interface Props {
+  onCrash: (error: unknown) => void;
+  children: ReactNode;
+}
+
+export class CrashBoundary extends Component<Props, { crashed: boolean }> {
+  override state = { crashed: false };
+
+  static getDerivedStateFromError(): { crashed: boolean } {
+    return { crashed: true };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    this.props.onCrash(error);
+  }
+
+  override render(): ReactNode {
+    return this.state.crashed ? <Crashed /> : this.props.children;
+  }
+}

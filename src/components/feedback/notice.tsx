@@ -1,0 +1,42 @@
+import { alertCircle, checkmarkCircle, informationCircle, time } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { Icon } from '../controls/icon';
+
+export type Tone = 'neutral' | 'good' | 'waiting' | 'bad';
+
+const ICONS: Record<Tone, string> = {
+  neutral: informationCircle,
+  good: checkmarkCircle,
+  waiting: time,
+  bad: alertCircle,
+};
+
+interface NoticeProps {
+  tone?: Tone;
+  title?: string;
+  children?: ReactNode;
+  /** A button under the text. */
+  action?: ReactNode;
+  /** A short button beside the text. */
+  aside?: ReactNode;
+}
+
+export function Notice({
+  tone = 'neutral',
+  title,
+  children,
+  action,
+  aside,
+}: NoticeProps): ReactNode {
+  return (
+    <div className={`notice tone-${tone}`} role={tone === 'bad' ? 'alert' : 'status'}>
+      <Icon icon={ICONS[tone]} />
+      <div className="grow">
+        {title && <strong>{title}</strong>}
+        {children && <p>{children}</p>}
+        {action}
+      </div>
+      {aside}
+    </div>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Debit, Mandate } from '../../../domain/schemas/records';
+import type { DebitStatus, MandateStatus } from '../../../domain/vocabulary';
+import type { Tone } from './notice';
+
+const MANDATE_TONES: Record<MandateStatus, Tone> = {
+  draft: 'neutral',
+  pending_authorisation: 'waiting',
+  active: 'good',
+  paused: 'waiting',
+  revoked: 'neutral',
+  expired: 'neutral',
+  completed: 'good',
+  failed: 'bad',
+};
+
+const DEBIT_TONES: Record<DebitStatus, Tone> = {
+  scheduled: 'neutral',
+  notified: 'waiting',
+  processing: 'waiting',
+  succeeded: 'good',
+  failed: 'bad',
+  skipped: 'neutral',
+};
+
+export function Pill({ tone, children }: { tone: Tone; children: ReactNode }): ReactNode {
+  return <span className={`pill tone-${tone}`}>{children}</span>;
+}
+
+export function MandatePill({ mandate }: { mandate: Mandate }): ReactNode {
+  const { t } = useTranslation();
+  const { status, awaitingBank } = mandate;
+  return (
+    <Pill tone={MANDATE_TONES[status]}>
+      {status === 'pending_authorisation' && awaitingBank
+        ? t('approval.withBank')
+        : t(`mandateStatus.${status}`)}
+    </Pill>
+  );
+}
+
+export function DebitPill({ debit }: { debit: Debit }): ReactNode {
+  const { t } = useTranslation();
+  if (debit.status === 'skipped' && debit.skipReason === 'paid_outside') {
+    return <Pill tone="good">{t('debit.paidOutside')}</Pill>;
+  }
+  return <Pill tone={DEBIT_TONES[debit.status]}>{t(`debitStatus.${debit.status}`)}</Pill>;
+}

@@ -1,0 +1,58 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatRupees } from '../../../domain/money';
+import type { AttentionRow } from '../../../domain/schemas/records';
+import { Button, CallLink } from '../controls/button';
+
+function causeOf(t: TFunction, { kind, debit, mandate }: AttentionRow): string {
+  if (kind === 'link_expiring') return t('attention.linkExpiring');
+  if (kind === 'debit_failed') return t(`cause.${debit?.failureReason ?? 'other'}`);
+  return t(
+    `cause.${kind === 'mandate_revoked' ? (mandate.endReason ?? 'revoked_by_payer') : kind}`,
+  );
+}
+
+interface AttentionCardProps {
+  row: AttentionRow;
+  running: string | null;
+  onOpen: () => void;
+  onAct: () => void;
+  onDismiss: () => void;
+}
+
+export function AttentionCard({
+  row,
+  running,
+  onOpen,
+  onAct,
+  onDismiss,
+}: AttentionCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { action, customerName, customerMobile, amountPaise, kind } = row;
+  return (
+    <div className="attention" role="group" aria-label={customerName}>
+      <button type="button" className="row money-row" onClick={onOpen}>
+        <span className="row-line">
+          <span className="row-title grow one-line">{customerName}</span>
+          <span className="amount">{formatRupees(amountPaise)}</span>
+        </span>
+        <span className={`quiet ${kind === 'link_expiring' ? 'text-waiting' : 'text-bad'}`}>
+          {causeOf(t, row)}
+        </span>
+      </button>
+      <div className="attention-actions">
+        {action === 'call' ? (
+          <CallLink mobile={customerMobile} />
+        ) : (
+          <Button look="tonal" writes={action !== 'share'} busy={running === 'act'} onClick={onAct}>
+            {t(`attention.action.${action}`)}
+          </Button>
+        )}
+        <Button look="plain" writes busy={running === 'dismiss'} onClick={onDismiss}>
+          {t('attention.dismiss')}
+        </Button>
+      </div>
+    </div>
+  );
+}

@@ -1,0 +1,29 @@
+import { Children, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppStatus } from '../app-status';
+import { Notice } from '../feedback/notice';
+
+interface ActionBarProps {
+  problem?: string | null;
+  /** The screen has actions that are disabled offline. */
+  writes?: boolean;
+  children?: ReactNode;
+}
+
+/** A screen's main action, under the thumb, with whatever stands in its way. */
+export function ActionBar({ problem, writes = true, children }: ActionBarProps): ReactNode {
+  const { t } = useTranslation();
+  const blocked = useAppStatus().offline && writes;
+  if (!problem && !blocked && Children.toArray(children).length === 0) return null;
+  return (
+    <div className="action-bar">
+      <div className="column">
+        {problem && <Notice tone="bad">{problem}</Notice>}
+        {blocked && problem !== t('connection.needed') && (
+          <p className="quiet centred">{t('connection.needed')}</p>
+        )}
+        {children}
+      </div>
+    </div>
+  );
+}

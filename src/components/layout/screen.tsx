@@ -1,0 +1,79 @@
+import {
+  IonBackButton,
+  IonContent,
+  IonFooter,
+  IonHeader,
+  IonRefresher,
+  IonRefresherContent,
+} from '@ionic/react';
+import { createContext, type ReactNode, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+/** The element that scrolls the screen, for lists that draw only the rows in view. */
+export const Scroller = createContext<HTMLElement | null>(null);
+
+/** Ionic's arrow, which the hardware button presses, without its own idea of where Back leads. */
+function BackArrow({ onBack }: { onBack: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <span
+      className="back-arrow"
+      onClickCapture={(event) => {
+        event.stopPropagation();
+        onBack();
+      }}
+    >
+      <IonBackButton aria-label={t('common.back')} defaultHref="/" />
+    </span>
+  );
+}
+
+interface ScreenProps {
+  title: string;
+  onBack?: () => void;
+  headerEnd?: ReactNode;
+  /** Stays under the title while the rest scrolls. */
+  tools?: ReactNode;
+  /** When this changes the content is another list, which starts at its top. */
+  scrollKey?: string;
+  onRefresh?: () => Promise<unknown>;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen(props: ScreenProps): ReactNode {
+  const { title, onBack, headerEnd, tools, scrollKey, onRefresh, footer, children } = props;
+  const content = useRef<HTMLIonContentElement>(null);
+  const [scroller, setScroller] = useState<HTMLElement | null>(null);
+  useEffect(() => void content.current?.getScrollElement().then(setScroller), []);
+  useEffect(() => {
+    if (scrollKey !== undefined) scroller?.scrollTo(0, 0);
+  }, [scroller, scrollKey]);
+
+  return (
+    <>
+      <IonHeader className="ion-no-border">
+        <div className={`column top-bar ${onBack ? 'pushed' : ''}`}>
+          {onBack && <BackArrow onBack={onBack} />}
+          <h1 className="grow one-line">{title}</h1>
+          {headerEnd}
+        </div>
+        {tools && <div className="column tools">{tools}</div>}
+      </IonHeader>
+      <IonContent ref={content}>
+        {onRefresh && (
+          <IonRefresher
+            slot="fixed"
+            onIonRefresh={({ detail }) => void onRefresh().then(() => detail.complete())}
+          >
+            <IonRefresherContent />
+          </IonRefresher>
+        )}
+        <div className="column stack screen-body">
+          <Scroller value={scroller}>{children}</Scroller>
+        </div>
+      </IonContent>
+      {footer && <IonFooter className="ion-no-border">{footer}</IonFooter>}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { IonModal } from '@ionic/react';
+import { close } from 'ionicons/icons';
+import { type ReactNode, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../controls/button';
+
+interface SheetProps {
+  title: string;
+  open: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function Sheet({ title, open, onClose, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const body = useRef<HTMLDivElement>(null);
+  return (
+    <IonModal
+      className="sheet"
+      aria-label={title}
+      isOpen={open}
+      onDidPresent={() => body.current?.querySelector<HTMLElement>('form input')?.focus()}
+      onDidDismiss={onClose}
+    >
+      <div className="sheet-frame">
+        <div className="column top-bar">
+          <h2 className="grow">{title}</h2>
+          <IconButton label={t('common.close')} icon={close} onClick={onClose} />
+        </div>
+        <div ref={body} className="column stack sheet-body">
+          {children}
+        </div>
+      </div>
+    </IonModal>
+  );
+}

@@ -1,0 +1,70 @@
+import { chevronForward } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { Icon } from '../controls/icon';
+
+/** A letter with its vowel signs. */
+const FIRST_LETTER = /[\p{L}\p{N}]\p{M}*/u;
+
+export function Avatar({ name }: { name: string }): ReactNode {
+  return (
+    <span className="avatar" aria-hidden="true">
+      {FIRST_LETTER.exec(name)?.[0].toUpperCase()}
+    </span>
+  );
+}
+
+interface RowProps {
+  start?: ReactNode;
+  title: string;
+  note?: ReactNode;
+  end?: ReactNode;
+  onOpen: () => void;
+}
+
+/** A row that leads somewhere. */
+export function Row({ start, title, note, end, onOpen }: RowProps): ReactNode {
+  return (
+    <button type="button" className="row" onClick={onOpen}>
+      {start}
+      <span className="grow lines">
+        <span className="row-title">{title}</span>
+        {note && <span className="quiet">{note}</span>}
+      </span>
+      {end ?? <Icon icon={chevronForward} className="chevron" />}
+    </button>
+  );
+}
+
+interface MoneyRowProps {
+  title: string;
+  amount: string;
+  note: string;
+  status: ReactNode;
+  /** A further line, for what has gone wrong. */
+  warning?: string | false | null;
+  onOpen: () => void;
+}
+
+/** A row whose amount is the largest thing in it. */
+export function MoneyRow({
+  title,
+  amount,
+  note,
+  status,
+  warning,
+  onOpen,
+}: MoneyRowProps): ReactNode {
+  return (
+    <button type="button" className="row money-row" onClick={onOpen}>
+      <span className="row-line">
+        <span className="row-title grow one-line">{title}</span>
+        <span className="amount">{amount}</span>
+      </span>
+      <span className="row-line">
+        <span className="quiet grow one-line">{note}</span>
+        {status}
+      </span>
+      {warning && <span className="row-warning">{warning}</span>}
+    </button>
+  );
+}

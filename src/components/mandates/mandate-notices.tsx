@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatRupees } from '../../../domain/money';
+import type { Mandate } from '../../../domain/schemas/records';
+import { Button } from '../controls/button';
+import { Notice } from '../feedback/notice';
+import { useDates } from '../wording/dates';
+
+interface Props {
+  mandate: Mandate;
+  onOpenMandate: (id: string) => void;
+}
+
+function Ending({ mandate }: Pick<Props, 'mandate'>): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const { endReason, endedAt, balance, linkExpired, status } = mandate;
+  if (!endReason || !endedAt) return null;
+  const leftPaise = balance.overduePaise + balance.uncollectedPaise;
+  const sentences = [
+    t('mandate.endedAt', { time: dates.moment(endedAt) }),
+    status === 'failed' && linkExpired && t('approval.linkExpired'),
+    leftPaise > 0 && t('mandate.left', { amount: formatRupees(leftPaise) }),
+  ];
+  const tone =
+    leftPaise > 0 || status === 'failed' ? 'bad' : status === 'completed' ? 'good' : 'neutral';
+  return (
+    <Notice tone={tone} title={t(`cause.${endReason}`)}>
+      {sentences.filter(Boolean).join(' ')}
+    </Notice>
+  );
+}
+
+/** What the status word alone does not say. */
+export function MandateNotices({ mandate, onOpenMandate }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { status, processingDebits, replacedByMandateId: successorId } = mandate;
+  return (
+    <>
+      <Ending mandate={mandate} />
+      {status === 'draft' && <Notice>{t('mandate.draftNote')}</Notice>}
+      {status === 'paused' && <Notice tone="waiting">{t('mandate.pausedNote')}</Notice>}
+      {status === 'pending_authorisation' && mandate.awaitingBank && (
+        <Notice tone="waiting">{t('approval.withBankNote')}</Notice>
+      )}
+      {status !== 'active' && processingDebits > 0 && (
+        <Notice tone="waiting">{t('mandate.processingNote')}</Notice>
+      )}
+      {successorId && (
+        <Notice
+          action={
+            <Button look="plain" onClick={() => onOpenMandate(successorId)}>
+              {t('mandate.openSuccessor')}
+            </Button>
+          }
+        >
+          {t('mandate.replacedNote')}
+        </Notice>
+      )}
+    </>
+  );
+}

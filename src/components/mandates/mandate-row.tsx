@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatRupees } from '../../../domain/money';
+import type { Mandate } from '../../../domain/schemas/records';
+import { MandatePill } from '../feedback/status';
+import { useDates } from '../wording/dates';
+import { amountOf, dotted, progressOf, subjectOf } from '../wording/phrases';
+
+interface MandateRowProps {
+  mandate: Mandate;
+  /** On the customer's own page, where their name would only repeat. */
+  withoutName?: boolean;
+  onOpen: () => void;
+}
+
+export function MandateRow({ mandate, withoutName, onOpen }: MandateRowProps): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const { customerName, frequency, nextDebitDate, balance, status, paidDebits } = mandate;
+  const subject = subjectOf(t, mandate);
+  const hasBegun = paidDebits > 0 || status === 'active' || status === 'paused';
+  return (
+    <button type="button" className="row money-row" onClick={onOpen}>
+      <span className="row-line">
+        <span className="row-title grow one-line">{withoutName ? subject : customerName}</span>
+        <span className="amount">{amountOf(t, mandate)}</span>
+      </span>
+      <span className="row-line quiet">
+        <span className="grow one-line">{withoutName ? t(`rail.${mandate.rail}`) : subject}</span>
+        <span>{t(`frequency.${frequency}`)}</span>
+      </span>
+      <span className="row-tags">
+        <MandatePill mandate={mandate} />
+        <span className="quiet">
+          {dotted(
+            hasBegun && progressOf(t, mandate),
+            nextDebitDate && t('mandate.next', { day: dates.nearDay(nextDebitDate) }),
+          )}
+        </span>
+        {balance.overduePaise > 0 && (
+          <span className="row-warning">
+            {t('mandate.overdue', { amount: formatRupees(balance.overduePaise) })}
+          </span>
+        )}
+      </span>
+    </button>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatRupees } from '../../../domain/money';
+import type { Mandate } from '../../../domain/schemas/records';
+import { MandatePill } from '../feedback/status';
+import { Facts } from '../layout/section';
+import { Avatar, Row } from '../lists/row';
+import { useDates } from '../wording/dates';
+import { amountOf, dotted, formatMobile, progressOf } from '../wording/phrases';
+
+interface SummaryProps {
+  mandate: Mandate;
+  onOpenCustomer: () => void;
+}
+
+export function MandateSummary({ mandate, onOpenCustomer }: SummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const { status, balance, nextDebitDate, customerName } = mandate;
+  const wasApproved = !['draft', 'pending_authorisation', 'failed'].includes(status);
+  return (
+    <div className="card rows">
+      <div className="headline">
+        <div className="headline-top">
+          <p className="amount large">{amountOf(t, mandate)}</p>
+          <span role="status">
+            <MandatePill mandate={mandate} />
+          </span>
+        </div>
+        <p className="quiet">
+          {dotted(
+            t(`frequency.${mandate.frequency}`),
+            t(`purpose.${mandate.purpose}`),
+            t(`rail.${mandate.rail}`),
+            mandate.label,
+          )}
+        </p>
+        {wasApproved && (
+          <>
+            <progress aria-hidden="true" value={mandate.paidDebits} max={mandate.periodCount} />
+            <p className="headline-top quiet">
+              <span>{progressOf(t, mandate)}</span>
+              {nextDebitDate && (
+                <span>{t('mandate.next', { day: dates.nearDay(nextDebitDate) })}</span>
+              )}
+            </p>
+          </>
+        )}
+        {balance.overduePaise > 0 && (
+          <p className="row-warning">
+            {t('mandate.overdue', { amount: formatRupees(balance.overduePaise) })}
+          </p>
+        )}
+      </div>
+      <Row
+        start={<Avatar name={customerName} />}
+        title={customerName}
+        note={formatMobile(mandate.customerMobile)}
+        onOpen={onOpenCustomer}
+      />
+    </div>
+  );
+}
+
+export function MandateTerms({ mandate }: { mandate: Mandate }): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const fixed = mandate.amountType === 'fixed';
+  return (
+    <Facts
+      facts={[
+        [t('field.amountType'), t(`amountType.${mandate.amountType}`)],
+        [t('field.totalDebits'), mandate.periodCount],
+        [t('mandate.total'), fixed && formatRupees(mandate.amountPaise * mandate.periodCount)],
+        [t('balance.paid'), formatRupees(mandate.balance.paidPaise)],
+        [t('field.startDate'), dates.day(mandate.startDate)],
+        [t('mandate.validUntil'), dates.day(mandate.validUntil)],
+        [t('debit.reference'), mandate.providerMandateRef],
+      ]}
+    />
+  );
+}

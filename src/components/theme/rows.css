@@ -1,0 +1,200 @@
+.rows > * + * {
+  border-top: 1px solid var(--hairline);
+}
+
+.row {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  width: 100%;
+  min-height: 56px;
+  padding: 12px var(--gutter);
+}
+
+.row:focus-visible {
+  outline-offset: -2px;
+}
+
+.lines {
+  display: flex;
+  flex-direction: column;
+}
+
+.row-title {
+  font-weight: 600;
+}
+
+.money-row {
+  flex-direction: column;
+  align-items: stretch;
+  gap: 0;
+}
+
+.row-line {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+}
+
+.row-tags {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 2px 8px;
+  margin-top: 6px;
+}
+
+.row-warning {
+  color: var(--bad);
+  font-size: 0.875rem;
+  font-weight: 500;
+}
+
+.chevron {
+  color: var(--outline);
+  font-size: 1.125rem;
+}
+
+.avatar,
+.row-icon {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 2.5rem;
+  height: 2.5rem;
+  border-radius: 50%;
+  background: var(--brand-tint);
+  color: var(--brand);
+  font-weight: 700;
+  white-space: nowrap;
+}
+
+.row-icon {
+  width: 1.25rem;
+  height: 1.25rem;
+  padding: 0.625rem;
+}
+
+.dot {
+  flex: none;
+  width: 10px;
+  height: 10px;
+  border-radius: 50%;
+  background: currentcolor;
+}
+
+/* Rows inside a padded card reach its edges. */
+.bleed {
+  margin: -4px calc(-1 * var(--gutter)) -12px;
+}
+
+.bleed .row {
+  padding-block: 6px;
+}
+
+.facts > div {
+  display: flex;
+  align-items: baseline;
+  justify-content: space-between;
+  gap: 16px;
+  padding: 12px var(--gutter);
+}
+
+.facts dt {
+  flex: none;
+  max-width: 55%;
+  color: var(--quiet);
+  font-size: 0.9375rem;
+}
+
+.facts dd {
+  font-weight: 500;
+  text-align: end;
+  user-select: text;
+}
+
+.facts dd:not(.amount) {
+  font-size: 0.9375rem;
+}
+
+.facts dd.amount {
+  font-weight: 700;
+}
+
+.headline {
+  padding: var(--gutter);
+}
+
+.headline-top {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  column-gap: 12px;
+}
+
+progress {
+  display: block;
+  width: 100%;
+  height: 6px;
+  margin-block: 12px 6px;
+  overflow: hidden;
+  border: 0;
+  border-radius: 3px;
+  background: var(--neutral-tint);
+  appearance: none;
+}
+
+progress::-webkit-progress-bar {
+  background: none;
+}
+
+progress::-webkit-progress-value {
+  background: var(--good);
+}
+
+progress::-moz-progress-bar {
+  background: var(--good);
+}
+
+.attention .row {
+  padding-bottom: 4px;
+}
+
+.attention-actions {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  padding: 0 var(--gutter) 8px;
+  font-size: 0.9375rem;
+}
+
+/* Drawn smaller than the area that takes the tap. */
+.attention-actions .button.tonal {
+  min-width: 6rem;
+  padding-block: 0;
+  border-block: 5px solid transparent;
+  border-radius: 10px / 15px;
+  background-clip: padding-box;
+}
+
+.attention-actions .button.plain {
+  color: var(--quiet);
+  font-weight: 500;
+}
+
+.how-to {
+  display: grid;
+  gap: 12px;
+}
+
+.how-to li {
+  display: flex;
+  gap: 12px;
+  font-size: 0.9375rem;
+}
+
+.notes {
+  min-height: 0;
+  white-space: pre-line;
+}

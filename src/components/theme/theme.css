@@ -1,0 +1,11 @@
+@import '@ionic/react/css/core.css';
+@import '@ionic/react/css/normalize.css';
+@import '@ionic/react/css/structure.css';
+@import './tokens.css';
+@import './base.css';
+@import './layout.css';
+@import './controls.css';
+@import './fields.css';
+@import './rows.css';
+@import './feedback.css';
+@import './figures.css';

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { type Day, daysBetween, startOfDay } from '../../../domain/calendar';
+import { useAppStatus } from '../app-status';
+
+const STYLES = {
+  date: { day: 'numeric', month: 'short', year: 'numeric' },
+  dayAndMonth: { day: 'numeric', month: 'short' },
+  fullDate: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+  weekday: { weekday: 'short' },
+  month: { month: 'long', year: 'numeric' },
+  moment: { day: 'numeric', month: 'short', year: 'numeric', hour: 'numeric', minute: '2-digit' },
+  shortMoment: { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type Style = keyof typeof STYLES;
+
+// Making a formatter takes far longer than using one, and a list formats a date in every row.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+/** Always as in India, whatever zone the phone is in. */
+export function formatInstant(instant: Date, language: string, style: Style): string {
+  const key = `${language} ${style}`;
+  const formatter =
+    formatters.get(key) ??
+    new Intl.DateTimeFormat(`${language}-IN`, { ...STYLES[style], timeZone: 'Asia/Kolkata' });
+  formatters.set(key, formatter);
+  return formatter.format(instant);
+}
+
+export interface Dates {
+  day: (day: Day, style?: Style) => string;
+  /** "Today", "Tomorrow", or the date, with its year only where that is not this year. */
+  nearDay: (day: Day) => string;
+  moment: (instant: string | number, style?: Style) => string;
+}
+
+export function useDates(): Dates {
+  const { t, i18n } = useTranslation();
+  const { today } = useAppStatus();
+  const day: Dates['day'] = (date, style = 'date') =>
+    formatInstant(startOfDay(date), i18n.language, style);
+
+  return {
+    day,
+    nearDay(date) {
+      if (date === today) return t('common.today');
+      if (today && daysBetween(today, date) === 1) return t('common.tomorrow');
+      return day(date, date.slice(0, 4) === today?.slice(0, 4) ? 'dayAndMonth' : 'date');
+    },
+    moment: (instant, style = 'moment') => formatInstant(new Date(instant), i18n.language, style),
+  };
+}

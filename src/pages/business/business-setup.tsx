@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { businessRequest } from '../../../domain/schemas/requests';
+import type { BusinessCategory } from '../../../domain/vocabulary';
+import { Button } from '../../components/controls/button';
+import { FormScreen } from '../../components/layout/form-screen';
+import { useApiForm } from '../../store/forms/use-api-form';
+import { currentLanguage } from '../../store/language/language';
+import { createBusiness } from '../../store/records/business';
+import { signOut } from '../../store/session/session';
+import { BankFields, IdentityFields } from './business-fields';
+
+export function BusinessSetupPage(): ReactNode {
+  const { t } = useTranslation();
+  const form = useApiForm({
+    schema: businessRequest,
+    initial: { name: '', category: '' as BusinessCategory, pan: '', bankIfsc: '', bankAccount: '' },
+    save: (body) => createBusiness({ ...body, language: currentLanguage() }),
+  });
+  return (
+    <FormScreen title={t('business.setUp')} action={t('common.save')} form={form}>
+      <p className="quiet">{t('business.setUpNote')}</p>
+      <IdentityFields field={form.field} />
+      <BankFields field={form.field} />
+      <Button look="plain" onClick={signOut}>
+        {t('settings.signOut')}
+      </Button>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,139 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { extend } from 'zod/mini';
+import { personalPan } from '../../../domain/schemas/fields';
+import type { Business } from '../../../domain/schemas/records';
+import { enachRequest } from '../../../domain/schemas/requests';
+import { BUSINESS_TYPES } from '../../../domain/vocabulary';
+import { KycBanner } from '../../components/business/kyc-banner';
+import { FieldProblem, optionsOf, SelectField, TextField } from '../../components/controls/fields';
+import {
+  AccountField,
+  CodeField,
+  EmailField,
+  NameField,
+} from '../../components/controls/typed-fields';
+import { Notice } from '../../components/feedback/notice';
+import { FormScreen } from '../../components/layout/form-screen';
+import { Screen } from '../../components/layout/screen';
+import { Section } from '../../components/layout/section';
+import { useApiForm } from '../../store/forms/use-api-form';
+import { paths } from '../../store/navigation/paths';
+import { useNavigation } from '../../store/navigation/use-navigation';
+import { showToast } from '../../store/overlays';
+import {
+  accountTypedEarlier,
+  hasPersonalPan,
+  turnOnEnach,
+  useOwnBusiness,
+} from '../../store/records/business';
+
+const RAZORPAY_TERMS = 'https://razorpay.com/terms/';
+const withOwnerPan = extend(enachRequest, {
+  ownerPan: personalPan,
+}) as unknown as typeof enachRequest;
+
+function EnachForm({ business, onBack }: { business: Business; onBack: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const asksOwnerPan = !hasPersonalPan(business);
+  const form = useApiForm({
+    schema: asksOwnerPan ? withOwnerPan : enachRequest,
+    initial: {
+      email: '',
+      ownerName: '',
+      ownerPan: '',
+      businessType: 'proprietorship',
+      address: { street: '', city: '', state: '', postalCode: '' },
+      bankAccount: accountTypedEarlier() ?? '',
+    },
+    draftName: 'enach',
+    async save(body) {
+      await turnOnEnach(body);
+      showToast(t('enach.applied'));
+      onBack();
+    },
+  });
+  const { field } = form;
+  const { problem: termsProblem, ...acceptTerms } = field('acceptTerms');
+  const states = Object.entries(t('states', { returnObjects: true }));
+
+  return (
+    <FormScreen title={t('enach.turnOn')} action={t('enach.apply')} form={form} onBack={onBack}>
+      {business.enachStatus === 'rejected' && (
+        <Notice tone="bad" title={t('enach.rejected')}>
+          {business.enachRejectionReason ?? t('kyc.noReason')}
+        </Notice>
+      )}
+      <p className="quiet">{t('enach.explanation')}</p>
+      <div className="card padded">
+        <NameField {...field('ownerName')} label={t('enach.ownerName')} autoComplete="name" />
+        {asksOwnerPan && <CodeField {...field('ownerPan')} label={t('enach.ownerPan')} />}
+        <EmailField {...field('email')} autoComplete="email" />
+        <SelectField
+          {...field('businessType')}
+          label={t('enach.businessType')}
+          options={optionsOf(BUSINESS_TYPES, (type) => t(`businessType.${type}`))}
+        />
+        <AccountField
+          {...field('bankAccount')}
+          hint={t('enach.accountHint', { digits: business.bankAccountMasked.slice(-4) })}
+        />
+      </div>
+      <Section title={t('enach.address')}>
+        <div className="card padded">
+          <NameField
+            {...field('address.street')}
+            label={t('enach.street')}
+            autoComplete="address-line1"
+          />
+          <div className="pair">
+            <NameField
+              {...field('address.city')}
+              label={t('enach.city')}
+              autoComplete="address-level2"
+            />
+            <TextField
+              {...field('address.postalCode')}
+              label={t('enach.postalCode')}
+              inputMode="numeric"
+              autoComplete="postal-code"
+            />
+          </div>
+          <SelectField
+            {...field('address.state')}
+            label={t('enach.state')}
+            blank={t('common.choose')}
+            options={states.map(([value, label]) => ({ value, label }))}
+          />
+        </div>
+      </Section>
+      <div className="card padded">
+        <a href={RAZORPAY_TERMS} target="_blank" rel="noreferrer" className="button tonal">
+          {t('enach.readTerms')}
+        </a>
+        <label className="agree">
+          <input type="checkbox" {...acceptTerms} />
+          {t('enach.acceptTerms')}
+        </label>
+        {termsProblem && <FieldProblem code={termsProblem} />}
+      </div>
+    </FormScreen>
+  );
+}
+
+export function EnachPage(): ReactNode {
+  const { t } = useTranslation();
+  const business = useOwnBusiness();
+  const { back } = useNavigation(paths.settings);
+  const { status, enachStatus } = business;
+  if (status === 'active' && (enachStatus === 'not_started' || enachStatus === 'rejected')) {
+    return <EnachForm business={business} onBack={back} />;
+  }
+  return (
+    <Screen title={t('rail.enach')} onBack={back}>
+      <KycBanner business={business} />
+      {enachStatus === 'pending' && <Notice tone="waiting">{t('enach.pendingNote')}</Notice>}
+      {enachStatus === 'active' && <Notice tone="good">{t('enach.activeNote')}</Notice>}
+    </Screen>
+  );
+}

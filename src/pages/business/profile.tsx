@@ -1,0 +1,83 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { pick } from 'zod/mini';
+import type { Business } from '../../../domain/schemas/records';
+import { businessRequest } from '../../../domain/schemas/requests';
+import { KycBanner } from '../../components/business/kyc-banner';
+import { FormScreen } from '../../components/layout/form-screen';
+import { Facts, Section } from '../../components/layout/section';
+import { formatMobile } from '../../components/wording/phrases';
+import { useApiForm } from '../../store/forms/use-api-form';
+import { paths } from '../../store/navigation/paths';
+import { useNavigation } from '../../store/navigation/use-navigation';
+import { showToast } from '../../store/overlays';
+import { changeBusiness, useOwnBusiness } from '../../store/records/business';
+import { BankFields, IdentityFields } from './business-fields';
+
+const identityRequest = pick(businessRequest, { name: true, category: true });
+
+interface Props {
+  business: Business;
+  onBack: () => void;
+}
+
+function Correction({ business, onBack }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { name, category, pan, bankIfsc } = business;
+  const form = useApiForm({
+    schema: businessRequest,
+    initial: { name, category, pan, bankIfsc, bankAccount: '' },
+    draftName: 'kyc',
+    async save(body) {
+      await changeBusiness(body);
+      showToast(t('kyc.sentAgain'));
+      onBack();
+    },
+  });
+  return (
+    <FormScreen title={t('kyc.correct')} action={t('kyc.sendAgain')} form={form} onBack={onBack}>
+      <KycBanner business={business} />
+      <IdentityFields field={form.field} />
+      <BankFields field={form.field} />
+    </FormScreen>
+  );
+}
+
+function Profile({ business, onBack }: Props): ReactNode {
+  const { t } = useTranslation();
+  const form = useApiForm({
+    schema: identityRequest,
+    initial: { name: business.name, category: business.category },
+    draftName: 'profile',
+    async save(body) {
+      await changeBusiness(body);
+      showToast(t('common.saved'));
+      onBack();
+    },
+  });
+  return (
+    <FormScreen title={t('business.profile')} action={t('common.save')} form={form} onBack={onBack}>
+      <KycBanner business={business} />
+      <IdentityFields field={form.field} />
+      <Section title={t('business.bank')}>
+        <Facts
+          facts={[
+            [t('field.account'), business.bankAccountMasked],
+            [t('field.ifsc'), business.bankIfsc],
+            [t('field.pan'), business.pan],
+            [t('field.mobile'), formatMobile(business.ownerMobile)],
+          ]}
+        />
+        <p className="quiet">{t('problems.bank_details_locked')}</p>
+      </Section>
+    </FormScreen>
+  );
+}
+
+export function ProfilePage(): ReactNode {
+  const business = useOwnBusiness();
+  const { back } = useNavigation(paths.settings);
+  // Fixed on entry, so that saving a correction does not swap the form as the page leaves.
+  const [Form] = useState(() => (business.status === 'rejected' ? Correction : Profile));
+  return <Form business={business} onBack={back} />;
+}

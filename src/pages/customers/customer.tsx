@@ -1,0 +1,107 @@
+import { createOutline, trashOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, CallLink } from '../../components/controls/button';
+import { BalancePanel } from '../../components/customers/balance-panel';
+import { Screen } from '../../components/layout/screen';
+import { Section } from '../../components/layout/section';
+import { WaitingScreen } from '../../components/layout/waiting-screen';
+import { Avatar } from '../../components/lists/row';
+import { formatMobile } from '../../components/wording/phrases';
+import { useTask } from '../../store/api/use-task';
+import { refreshShown } from '../../store/cache/query-client';
+import { paths } from '../../store/navigation/paths';
+import { useNavigation } from '../../store/navigation/use-navigation';
+import { ask, showToast } from '../../store/overlays';
+import { deleteCustomer, useCustomer } from '../../store/records/customers';
+import { MandateList } from '../mandates/mandate-list';
+import { NewMandateBar } from '../new-mandate/new-mandate-bar';
+
+export function CustomerPage({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const { open, back } = useNavigation(paths.customers);
+  const loaded = useCustomer(id);
+  const task = useTask();
+  const title = t('customers.one');
+  const mandates = (
+    <Section title={t('tab.mandates')}>
+      <MandateList
+        filters={{ customerId: id }}
+        empty={<p className="card padded quiet">{t('customers.noMandates')}</p>}
+      />
+    </Section>
+  );
+
+  if (loaded.isGone) {
+    return (
+      <Screen title={title} onBack={back}>
+        <p className="card padded">{t('customers.wasDeleted')}</p>
+        {mandates}
+      </Screen>
+    );
+  }
+  if (!loaded.data) return <WaitingScreen title={title} onBack={back} awaited={loaded} />;
+  const { name, mobile, upiId, email, notes, balance } = loaded.data;
+
+  async function remove(): Promise<void> {
+    const question = {
+      title: t('customers.delete.title'),
+      message: t('customers.delete.text', { name }),
+      yes: t('customers.delete.yes'),
+      destructive: true,
+    };
+    if (!(await ask(question))) return;
+    await deleteCustomer(id);
+    showToast(t('customers.delete.done'));
+    back();
+  }
+
+  return (
+    <Screen
+      title={title}
+      onBack={back}
+      onRefresh={refreshShown}
+      footer={<NewMandateBar customerId={id} problem={task.problem} />}
+    >
+      <div className="card rows">
+        <div className="row">
+          <Avatar name={name} />
+          <div className="grow">
+            <h2>{name}</h2>
+            {[formatMobile(mobile), upiId, email].map(
+              (line, place) =>
+                line && (
+                  <p key={place} className="quiet">
+                    {line}
+                  </p>
+                ),
+            )}
+          </div>
+          <CallLink mobile={mobile} iconOnly />
+        </div>
+        {notes && <p className="row quiet notes">{notes}</p>}
+      </div>
+      <div className="pair">
+        <Button
+          look="tonal"
+          icon={createOutline}
+          writes
+          onClick={() => open(paths.editCustomer(id))}
+        >
+          {t('customers.edit')}
+        </Button>
+        <Button
+          look="danger"
+          icon={trashOutline}
+          writes
+          busy={task.busy}
+          onClick={() => task.run(remove)}
+        >
+          {t('customers.delete.action')}
+        </Button>
+      </div>
+      {balance && <BalancePanel balance={balance} />}
+      {mandates}
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { peopleOutline, personAddOutline, searchOutline } from 'ionicons/icons';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/controls/button';
+import { SearchBox } from '../../components/controls/search-box';
+import { CustomerRow } from '../../components/customers/customer-row';
+import { Empty } from '../../components/feedback/placeholders';
+import { ActionBar } from '../../components/layout/action-bar';
+import { Screen } from '../../components/layout/screen';
+import { byId, LongList } from '../../components/lists/long-list';
+import { refreshShown } from '../../store/cache/query-client';
+import { paths } from '../../store/navigation/paths';
+import { useNavigation } from '../../store/navigation/use-navigation';
+import { useCustomers } from '../../store/records/customers';
+
+export function CustomersPage(): ReactNode {
+  const { t } = useTranslation();
+  const { open } = useNavigation();
+  const [q, setQ] = useState('');
+  return (
+    <Screen
+      title={t('tab.customers')}
+      tools={<SearchBox label={t('customers.search')} onSearch={setQ} />}
+      scrollKey={q}
+      onRefresh={refreshShown}
+      footer={
+        <ActionBar>
+          <Button icon={personAddOutline} writes onClick={() => open(paths.newCustomer)}>
+            {t('customers.add')}
+          </Button>
+        </ActionBar>
+      }
+    >
+      <LongList
+        label={t('tab.customers')}
+        list={useCustomers(q)}
+        keyOf={byId}
+        empty={
+          q ? (
+            <Empty icon={searchOutline} title={t('common.noMatch')} text={t('customers.noMatch')} />
+          ) : (
+            <Empty
+              icon={peopleOutline}
+              title={t('customers.none')}
+              text={t('customers.noneText')}
+            />
+          )
+        }
+      >
+        {(customer) => (
+          <CustomerRow customer={customer} onOpen={() => open(paths.customer(customer.id))} />
+        )}
+      </LongList>
+    </Screen>
+  );
+}

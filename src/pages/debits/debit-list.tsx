@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import type { Debit } from '../../../domain/schemas/records';
+import { DebitRow } from '../../components/debits/debit-row';
+import { byId, LongList } from '../../components/lists/long-list';
+import type { List } from '../../store/cache/use-list';
+import { paths } from '../../store/navigation/paths';
+import { useNavigation } from '../../store/navigation/use-navigation';
+
+interface DebitListProps {
+  label: string;
+  list: List<Debit>;
+  empty: ReactNode;
+  inSchedule?: boolean;
+}
+
+export function DebitList({ inSchedule, ...list }: DebitListProps): ReactNode {
+  const { open } = useNavigation();
+  return (
+    <LongList {...list} keyOf={byId}>
+      {(debit) => (
+        <DebitRow
+          debit={debit}
+          inSchedule={inSchedule}
+          onOpen={() => open(paths.debit(debit.id))}
+        />
+      )}
+    </LongList>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import type { AttentionRow } from '../../../domain/schemas/records';
+import { AttentionCard } from '../../components/home/attention-card';
+import { useTask } from '../../store/api/use-task';
+import { paths } from '../../store/navigation/paths';
+import { useNavigation } from '../../store/navigation/use-navigation';
+import { toastProblem } from '../../store/overlays';
+import { dismissAttention } from '../../store/records/home';
+import { useRetry } from '../debits/use-retry';
+import { useSharing } from '../sharing';
+
+export function attentionKey({ kind, mandateId, debitId }: AttentionRow): string {
+  return `${kind} ${debitId ?? mandateId}`;
+}
+
+export function AttentionItem({ row }: { row: AttentionRow }): ReactNode {
+  const { open } = useNavigation();
+  const task = useTask(toastProblem);
+  const retry = useRetry();
+  const { shareLink } = useSharing();
+  const { action, debit, mandate } = row;
+
+  function act(): void {
+    if (action === 'retry' && debit) void task.run(() => retry(debit), 'act');
+    if (action === 'send_again') open(paths.sendAgain(mandate.id));
+    if (action === 'share') void shareLink(mandate);
+  }
+
+  return (
+    <AttentionCard
+      row={row}
+      running={task.running}
+      onOpen={() => open(debit ? paths.debit(debit.id) : paths.mandate(mandate.id))}
+      onAct={act}
+      onDismiss={() => task.run(() => dismissAttention(row), 'dismiss')}
+    />
+  );
+}

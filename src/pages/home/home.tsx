@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatRupees, sumPaise } from '../../../domain/money';
+import type { AttentionRow, Dashboard } from '../../../domain/schemas/records';
+import { KycBanner } from '../../components/business/kyc-banner';
+import { Button } from '../../components/controls/button';
+import { NotLoaded } from '../../components/feedback/placeholders';
+import { Figures } from '../../components/home/figures';
+import { FirstMandate } from '../../components/home/first-mandate';
+import { WeekBars } from '../../components/home/week-bars';
+import { Screen } from '../../components/layout/screen';
+import { Section } from '../../components/layout/section';
+import { refreshShown } from '../../store/cache/query-client';
+import { paths } from '../../store/navigation/paths';
+import { useNavigation } from '../../store/navigation/use-navigation';
+import { useOwnBusiness } from '../../store/records/business';
+import { useAttention, useDashboard, useUpcoming } from '../../store/records/home';
+import { DebitList } from '../debits/debit-list';
+import { NewMandateBar } from '../new-mandate/new-mandate-bar';
+import { AttentionItem, attentionKey } from './attention-item';
+
+/** The rest are one tap away, so that the week ahead is never pushed far down. */
+const ATTENTION_ROWS_SHOWN = 3;
+
+function NeedsAttention({ rows, hasMore }: { rows: AttentionRow[]; hasMore: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { open } = useNavigation();
+  const seeAll = (
+    <Button look="plain" onClick={() => open(paths.attention)}>
+      {t('attention.seeAll', { number: `${rows.length}${hasMore ? '+' : ''}` })}
+    </Button>
+  );
+  return (
+    <Section title={t('attention.title')} end={rows.length > ATTENTION_ROWS_SHOWN && seeAll}>
+      <ul className="card rows">
+        {rows.slice(0, ATTENTION_ROWS_SHOWN).map((row) => (
+          <li key={attentionKey(row)}>
+            <AttentionItem row={row} />
+          </li>
+        ))}
+      </ul>
+    </Section>
+  );
+}
+
+function WeekAhead({ dashboard }: { dashboard: Dashboard }): ReactNode {
+  const { t } = useTranslation();
+  const totalPaise = sumPaise(dashboard.upcomingDays);
+  return (
+    <Section
+      title={t('home.weekAhead')}
+      end={totalPaise > 0 && <span className="amount">{formatRupees(totalPaise)}</span>}
+    >
+      {totalPaise > 0 && <WeekBars days={dashboard.upcomingDays} />}
+      <DebitList
+        label={t('home.upcoming')}
+        list={useUpcoming(dashboard)}
+        empty={<p className="card padded quiet">{t('home.noUpcoming')}</p>}
+      />
+    </Section>
+  );
+}
+
+export function HomePage(): ReactNode {
+  const { open } = useNavigation();
+  const business = useOwnBusiness();
+  const loaded = useDashboard();
+  const attention = useAttention();
+  const dashboard = loaded.data;
+  return (
+    <Screen title={business.name} onRefresh={refreshShown} footer={<NewMandateBar />}>
+      <KycBanner business={business} onCorrect={() => open(paths.profile)} />
+      {!dashboard && <NotLoaded {...loaded} />}
+      {dashboard?.hasMandates === false && <FirstMandate />}
+      {dashboard && <Figures dashboard={dashboard} onOpenFailed={() => open(paths.failedDebits)} />}
+      {attention.data?.[0] && <NeedsAttention rows={attention.data} hasMore={attention.hasMore} />}
+      {dashboard?.hasMandates && <WeekAhead dashboard={dashboard} />}
+    </Screen>
+  );
+}

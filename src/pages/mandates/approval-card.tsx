@@ -1,0 +1,89 @@
+import { IonSpinner } from '@ionic/react';
+import { copyOutline } from 'ionicons/icons';
+import { type ReactNode, Suspense, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Mandate } from '../../../domain/schemas/records';
+import { Button, IconButton } from '../../components/controls/button';
+import { Choice } from '../../components/controls/choice';
+import { lazyPart } from '../../components/lazy-part';
+import { useDates } from '../../components/wording/dates';
+import { useOffline } from '../../store/api/connection';
+import { problemText } from '../../store/api/problem-text';
+import { useTask } from '../../store/api/use-task';
+import { usePageShown } from '../../store/navigation/page-shown';
+import { toastProblem } from '../../store/overlays';
+import { actOnMandate, useUpiRequest } from '../../store/records/mandates';
+import { useSharing } from '../sharing';
+
+const QrCode = lazyPart(async () => (await import('../../components/mandates/qr-code')).QrCode);
+
+function UpiQr({ mandateId }: { mandateId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { data, error, refetch } = useUpiRequest(mandateId, usePageShown());
+  if (error) {
+    return (
+      <div className="stack">
+        <p role="alert">{problemText(error)}</p>
+        <Button look="tonal" writes onClick={() => refetch()}>
+          {t('common.tryAgain')}
+        </Button>
+      </div>
+    );
+  }
+  if (!data) return <IonSpinner name="crescent" aria-label={t('common.loading')} />;
+  return <QrCode value={data.uri} label={t('approval.upiQr')} />;
+}
+
+export function ApprovalCard({ mandate, link }: { mandate: Mandate; link: string }): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const offline = useOffline();
+  const { copyLink, shareLink } = useSharing();
+  const task = useTask(toastProblem);
+  const [chosen, setChosen] = useState<'camera' | 'upi'>('camera');
+  const scanner = offline ? 'camera' : chosen;
+
+  async function resend(): Promise<void> {
+    void shareLink(await actOnMandate(mandate.id, 'resend'));
+  }
+
+  return (
+    <section className="card padded approval" aria-label={t('approval.title')}>
+      <div className="qr-frame">
+        <Suspense>
+          {scanner === 'upi' ? (
+            <UpiQr mandateId={mandate.id} />
+          ) : (
+            <QrCode value={link} label={t('approval.linkQr')} />
+          )}
+        </Suspense>
+      </div>
+      {mandate.rail === 'upi' && (
+        <Choice
+          look="segments"
+          label={t('approval.scanWith')}
+          options={[
+            { value: 'camera', label: t('approval.camera') },
+            { value: 'upi', label: t('approval.upiApp'), disabled: offline },
+          ]}
+          value={scanner}
+          onChange={setChosen}
+        />
+      )}
+      <p className="quiet">
+        {t(`approval.howTo.${scanner}`)}{' '}
+        {mandate.approveBy &&
+          t('approval.deadline', { time: dates.moment(mandate.approveBy, 'shortMoment') })}
+      </p>
+      <div className="approval-link">
+        <a className="grow one-line" href={link} target="_blank" rel="noreferrer">
+          {link}
+        </a>
+        <IconButton label={t('approval.copy')} icon={copyOutline} onClick={() => copyLink(link)} />
+      </div>
+      <Button look="tonal" writes busy={task.busy} onClick={() => task.run(resend)}>
+        {t('approval.resend')}
+      </Button>
+    </section>
+  );
+}

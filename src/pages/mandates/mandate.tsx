@@ -1,0 +1,101 @@
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Mandate } from '../../../domain/schemas/records';
+import type { MandateStatus } from '../../../domain/vocabulary';
+import { Choice } from '../../components/controls/choice';
+import { optionsOf } from '../../components/controls/fields';
+import { Screen } from '../../components/layout/screen';
+import { WaitingScreen } from '../../components/layout/waiting-screen';
+import { byId, LongList } from '../../components/lists/long-list';
+import { MandateNotices } from '../../components/mandates/mandate-notices';
+import { MandateSummary, MandateTerms } from '../../components/mandates/mandate-summary';
+import { TimelineRow } from '../../components/mandates/timeline-row';
+import { refreshShown } from '../../store/cache/query-client';
+import { confirmTap } from '../../store/device/haptics';
+import { paths } from '../../store/navigation/paths';
+import { useNavigation } from '../../store/navigation/use-navigation';
+import { showToast } from '../../store/overlays';
+import { useSchedule } from '../../store/records/debits';
+import { useMandate, useTimeline } from '../../store/records/mandates';
+import { DebitList } from '../debits/debit-list';
+import { ApprovalCard } from './approval-card';
+import { MandateActions } from './mandate-actions';
+
+const VIEWS = ['schedule', 'timeline', 'terms'] as const;
+
+function Schedule({ mandate }: { mandate: Mandate }): ReactNode {
+  const { t } = useTranslation();
+  const { status, amountType, endedAt } = mandate;
+  const unsent = status === 'draft' && amountType === 'fixed';
+  const why = endedAt ? 'ended' : unsent ? 'draft' : 'variable';
+  return (
+    <DebitList
+      inSchedule
+      label={t('mandate.view.schedule')}
+      list={useSchedule(mandate.id)}
+      empty={<p className="card padded quiet">{t(`mandate.noDebits.${why}`)}</p>}
+    />
+  );
+}
+
+function Timeline({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <LongList label={t('mandate.view.timeline')} list={useTimeline(id)} keyOf={byId} empty={null}>
+      {(entry) => <TimelineRow entry={entry} />}
+    </LongList>
+  );
+}
+
+/** The payer answers on their own phone, and only the mandate itself is polled for it. */
+function usePayerAnswer(status: MandateStatus | undefined): void {
+  const { t } = useTranslation();
+  const before = useRef(status);
+  useEffect(() => {
+    if (before.current === 'pending_authorisation' && status !== before.current) {
+      void refreshShown();
+      if (status === 'active') {
+        confirmTap();
+        showToast(t('approval.approved'));
+      }
+    }
+    before.current = status;
+  }, [status, t]);
+}
+
+export function MandatePage({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const { open, back } = useNavigation(paths.mandates);
+  const loaded = useMandate(id);
+  const [view, setView] = useState<(typeof VIEWS)[number]>('schedule');
+  const mandate = loaded.data;
+  usePayerAnswer(mandate?.status);
+  if (!mandate) return <WaitingScreen title={t('mandate.title')} onBack={back} awaited={loaded} />;
+
+  const awaitsPayer = mandate.status === 'pending_authorisation' && !mandate.awaitingBank;
+  return (
+    <Screen
+      title={t('mandate.title')}
+      onBack={back}
+      onRefresh={refreshShown}
+      footer={<MandateActions mandate={mandate} />}
+    >
+      <MandateNotices mandate={mandate} onOpenMandate={(other) => open(paths.mandate(other))} />
+      <MandateSummary
+        mandate={mandate}
+        onOpenCustomer={() => open(paths.customer(mandate.customerId))}
+      />
+      {awaitsPayer && mandate.authUrl && <ApprovalCard mandate={mandate} link={mandate.authUrl} />}
+      <Choice
+        look="segments"
+        label={t('mandate.show')}
+        options={optionsOf(VIEWS, (each) => t(`mandate.view.${each}`))}
+        value={view}
+        onChange={setView}
+      />
+      {view === 'schedule' && <Schedule mandate={mandate} />}
+      {view === 'timeline' && <Timeline id={id} />}
+      {view === 'terms' && <MandateTerms mandate={mandate} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { documentTextOutline, searchOutline } from 'ionicons/icons';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  MANDATE_STATUSES,
+  type MandateStatus,
+  type Purpose,
+  PURPOSES,
+} from '../../../domain/vocabulary';
+import { optionsOf } from '../../components/controls/fields';
+import { Filter } from '../../components/controls/filter';
+import { SearchBox } from '../../components/controls/search-box';
+import { Empty } from '../../components/feedback/placeholders';
+import { Screen } from '../../components/layout/screen';
+import { refreshShown } from '../../store/cache/query-client';
+import { NewMandateBar } from '../new-mandate/new-mandate-bar';
+import { MandateList } from './mandate-list';
+
+export function MandatesPage(): ReactNode {
+  const { t } = useTranslation();
+  const [q, setQ] = useState('');
+  const [status, setStatus] = useState<MandateStatus | ''>('');
+  const [purpose, setPurpose] = useState<Purpose | ''>('');
+  const narrowedBy = `${q}${status}${purpose}`;
+  return (
+    <Screen
+      title={t('tab.mandates')}
+      tools={<SearchBox label={t('mandates.search')} onSearch={setQ} />}
+      scrollKey={narrowedBy}
+      onRefresh={refreshShown}
+      footer={<NewMandateBar />}
+    >
+      <div className="pair filters">
+        <Filter
+          label={t('mandates.status')}
+          all={t('mandates.anyStatus')}
+          options={optionsOf(MANDATE_STATUSES, (each) => t(`mandateStatus.${each}`))}
+          value={status}
+          onChange={setStatus}
+        />
+        <Filter
+          label={t('field.purpose')}
+          all={t('mandates.anyPurpose')}
+          options={optionsOf(PURPOSES, (each) => t(`purpose.${each}`))}
+          value={purpose}
+          onChange={setPurpose}
+        />
+      </div>
+      <MandateList
+        filters={{ q, status, purpose }}
+        empty={
+          narrowedBy ? (
+            <Empty icon={searchOutline} title={t('common.noMatch')} text={t('mandates.noMatch')} />
+          ) : (
+            <Empty
+              icon={documentTextOutline}
+              title={t('mandates.none')}
+              text={t('mandates.noneText')}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

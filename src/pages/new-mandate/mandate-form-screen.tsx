@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { formatRupees } from '../../../domain/money';
+import type { Config, Mandate } from '../../../domain/schemas/records';
+import { Form } from '../../components/controls/form';
+import { Notice } from '../../components/feedback/notice';
+import { Screen } from '../../components/layout/screen';
+import { paths } from '../../store/navigation/paths';
+import { useNavigation } from '../../store/navigation/use-navigation';
+import type { MandateForm } from '../../store/new-mandate/mandate-form';
+import { useMandateForm } from '../../store/new-mandate/use-mandate-form';
+import { ask, showToast } from '../../store/overlays';
+import { CustomerStep } from './customer-step';
+import { RailStep } from './rail-step';
+import { SendBar } from './send-bar';
+import { AmountStep, DatesStep, FrequencyStep, PurposeStep } from './terms-steps';
+
+interface Props {
+  title: string;
+  path: string;
+  config: Config;
+  blank: MandateForm;
+  unsent: MandateForm | undefined;
+  ended: Mandate | undefined;
+}
+
+export function MandateFormScreen({ title, config, ended, ...start }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { replace, back } = useNavigation();
+  const formId = `form${start.path}`;
+  const { form, submit, busy, problem, discardDraft } = useMandateForm({
+    ...start,
+    calendar: config,
+    confirmDuplicate: ({ customerName: name, amountPaise, purpose }) =>
+      ask({
+        title: t('newMandate.duplicate.title'),
+        message: t('newMandate.duplicate.text', {
+          name,
+          amount: formatRupees(amountPaise),
+          purpose: t(`purpose.${purpose}`),
+        }),
+        yes: t('newMandate.duplicate.yes'),
+      }),
+    onSent({ mandate, earlier }) {
+      if (earlier) showToast(t('newMandate.sentEarlier'));
+      replace(paths.mandate(mandate.id));
+    },
+  });
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        title={title}
+        onBack={back}
+        footer={<SendBar formId={formId} config={config} busy={busy} problem={problem} />}
+      >
+        <Form id={formId} onSubmit={submit} onDiscardDraft={discardDraft}>
+          {ended && ended.owedPaise > 0 && (
+            <Notice>{t('newMandate.owed', { amount: formatRupees(ended.owedPaise) })}</Notice>
+          )}
+          <CustomerStep fixed={ended !== undefined} />
+          <PurposeStep />
+          <AmountStep />
+          <FrequencyStep />
+          <DatesStep calendar={config} />
+          <RailStep rails={config.rails} />
+        </Form>
+      </Screen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,28 @@
+import { add } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/controls/button';
+import { ActionBar } from '../../components/layout/action-bar';
+import { paths } from '../../store/navigation/paths';
+import { useNavigation } from '../../store/navigation/use-navigation';
+
+interface Props {
+  customerId?: string;
+  problem?: string | null;
+}
+
+export function NewMandateBar({ customerId, problem }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { open } = useNavigation();
+  return (
+    <ActionBar problem={problem}>
+      <Button
+        icon={add}
+        writes
+        onClick={() => open(customerId ? paths.newMandateFor(customerId) : paths.newMandate)}
+      >
+        {t('newMandate.title')}
+      </Button>
+    </ActionBar>
+  );
+}

@@ -1,0 +1,85 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLocation } from 'react-router-dom';
+import type { Customer, Mandate } from '../../../domain/schemas/records';
+import { KycBanner } from '../../components/business/kyc-banner';
+import { Notice } from '../../components/feedback/notice';
+import { Screen } from '../../components/layout/screen';
+import { WaitingScreen } from '../../components/layout/waiting-screen';
+import { paths } from '../../store/navigation/paths';
+import { useNavigation } from '../../store/navigation/use-navigation';
+import { blankForm, sendAgainForm } from '../../store/new-mandate/mandate-form';
+import { type FormStart, readFormStart } from '../../store/new-mandate/unsent';
+import { useOwnBusiness } from '../../store/records/business';
+import { useConfig } from '../../store/records/config';
+import { useCustomer } from '../../store/records/customers';
+import { useMandate } from '../../store/records/mandates';
+import { MandateFormScreen } from './mandate-form-screen';
+
+function Start({ customer, ended }: { customer?: Customer; ended?: Mandate }): ReactNode {
+  const { t } = useTranslation();
+  const { open, back } = useNavigation();
+  const business = useOwnBusiness();
+  const config = useConfig();
+  const [path] = useState(useLocation().pathname);
+  const [start, setStart] = useState<FormStart>();
+  const { category } = business;
+  useEffect(() => void readFormStart(path, category).then(setStart), [path, category]);
+
+  const title = ended ? t('attention.action.send_again') : t('newMandate.title');
+  if (business.status !== 'active') {
+    return (
+      <Screen title={title} onBack={back}>
+        <KycBanner business={business} onCorrect={() => open(paths.profile)} />
+      </Screen>
+    );
+  }
+  if (!config.data) return <WaitingScreen title={title} onBack={back} awaited={config} />;
+  if (!start) return null;
+  return (
+    <MandateFormScreen
+      title={title}
+      path={path}
+      config={config.data}
+      ended={ended}
+      blank={
+        ended && customer ? sendAgainForm(ended, customer) : blankForm(start.presets, customer)
+      }
+      unsent={start.unsent}
+    />
+  );
+}
+
+function ForCustomer({ id, ended }: { id: string; ended?: Mandate }): ReactNode {
+  const { t } = useTranslation();
+  const { back } = useNavigation();
+  const customer = useCustomer(id);
+  if (customer.isGone) {
+    return (
+      <Screen title={t('newMandate.title')} onBack={back}>
+        <Notice>{t('customers.wasDeleted')}</Notice>
+      </Screen>
+    );
+  }
+  if (customer.data) return <Start customer={customer.data} ended={ended} />;
+  return <WaitingScreen title={t('newMandate.title')} onBack={back} awaited={customer} />;
+}
+
+function SendAgain({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const { back } = useNavigation();
+  const ended = useMandate(id);
+  if (ended.data) return <ForCustomer id={ended.data.customerId} ended={ended.data} />;
+  return <WaitingScreen title={t('attention.action.send_again')} onBack={back} awaited={ended} />;
+}
+
+interface NewMandateProps {
+  customerId?: string;
+  /** The ended mandate whose dues this one takes over. */
+  replacesId?: string;
+}
+
+export function NewMandatePage({ customerId, replacesId }: NewMandateProps): ReactNode {
+  if (replacesId) return <SendAgain id={replacesId} />;
+  return customerId ? <ForCustomer id={customerId} /> : <Start />;
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { Config } from '../../../domain/schemas/records';
+import { RAILS } from '../../../domain/vocabulary';
+import { Choice } from '../../components/controls/choice';
+import { EmailField } from '../../components/controls/typed-fields';
+import { Notice } from '../../components/feedback/notice';
+import { Section } from '../../components/layout/section';
+import { isAboveUpiLimit, type MandateForm } from '../../store/new-mandate/mandate-form';
+import { useOwnBusiness } from '../../store/records/business';
+import { useChoice, useRail, useTextField } from './form-fields';
+
+function EnachNeeds(): ReactNode {
+  const { t } = useTranslation();
+  const { enachStatus } = useOwnBusiness();
+  return (
+    <>
+      <EmailField
+        {...useTextField('email')}
+        label={t('newMandate.customerEmail')}
+        hint={t('problems.email_needed')}
+      />
+      {enachStatus !== 'active' && (
+        <Notice tone="waiting">
+          {enachStatus === 'pending' ? t('enach.pendingNote') : t('newMandate.enachOff')}
+        </Notice>
+      )}
+    </>
+  );
+}
+
+export function RailStep({ rails }: Pick<Config, 'rails'>): ReactNode {
+  const { t } = useTranslation();
+  const rail = useRail();
+  const upiIsOut = useWatch({ compute: (form: MandateForm) => isAboveUpiLimit(form) });
+  return (
+    <Section step={6} title={t('field.rail')}>
+      <Choice
+        look="segments"
+        label={t('field.rail')}
+        options={RAILS.map((value) => ({
+          value,
+          label: t(`rail.${value}`),
+          disabled: !rails[value] || (value === 'upi' && upiIsOut),
+        }))}
+        value={rail}
+        onChange={useChoice('rail').onChange}
+      />
+      <p className="quiet">{t(`newMandate.railNote.${rail}`)}</p>
+      {RAILS.filter((each) => !rails[each]).map((each) => (
+        <Notice key={each}>{t('newMandate.railUnavailable', { rail: t(`rail.${each}`) })}</Notice>
+      ))}
+      {rail === 'enach' && rails.enach && <EnachNeeds />}
+    </Section>
+  );
+}

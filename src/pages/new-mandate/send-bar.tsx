@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { lastPeriodStart, periodCount } from '../../../domain/schedule';
+import type { Config } from '../../../domain/schemas/records';
+import { Button } from '../../components/controls/button';
+import { ActionBar } from '../../components/layout/action-bar';
+import { useDates } from '../../components/wording/dates';
+import { amountOf } from '../../components/wording/phrases';
+import { paths } from '../../store/navigation/paths';
+import { useNavigation } from '../../store/navigation/use-navigation';
+import {
+  checkTerms,
+  type FormTerms,
+  type MandateForm,
+  railOf,
+} from '../../store/new-mandate/mandate-form';
+import { useOwnBusiness } from '../../store/records/business';
+
+function Summary({ terms }: { terms: FormTerms }): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const times = periodCount(terms);
+  const amount = amountOf(t, terms);
+  const start = dates.day(terms.startDate);
+  if (terms.frequency === 'one_time') {
+    return (
+      <>
+        <strong>{t('newMandate.summary.once', { amount })}</strong>{' '}
+        {t(`newMandate.summary.day.${terms.amountType}`, { start })}
+      </>
+    );
+  }
+  return (
+    <>
+      <strong>
+        {t('newMandate.summary.repeated', {
+          amount,
+          times,
+          frequency: t(`every.${terms.frequency}`),
+        })}
+      </strong>{' '}
+      {t('newMandate.summary.span', {
+        start,
+        end: dates.day(lastPeriodStart(terms)),
+        total: amountOf(t, { ...terms, amountPaise: terms.amountPaise * times }),
+      })}
+    </>
+  );
+}
+
+interface SendBarProps {
+  formId: string;
+  config: Config;
+  busy: boolean;
+  problem: string | null;
+}
+
+export function SendBar({ formId, config, busy, problem }: SendBarProps): ReactNode {
+  const { t } = useTranslation();
+  const { open } = useNavigation();
+  const { enachStatus } = useOwnBusiness();
+  const form = useWatch<MandateForm>() as MandateForm;
+  const { terms, problems } = checkTerms(form, config);
+  const rail = railOf(form);
+  const awaitsEnach = rail === 'enach' && config.rails.enach && enachStatus !== 'active';
+
+  return (
+    <ActionBar problem={problem}>
+      <div className="send-line">
+        <p className="grow">
+          {terms ? (
+            <Summary terms={terms} />
+          ) : (
+            <span className="quiet">
+              {problems.amountPaise === 'required'
+                ? t('newMandate.summary.empty')
+                : t('newMandate.summary.incomplete')}
+            </span>
+          )}
+        </p>
+        {awaitsEnach ? (
+          <Button key="enach" writes onClick={() => open(paths.enach)}>
+            {enachStatus === 'pending' ? t('newMandate.enachInReview') : t('enach.turnOn')}
+          </Button>
+        ) : (
+          <Button key="send" submits={formId} writes busy={busy} disabled={!config.rails[rail]}>
+            {t('mandate.action.send')}
+          </Button>
+        )}
+      </div>
+    </ActionBar>
+  );
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { formatRupees } from '../../domain/money';
+import type { Debit, Mandate } from '../../domain/schemas/records';
+import { useDates } from '../components/wording/dates';
+import { amountOf, subjectOf } from '../components/wording/phrases';
+import { copyText, shareText } from '../store/device/share';
+import { showToast } from '../store/overlays';
+import { useOwnBusiness } from '../store/records/business';
+
+interface Sharing {
+  shareLink: (mandate: Mandate) => Promise<void>;
+  copyLink: (link: string) => Promise<void>;
+  shareReceipt: (debit: Debit) => Promise<void>;
+}
+
+/** The messages that a merchant sends to a customer, in the merchant's language. */
+export function useSharing(): Sharing {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const { name: business } = useOwnBusiness();
+
+  async function share(title: string, text: string): Promise<void> {
+    const outcome = await shareText({ title, text });
+    if (outcome === 'copied') showToast(t('share.copied'));
+    if (outcome === 'failed') showToast(t('share.failed'));
+  }
+
+  return {
+    shareLink: (mandate) =>
+      share(
+        t('share.linkTitle'),
+        t('share.link', {
+          customer: mandate.customerName,
+          business,
+          subject: subjectOf(t, mandate),
+          terms: t(`share.terms.${mandate.frequency === 'one_time' ? 'once' : 'repeated'}`, {
+            amount: amountOf(t, mandate),
+            frequency: t(`every.${mandate.frequency}`),
+            times: mandate.periodCount,
+            start: dates.day(mandate.startDate),
+          }),
+          deadline: dates.moment(mandate.approveBy ?? mandate.updatedAt),
+          link: mandate.authUrl,
+        }),
+      ),
+    copyLink: async (link) =>
+      showToast((await copyText(link)) ? t('share.linkCopied') : t('share.failed')),
+    shareReceipt: (debit) =>
+      share(
+        t('share.receiptTitle'),
+        t('share.receipt', {
+          business,
+          customer: debit.customerName,
+          amount: formatRupees(debit.amountPaise),
+          subject: subjectOf(t, debit),
+          number: debit.sequenceNo,
+          date: debit.settledAt
+            ? dates.moment(debit.settledAt, 'date')
+            : dates.day(debit.scheduledDate),
+          rail: t(`rail.${debit.rail}`),
+          reference: debit.providerPaymentRef ?? debit.id,
+        }),
+      ),
+  };
+}

@@ -1,0 +1,68 @@
+import { IonApp } from '@ionic/react';
+import { IonReactRouter } from '@ionic/react-router';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { type ReactNode, Suspense, useMemo, useState } from 'react';
+import { AppStatusContext } from '../components/app-status';
+import { CrashBoundary } from '../components/feedback/crash-boundary';
+import { StatusStrip } from '../components/feedback/status-strip';
+import { useChecking, useOffline } from '../store/api/connection';
+import { queryClient, useShownDataReadAt } from '../store/cache/query-client';
+import { reportCrash } from '../store/crash-reports/crash-reports';
+import { useOverlays } from '../store/overlays';
+import { useConfig } from '../store/records/config';
+import { useToken } from '../store/session/token';
+import { Gates } from './gates';
+import { Overlays, SandboxPanel } from './lazy-pages';
+
+function TopStrip({ sandbox }: { sandbox: boolean }): ReactNode {
+  const signedIn = useToken() !== null;
+  const [panel, setPanel] = useState<'unused' | 'open' | 'closed'>('unused');
+  return (
+    <>
+      <StatusStrip
+        sandbox={sandbox}
+        onOpenSandbox={signedIn ? () => setPanel('open') : undefined}
+        dataReadAt={useShownDataReadAt()}
+      />
+      <Suspense>
+        {signedIn && panel !== 'unused' && (
+          <SandboxPanel open={panel === 'open'} onClose={() => setPanel('closed')} />
+        )}
+      </Suspense>
+    </>
+  );
+}
+
+function OverlaysWhenNeeded(): ReactNode {
+  const needed = useOverlays(({ toast, question }) => toast !== null || question !== null);
+  return <Suspense>{needed && <Overlays />}</Suspense>;
+}
+
+function Shell({ children }: { children: ReactNode }): ReactNode {
+  const config = useConfig().data;
+  const [today, offline, checking] = [config?.today, useOffline(), useChecking()];
+  const status = useMemo(() => ({ today, offline, checking }), [today, offline, checking]);
+  return (
+    <AppStatusContext value={status}>
+      <TopStrip sandbox={config?.mode === 'sandbox'} />
+      <div className="stage">{children}</div>
+      <OverlaysWhenNeeded />
+    </AppStatusContext>
+  );
+}
+
+export function App(): ReactNode {
+  return (
+    <QueryClientProvider client={queryClient}>
+      <IonApp>
+        <CrashBoundary onCrash={reportCrash}>
+          <IonReactRouter basename={import.meta.env.BASE_URL}>
+            <Shell>
+              <Gates />
+            </Shell>
+          </IonReactRouter>
+        </CrashBoundary>
+      </IonApp>
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,62 @@
+import { IonRouterOutlet } from '@ionic/react';
+import { type ReactNode, useEffect } from 'react';
+import { Route } from 'react-router-dom';
+import { paths } from '../store/navigation/paths';
+import { prefetchTabs } from '../store/records/home';
+import { pages, preloadPages } from './lazy-pages';
+import { PageFrame } from './page-frame';
+import { TABS, Tabs } from './tabs';
+
+const ID = ':id';
+/** Leaves the network and the processor to the first screen. */
+const PRELOAD_AFTER_MS = 1000;
+
+/** The pages that are pushed over the tabs. */
+const PUSHED: Record<string, (id: string) => ReactNode> = {
+  [paths.attention]: () => <pages.Attention />,
+  [paths.failedDebits]: () => <pages.FailedDebits />,
+  [paths.newCustomer]: () => <pages.CustomerForm />,
+  [paths.customer(ID)]: (id) => <pages.Customer id={id} />,
+  [paths.editCustomer(ID)]: (id) => <pages.CustomerForm id={id} />,
+  [paths.newMandate]: () => <pages.NewMandate />,
+  [paths.newMandateFor(ID)]: (id) => <pages.NewMandate customerId={id} />,
+  [paths.sendAgain(ID)]: (id) => <pages.NewMandate replacesId={id} />,
+  [paths.mandate(ID)]: (id) => <pages.Mandate id={id} />,
+  [paths.debit(ID)]: (id) => <pages.Debit id={id} />,
+  [paths.profile]: () => <pages.Profile />,
+  [paths.enach]: () => <pages.Enach />,
+  [paths.statement]: () => <pages.Statement />,
+  [paths.feedback]: () => <pages.Feedback />,
+};
+
+export const MAIN_PATHS = [...TABS.map((tab) => tab.path), ...Object.keys(PUSHED)];
+
+// The id comes from the page's own match and keys it, so no page ever holds another record's state.
+const pushedRoutes = Object.entries(PUSHED).map(([path, draw]) => (
+  <Route
+    key={path}
+    exact
+    path={path}
+    render={({ match }) => (
+      <PageFrame key={match.url} path={match.url}>
+        {draw((match.params as { id: string }).id)}
+      </PageFrame>
+    )}
+  />
+));
+
+export function MainRoutes(): ReactNode {
+  useEffect(() => {
+    void prefetchTabs();
+    // A page whose code cannot be fetched now is asked for again when it is opened.
+    const timer = setTimeout(() => preloadPages().catch(() => undefined), PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <IonRouterOutlet>
+      <Route path={paths.tabs} component={Tabs} />
+      {pushedRoutes}
+    </IonRouterOutlet>
+  );
+}

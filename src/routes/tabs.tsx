@@ -1,0 +1,40 @@
+import { IonLabel, IonRouterOutlet, IonTabBar, IonTabButton, IonTabs } from '@ionic/react';
+import { documentTextOutline, homeOutline, peopleOutline, settingsOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Route } from 'react-router-dom';
+import { Icon } from '../components/controls/icon';
+import { HomePage } from '../pages/home/home';
+import { paths } from '../store/navigation/paths';
+import { pages } from './lazy-pages';
+import { PageFrame } from './page-frame';
+
+export const TABS = [
+  { name: 'home', path: paths.home, icon: homeOutline, page: <HomePage /> },
+  { name: 'customers', path: paths.customers, icon: peopleOutline, page: <pages.Customers /> },
+  { name: 'mandates', path: paths.mandates, icon: documentTextOutline, page: <pages.Mandates /> },
+  { name: 'settings', path: paths.settings, icon: settingsOutline, page: <pages.Settings /> },
+] as const;
+
+export function Tabs(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <IonTabs>
+      <IonRouterOutlet>
+        {TABS.map(({ path, page }) => (
+          <Route key={path} exact path={path}>
+            <PageFrame path={path}>{page}</PageFrame>
+          </Route>
+        ))}
+      </IonRouterOutlet>
+      <IonTabBar slot="bottom">
+        {TABS.map(({ name, path, icon }) => (
+          <IonTabButton key={name} tab={name} href={path}>
+            <Icon icon={icon} />
+            <IonLabel>{t(`tab.${name}`)}</IonLabel>
+          </IonTabButton>
+        ))}
+      </IonTabBar>
+    </IonTabs>
+  );
+}

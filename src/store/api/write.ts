@@ -1,0 +1,65 @@
+import { useConnection } from './connection';
+import { ApiError, isRefusal, NoAnswer, Unconfirmed } from './errors';
+import { closeKey, openKey } from './idempotency-keys';
+import { request, type RequestOptions } from './request';
+
+const REPEAT_AFTER_MS = [1000, 2000, 4000, 8000];
+
+interface WriteOptions<Answer> extends Pick<RequestOptions, 'method' | 'body'> {
+  /** Runs before the key is dropped, so that a restart finds either the key or what this saved. */
+  keep?: (answer: Answer) => Promise<void>;
+}
+
+const isInDoubt = (error: unknown): boolean =>
+  error instanceof NoAnswer || isRefusal(error, 'request_in_progress');
+
+/** The server stores these answers under the key, so the next try needs a new one. */
+const isDefinite = (error: unknown): boolean =>
+  error instanceof ApiError && error.status !== 429 && (error.status < 500 || error.status === 502);
+
+function countInDoubt(change: number): void {
+  useConnection.setState(({ writesInDoubt }) => ({ writesInDoubt: writesInDoubt + change }));
+}
+
+async function check<Answer>(send: () => Promise<Answer>): Promise<Answer> {
+  countInDoubt(1);
+  try {
+    for (const wait of REPEAT_AFTER_MS) {
+      await new Promise((resolve) => setTimeout(resolve, wait));
+      // Waiting for the network to return would be a queue, and could act long after the tap.
+      if (!useConnection.getState().hasNetwork) break;
+      try {
+        return await send();
+      } catch (error) {
+        if (!isInDoubt(error)) throw error;
+      }
+    }
+    throw new Unconfirmed();
+  } finally {
+    countInDoubt(-1);
+  }
+}
+
+/** Sends a write so that it is done at most once, through timeouts and restarts of the app. */
+export async function write<Answer>(
+  path: string,
+  options: WriteOptions<Answer> = {},
+): Promise<Answer> {
+  const { method = 'POST', body = method === 'DELETE' ? undefined : {}, keep } = options;
+  const idempotencyKey = await openKey(path);
+  const send = (): Promise<Answer> => request(path, { method, body, idempotencyKey });
+  try {
+    const answer = await send().catch((error: unknown) => {
+      if (isInDoubt(error)) return check(send);
+      throw error;
+    });
+    await keep?.(answer);
+    await closeKey(path, idempotencyKey);
+    return answer;
+  } catch (error) {
+    if (isDefinite(error)) await closeKey(path, idempotencyKey);
+    // The key was left by an unanswered write with another body: this one is a new request.
+    if (isRefusal(error, 'idempotency_key_reused')) return write(path, options);
+    throw error;
+  }
+}

@@ -1,0 +1,70 @@
+import {
+  type InfiniteData,
+  notifyManager,
+  QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { DAY_MS } from '../../../domain/calendar';
+import type { Page } from '../../../domain/schemas/records';
+import { useOffline } from '../api/connection';
+import type { Query } from '../api/request';
+
+export type Pages<Item> = InfiniteData<Page<Item>, string | null>;
+
+export const recordKey = (path: string): QueryKey => ['record', path];
+export const listKey = (path: string, query: Query): QueryKey => ['list', path, query];
+
+/** Records and lists can be read again at will, and saved. A query under any other key cannot. */
+export function isRead({ queryKey }: { queryKey: QueryKey }): boolean {
+  return queryKey[0] === 'record' || queryKey[0] === 'list';
+}
+
+export const queryClient = new QueryClient({
+  // A request that fails is how the app learns that it is offline, so none is paused or retried.
+  defaultOptions: { queries: { networkMode: 'always', retry: false, gcTime: DAY_MS } },
+});
+
+/** Reads again what the open screen shows. Other screens read again when they are entered. */
+export function refreshShown(): Promise<void> {
+  return queryClient.invalidateQueries({ predicate: isRead });
+}
+
+/** A read that began before the write could still land after it, so it is dropped first. */
+export function keepRecord<Item>(path: string, record: Item): Item {
+  void queryClient.cancelQueries({ queryKey: recordKey(path) }, { revert: false, silent: true });
+  queryClient.setQueryData(recordKey(path), record);
+  return record;
+}
+
+export function forgetRecords(): void {
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[1] !== '/config' });
+}
+
+/** The rows of every cached list whose path matches, from the most recently read list first. */
+export function cachedRows<Item>(path: RegExp): Item[] {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey: ['list'], predicate: ({ queryKey }) => path.test(String(queryKey[1])) })
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .flatMap(({ state }) => (state.data as Pages<Item> | undefined)?.pages ?? [])
+    .flatMap((page) => page.items);
+}
+
+function oldestShownRead(): number | null {
+  const times = queryClient
+    .getQueryCache()
+    .findAll({ type: 'active' })
+    .map(({ state }) => state.dataUpdatedAt)
+    .filter((time) => time > 0);
+  return times.length > 0 ? Math.min(...times) : null;
+}
+
+const watchCache = (onChange: () => void): (() => void) =>
+  queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange));
+
+/** While offline: when the open screen's oldest data was read, by the phone's clock. */
+export function useShownDataReadAt(): number | null {
+  const offline = useOffline();
+  return useSyncExternalStore(watchCache, () => (offline ? oldestShownRead() : null));
+}

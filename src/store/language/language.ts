@@ -1,0 +1,56 @@
+import i18next, { type ResourceKey } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { PROBLEMS } from '../../../domain/problems';
+import type { Language } from '../../../domain/vocabulary';
+import { saved } from '../saved';
+import english from './en.json';
+
+const ENGLISH = { ...english, problems: PROBLEMS };
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof ENGLISH };
+  }
+}
+
+export const LANGUAGE_KEY = 'language';
+const chosenLanguage = saved<Language>(LANGUAGE_KEY);
+
+async function loadTexts(language: Language): Promise<ResourceKey> {
+  return language === 'hi' ? (await import('./hi.json')).default : ENGLISH;
+}
+
+async function showLanguage(language: Language): Promise<void> {
+  i18next.addResourceBundle(language, 'translation', await loadTexts(language));
+  await i18next.changeLanguage(language);
+  document.documentElement.lang = language;
+}
+
+export async function restoreLanguage(): Promise<void> {
+  await i18next.use(initReactI18next).init({
+    lng: 'en',
+    fallbackLng: 'en',
+    resources: { en: { translation: ENGLISH } },
+    // React escapes what it draws, and shared messages are plain text.
+    interpolation: { escapeValue: false },
+  });
+  const phoneLanguage = navigator.language.startsWith('hi') ? 'hi' : 'en';
+  // The app can start in English where the Hindi texts cannot be fetched.
+  await showLanguage((await chosenLanguage.read()) ?? phoneLanguage).catch(() => undefined);
+}
+
+export function currentLanguage(): Language {
+  return i18next.language as Language;
+}
+
+export async function chooseLanguage(language: Language): Promise<void> {
+  await chosenLanguage.write(language);
+  await showLanguage(language);
+}
+
+/** A phone on which no language was ever chosen takes the business's. */
+export async function agreeLanguage(ofBusiness: Language): Promise<Language> {
+  const chosen = await chosenLanguage.read();
+  if (chosen === null && ofBusiness !== currentLanguage()) await showLanguage(ofBusiness);
+  return chosen ?? ofBusiness;
+}

@@ -1,0 +1,44 @@
+import { useEffect, useMemo, useRef } from 'react';
+import { useHistory } from 'react-router-dom';
+import { usePageShown } from './page-shown';
+import { paths } from './paths';
+
+export interface Navigation {
+  open: (path: string) => void;
+  /** Takes the place of this page, so that Back never returns to a form that was sent. */
+  replace: (path: string) => void;
+  back: () => void;
+}
+
+/** `parent` is where Back leads from a page that was opened by its address. */
+export function useNavigation(parent: string = paths.home): Navigation {
+  // The mark lives in the browser's history entry, so it outlives a reload.
+  const history = useHistory<{ pushed: true } | undefined>();
+  const shown = usePageShown();
+  const mayNavigate = useRef(shown);
+
+  useEffect(() => {
+    mayNavigate.current = shown;
+    return () => {
+      mayNavigate.current = false;
+    };
+  }, [shown]);
+
+  return useMemo(() => {
+    // Neither a second tap nor a slow answer may navigate from a page that has been left.
+    const once =
+      <Args extends unknown[]>(go: (...args: Args) => void) =>
+      (...args: Args): void => {
+        if (!mayNavigate.current) return;
+        mayNavigate.current = false;
+        go(...args);
+      };
+    return {
+      open: once((path: string) => history.push(path, { pushed: true })),
+      replace: once((path: string) => history.replace(path, history.location.state)),
+      back: once(() =>
+        history.location.state?.pushed ? history.goBack() : history.replace(parent),
+      ),
+    };
+  }, [history, parent]);
+}

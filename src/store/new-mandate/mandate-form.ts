@@ -1,0 +1,160 @@
+import * as z from 'zod/mini';
+import type { Day } from '../../../domain/calendar';
+import { decimalRupees, MAX_DEBIT_PAISE, parseRupees } from '../../../domain/money';
+import { normaliseCode } from '../../../domain/normalise';
+import * as rule from '../../../domain/schemas/fields';
+import type { Config, Customer, Mandate } from '../../../domain/schemas/records';
+import { type MandateRequest, mandateRequest } from '../../../domain/schemas/requests';
+import { successorTerms } from '../../../domain/send-again';
+import { defaultStart, termsProblem } from '../../../domain/terms';
+import type { AmountType, Frequency, Purpose, RailName } from '../../../domain/vocabulary';
+import { typedAmount } from '../forms/typed-amount';
+
+/** New Mandate as it is typed. Fields have the API's names, so that its errors find them. */
+export interface MandateForm {
+  customerId: string;
+  isNewCustomer: boolean;
+  name: string;
+  mobile: string;
+  email: string;
+  purpose: Purpose;
+  label: string;
+  amountPaise: string;
+  amountType: AmountType;
+  frequency: Frequency;
+  /** Blank until the merchant picks one, so that the default follows the rail and the day. */
+  startDate: string;
+  endsBy: 'count' | 'date';
+  totalDebits: string;
+  endDate: string;
+  /** The merchant's choice. `railOf` gives the rail that will be used. */
+  rail: RailName;
+  replacesMandateId: string;
+}
+
+export type Presets = Pick<MandateForm, 'purpose' | 'frequency' | 'totalDebits'>;
+export type FormTerms = Omit<MandateRequest, 'customerId'>;
+export type Calendar = Pick<Config, 'today' | 'noticeLeadHours'>;
+export type CustomerFields = Pick<
+  MandateForm,
+  'customerId' | 'isNewCustomer' | 'name' | 'mobile' | 'email'
+>;
+
+export interface CheckedForm {
+  /** With no id, the customer is new. */
+  customer: { id: string | null; name: string; mobile: string; email: string | null };
+  terms: FormTerms;
+}
+
+export function customerFields(customer?: Customer): CustomerFields {
+  return {
+    customerId: customer?.id ?? '',
+    isNewCustomer: false,
+    name: customer?.name ?? '',
+    mobile: customer?.mobile ?? '',
+    email: customer?.email ?? '',
+  };
+}
+
+export function blankForm(presets: Presets, customer?: Customer): MandateForm {
+  return {
+    ...customerFields(customer),
+    ...presets,
+    label: '',
+    amountPaise: '',
+    amountType: 'fixed',
+    startDate: '',
+    endsBy: 'count',
+    endDate: '',
+    rail: 'upi',
+    replacesMandateId: '',
+  };
+}
+
+export function sendAgainForm(ended: Mandate, customer: Customer): MandateForm {
+  const { amountPaise, amountType, frequency, rail, totalDebits } = successorTerms(ended);
+  return {
+    ...blankForm({ purpose: ended.purpose, frequency, totalDebits: String(totalDebits) }, customer),
+    label: ended.label ?? '',
+    amountPaise: decimalRupees(amountPaise).replace(/\.00$/, ''),
+    amountType,
+    rail,
+    replacesMandateId: ended.id,
+  };
+}
+
+export function isAboveUpiLimit({ amountPaise }: Pick<MandateForm, 'amountPaise'>): boolean {
+  return (parseRupees(amountPaise) ?? 0) > MAX_DEBIT_PAISE.upi;
+}
+
+export function railOf(form: Pick<MandateForm, 'amountPaise' | 'rail'>): RailName {
+  return isAboveUpiLimit(form) ? 'enach' : form.rail;
+}
+
+export function startOf(
+  terms: Pick<MandateForm, 'startDate' | 'amountType' | 'rail'>,
+  { today, noticeLeadHours }: Calendar,
+): Day {
+  return terms.startDate || defaultStart(terms, today, noticeLeadHours);
+}
+
+function lengthOf({ frequency, endsBy, endDate, totalDebits }: MandateForm): object {
+  if (frequency === 'one_time') return {};
+  if (endsBy === 'date') return { endDate };
+  const digits = normaliseCode(totalDebits);
+  return { totalDebits: /^\d+$/.test(digits) ? Number(digits) : 0 };
+}
+
+const typedTerms = z.extend(z.omit(mandateRequest, { customerId: true }), {
+  amountPaise: typedAmount,
+});
+
+type Problems = Partial<Record<keyof MandateForm, string>>;
+
+function problemsOf(error: z.core.$ZodError | undefined): Problems {
+  // The first issue of a field is the one to show, and later entries would overwrite it.
+  const issues = [...(error?.issues ?? [])].reverse();
+  return Object.fromEntries(issues.map(({ path, message }) => [path[0], message]));
+}
+
+export function checkTerms(
+  form: MandateForm,
+  calendar: Calendar,
+): { terms: FormTerms | null; problems: Problems } {
+  const { data, error } = typedTerms.safeParse({
+    ...form,
+    rail: railOf(form),
+    startDate: startOf({ ...form, rail: railOf(form) }, calendar),
+    endDate: null,
+    totalDebits: null,
+    ...lengthOf(form),
+  });
+  if (!data) return { terms: null, problems: problemsOf(error) };
+  const problem = termsProblem(data, calendar.today, calendar.noticeLeadHours);
+  if (!problem) return { terms: data, problems: {} };
+  return problem.code === 'end_date_or_count'
+    ? { terms: null, problems: { endDate: 'required' } }
+    : { terms: null, problems: { [problem.field]: problem.code } };
+}
+
+const typedCustomer = z.object({
+  name: rule.requiredLine(rule.MAX_NAME_LENGTH),
+  mobile: rule.mobile,
+  email: z.nullable(rule.email),
+});
+
+export function checkForm(
+  form: MandateForm,
+  calendar: Calendar,
+): { checked: CheckedForm | null; problems: Problems } {
+  const { terms, problems } = checkTerms(form, calendar);
+  if (!form.customerId && !form.isNewCustomer) {
+    return { checked: null, problems: { customerId: 'required', ...problems } };
+  }
+  const email = railOf(form) === 'enach' ? form.email : null;
+  const { data, error } = typedCustomer.safeParse({ ...form, email });
+  return {
+    checked: data && terms ? { customer: { ...data, id: form.customerId || null }, terms } : null,
+    problems: { ...problemsOf(error), ...problems },
+  };
+}

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import type { Business, Feedback } from '../../../domain/schemas/records';
+import type {
+  BusinessChange,
+  BusinessRequest,
+  EnachRequest,
+  FeedbackRequest,
+} from '../../../domain/schemas/requests';
+import { isRefusal } from '../api/errors';
+import { request } from '../api/request';
+import { write } from '../api/write';
+import { keepRecord } from '../cache/query-client';
+import { type Loaded, useRecord } from '../cache/use-record';
+import { onSignOut } from '../session/token';
+
+const PATH = '/business';
+const REVIEW_POLL_MS = 8000;
+
+async function readBusiness(): Promise<Business | null> {
+  try {
+    return await request<Business>(PATH);
+  } catch (error) {
+    if (isRefusal(error, 'not_found')) return null;
+    throw error;
+  }
+}
+
+/** Null until the business is set up. */
+export function useBusiness(): Loaded<Business | null> {
+  return useRecord(PATH, {
+    read: readBusiness,
+    pollMs: (business) =>
+      (business?.status === 'kyc_pending' || business?.enachStatus === 'pending') && REVIEW_POLL_MS,
+  });
+}
+
+/** For the pages behind the set-up gate. */
+export function useOwnBusiness(): Business {
+  const { data } = useBusiness();
+  // Sign-out empties the cache a moment before these pages unmount.
+  const [first] = useState(data as Business);
+  return data ?? first;
+}
+
+let typedAccount: string | undefined;
+onSignOut(() => (typedAccount = undefined));
+
+/** The account number as typed since the app was opened. Neither phone nor server stores it. */
+export function accountTypedEarlier(): string | undefined {
+  return typedAccount;
+}
+
+export async function createBusiness(body: BusinessRequest): Promise<Business> {
+  typedAccount = body.bankAccount;
+  return keepRecord(PATH, await write<Business>(PATH, { body }));
+}
+
+export async function changeBusiness(body: BusinessChange): Promise<Business> {
+  typedAccount = body.bankAccount ?? typedAccount;
+  return keepRecord(PATH, await write<Business>(PATH, { method: 'PUT', body }));
+}
+
+export async function turnOnEnach(body: EnachRequest): Promise<Business> {
+  return keepRecord(PATH, await write<Business>(`${PATH}/enach`, { body }));
+}
+
+export function sendFeedback(body: FeedbackRequest): Promise<Feedback> {
+  return write('/feedback', { body });
+}
+
+/** The fourth letter of a PAN says who holds it, and P is a person. */
+export function hasPersonalPan({ pan }: Business): boolean {
+  return pan[3] === 'P';
+}

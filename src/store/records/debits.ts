@@ -1,0 +1,37 @@
+import { type Day, monthOf } from '../../../domain/calendar';
+import type { AttentionRow, Dashboard, Debit } from '../../../domain/schemas/records';
+import { write } from '../api/write';
+import { cachedRows, keepRecord, queryClient, recordKey } from '../cache/query-client';
+import { type List, useList } from '../cache/use-list';
+import { type Loaded, useRecord } from '../cache/use-record';
+
+export type DebitAction = 'retry' | 'skip' | 'paid-outside';
+
+const RESULT_POLL_MS = 8000;
+
+function cachedDebits(): Debit[] {
+  return [
+    ...cachedRows<Debit>(/\/debits(\/upcoming)?$/),
+    ...cachedRows<AttentionRow>(/^\/attention$/).flatMap((row) => row.debit ?? []),
+    ...(queryClient.getQueryData<Dashboard>(recordKey('/dashboard'))?.upcoming ?? []),
+  ];
+}
+
+export function useDebit(id: string): Loaded<Debit> {
+  return useRecord<Debit>(`/debits/${id}`, {
+    fromCache: () => cachedDebits().find((debit) => debit.id === id),
+    pollMs: (debit) => debit?.status === 'processing' && RESULT_POLL_MS,
+  });
+}
+
+export function useSchedule(mandateId: string): List<Debit> {
+  return useList(`/mandates/${mandateId}/debits`);
+}
+
+export function useFailedDebits(dayInMonth: Day): List<Debit> {
+  return useList('/debits', { query: { status: 'failed', ...monthOf(dayInMonth) } });
+}
+
+export async function actOnDebit(id: string, action: DebitAction): Promise<Debit> {
+  return keepRecord(`/debits/${id}`, await write<Debit>(`/debits/${id}/${action}`));
+}

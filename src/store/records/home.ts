@@ -1,0 +1,43 @@
+import { useCallback, useMemo, useState } from 'react';
+import { MINUTE_MS } from '../../../domain/calendar';
+import type { AttentionRow, Dashboard, Debit, Mandate } from '../../../domain/schemas/records';
+import { write } from '../api/write';
+import { type List, prefetchList, useList } from '../cache/use-list';
+import { type Loaded, useRecord } from '../cache/use-record';
+import { RECENT_CUSTOMERS } from './customers';
+
+export function useDashboard(): Loaded<Dashboard> {
+  return useRecord('/dashboard', { pollMs: () => MINUTE_MS });
+}
+
+/** The dashboard brings the first page. The rest is read once the merchant scrolls to it. */
+export function useUpcoming({ upcoming, upcomingCursor }: Dashboard): List<Debit> {
+  const firstPage = useMemo(
+    () => ({ items: upcoming, nextCursor: upcomingCursor }),
+    [upcoming, upcomingCursor],
+  );
+  const [wanted, setWanted] = useState(false);
+  const want = useCallback(() => setWanted(true), []);
+  const list = useList('/debits/upcoming', {
+    firstPage,
+    enabled: wanted && upcomingCursor !== null,
+  });
+  return wanted ? list : { ...list, loadMore: want };
+}
+
+export function useAttention(): List<AttentionRow> {
+  return useList('/attention');
+}
+
+export function dismissAttention({ kind, mandateId, debitId }: AttentionRow): Promise<Mandate> {
+  return write('/attention/dismiss', { body: { kind, mandateId, debitId } });
+}
+
+/** So that the other tabs and New Mandate open at once, and offline. */
+export async function prefetchTabs(): Promise<void> {
+  await Promise.all([
+    prefetchList('/customers'),
+    prefetchList('/mandates'),
+    prefetchList('/customers', RECENT_CUSTOMERS),
+  ]);
+}

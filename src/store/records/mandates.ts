@@ -1,0 +1,89 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { MINUTE_MS } from '../../../domain/calendar';
+import type {
+  AttentionRow,
+  Debit,
+  Mandate,
+  TimelineEntry,
+  UpiRequest,
+} from '../../../domain/schemas/records';
+import type { MandateStatus, Purpose } from '../../../domain/vocabulary';
+import { write } from '../api/write';
+import { cachedRows, keepRecord } from '../cache/query-client';
+import { type List, useList } from '../cache/use-list';
+import { type Loaded, useRecord } from '../cache/use-record';
+import { firstOfEach, matches } from './search';
+
+export type MandateAction = 'send' | 'resend' | 'pause' | 'resume' | 'cancel';
+
+export type MandateFilters = {
+  status?: MandateStatus | '';
+  purpose?: Purpose | '';
+  customerId?: string;
+  q?: string;
+};
+
+/** The payer is at the counter, and the screen should turn Active as they approve. */
+const APPROVAL_POLL_MS = 2500;
+
+function cachedMandates(): Mandate[] {
+  return firstOfEach([
+    ...cachedRows<Mandate>(/^\/mandates$/),
+    ...cachedRows<AttentionRow>(/^\/attention$/).map((row) => row.mandate),
+  ]);
+}
+
+function passes(mandate: Mandate, { q = '', ...exact }: MandateFilters): boolean {
+  return (
+    Object.entries(exact).every(
+      ([key, value]) => !value || mandate[key as keyof Mandate] === value,
+    ) && matches(q, [mandate.customerName, mandate.customerMobile, mandate.label])
+  );
+}
+
+export function useMandates(filters: MandateFilters): List<Mandate> {
+  return useList('/mandates', {
+    query: filters,
+    fromCache: () => cachedMandates().filter((mandate) => passes(mandate, filters)),
+  });
+}
+
+export function useMandate(id: string): Loaded<Mandate> {
+  return useRecord<Mandate>(`/mandates/${id}`, {
+    fromCache: () => cachedMandates().find((mandate) => mandate.id === id),
+    pollMs: (mandate) =>
+      mandate?.status === 'pending_authorisation' &&
+      (mandate.awaitingBank ? MINUTE_MS : APPROVAL_POLL_MS),
+  });
+}
+
+export function useTimeline(mandateId: string): List<TimelineEntry> {
+  return useList(`/mandates/${mandateId}/timeline`);
+}
+
+export function keepMandate(mandate: Mandate): Mandate {
+  return keepRecord(`/mandates/${mandate.id}`, mandate);
+}
+
+export async function actOnMandate(id: string, action: MandateAction): Promise<Mandate> {
+  return keepMandate(await write<Mandate>(`/mandates/${id}/${action}`));
+}
+
+export function collectNow(id: string, amountPaise: number): Promise<Debit> {
+  return write(`/mandates/${id}/collect`, { body: { amountPaise } });
+}
+
+/** Under the five minutes that a request lives. */
+const UPI_REQUEST_RENEWAL_MS = 4 * MINUTE_MS;
+
+/** A `upi://` request that is renewed for as long as its QR code is on screen, and never saved. */
+export function useUpiRequest(id: string, enabled: boolean): UseQueryResult<UpiRequest> {
+  return useQuery({
+    queryKey: ['upi-request', id],
+    queryFn: () => write<UpiRequest>(`/mandates/${id}/upi-request`),
+    enabled,
+    staleTime: UPI_REQUEST_RENEWAL_MS,
+    refetchInterval: UPI_REQUEST_RENEWAL_MS,
+    gcTime: 0,
+  });
+}
