@@ -3,7 +3,7 @@ import { hasEnded } from '../../../domain/mandate-lifecycle';
 import type { MandateQuery } from '../../../domain/schemas/queries';
 import type { Mandate, Page } from '../../../domain/schemas/records';
 import { balanceOf, carriedOver, debitSums, owedOn, successorOf } from './dues';
-import { allOf, BY_ID, found, type Listing, readPage, type Sql } from './paging';
+import { allOf, BY_ID, found, type Listing, readPage, readPlaces, type Sql } from './paging';
 import { mandateSearch } from './search';
 import type { View } from './view';
 
@@ -133,6 +133,17 @@ const SOONEST_THEN_NEWEST: Listing['keys'] = [
   [sql`date_part('epoch', to_timestamp(0) - created_at)`, 'float8'],
   BY_ID,
 ];
+
+/** Asked in the list's order, since otherwise the planner may search the whole table for one. */
+export async function hasMandates({ db, businessId }: View): Promise<boolean> {
+  const sources = [sql`mandates where business_id = ${businessId}`];
+  const first = await readPlaces(
+    db,
+    { sources, keys: SOONEST_THEN_NEWEST },
+    { after: null, count: 1 },
+  );
+  return first.length > 0;
+}
 
 export async function listMandates(view: View, query: MandateQuery): Promise<Page<Mandate>> {
   const { status, purpose, customerId, q } = query;
