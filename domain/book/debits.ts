@@ -40,14 +40,16 @@ export function addDebit(book: Book, fields: NewDebit): DebitState {
   return debit;
 }
 
-/** Forgets the notice and the worker of the run before, so that a late answer to either is ignored. */
+/**
+ * Forgets the notice of the run before, so that a late answer to it is ignored. A worker's lease
+ * stays until it reports, because its call may still be on the way.
+ */
 export function setRunDate(debit: DebitState, runDate: Day | null): void {
   debit.runDate = runDate;
   debit.noticeNo = null;
   debit.retryKind = null;
   debit.nextAttemptAt = null;
-  debit.dueAt = null;
-  debit.claimed = false;
+  if (!debit.claimed) debit.dueAt = null;
   debit.setbacks = 0;
 }
 

@@ -3,7 +3,7 @@ import { earliest, latest } from '../calendar';
 import { mandateAllows } from '../mandate-lifecycle';
 import { formatRupees } from '../money';
 import type { PaymentResult } from '../rail-events';
-import { attemptInFlight, attemptsOf } from './attempts';
+import { attemptInFlight, attemptsOf, awaitsResult } from './attempts';
 import type { Attempt, Book, DebitState } from './book';
 import { failDebit, notePaid, setRunDate } from './debits';
 import { endMandate } from './endings';
@@ -36,9 +36,10 @@ function closeAttempt(
   { book, debit, attempt }: Payment,
   state: 'succeeded' | 'failed' | 'disputed',
 ): void {
+  const wasAwaited = awaitsResult(attempt);
   attempt.state = state;
   attempt.closedAt = book.now;
-  if (attemptInFlight(book, debit)) return;
+  if (!wasAwaited || attemptInFlight(book, debit)) return;
   debit.dueAt = null;
   debit.claimed = false;
 }
@@ -54,16 +55,13 @@ function applySuccess(payment: Payment, result: PaymentResult, at: Date): void {
   if (book.hasSuccessor) raiseCase(book, 'success_after_carry_over', attempt, detail);
 
   moveDebit(book, debit, 'succeed', 'paid');
-  // A later attempt that is still in flight keeps its follow-up, so that its result is not lost.
-  const { dueAt, claimed } = debit;
+  const { dueAt } = debit;
   setRunDate(debit, null);
-  Object.assign(debit, {
-    dueAt,
-    claimed,
-    failureReason: null,
-    failureDetail: null,
-    skipReason: null,
-  });
+  // A later attempt that is still in flight keeps its follow-up, so that its result is not lost.
+  if (attemptInFlight(book, debit)) debit.dueAt = dueAt;
+  debit.failureReason = null;
+  debit.failureDetail = null;
+  debit.skipReason = null;
   debit.settledAt = latest(attempt.startedAt, earliest(at, book.now));
   notePaid(book, debit);
 }

@@ -1,6 +1,6 @@
 import type { Selectable } from 'kysely';
 import { backOff } from '../../domain/book/timing';
-import { HOUR_MS } from '../../domain/calendar';
+import { HOUR_MS, later } from '../../domain/calendar';
 import type { Context } from '../actions/context';
 import { saveCases } from '../db/books/shelf';
 import type { CancellationRow } from '../db/tables';
@@ -8,6 +8,19 @@ import type { CancellationRow } from '../db/tables';
 const LONGEST_WAIT_MS = 12 * HOUR_MS;
 /** With the waits doubling from a minute, this is about a day and a half. */
 const RAISE_AT_SETBACKS = 12;
+const CALL_UNDER_WAY_WAIT_MS = 5000;
+
+async function hasCallUnderWay({ db, clock }: Context, mandateId: string): Promise<boolean> {
+  const claimed = await db
+    .selectFrom('debits')
+    .select('id')
+    .where('mandateId', '=', mandateId)
+    .where('claimed', '=', true)
+    .where('dueAt', '>', clock.now())
+    .limit(1)
+    .execute();
+  return claimed.length > 0;
+}
 
 /** Ends a registration or token at the provider, trying until it lands. */
 export async function cancelAtProvider(
@@ -15,6 +28,13 @@ export async function cancelAtProvider(
   row: Selectable<CancellationRow>,
 ): Promise<void> {
   const { db } = context;
+  const thisRow = db.updateTable('cancellations').where('id', '=', row.id);
+  // An ending cannot recall a call that is on its way, and that call must not find its token dead.
+  if (await hasCallUnderWay(context, row.mandateId)) {
+    await thisRow.set({ dueAt: later(context.clock.now(), CALL_UNDER_WAY_WAIT_MS) }).execute();
+    return;
+  }
+
   const outcome = await context.providers.rails[row.rail]?.cancel(row);
   if (outcome?.kind === 'ok') {
     await db.deleteFrom('cancellations').where('id', '=', row.id).execute();
@@ -28,9 +48,5 @@ export async function cancelAtProvider(
     const about = { subject: String(row.id), mandateId: row.mandateId, debitId: null };
     await saveCases(db, [{ kind: 'cancellation_stuck', ...about, detail, raisedAt: now }]);
   }
-  await db
-    .updateTable('cancellations')
-    .set({ setbacks, dueAt: backOff(now, setbacks, LONGEST_WAIT_MS) })
-    .where('id', '=', row.id)
-    .execute();
+  await thisRow.set({ setbacks, dueAt: backOff(now, setbacks, LONGEST_WAIT_MS) }).execute();
 }
