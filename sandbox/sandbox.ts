@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { openBooks } from './books/books';
+import type { Change } from './books/journal';
 import { Courier, type Deliver } from './courier';
 import { performTask, sendEvent } from './events';
 import { type Ledger, readLedger } from './ledger';
@@ -19,6 +20,8 @@ export interface SandboxOptions {
   realNow?: () => number;
   /** Like `Math.random`. */
   random?: () => number;
+  /** Hears of each row written to the books, once its operation is over. */
+  onChange?: (change: Change) => void;
 }
 
 /** Adyen, Razorpay and MSG91, with no socket or timer. Webhooks leave only during `settle`. */
@@ -50,10 +53,11 @@ export function createSandbox({
   publicUrl,
   deliver,
   journalDir,
+  onChange,
   realNow = Date.now,
   random = () => randomInt(RANDOM_STEPS) / RANDOM_STEPS,
 }: SandboxOptions): Sandbox {
-  const books = openBooks(journalDir);
+  const books = openBooks(journalDir, onChange);
   const world = new World(books, withoutTrailingSlash(publicUrl), realNow, random);
   const courier = new Courier(world, deliver, (task, at) => {
     world.send(performTask(world, task, at));

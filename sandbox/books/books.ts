@@ -64,7 +64,7 @@ export type Books = ReturnType<typeof createTables>['tables'] & {
 };
 
 /** Without a directory the books live in memory alone. */
-export function openBooks(journalDir?: string): Books {
+export function openBooks(journalDir?: string, onChange?: (change: Change) => void): Books {
   let changes: Change[] = [];
   let isClosed = false;
   const { tables, byName } = createTables((change) => changes.push(change));
@@ -80,6 +80,7 @@ export function openBooks(journalDir?: string): Books {
         return operation();
       } finally {
         if (changes.length > 0) journal?.append(changes);
+        if (onChange) changes.forEach((change) => onChange(change));
         changes = [];
       }
     },

@@ -1,0 +1,52 @@
+import { startAttempt } from '../../../domain/book/charges';
+import { indianDay } from '../../../sandbox/time';
+import { Shelf } from '../../../server/db/books/shelf';
+import { judgeAdmission } from '../oracle/guard-checks';
+import { plusDays } from '../oracle/rulebook';
+
+/** A planner that works keeps debits from reaching the guard early, so this plays a broken one. */
+export function startMeddler(world) {
+  const { random, scheduler, ours } = world;
+  const { db } = world.database;
+  const noticed = new Set();
+  world.news.on('debit notified', (debit) => noticed.add(debit));
+
+  /** Puts debits before the guard on a copy of their books, which is then thrown away. */
+  async function tryGuard(debits) {
+    const shelf = new Shelf(db);
+    await shelf.load(
+      {
+        mandateIds: [...new Set(debits.map(({ mandate }) => mandate.id))],
+        debitIds: debits.map(({ id }) => id),
+      },
+      { now: new Date(scheduler.now), noticeLeadHours: 24 },
+    );
+    for (const book of shelf.books.values()) {
+      for (const debit of book.debits) {
+        const outcome = startAttempt(book, debit);
+        if (typeof outcome === 'string') world.hit(`guard bars: ${outcome}`);
+        else judgeAdmission(world, ours.debits.get(debit.id));
+      }
+    }
+  }
+
+  async function wake(debits) {
+    world.isDatabaseTouched = true;
+    world.hit('debit woken early');
+    const ids = debits.map(({ id }) => id);
+    await db
+      .updateTable('debits')
+      .set({ dueAt: new Date(scheduler.now) })
+      .where('id', 'in', ids)
+      .where('claimed', '=', false)
+      // A look-up waits so that a slow request can land first, and that wait is its only guard.
+      .where('status', '<>', 'processing')
+      .execute();
+  }
+
+  world.daily(async () => {
+    const yesterday = plusDays(indianDay(scheduler.now), -1);
+    for (const debit of noticed) if (debit.row.notice_date < yesterday) noticed.delete(debit);
+    if (noticed.size > 0) await (random.chance(0.15) ? wake : tryGuard)([...noticed]);
+  });
+}

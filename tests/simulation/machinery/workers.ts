@@ -1,0 +1,77 @@
+import { MINUTE_MS, SECOND_MS } from '../../../sandbox/time';
+import { cancelAtProvider } from '../../../server/collector/cancel-at-provider';
+import { claimDebits } from '../../../server/collector/claim-debits';
+import { performJob } from '../../../server/collector/debit-jobs';
+import { leaseEnd } from '../../../server/collector/lease';
+import { recordReports } from '../../../server/collector/record-reports';
+import { replayEvents } from '../../../server/collector/replay-events';
+import { pollMandate, reviewMandates } from '../../../server/collector/review-mandates';
+import { leaseDueRows, nextDueTimes, QUEUES } from '../../../server/db/books/due-work';
+import { judgeClaim } from '../oracle/guard-checks';
+
+/** The collector's own steps, each as a task of its own, so that anything can fall between two. */
+export function createWorkers(world, servers) {
+  const { random, scheduler } = world;
+  let nextLookAt = Infinity;
+
+  const record = servers.batching((context, reports) => {
+    for (const { kind, outcome, leaseEnd: end } of reports) {
+      world.hit(`${kind}: ${outcome.kind}`);
+      if (end < scheduler.now) world.hit('report after its lease');
+    }
+    return recordReports(context, reports);
+  });
+  const review = servers.batching(reviewMandates);
+
+  const START = {
+    debits: (server, job) => async (context) => record(server, await performJob(context, job)),
+    mandates: (server, row) => async (context) => review(server, await pollMandate(context, row)),
+    cancellations: (_, row) => (context) => cancelAtProvider(context, row),
+    providerEvents: (_, rows) => (context) => replayEvents(context, rows),
+  };
+
+  async function claim(queue, context, server) {
+    const limit = random.chance(0.1) ? 4 : 250;
+    if (queue === 'debits') {
+      const { jobs, nextTurn } = await claimDebits(context, limit, server.turn);
+      server.turn = nextTurn;
+      for (const job of jobs) judgeClaim(world, job);
+      return jobs;
+    }
+    const now = context.clock.now();
+    const lease = { now, leaseEnd: leaseEnd(context, now), limit };
+    const rows = await leaseDueRows(context.db, queue, lease);
+    return queue === 'providerEvents' && rows.length > 0 ? [rows] : rows;
+  }
+
+  function work(queue) {
+    servers.run(async (context, server) => {
+      const items = await claim(queue, context, server);
+      if (items.length > 0) servers.endanger(server);
+      for (const item of items) servers.runOn(server, START[queue](server, item), 1);
+    });
+  }
+
+  async function look() {
+    const dueTimes = await nextDueTimes(world.database.db);
+    const due = QUEUES.filter((queue) => dueTimes[queue] && dueTimes[queue] <= scheduler.now);
+    if (due.length > 0) return due.forEach(work);
+    const next = Math.min(...Object.values(dueTimes).map((time) => time?.getTime() ?? Infinity));
+    // A worker that is behind finds several kinds of work due at once.
+    const lagMs = random.chance(0.5) ? 0 : random.between(0, 40 * MINUTE_MS);
+    if (next < Infinity) lookAt(next + lagMs);
+  }
+
+  function lookAt(at) {
+    if (at >= nextLookAt) return;
+    nextLookAt = at;
+    scheduler.after(at - scheduler.now, () => {
+      if (nextLookAt !== at) return;
+      nextLookAt = Infinity;
+      return look();
+    });
+  }
+
+  /** To be called after every step that may have made work due. */
+  return () => lookAt(scheduler.now + (random.chance(0.1) ? 20 : 3 * SECOND_MS));
+}

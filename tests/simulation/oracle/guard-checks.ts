@@ -1,0 +1,83 @@
+// The guard's five conditions. What we had committed is judged when a call is claimed, and what the
+// provider's books show is judged when it arrives there.
+import { indianDay } from '../../../sandbox/time';
+import { SLOWEST_REQUEST_MS, TIMEOUT_MS } from '../machinery/network';
+import { isSendingHour, NOTICE_MS, REST_MS } from './rulebook';
+
+const CONDITION = {
+  1: 'condition 1: the business and mandate are in force',
+  2: 'condition 2: the noticed date, in sending hours',
+  3: 'condition 3: a notice of 24 hours for this amount',
+  4: 'condition 4: an attempt is left, and the last has rested',
+  5: 'condition 5: a fresh notice, and nothing in flight or paid',
+};
+
+function judgeStanding(world, debit) {
+  const { business, row, isPaused, isCancelled } = debit.mandate;
+  const isInForce = business.status === 'active' && row.status === 'active';
+  world.check(isInForce && !isPaused && !isCancelled, CONDITION[1], debit.id);
+}
+
+function judgeStart(world, debit) {
+  const { now } = world.scheduler;
+  const { row, mandate, attemptFailedAt = -Infinity } = debit;
+  judgeStanding(world, debit);
+  world.check(row.status === 'notified' && !debit.isStopped, CONDITION[5], debit.id);
+  const hasRested = now - attemptFailedAt >= REST_MS[mandate.terms.rail];
+  world.check(row.attempts < 3 && hasRested, CONDITION[4], debit.id);
+}
+
+function judgeByProvider(world, debit, amountPaise, notice) {
+  const { now } = world.scheduler;
+  const today = indianDay(now);
+  const { id, charges, mandate } = debit;
+  const { terms } = mandate;
+  world.check(terms.startDate <= today && today <= mandate.validUntil, CONDITION[1], id);
+  world.check(notice?.billingDate === today && isSendingHour(now), CONDITION[2], id);
+  const isNoticed =
+    notice?.mandateRef === mandate.row.provider_mandate_ref && now - notice.at >= NOTICE_MS;
+  const isExact = amountPaise === notice?.amountPaise && amountPaise === debit.row.amount_paise;
+  world.check(isNoticed && isExact && amountPaise <= terms.amountPaise, CONDITION[3], id);
+  world.check(!notice?.isUsed && charges.every(({ failedAt }) => failedAt), CONDITION[5], id);
+  const hasRested = charges.every(({ failedAt }) => now - failedAt >= REST_MS[terms.rail]);
+  world.check(charges.length < 3 && hasRested, CONDITION[4], id);
+}
+
+export function judgeClaim(world, { kind, debitId, call }) {
+  const { now } = world.scheduler;
+  const debit = world.ours.debits.get(debitId);
+  if (kind === 'look_up') return;
+  judgeStanding(world, debit);
+  if (kind === 'notice') {
+    return world.check(!debit.isStopped, 'a skipped debit gets no notice', debitId);
+  }
+  debit.claim = { ref: call.attemptRef, at: now };
+  if (kind === 'resend')
+    return world.check(debit.row.status === 'processing', CONDITION[5], debitId);
+
+  judgeStart(world, debit);
+  const today = indianDay(now);
+  const wasAsked = debit.hasFailed ? debit.mayRetry : today === debit.row.scheduled_date;
+  world.check(wasAsked, 'no debit runs unasked on another day', debitId);
+  if (!debit.hasFailed) return;
+  const { retryDays } = debit.mandate;
+  world.check((retryDays.get(today) ?? debit) === debit, 'one retry a mandate a day', debitId);
+  retryDays.set(today, debit);
+}
+
+export function judgeCharge(world, debit, charge, notice) {
+  const { ref, at } = debit.claim ?? {};
+  const wasClaimed = ref === charge.reference && charge.at - at <= TIMEOUT_MS + SLOWEST_REQUEST_MS;
+  world.check(wasClaimed, 'a charge follows its committed attempt at once', debit.id);
+  judgeByProvider(world, debit, charge.amountPaise, notice);
+}
+
+/** For a debit that the server's guard would let through at this moment. */
+export function judgeAdmission(world, debit) {
+  const { amount_paise: amountPaise } = debit.row;
+  const today = indianDay(world.scheduler.now);
+  const notices = world.theirs.noticesFor(debit.mandate.row.provider_mandate_ref, today);
+  const best = notices.find((notice) => !notice.isUsed && notice.amountPaise === amountPaise);
+  judgeStart(world, debit);
+  judgeByProvider(world, debit, amountPaise, best ?? notices[0]);
+}

@@ -1,0 +1,58 @@
+// The rules of collection, written a second time. Nothing in this folder judges by the server's code.
+import { DAY_MS, HOUR_MS, indianDay, startOfIndianDay } from '../../../sandbox/time';
+
+export const NOTICE_MS = 24 * HOUR_MS;
+export const REST_MS = { upi: 24 * HOUR_MS, enach: 72 * HOUR_MS };
+export const PASSING_FAILURES = ['insufficient_funds', 'bank_unavailable', 'limit_exceeded'];
+export const ENDED = ['revoked', 'expired', 'completed', 'failed'];
+
+export const MOVES = {
+  mandate: {
+    new: ['draft'],
+    draft: ['pending_authorisation', 'revoked'],
+    pending_authorisation: ['active', 'failed', 'revoked'],
+    active: ['paused', 'revoked', 'completed', 'expired'],
+    paused: ['active', 'revoked', 'completed', 'expired'],
+  },
+  debit: {
+    scheduled: ['notified', 'failed', 'skipped', 'removed'],
+    notified: ['processing', 'failed', 'skipped', 'removed', 'succeeded'],
+    processing: ['succeeded', 'failed', 'notified'],
+    failed: ['notified', 'skipped', 'succeeded'],
+    skipped: ['succeeded'],
+  },
+};
+
+export function isSendingHour(at) {
+  const hour = (at - startOfIndianDay(indianDay(at))) / HOUR_MS;
+  return (hour >= 6 && hour < 10) || (hour >= 13 && hour < 17) || hour >= 21.5;
+}
+
+export const plusDays = (day, days) => indianDay(startOfIndianDay(day) + days * DAY_MS);
+
+/** The first day of a period, counted from 0. */
+export function dateOfPeriod({ frequency, startDate }, period) {
+  if (frequency !== 'monthly')
+    return plusDays(startDate, period * (frequency === 'weekly' ? 7 : 1));
+  const [year, month, day] = startDate.split('-').map(Number);
+  const sameDay = Date.UTC(year, month - 1 + period, day);
+  const monthsEnd = Date.UTC(year, month + period, 0);
+  return indianDay(Math.min(sameDay, monthsEnd));
+}
+
+/** How many periods have begun by that day. */
+export function periodsBy(terms, day) {
+  if (terms.frequency === 'one_time') return 1;
+  let periods = 0;
+  while (dateOfPeriod(terms, periods) <= day) periods += 1;
+  return periods;
+}
+
+export const periodsIn = (terms) => terms.totalDebits ?? periodsBy(terms, terms.endDate);
+
+export function lastValidDay(terms) {
+  if (terms.endDate) return terms.endDate;
+  return terms.amountType === 'fixed'
+    ? plusDays(dateOfPeriod(terms, periodsIn(terms) - 1), 15)
+    : plusDays(dateOfPeriod(terms, periodsIn(terms)), 14);
+}

@@ -1,0 +1,81 @@
+import { successorTerms } from '../../../domain/send-again';
+import { DAY_MS, indianDay, MINUTE_MS } from '../../../sandbox/time';
+import { createMandate } from '../../../server/actions/mandates/create-mandate';
+import { sendMandate } from '../../../server/actions/mandates/send-mandate';
+import { findMandate } from '../../../server/db/reads/mandates';
+import { dateOfPeriod, ENDED, plusDays } from '../oracle/rulebook';
+
+const FREQUENCIES = [...Array(6).fill('daily'), 'weekly', 'weekly', 'monthly', 'one_time'];
+const PERIODS = { daily: [25, 60], weekly: [2, 7], monthly: [2, 3], one_time: [1, 1] };
+const SEND_AGAIN_CHANCE = 0.4;
+
+function drawTerms(random, today) {
+  const rail = random.chance(0.3) ? 'enach' : 'upi';
+  const isFixed = random.chance(0.85);
+  const terms = {
+    rail,
+    amountType: isFixed ? 'fixed' : 'variable_max',
+    amountPaise: random.pick([100, 250_000, random.between(100, rail === 'upi' ? 1e7 : 1e8)]),
+    frequency: random.pick(FREQUENCIES),
+    startDate: plusDays(today, random.between(isFixed ? 1 : 0, 4)),
+  };
+  const periods = random.between(...PERIODS[terms.frequency]);
+  return random.chance(0.7)
+    ? { ...terms, totalDebits: periods }
+    : { ...terms, endDate: plusDays(dateOfPeriod(terms, periods - 1), random.between(0, 5)) };
+}
+
+/** New mandates, and Send again for the dues of ended ones. */
+export function startSales(world, servers, count) {
+  const { random, scheduler, ours } = world;
+  const today = () => indianDay(scheduler.now);
+
+  function send(mandate, delayMs) {
+    servers.run(async (context, server) => {
+      if (mandate.row.status !== 'draft') return;
+      servers.endanger(server);
+      scheduler.after(MINUTE_MS / 2, () => {
+        if (server.isDead && mandate.row.status === 'draft') world.hit('crash inside Send');
+      });
+      await sendMandate(context, mandate.business.id, mandate.id);
+    }, delayMs);
+  }
+
+  async function sell(context, business, terms) {
+    const { customerId } = business;
+    const blanks = { label: null, endDate: null, totalDebits: null, replacesMandateId: null };
+    const request = { customerId, purpose: 'emi_credit', ...blanks, ...terms };
+    const mandate = ours.addMandate(random.id(), business, request);
+    await createMandate(context, business.id, request, mandate.id);
+    // A second tap may race the first. The later ones are for a Send that did not work.
+    for (const delayMs of [1, random.pick([5, 2 * MINUTE_MS]), 10 * MINUTE_MS]) {
+      send(mandate, delayMs);
+    }
+  }
+
+  async function sendAgain(context, { id, business }) {
+    const old = await findMandate(world.viewOf(business), id);
+    if (old.owedPaise === 0 && !old.canSendAgain) return;
+    const startDate = plusDays(today(), 2);
+    await sell(context, business, { ...successorTerms(old), startDate, replacesMandateId: id });
+  }
+
+  for (let sale = 0; sale < count; sale += 1) {
+    const business = random.pick([...ours.businesses.values()]);
+    const delayMs = random.between(0, 0.4 * (world.calmAt - scheduler.now));
+    servers.run((context) => sell(context, business, drawTerms(random, today())), delayMs);
+  }
+
+  for (const status of ENDED) {
+    world.news.on(`mandate ${status}`, (ended) => {
+      if (!random.chance(SEND_AGAIN_CHANCE) || scheduler.now > world.calmAt) return;
+      const { replacesMandateId } = ended.terms;
+      const holder = (!ended.row.approved_at && ours.mandates.get(replacesMandateId)) || ended;
+      const delayMs = random.pick([0, random.between(0, 3 * DAY_MS)]);
+      // Two phones may do it at once, or days apart.
+      for (const gapMs of [0, random.pick([0, 2 * DAY_MS])]) {
+        servers.run((context) => sendAgain(context, holder), delayMs + gapMs);
+      }
+    });
+  }
+}

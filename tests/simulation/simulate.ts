@@ -1,0 +1,102 @@
+import { DAY_MS, HOUR_MS } from '../../sandbox/time';
+import { startMeddler } from './machinery/meddler';
+import { createNetwork } from './machinery/network';
+import { createServers } from './machinery/servers';
+import { CALM, drawWeather } from './machinery/weather';
+import { createPost } from './machinery/webhooks';
+import { createWorkers } from './machinery/workers';
+import { checkAtRest } from './oracle/final-checks';
+import { checkHome } from './oracle/totals';
+import { createBanks } from './people/banks';
+import { openBusiness } from './people/businesses';
+import { startMerchants } from './people/merchants';
+import { startOperator } from './people/operator';
+import { startPayers } from './people/payers';
+import { startSales } from './people/sales';
+import { World } from './world';
+
+const BUSINESSES = 3;
+/** Far more than any seed needs: only work that never ends gets here. */
+const MOST_STEPS_A_SALE = 20_000;
+const MOST_DAYS_TO_REST = 3000;
+
+function populate(world, sales) {
+  const { random, scheduler, ours } = world;
+  const servers = createServers(world, createNetwork(world, createBanks(world)));
+  world.post = createPost(world, servers);
+  for (let number = 0; number < BUSINESSES; number += 1) {
+    servers.run((context) => openBusiness(world, context, number));
+  }
+  scheduler.after(HOUR_MS, () => {
+    world.weather = drawWeather(random);
+    startSales(world, servers, sales);
+  });
+  scheduler.after(world.calmAt - scheduler.now, () => (world.weather = CALM));
+  startPayers(world, servers);
+  startMerchants(world, servers);
+  startOperator(world, servers);
+  startMeddler(world);
+  world.daily(
+    () => random.chance(0.1) && checkHome(world, random.pick([...ours.businesses.values()])),
+  );
+  return createWorkers(world, servers);
+}
+
+async function live(world, sales) {
+  const { scheduler, sandbox, database } = world;
+  const wakeWorkers = populate(world, sales);
+  let lastChangeId = 0;
+  let sandboxAlarmAt = null;
+
+  for (let steps = 0; !world.violation && (await scheduler.step()); steps += 1) {
+    if (world.isDatabaseTouched) {
+      const changes = await database.changesAfter(lastChangeId);
+      lastChangeId = changes.at(-1)?.id ?? lastChangeId;
+      for (const { source, row } of changes) world.record(source, row);
+      const isWrong = world.mustChangeNothing && changes.length > 0;
+      world.check(
+        !isWrong,
+        'a redelivered event changes nothing',
+        `it wrote to ${changes[0]?.source}`,
+      );
+      world.ours.follow(changes);
+      world.isDatabaseTouched = world.mustChangeNothing = false;
+      wakeWorkers();
+    }
+
+    const sandboxDueAt = sandbox.nextDueAt()?.getTime();
+    if (sandboxDueAt <= scheduler.now) await sandbox.settle();
+    const alarmAt = sandbox.nextDueAt()?.getTime();
+    if (alarmAt && alarmAt !== sandboxAlarmAt) scheduler.after(alarmAt - scheduler.now, () => {});
+    sandboxAlarmAt = alarmAt;
+
+    const isEndless =
+      steps > sales * MOST_STEPS_A_SALE ||
+      scheduler.now > world.calmAt + MOST_DAYS_TO_REST * DAY_MS;
+    world.check(!isEndless, 'all work is done', `still busy after ${steps} steps`);
+  }
+  if (!world.violation) await checkAtRest(world);
+}
+
+/** Lives one seed's months on an emptied database. `log` hears of every row that is written. */
+export async function simulate(database, { seed, sales, log = undefined }) {
+  await database.empty();
+  const world = new World(seed, database, log);
+  await live(world, sales).catch((error) => world.check(false, 'nothing throws', error.stack));
+
+  const debits = [...world.ours.debits.values()];
+  return {
+    seed,
+    violation: world.violation,
+    trace: world.trace.digest('hex'),
+    paths: world.paths,
+    figures: {
+      mandates: world.ours.mandates.size,
+      debits: debits.length,
+      debitsCharged: debits.filter(({ charges }) => charges.length > 0).length,
+      charges: world.theirs.charges.size,
+      notices: world.theirs.notices.size,
+      events: world.ours.events.size,
+    },
+  };
+}
