@@ -107,24 +107,29 @@ function chooseJob([name, subject, account]: string[], values: Values): Job {
   }
 }
 
-export async function admin(prepare: () => Launch, args: string[]): Promise<void> {
+/** Checks the arguments, and only then has `perform` open what the job needs. */
+export async function runJob(
+  args: string[],
+  perform: (job: Job) => Promise<string[]>,
+): Promise<string[]> {
   const { values, positionals } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
-  if (values.help || positionals.length === 0) return console.log(HELP);
-  // `link <business> <account>` is the longest job. More words mean a forgotten option or quote.
+  if (values.help || positionals.length === 0) return [HELP];
+  // A word too many means a forgotten option or quote.
   const extra = positionals[positionals[0] === 'link' ? 3 : 2];
   if (extra) throw new Error(`"${extra}" was not expected. See upi-autopay admin --help.`);
-  const job = chooseJob(positionals, values);
+  return perform(chooseJob(positionals, values));
+}
 
-  const launch = prepare();
-  // On PostgreSQL a running server may hold the built-in sandbox's books, and no job needs them.
-  const dataDir = launch.settings.databaseUrl ? undefined : launch.settings.dataDir;
-  const settings = { ...launch.settings, dataDir };
-  const { context, close } = await openParts((onClose) =>
-    openContext({ ...launch, settings }, serverUrl(settings), onClose),
-  );
-  try {
-    for (const line of await job(context)) console.log(line);
-  } finally {
-    await close();
-  }
+export async function admin(prepare: () => Launch, args: string[]): Promise<void> {
+  const lines = await runJob(args, async (job) => {
+    const launch = prepare();
+    // On PostgreSQL a running server may hold the built-in sandbox's books, and no job needs them.
+    const dataDir = launch.settings.databaseUrl ? undefined : launch.settings.dataDir;
+    const settings = { ...launch.settings, dataDir };
+    const { context, close } = await openParts((onClose) =>
+      openContext({ ...launch, settings }, serverUrl(settings), onClose),
+    );
+    return job(context).finally(close);
+  });
+  for (const line of lines) console.log(line);
 }

@@ -37,6 +37,22 @@ export interface BusinessRow {
   createdAt: Date;
 }
 
+/** Where a business keeps its standing on each rail. */
+export const VERDICT_COLUMNS = {
+  upi: {
+    account: 'providerMerchantId',
+    status: 'status',
+    reason: 'rejectionReason',
+    at: 'verdictAt',
+  },
+  enach: {
+    account: 'enachMerchantId',
+    status: 'enachStatus',
+    reason: 'enachRejectionReason',
+    at: 'enachVerdictAt',
+  },
+} as const;
+
 export interface CustomerRow {
   id: string;
   businessId: string;

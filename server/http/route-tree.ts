@@ -40,14 +40,14 @@ export function routeTree(root: Api, options: HttpOptions): void {
 
   function repeatable(scope: Api): void {
     honourIdempotencyKeys(scope, options);
+    scope.addHook('onSend', async ({ method }) => {
+      if (isWrite(method)) wake();
+    });
     add(scope, businessRoutes, withBusiness);
   }
 
   function withBusiness(scope: Api): void {
     requireBusiness(scope);
-    scope.addHook('onSend', async ({ method }) => {
-      if (isWrite(method)) wake();
-    });
     add(scope, enachRoute, customerRoutes, mandateRoutes, debitRoutes);
     add(scope, overviewRoutes, feedbackRoute);
   }

@@ -5,7 +5,7 @@ import { simulateNetwork } from '../../sandbox/network';
 import { sandboxSettings } from '../../sandbox/settings';
 import { testRoutes } from '../../sandbox/test-routes';
 import { createLogger } from '../../server/startup/logger';
-import { readSettings } from '../../server/startup/settings';
+import { readSettings, type Settings } from '../../server/startup/settings';
 import { startServer } from '../../server/startup/start-server';
 import { createDatabase } from './postgres';
 import { START } from './samples';
@@ -29,11 +29,12 @@ export async function startTestServer({
   env = {} as Record<string, string>,
   worker = true,
   start = START as string | null,
+  overrides = {} as Partial<Settings>,
 } = {}) {
   const postgresUrl = env.DATABASE_URL ? undefined : process.env.TEST_DATABASE_URL;
   const database = postgresUrl ? await createDatabase(postgresUrl) : undefined;
   const read = readSettings({ PORT: '0', DATABASE_URL: database?.url, ...env }, 'dist/app');
-  const settings = { ...read, dataDir: env.DATA_DIR };
+  const settings = { ...read, dataDir: env.DATA_DIR, ...overrides };
 
   const logs: string[] = [];
   const log = createLogger(settings.logLevel, {
@@ -44,15 +45,13 @@ export async function startTestServer({
   });
 
   const running = await startServer({ settings, log, loadSandbox: async () => kit }, { worker });
+  let closing: Promise<unknown> | undefined;
   const server = Object.assign(new SandboxClient(running.url), {
     context: running.context,
     metricsUrl: running.metricsUrl,
     databaseUrl: settings.databaseUrl,
     logs,
-    async close() {
-      await running.close();
-      await database?.drop();
-    },
+    close: () => (closing ??= running.close().then(() => database?.drop())),
   });
   if (start) await server.moveClock(start);
   return server;

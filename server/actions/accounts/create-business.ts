@@ -1,5 +1,6 @@
 import { Refusal } from '../../../domain/problems';
 import type { BusinessRequest } from '../../../domain/schemas/requests';
+import { wakeWaitingEvents } from '../events/wake-waiting-events';
 import type { AccountContext } from './account-context';
 import { derivedId } from './ids';
 import { accountTraces, inOwnersTurn, onboard } from './onboarding';
@@ -41,5 +42,6 @@ export function createBusiness(
         createdAt: context.clock.now(),
       })
       .execute();
+    if (providerMerchantId) await wakeWaitingEvents(context, [providerMerchantId]);
   });
 }

@@ -1,15 +1,6 @@
 import type { RailName } from '../../../domain/vocabulary';
+import { VERDICT_COLUMNS } from '../../db/account-tables';
 import type { Context } from '../context';
-
-const COLUMNS = {
-  upi: { account: 'providerMerchantId', status: 'status', why: 'rejectionReason', at: 'verdictAt' },
-  enach: {
-    account: 'enachMerchantId',
-    status: 'enachStatus',
-    why: 'enachRejectionReason',
-    at: 'enachVerdictAt',
-  },
-} as const;
 
 export type Decision =
   /** With `account`, the business is first linked to that account, made by hand. */
@@ -21,7 +12,7 @@ export async function decideBusiness(
   { who, rail }: { who: string; rail: RailName },
   decision: Decision,
 ): Promise<{ id: string; name: string }> {
-  const column = COLUMNS[rail];
+  const column = VERDICT_COLUMNS[rail];
   const business = await db
     .selectFrom('businesses')
     .innerJoin('owners', 'owners.id', 'businesses.ownerUid')
@@ -47,7 +38,7 @@ export async function decideBusiness(
     .updateTable('businesses')
     .set(column.account, account)
     .set(column.status, decision.status)
-    .set(column.why, decision.status === 'rejected' ? decision.reason : null)
+    .set(column.reason, decision.status === 'rejected' ? decision.reason : null)
     .set(column.at, clock.now())
     .where('id', '=', business.id)
     .execute();

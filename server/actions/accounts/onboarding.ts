@@ -4,7 +4,6 @@ import type { BusinessRow } from '../../db/account-tables';
 import type { Merchant } from '../../providers/rail';
 import { valueOrFailure } from '../provider-failure';
 import { type AccountContext, keyedHash } from './account-context';
-import { hideInReason } from './hide-in-reason';
 import { takeLease } from './lease';
 
 /** All that is kept of an account number. */
@@ -59,6 +58,5 @@ export async function onboard(
       .execute();
   }
 
-  const outcome = await provider.onboard(merchant, { saved, save });
-  return valueOrFailure(hideInReason(outcome, merchant.bankAccount));
+  return valueOrFailure(await provider.onboard(merchant, { saved, save }));
 }

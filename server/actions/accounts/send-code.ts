@@ -2,7 +2,6 @@ import { randomInt } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/calendar';
 import { valueOrFailure } from '../provider-failure';
 import { type AccountContext, keyedHash } from './account-context';
-import { hideInReason } from './hide-in-reason';
 import { countTry, refundTry } from './try-limits';
 
 export const CODE_LIFE_MS = 10 * MINUTE_MS;
@@ -26,7 +25,7 @@ export async function sendCode(
   const outcome = await providers.sendSignInCode(mobile, code);
   // An outage of the SMS service must not lock the number out for the rest of the hour.
   if (outcome.kind === 'never_sent') await refundTry(db, perNumber);
-  valueOrFailure(hideInReason(outcome, code));
+  valueOrFailure(outcome);
 
   const fresh = {
     codeHash: keyedHash(context, 'code', mobile, code),

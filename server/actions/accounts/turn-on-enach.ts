@@ -1,6 +1,7 @@
 import { Refusal } from '../../../domain/problems';
 import { personalPan } from '../../../domain/schemas/fields';
 import type { EnachRequest } from '../../../domain/schemas/requests';
+import { wakeWaitingEvents } from '../events/wake-waiting-events';
 import { availableRail } from '../provider-failure';
 import type { AccountContext } from './account-context';
 import { findBusiness } from './find-business';
@@ -45,5 +46,6 @@ export function turnOnEnach(
       // A verdict that came during the call is about this submission, and stands.
       .where('enachVerdictAt', 'is not distinct from', business.enachVerdictAt)
       .execute();
+    if (account) await wakeWaitingEvents(context, [account]);
   });
 }

@@ -1,0 +1,110 @@
+// For tests that walk the OpenAPI document, so that a new route is covered unasked.
+import type { Client } from './client';
+import { BUSINESS, enachDetails, newMobile } from './samples';
+import type { SandboxClient } from './sandbox-client';
+
+export interface RouteRequest {
+  /** Fills the path's one parameter. */
+  id?: string;
+  query?: Record<string, string>;
+  body?: unknown;
+}
+
+export async function listRoutes(server: Client) {
+  const { paths } = await server.get('/openapi.json');
+  return Object.entries<object>(paths).flatMap(([path, operations]) =>
+    Object.entries(operations).map(([verb, { security, parameters = [], requestBody }]) => {
+      const method = verb.toUpperCase();
+      return {
+        name: `${method} ${path}`,
+        method,
+        path,
+        needsSignIn: security !== undefined,
+        queryFields: parameters.filter((p) => p.in === 'query').map((p) => p.name) as string[],
+        bodyFields: Object.keys(requestBody?.content['application/json'].schema.properties ?? {}),
+        send(client: Client, { id = '', query, body }: RouteRequest, options = {}) {
+          const url = path.replace(/\{\w+\}/, () => encodeURIComponent(id));
+          return client.call(method, `${url}?${new URLSearchParams(query)}`, body, options);
+        },
+      };
+    }),
+  );
+}
+
+export type Route = Awaited<ReturnType<typeof listRoutes>>[number];
+
+/**
+ * A new merchant with records in every state, and for each signed-in route a request of theirs
+ * that succeeds once, in any order. It moves the clock by days, so the approval links of a
+ * merchant furnished earlier lapse.
+ */
+export async function furnishMerchant(server: SandboxClient, name = 'Asha Verma') {
+  const merchant = await server.merchant();
+  const customer = await merchant.addCustomer({ name });
+  const own = { customerId: customer.id };
+  const bouncing = [await merchant.activeMandate(own), await merchant.activeMandate(own)];
+  await server.behave({ debits: 'fail', failureReason: 'payer_declined' });
+  await server.moveTo(bouncing[0].startDate, '09:00');
+  await server.behave({ debits: 'succeed' });
+
+  const [toRetry, toSkip, toMarkPaid] = await merchant.debitsOf(bouncing[0].id);
+  const [toDismiss] = await merchant.debitsOf(bouncing[1].id);
+  const pending = await merchant.pendingMandate(own);
+  const paused = await merchant.post(`/mandates/${(await merchant.activeMandate(own)).id}/pause`);
+  const variable = await merchant.activeMandate({ ...own, amountType: 'variable_max' });
+  const page = { query: { limit: '1' } };
+
+  const requests: Record<string, RouteRequest> = {
+    'GET /business': {},
+    'PUT /business': { body: { name: `${name} Stores`, autoRetry: false } },
+    'POST /business/enach': { body: enachDetails(merchant.mobile) },
+    'GET /customers': page,
+    'POST /customers': { body: { name, mobile: newMobile() } },
+    'GET /customers/{id}': { id: customer.id },
+    'PUT /customers/{id}': { id: customer.id, body: { name, mobile: newMobile() } },
+    'DELETE /customers/{id}': { id: (await merchant.addCustomer({ name })).id },
+    'GET /mandates': page,
+    'POST /mandates': { body: await merchant.terms({ ...own, startDate: '2041-01-01' }) },
+    'GET /mandates/{id}': { id: pending.id },
+    'GET /mandates/{id}/debits': { id: pending.id, ...page },
+    'GET /mandates/{id}/timeline': { id: pending.id, ...page },
+    'POST /mandates/{id}/send': { id: (await merchant.draftMandate(own)).id },
+    'POST /mandates/{id}/resend': { id: pending.id },
+    'POST /mandates/{id}/upi-request': { id: pending.id },
+    'POST /mandates/{id}/pause': { id: (await merchant.activeMandate(own)).id },
+    'POST /mandates/{id}/resume': { id: paused.id },
+    'POST /mandates/{id}/cancel': { id: (await merchant.activeMandate(own)).id },
+    'POST /mandates/{id}/collect': { id: variable.id, body: { amountPaise: 500_00 } },
+    'GET /debits': page,
+    'GET /debits/upcoming': page,
+    'GET /debits/{id}': { id: toRetry.id },
+    'POST /debits/{id}/retry': { id: toRetry.id },
+    'POST /debits/{id}/skip': { id: toSkip.id },
+    'POST /debits/{id}/paid-outside': { id: toMarkPaid.id },
+    'GET /dashboard': {},
+    'GET /attention': page,
+    'POST /attention/dismiss': {
+      body: { kind: 'debit_failed', mandateId: toDismiss.mandateId, debitId: toDismiss.id },
+    },
+    'GET /statement.csv': { query: { from: '2040-01-01', to: '2040-12-31' } },
+    'POST /feedback': { body: { category: 'issue', text: `Something ${name} noticed` } },
+  };
+  /** These cannot succeed for this merchant in any order: one is done, the other ends the session. */
+  const others: Record<string, RouteRequest> = {
+    'POST /business': { body: BUSINESS },
+    'POST /auth/sign-out': {},
+  };
+
+  function requestFor(route: Route): RouteRequest {
+    const request = requests[route.name] ?? others[route.name];
+    if (!request) throw new Error(`Give ${route.name} a request in tests/support/routes.ts.`);
+    return request;
+  }
+
+  /** The routes of `all` that need sign-in and have a request that succeeds. */
+  function succeeding(all: Route[]) {
+    return all.filter((route) => route.needsSignIn && requestFor(route) && !others[route.name]);
+  }
+
+  return { merchant, customer, pending, toDismiss, requestFor, succeeding };
+}
