@@ -80,7 +80,8 @@ export interface FieldProblem {
 }
 
 export function isProblemCode(text: string): text is ProblemCode {
-  return Object.hasOwn(PROBLEMS, text);
+  // Object.hasOwn is newer than the oldest phones that the app is built for.
+  return Object.prototype.hasOwnProperty.call(PROBLEMS, text);
 }
 
 /** A request that the rules do not allow. With `field`, the input is at fault; without, the moment. */

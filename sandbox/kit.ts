@@ -1,0 +1,7 @@
+// All that the server's start-up is handed of the sandbox.
+export { sandboxClock } from './clock';
+export { remoteControl } from './control';
+export { listenSandbox } from './listen';
+export { simulateNetwork } from './network';
+export { sandboxSettings } from './settings';
+export { testRoutes } from './test-routes';
