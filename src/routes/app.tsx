@@ -8,11 +8,10 @@ import { StatusStrip } from '../components/feedback/status-strip';
 import { useChecking, useOffline } from '../store/api/connection';
 import { queryClient, useShownDataReadAt } from '../store/cache/query-client';
 import { reportCrash } from '../store/crash-reports/crash-reports';
-import { useOverlays } from '../store/overlays';
 import { useConfig } from '../store/records/config';
 import { useToken } from '../store/session/token';
 import { Gates } from './gates';
-import { Overlays, SandboxPanel } from './lazy-pages';
+import { SandboxPanel } from './lazy-pages';
 
 function TopStrip({ sandbox }: { sandbox: boolean }): ReactNode {
   const signedIn = useToken() !== null;
@@ -33,11 +32,6 @@ function TopStrip({ sandbox }: { sandbox: boolean }): ReactNode {
   );
 }
 
-function OverlaysWhenNeeded(): ReactNode {
-  const needed = useOverlays(({ toast, question }) => toast !== null || question !== null);
-  return <Suspense>{needed && <Overlays />}</Suspense>;
-}
-
 function Shell({ children }: { children: ReactNode }): ReactNode {
   const config = useConfig().data;
   const [today, offline, checking] = [config?.today, useOffline(), useChecking()];
@@ -46,7 +40,6 @@ function Shell({ children }: { children: ReactNode }): ReactNode {
     <AppStatusContext value={status}>
       <TopStrip sandbox={config?.mode === 'sandbox'} />
       <div className="stage">{children}</div>
-      <OverlaysWhenNeeded />
     </AppStatusContext>
   );
 }

@@ -1,11 +1,11 @@
 // Only Home is in the first download.
 import { lazyPart } from '../components/lazy-part';
+import { loadOverlays } from '../store/overlays';
 
 export const SignInPage = lazyPart(async () => (await import('../pages/sign-in')).SignInPage);
 export const SandboxPanel = lazyPart(
   async () => (await import('../pages/sandbox-panel')).SandboxPanel,
 );
-export const Overlays = lazyPart(async () => (await import('../pages/overlays')).Overlays);
 
 export const BusinessSetupPage = lazyPart(
   async () => (await import('../pages/business/business-setup')).BusinessSetupPage,
@@ -37,5 +37,6 @@ export const pages = {
 
 /** One at a time, so that a tap never waits behind more than one page's code. */
 export async function preloadPages(): Promise<void> {
-  for (const page of [...Object.values(pages), Overlays]) await page.preload();
+  for (const page of Object.values(pages)) await page.preload();
+  await loadOverlays();
 }

@@ -1,25 +1,12 @@
-import { create } from 'zustand';
 import { problemText } from './api/problem-text';
+import type { Question } from './ionic-overlays';
 
-export interface Question {
-  title: string;
-  message: string;
-  yes: string;
-  no?: string;
-  destructive?: boolean;
-}
-
-interface Overlays {
-  toast: { id: number; message: string } | null;
-  question: (Question & { id: number; answer: (yes: boolean) => void }) | null;
-}
-
-export const useOverlays = create<Overlays>(() => ({ toast: null, question: null }));
-
-let lastId = 0;
+/** Kept out of the first download, which shows no toast and asks no question. */
+export const loadOverlays = (): Promise<typeof import('./ionic-overlays')> =>
+  import('./ionic-overlays');
 
 export function showToast(message: string): void {
-  useOverlays.setState({ toast: { id: ++lastId, message } });
+  void loadOverlays().then(({ presentToast }) => presentToast(message));
 }
 
 /** For `useTask`, where the screen has no place of its own for the error. */
@@ -28,13 +15,6 @@ export function toastProblem(error: unknown): true {
   return true;
 }
 
-export function ask(question: Question): Promise<boolean> {
-  useOverlays.getState().question?.answer(false);
-  return new Promise((answer) => {
-    useOverlays.setState({ question: { ...question, id: ++lastId, answer } });
-  });
-}
-
-export function closeOverlay(kind: keyof Overlays, id: number): void {
-  if (useOverlays.getState()[kind]?.id === id) useOverlays.setState({ [kind]: null });
+export async function ask(question: Question): Promise<boolean> {
+  return (await loadOverlays()).presentQuestion(question);
 }

@@ -34,7 +34,7 @@ interface ScreenProps {
   headerEnd?: ReactNode;
   /** Stays under the title while the rest scrolls. */
   tools?: ReactNode;
-  /** When this changes the content is another list, which starts at its top. */
+  /** When this changes the content is another, and starts at its top. */
   scrollKey?: string;
   onRefresh?: () => Promise<unknown>;
   footer?: ReactNode;
@@ -46,13 +46,19 @@ export function Screen(props: ScreenProps): ReactNode {
   const content = useRef<HTMLIonContentElement>(null);
   const [scroller, setScroller] = useState<HTMLElement | null>(null);
   useEffect(() => void content.current?.getScrollElement().then(setScroller), []);
+  const [scrolled, setScrolled] = useState(false);
+  useEffect(() => {
+    const follow = (): void => setScrolled((scroller?.scrollTop ?? 0) > 0);
+    scroller?.addEventListener('scroll', follow, { passive: true });
+    return () => scroller?.removeEventListener('scroll', follow);
+  }, [scroller]);
   useEffect(() => {
     if (scrollKey !== undefined) scroller?.scrollTo(0, 0);
   }, [scroller, scrollKey]);
 
   return (
     <>
-      <IonHeader className="ion-no-border">
+      <IonHeader className="ion-no-border" data-scrolled={String(scrolled)}>
         <div className={`column top-bar ${onBack ? 'pushed' : ''}`}>
           {onBack && <BackArrow onBack={onBack} />}
           <h1 className="grow one-line">{title}</h1>

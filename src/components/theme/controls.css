@@ -172,6 +172,7 @@ ion-toggle {
   --handle-height: 22px;
   --handle-spacing: 3px;
   --border-radius: 14px;
+  box-sizing: border-box;
   width: 100%;
   padding: 12px var(--gutter);
 }

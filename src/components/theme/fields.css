@@ -30,7 +30,7 @@
   background: var(--card);
   appearance: none;
   /* Leaves the label and the error in sight when the keyboard scrolls a field into view. */
-  scroll-margin-block: 72px;
+  scroll-margin-block: 88px;
 }
 
 .field-box :is(input, select, textarea):focus {

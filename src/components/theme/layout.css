@@ -39,6 +39,10 @@ ion-tabs {
   --bottom-inset: 0px;
 }
 
+ion-header[data-scrolled='true'] {
+  box-shadow: 0 1px var(--hairline);
+}
+
 .top-bar {
   display: flex;
   align-items: center;
@@ -56,7 +60,16 @@ ion-tabs {
   font-size: 1.125rem;
 }
 
+.back-arrow ion-back-button {
+  --color: var(--text);
+  --padding-start: 0;
+  --padding-end: 0;
+  width: var(--target);
+  height: var(--target);
+}
+
 .back-arrow {
+  display: flex;
   flex: none;
   margin-inline-start: -12px;
 }
@@ -133,11 +146,6 @@ ion-tabs {
   padding-block: 8px calc(8px + var(--bottom-inset));
   border-top: 1px solid var(--hairline);
   background: var(--card);
-}
-
-ion-tabs .action-bar {
-  border-top: 0;
-  background: var(--ground);
 }
 
 .action-bar > .column {

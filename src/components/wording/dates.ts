@@ -24,7 +24,7 @@ export function formatInstant(instant: Date, language: string, style: Style): st
     formatters.get(key) ??
     new Intl.DateTimeFormat(`${language}-IN`, { ...STYLES[style], timeZone: 'Asia/Kolkata' });
   formatters.set(key, formatter);
-  return formatter.format(instant);
+  return formatter.format(instant).replace(/ (?=[ap]m$)/, '\u00A0');
 }
 
 export interface Dates {

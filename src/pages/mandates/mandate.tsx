@@ -77,6 +77,7 @@ export function MandatePage({ id }: { id: string }): ReactNode {
     <Screen
       title={t('mandate.title')}
       onBack={back}
+      scrollKey={mandate.status}
       onRefresh={refreshShown}
       footer={<MandateActions mandate={mandate} />}
     >

@@ -46,6 +46,7 @@ function Finder({
     <>
       <NameField
         ref={field.ref}
+        name={field.name}
         label={t('newMandate.findCustomer')}
         placeholder={t('newMandate.findCustomer')}
         hideLabel
@@ -111,9 +112,9 @@ function Picked(): ReactNode {
 }
 
 /** `fixed` where the mandate takes over one customer's dues. */
-export function CustomerStep({ fixed }: { fixed: boolean }): ReactNode {
+export function CustomerStep({ formId, fixed }: { formId: string; fixed: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { setValue, setFocus, clearErrors } = useFormContext<MandateForm>();
+  const { setValue, clearErrors } = useFormContext<MandateForm>();
   const [id, isNew] = useWatch<MandateForm, ['customerId', 'isNewCustomer']>({
     name: ['customerId', 'isNewCustomer'],
   });
@@ -125,7 +126,8 @@ export function CustomerStep({ fixed }: { fixed: boolean }): ReactNode {
         setValue(name as keyof CustomerFields, value);
       clearErrors(['customerId', 'name', 'mobile']);
     });
-    setFocus(next);
+    const form = document.getElementById(formId) as HTMLFormElement;
+    (form.elements.namedItem(next) as HTMLElement).focus();
   }
 
   const pick = (customer: Customer): void => fill(customerFields(customer), 'amountPaise');

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useId } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
@@ -28,7 +28,7 @@ interface Props {
 export function MandateFormScreen({ title, config, ended, ...start }: Props): ReactNode {
   const { t } = useTranslation();
   const { replace, back } = useNavigation();
-  const formId = `form${start.path}`;
+  const formId = useId();
   const { form, submit, busy, problem, discardDraft } = useMandateForm({
     ...start,
     calendar: config,
@@ -59,7 +59,7 @@ export function MandateFormScreen({ title, config, ended, ...start }: Props): Re
           {ended && ended.owedPaise > 0 && (
             <Notice>{t('newMandate.owed', { amount: formatRupees(ended.owedPaise) })}</Notice>
           )}
-          <CustomerStep fixed={ended !== undefined} />
+          <CustomerStep formId={formId} fixed={ended !== undefined} />
           <PurposeStep />
           <AmountStep />
           <FrequencyStep />

@@ -1,0 +1,54 @@
+import { alertController, toastController } from '@ionic/core/components';
+import { defineCustomElement as defineAlert } from '@ionic/core/components/ion-alert.js';
+import { defineCustomElement as defineToast } from '@ionic/core/components/ion-toast.js';
+import { t } from 'i18next';
+
+const TOAST_BASE_MS = 2500;
+const READING_MS_PER_CHARACTER = 50;
+
+export interface Question {
+  title: string;
+  message: string;
+  yes: string;
+  no?: string;
+  destructive?: boolean;
+}
+
+defineAlert();
+defineToast();
+
+let lastToast: HTMLIonToastElement | undefined;
+
+export async function presentToast(message: string): Promise<void> {
+  const duration = TOAST_BASE_MS + message.length * READING_MS_PER_CHARACTER;
+  const toast = await toastController.create({ message, duration });
+  void lastToast?.dismiss();
+  lastToast = toast;
+  await toast.present();
+}
+
+export async function presentQuestion({
+  title,
+  message,
+  yes,
+  no,
+  destructive,
+}: Question): Promise<boolean> {
+  const yesRole = destructive ? 'destructive' : 'confirm';
+  const alert = await alertController.create({
+    cssClass: 'question',
+    header: title,
+    message,
+    buttons: [
+      { text: no ?? t('common.notNow'), role: 'cancel' },
+      { text: yes, role: yesRole },
+    ],
+  });
+  // A question is about the page that asked it, and must not be answered over another.
+  const withdraw = (): void => void alert.dismiss();
+  window.addEventListener('popstate', withdraw);
+  void alert.present();
+  const { role } = await alert.onWillDismiss();
+  window.removeEventListener('popstate', withdraw);
+  return role === yesRole;
+}
