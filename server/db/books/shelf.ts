@@ -14,7 +14,7 @@ import { saveDailyTotals, saveMandateTotals } from './save-totals';
 import { TrackedRows } from './tracked-rows';
 
 interface LoadedMandate extends MandateState {
-  /** Name, language, whether it is active, and whether it retries by itself. */
+  /** Name, language, whether it is active on the mandate's rail, and whether it retries by itself. */
   business: [string, Language, boolean, boolean];
   hasSuccessor: boolean;
 }
@@ -42,7 +42,8 @@ export class Shelf {
     const { mandateIds, debitIds } = wanted;
     const mandates = await sql<LoadedMandate>`
       select m.*,
-        (select json_build_array(b.name, b.language, b.status = 'active', b.auto_retry)
+        (select json_build_array(b.name, b.language,
+            b.status = 'active' and (m.rail = 'upi' or b.enach_status = 'active'), b.auto_retry)
           from businesses b where b.id = m.business_id) as business,
         m.ended_at is not null and exists (
           select from mandates s where s.replaces_mandate_id = m.id

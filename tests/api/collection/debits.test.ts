@@ -70,6 +70,17 @@ describe.each(['upi', 'enach'])('on %s', (rail) => {
     expect(await at.charges(mandate)).toEqual([]);
   });
 
+  test('a business that its provider turns down collects nothing', async () => {
+    const mandate = await active();
+    await at.moveTo(2);
+    const { providerMerchantId, enachMerchantId } = at.shop.business;
+    if (rail === 'upi') await at.server.event('kyc_rejected', providerMerchantId);
+    else await at.server.event('enach_rejected', enachMerchantId);
+    await at.moveTo(4);
+    expect(await at.debit(mandate)).toMatchObject({ failureReason: 'missed', attempts: 0 });
+    expect(await at.charges(mandate)).toEqual([]);
+  });
+
   test('a refused notice fails the debit without spending an attempt', async () => {
     const mandate = await active();
     await at.server.behave({ notices: 'refuse' });
