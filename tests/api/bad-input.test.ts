@@ -14,15 +14,15 @@ const routes = (await listRoutes(server)).toSorted(
 const base64 = (value: unknown) => Buffer.from(JSON.stringify(value)).toString('base64url');
 
 const ODD_TEXTS = [
-  ...['', ' ', '\0', 'a\0b', '%', '\\', "'; drop table owners; --", '<script>alert(1)</script>'],
-  ...['__proto__', 'constructor', '-1', '0', '1e3', 'NaN', '9'.repeat(30), 'x'.repeat(3000)],
-  ...['2040-02-30', '0000-01-01', '9999-12-31', '2199-12-31', '2000-01-01', '\u202Eabc', '😀'],
-  ...[[], ['\0', '\0'], [1e30, {}], ['2040-02-30', 'a'], null].map(base64),
-];
+  ['', ' ', '\0', 'a\0b', '%', '\\', "'; drop table owners; --", '<script>alert(1)</script>'],
+  ['__proto__', 'constructor', '-1', '0', '1e3', 'NaN', '9'.repeat(30), 'x'.repeat(3000)],
+  ['2040-02-30', '0000-01-01', '9999-12-31', '2199-12-31', '2000-01-01', '\u202Eabc', '😀'],
+  [[], ['\0', '\0'], [1e30, {}], ['2040-02-30', 'a'], null].map(base64),
+].flat();
 const ODD_VALUES = [
-  ...ODD_TEXTS,
-  ...['\ud800', null, true, 0, -1, 1.5, 2 ** 31, 2 ** 53, 1e308, [], ['a'], {}, { toString: 1 }],
-];
+  ODD_TEXTS,
+  ['\ud800', null, true, 0, -1, 1.5, 2 ** 31, 2 ** 53, 1e308, [], ['a'], {}, { toString: 1 }],
+].flat();
 
 function goodRequest(route: Route): RouteRequest {
   if (route.needsSignIn) return requestFor(route);

@@ -50,7 +50,8 @@ const SCRIPT = `
 const check = async () => {
   if (document.hidden) return;
   const answer = await fetch(location.pathname + '/state').catch(() => null);
-  if (answer?.ok && (await answer.json()).state !== 'waiting') location.replace(location.href);
+  const settled = answer?.ok && (await answer.json()).state !== 'waiting';
+  if (settled) location.replace(location.pathname + location.search);
 };
 setInterval(check, 3000);
 document.addEventListener('visibilitychange', check);

@@ -12,6 +12,11 @@ import { type Hitch, type Notice, TEXTS, type Texts } from './texts';
 
 export type Tap = { hitch: Hitch } | { request: ApprovalRequest; form: 'qr' | 'intent' };
 
+interface Setting {
+  language: Language;
+  sandbox: boolean;
+}
+
 function inIndia(instant: Date, language: Language, style: Intl.DateTimeFormatOptions): string {
   return instant.toLocaleString(`${language}-IN`, { timeZone: 'Asia/Kolkata', ...style });
 }
@@ -58,14 +63,14 @@ ${tap.form === 'intent' && useQr}
 function sandboxButtons(texts: Texts, mandateRef: string): Html {
   const button = (type: string, label: string): Html =>
     markup`<button class="plain" data-type="${type}" data-provider-ref="${mandateRef}">${label}</button>`;
-  return markup`<section class="note wait">${texts.sandbox}
+  return markup`<section class="note wait">${texts.sandbox} ${texts.sandboxHint}
 <div>${button('authorised', texts.sandboxApprove)}${button('declined', texts.sandboxDecline)}</div>
 </section>`;
 }
 
 export function offerPage(
   { mandate, businessName }: Offer,
-  { language, sandbox, tap }: { language: Language; sandbox: boolean; tap?: Tap },
+  { language, sandbox, tap }: Setting & { tap?: Tap },
 ): string {
   const texts = TEXTS[language];
   const { amountPaise, amountType, frequency, providerMandateRef } = mandate;
@@ -86,13 +91,18 @@ ${!request && markup`<form method="post"><button>${texts.approve}</button></form
 }
 
 /** Leaves out the terms, since a link may be passed on long after it has done its job. */
-export function noticePage(notice: Notice, language: Language, businessName?: string): string {
+export function noticePage(
+  notice: Notice,
+  { language, sandbox }: Setting,
+  businessName?: string,
+): string {
   const [title, advice] = TEXTS[language].notice[notice];
   const [tone, sign] = notice === 'approved' ? ['good', '✓'] : ['wait', '!'];
   const content = markup`<section class="card centred">
 <p class="mark ${tone}" aria-hidden="true">${sign}</p>
 <h1>${title}</h1>
 ${businessName && markup`<p><strong><bdi>${businessName}</bdi></strong></p>`}
-<p>${advice}</p></section>`;
+<p>${advice}</p></section>
+${sandbox && markup`<p class="note wait">${TEXTS[language].sandbox}</p>`}`;
   return framed({ language, title, content, watching: false });
 }

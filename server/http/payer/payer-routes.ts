@@ -49,10 +49,12 @@ async function tap(
 }
 
 export function payerRoutes(api: Api, { context, mode }: HttpOptions): void {
+  const sandbox = mode === 'sandbox';
   readTextBodies(api, MAX_FORM_BYTES);
   api.setErrorHandler((error: FastifyError, request, reply) => {
     const notice = describeError(error, reply).code === 'not_found' ? 'unknown' : 'broken';
-    return reply.headers(PAGE_HEADERS).send(noticePage(notice, chosenLanguage(request) ?? 'en'));
+    const language = chosenLanguage(request) ?? 'en';
+    return reply.headers(PAGE_HEADERS).send(noticePage(notice, { language, sandbox }));
   });
 
   // Only POST asks the provider for anything, because chat apps fetch links to preview them.
@@ -64,12 +66,14 @@ export function payerRoutes(api: Api, { context, mode }: HttpOptions): void {
       const offer = await findOffer(context, request.params.token);
       const language = chosenLanguage(request) ?? offer.language;
       reply.headers(PAGE_HEADERS);
-      if (offer.state !== 'waiting') return noticePage(offer.state, language, offer.businessName);
+      if (offer.state !== 'waiting') {
+        return noticePage(offer.state, { language, sandbox }, offer.businessName);
+      }
 
       const [status, result] =
         request.method === 'POST' ? await tap(context, offer, chosenForm(request)) : [200];
       reply.code(status);
-      return offerPage(offer, { language, sandbox: mode === 'sandbox', tap: result });
+      return offerPage(offer, { language, sandbox, tap: result });
     },
   });
 

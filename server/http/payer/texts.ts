@@ -45,7 +45,8 @@ const en = {
   useQr: 'Show a QR code',
   lasts: (time: string) => `This request works until ${time}.`,
   again: 'Get a new request',
-  sandbox: 'Sandbox: no real money moves. Answer as the payer would.',
+  sandbox: 'Sandbox: no real money moves.',
+  sandboxHint: 'Answer as the payer would.',
   sandboxApprove: 'Approve',
   sandboxDecline: 'Decline',
   hitch: {
@@ -105,7 +106,8 @@ const hi: Texts = {
   useQr: 'QR कोड दिखाएँ',
   lasts: (time) => `यह अनुरोध ${time} तक चलेगा।`,
   again: 'नया अनुरोध लें',
-  sandbox: 'सैंडबॉक्स: असली पैसा नहीं कटता। ग्राहक की तरह जवाब दें।',
+  sandbox: 'सैंडबॉक्स: असली पैसा नहीं कटता।',
+  sandboxHint: 'ग्राहक की तरह जवाब दें।',
   sandboxApprove: 'मंज़ूर करें',
   sandboxDecline: 'मना करें',
   hitch: {
