@@ -78,14 +78,14 @@ function keepRegistration(
   });
 }
 
-/** The mandate was sent by another request, or cancelled, while this link was being made. */
+/** Another request made Send wrong while this link was being made, so nobody may approve it. */
 function withdraw(
   { mandate, cancellations }: Book,
   sent: SentTerms,
   registration: Registration,
 ): void {
   const { mandateRef, details } = registration;
-  if (mandate.status === 'draft' || mandate.providerMandateRef === mandateRef) return;
+  if (mandate.providerMandateRef === mandateRef) return;
   const { id: mandateId, rail } = mandate;
   cancellations.push({ mandateId, rail, account: sent.account, mandateRef, token: null, details });
 }
