@@ -18,11 +18,15 @@ const PASSING_FAILURES: readonly FailureReason[] = [
 export interface RetryConditions extends Omit<RunConditions, 'lastFailedAt'> {
   mandateStatus: MandateStatus;
   validUntil: Day;
-  debit: Pick<DebitState, 'attempts' | 'retryKind' | 'lastFailedAt'>;
+  debit: Pick<DebitState, 'attempts' | 'retryKind' | 'lastFailedAt' | 'scheduledDate'>;
 }
 
-const earliestRetryDate = (conditions: RetryConditions): Day =>
-  earliestRunDate({ ...conditions, lastFailedAt: conditions.debit.lastFailedAt });
+/** A refused notice fails a debit days ahead of its date, and the payer owes nothing before then. */
+function earliestRetryDate(conditions: RetryConditions): Day {
+  const { lastFailedAt, scheduledDate } = conditions.debit;
+  const lawful = earliestRunDate({ ...conditions, lastFailedAt });
+  return lawful > scheduledDate ? lawful : scheduledDate;
+}
 
 /** Why a failed debit has no Retry, or null when it has. An automatic retry can be brought forward. */
 export function retryBar(conditions: RetryConditions): RetryBar | null {
