@@ -41,14 +41,13 @@ export function startAttempt(book: Book, debit: DebitState): Attempt | string {
 /** Its only call certainly never left, so the attempt is not spent. The next has the same key. */
 export function unsendAttempt({ book, debit, attempt }: Payment): void {
   book.attempts = book.attempts.filter((other) => other !== attempt);
-  const previous = attemptsOf(book, debit).find(
-    ({ attemptNo }) => attemptNo === attempt.attemptNo - 1,
-  );
+  const earlier = attemptsOf(book, debit);
+  const previous = earlier.find(({ attemptNo }) => attemptNo === attempt.attemptNo - 1);
   debit.attempts -= 1;
   debit.attemptedAt = previous?.startedAt ?? null;
   debit.providerPaymentRef = previous?.paymentRef ?? null;
   debit.dueAt = null;
-  if (debit.status === 'processing' && previous?.state !== 'disputed') {
+  if (debit.status === 'processing' && earlier.every(({ state }) => state !== 'disputed')) {
     moveDebit(book, debit, 'unsend', 'never_sent');
   }
 }
