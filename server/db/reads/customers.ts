@@ -4,17 +4,17 @@ import type { Balance, Customer, CustomerDetail, Page } from '../../../domain/sc
 import { loadMandatesOf } from './mandates';
 import { allOf, BY_ID, found, type Listing, readPage } from './paging';
 import { customerSearch, folded } from './search';
-import type { View } from './view';
+import { ownedBy, type View } from './view';
 
 const activeMandates = sql<number>`(
   select count(*) from mandates where customer_id = customers.id and status = 'active')`;
 
-async function loadCustomers({ db, businessId }: View, ids: string[]): Promise<Customer[]> {
-  const rows = await db
+async function loadCustomers(view: View, ids: string[]): Promise<Customer[]> {
+  const rows = await view.db
     .selectFrom('customers')
     .select(['id', 'businessId', 'name', 'mobile', 'upiId', 'email', 'notes'])
     .select([activeMandates.as('activeMandates'), 'createdAt', 'updatedAt'])
-    .where('businessId', '=', businessId)
+    .where(ownedBy(view, 'customers'))
     .where('deletedAt', 'is', null)
     .where(sql<boolean>`id = any(${ids})`)
     .execute();

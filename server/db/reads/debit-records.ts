@@ -5,7 +5,7 @@ import { debitAllows } from '../../../domain/debit-lifecycle';
 import type { Debit } from '../../../domain/schemas/records';
 import type { DebitStatus } from '../../../domain/vocabulary';
 import { carriedOver } from './dues';
-import type { View } from './view';
+import { ownedBy, type View } from './view';
 
 const COLUMNS = [
   'debits.id',
@@ -38,14 +38,14 @@ const COLUMNS = [
   'retryKind',
 ] as const;
 
-function selectRows({ db, businessId }: View, ids: string[]) {
-  return db
+function selectRows(view: View, ids: string[]) {
+  return view.db
     .selectFrom('debits')
     .innerJoin('mandates', 'mandates.id', 'debits.mandateId')
     .innerJoin('customers', 'customers.id', 'mandates.customerId')
     .select(COLUMNS)
     .select(carriedOver.as('carriedOver'))
-    .where('debits.businessId', '=', businessId)
+    .where(ownedBy(view, 'debits'))
     .where('debits.status', '<>', 'removed')
     .where(sql<boolean>`debits.id = any(${ids})`)
     .$narrowType<{ status: DebitStatus }>()

@@ -5,7 +5,7 @@ import type { Mandate, Page } from '../../../domain/schemas/records';
 import { balanceOf, carriedOver, debitSums, owedOn, successorOf } from './dues';
 import { allOf, BY_ID, found, type Listing, readPage, readPlaces, type Sql } from './paging';
 import { mandateSearch } from './search';
-import type { View } from './view';
+import { ownedBy, type View } from './view';
 
 const COLUMNS = [
   'mandates.id',
@@ -40,8 +40,8 @@ const COLUMNS = [
   'mandates.updatedAt',
 ] as const;
 
-function readRows({ db, businessId }: View, which: Sql) {
-  return db
+function readRows(view: View, which: Sql) {
+  return view.db
     .selectFrom('mandates')
     .innerJoin('customers', 'customers.id', 'mandates.customerId')
     .crossJoinLateral(debitSums)
@@ -51,7 +51,7 @@ function readRows({ db, businessId }: View, which: Sql) {
       carriedOver.as('carriedOver'),
       successorOf('mandates.id', sql<string>`successor.id`).as('replacedByMandateId'),
     ])
-    .where('mandates.businessId', '=', businessId)
+    .where(ownedBy(view, 'mandates'))
     .where(which.$castTo<boolean>())
     .execute();
 }
@@ -123,8 +123,8 @@ export async function findMandate(view: View, id: string): Promise<Mandate> {
   return found(await loadMandates(view, [id]));
 }
 
-export async function requireMandate({ db, businessId }: View, id: string): Promise<void> {
-  const own = db.selectFrom('mandates').select('id').where('businessId', '=', businessId);
+export async function requireMandate(view: View, id: string): Promise<void> {
+  const own = view.db.selectFrom('mandates').select('id').where(ownedBy(view, 'mandates'));
   found(await own.where('id', '=', id).execute());
 }
 
