@@ -6,7 +6,6 @@ import { formatRupees } from '../../domain/money';
 import type { Business, Mandate } from '../../domain/schemas/records';
 import { Button } from '../components/controls/button';
 import { Choice } from '../components/controls/choice';
-import { optionsOf } from '../components/controls/fields';
 import { AccountField } from '../components/controls/typed-fields';
 import { Notice } from '../components/feedback/notice';
 import { Section } from '../components/layout/section';
@@ -35,7 +34,13 @@ interface ControlProps extends PartProps {
 
 function Control({ task, name, work, children }: ControlProps): ReactNode {
   return (
-    <Button look="tonal" writes busy={task.running === name} onClick={() => task.run(work, name)}>
+    <Button
+      look="tonal"
+      writes
+      disabled={task.busy}
+      busy={task.running === name}
+      onClick={() => task.run(work, name)}
+    >
       {children}
     </Button>
   );
@@ -172,7 +177,11 @@ function Controls(): ReactNode {
         <Choice
           look="segments"
           label={t('sandbox.debits')}
-          options={optionsOf(sandbox.DEBIT_OUTCOMES, (each) => t(`sandbox.outcome.${each}`))}
+          options={sandbox.DEBIT_OUTCOMES.map((value) => ({
+            value,
+            label: t(`sandbox.outcome.${value}`),
+            disabled: task.busy,
+          }))}
           value={outcome ?? ''}
           onChange={(chosen) => task.run(() => sandbox.setDebitOutcome(chosen))}
         />

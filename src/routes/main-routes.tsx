@@ -1,6 +1,6 @@
-import { IonRouterOutlet } from '@ionic/react';
+import { IonRouterOutlet, useIonRouter } from '@ionic/react';
 import { type ReactNode, useEffect } from 'react';
-import { Route } from 'react-router-dom';
+import { Route, useHistory } from 'react-router-dom';
 import { paths } from '../store/navigation/paths';
 import { prefetchTabs } from '../store/records/home';
 import { pages, preloadPages } from './lazy-pages';
@@ -45,7 +45,17 @@ const pushedRoutes = Object.entries(PUSHED).map(([path, draw]) => (
   />
 ));
 
+/** Ionic takes the browser's Forward for Back, and would show a page that the address does not name. */
+function useAddressAsTruth(): void {
+  const history = useHistory();
+  const { routeInfo } = useIonRouter();
+  useEffect(() => {
+    if (routeInfo.pathname !== history.location.pathname) history.replace(history.location);
+  }, [history, routeInfo]);
+}
+
 export function MainRoutes(): ReactNode {
+  useAddressAsTruth();
   useEffect(() => {
     void prefetchTabs();
     // A page whose code cannot be fetched now is asked for again when it is opened.

@@ -27,14 +27,16 @@ export function Tabs(): ReactNode {
           </Route>
         ))}
       </IonRouterOutlet>
-      <IonTabBar slot="bottom">
-        {TABS.map(({ name, path, icon }) => (
-          <IonTabButton key={name} tab={name} href={path}>
-            <Icon icon={icon} />
-            <IonLabel>{t(`tab.${name}`)}</IonLabel>
-          </IonTabButton>
-        ))}
-      </IonTabBar>
+      <nav slot="bottom">
+        <IonTabBar>
+          {TABS.map(({ name, path, icon }) => (
+            <IonTabButton key={name} tab={name} href={path}>
+              <Icon icon={icon} />
+              <IonLabel>{t(`tab.${name}`)}</IonLabel>
+            </IonTabButton>
+          ))}
+        </IonTabBar>
+      </nav>
     </IonTabs>
   );
 }

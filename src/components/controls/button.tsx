@@ -27,8 +27,9 @@ export function Button(props: ButtonProps): ReactNode {
       type={submits ? 'submit' : 'button'}
       form={submits}
       className={`button ${look}`}
-      disabled={disabled || busy || (writes && offline)}
-      aria-busy={busy}
+      disabled={!busy && (disabled || (writes && offline))}
+      // Not `disabled`, which would drop the keyboard's focus. A task ignores a second tap.
+      aria-disabled={busy || undefined}
       onClick={onClick}
     >
       {busy ? <IonSpinner name="crescent" aria-hidden="true" /> : icon && <Icon icon={icon} />}

@@ -1,4 +1,4 @@
-import { alertCircle, checkmarkCircle, informationCircle, time } from 'ionicons/icons';
+import { alertCircle, checkmarkCircle, informationCircle } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { Icon } from '../controls/icon';
 
@@ -7,7 +7,7 @@ export type Tone = 'neutral' | 'good' | 'waiting' | 'bad';
 const ICONS: Record<Tone, string> = {
   neutral: informationCircle,
   good: checkmarkCircle,
-  waiting: time,
+  waiting: informationCircle,
   bad: alertCircle,
 };
 

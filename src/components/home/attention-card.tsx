@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { AttentionRow } from '../../../domain/schemas/records';
 import { Button, CallLink } from '../controls/button';
+import { useDates } from '../wording/dates';
 
 function causeOf(t: TFunction, { kind, debit, mandate }: AttentionRow): string {
   if (kind === 'link_expiring') return t('attention.linkExpiring');
@@ -29,6 +30,7 @@ export function AttentionCard({
   onDismiss,
 }: AttentionCardProps): ReactNode {
   const { t } = useTranslation();
+  const dates = useDates();
   const { action, customerName, customerMobile, amountPaise, kind } = row;
   return (
     <div className="attention" role="group" aria-label={customerName}>
@@ -39,6 +41,7 @@ export function AttentionCard({
         </span>
         <span className={`quiet ${kind === 'link_expiring' ? 'text-waiting' : 'text-bad'}`}>
           {causeOf(t, row)}
+          {row.debit && <span className="quiet"> · {dates.nearDay(row.debit.scheduledDate)}</span>}
         </span>
       </button>
       <div className="attention-actions">

@@ -2,8 +2,8 @@ import { chevronForward } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { Icon } from '../controls/icon';
 
-/** A letter with its vowel signs. */
-const FIRST_LETTER = /[\p{L}\p{N}]\p{M}*/u;
+/** A letter with its vowel signs, and in Hindi the letters joined to it. */
+const FIRST_LETTER = /[\p{L}\p{N}](?:\u094D\p{L}|\p{M})*/u;
 
 export function Avatar({ name }: { name: string }): ReactNode {
   return (
@@ -27,7 +27,7 @@ export function Row({ start, title, note, end, onOpen }: RowProps): ReactNode {
     <button type="button" className="row" onClick={onOpen}>
       {start}
       <span className="grow lines">
-        <span className="row-title">{title}</span>
+        <span className="row-title two-lines">{title}</span>
         {note && <span className="quiet">{note}</span>}
       </span>
       {end ?? <Icon icon={chevronForward} className="chevron" />}

@@ -34,7 +34,9 @@ export function MandateRow({ mandate, withoutName, onOpen }: MandateRowProps): R
         <span className="quiet">
           {dotted(
             hasBegun && progressOf(t, mandate),
-            nextDebitDate && t('mandate.next', { day: dates.nearDay(nextDebitDate) }),
+            status !== 'paused' &&
+              nextDebitDate &&
+              t('mandate.next', { day: dates.nearDay(nextDebitDate) }),
           )}
         </span>
         {balance.overduePaise > 0 && (

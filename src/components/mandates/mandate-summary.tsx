@@ -40,7 +40,7 @@ export function MandateSummary({ mandate, onOpenCustomer }: SummaryProps): React
             <progress aria-hidden="true" value={mandate.paidDebits} max={mandate.periodCount} />
             <p className="headline-top quiet">
               <span>{progressOf(t, mandate)}</span>
-              {nextDebitDate && (
+              {status === 'active' && nextDebitDate && (
                 <span>{t('mandate.next', { day: dates.nearDay(nextDebitDate) })}</span>
               )}
             </p>

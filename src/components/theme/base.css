@@ -69,6 +69,13 @@ ion-icon {
   white-space: nowrap;
 }
 
+.two-lines {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+
 .quiet {
   color: var(--quiet);
   font-size: 0.875rem;

@@ -57,7 +57,7 @@
   font-size: 1.5rem;
 }
 
-.button:disabled:not([aria-busy='true']),
+.button:disabled,
 .icon-button:disabled {
   opacity: 0.45;
 }
@@ -172,8 +172,7 @@ ion-toggle {
   --handle-height: 22px;
   --handle-spacing: 3px;
   --border-radius: 14px;
-  box-sizing: border-box;
-  width: 100%;
+  display: block;
   padding: 12px var(--gutter);
 }
 

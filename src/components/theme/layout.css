@@ -62,6 +62,7 @@ ion-header[data-scrolled='true'] {
 
 .back-arrow ion-back-button {
   --color: var(--text);
+  --icon-font-size: 24px;
   --padding-start: 0;
   --padding-end: 0;
   width: var(--target);
@@ -157,11 +158,16 @@ ion-header[data-scrolled='true'] {
   display: flex;
   align-items: center;
   gap: 12px;
-  font-size: 0.875rem;
+  font-size: 0.8125rem;
+}
+
+.send-line strong {
+  display: block;
+  font-size: 0.9375rem;
 }
 
 .send-line .button {
-  min-width: 6rem;
+  min-width: 5.5rem;
   max-width: 45%;
 }
 
@@ -203,6 +209,9 @@ ion-modal.sheet {
   --border-radius: 16px 16px 0 0;
   --backdrop-opacity: 0.5;
   --background: var(--ground);
+  --border-width: 1px 0 0;
+  --border-style: solid;
+  --border-color: var(--hairline);
   align-items: flex-end;
 }
 

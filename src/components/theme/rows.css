@@ -95,21 +95,19 @@
 .facts > div {
   display: flex;
   align-items: baseline;
+  flex-wrap: wrap;
   justify-content: space-between;
-  gap: 16px;
+  column-gap: 16px;
   padding: 12px var(--gutter);
 }
 
 .facts dt {
-  flex: none;
-  max-width: 55%;
   color: var(--quiet);
   font-size: 0.9375rem;
 }
 
 .facts dd {
   font-weight: 500;
-  text-align: end;
   user-select: text;
 }
 
@@ -130,7 +128,11 @@
   flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  column-gap: 12px;
+  gap: 2px 12px;
+}
+
+.headline > .headline-top:first-child {
+  margin-bottom: 4px;
 }
 
 progress {
@@ -195,6 +197,7 @@ progress::-moz-progress-bar {
 }
 
 .notes {
-  min-height: 0;
+  padding: 12px var(--gutter);
+  user-select: text;
   white-space: pre-line;
 }

@@ -24,7 +24,8 @@ export function formatInstant(instant: Date, language: string, style: Style): st
     formatters.get(key) ??
     new Intl.DateTimeFormat(`${language}-IN`, { ...STYLES[style], timeZone: 'Asia/Kolkata' });
   formatters.set(key, formatter);
-  return formatter.format(instant).replace(/ (?=[ap]m$)/, '\u00A0');
+  // A line may break after a comma, but not inside "5 Feb 2027" or "6:00 am".
+  return formatter.format(instant).replace(/([^,]) /g, '$1\u00A0');
 }
 
 export interface Dates {

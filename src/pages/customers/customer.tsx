@@ -1,13 +1,12 @@
 import { createOutline, trashOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, CallLink } from '../../components/controls/button';
+import { Button } from '../../components/controls/button';
 import { BalancePanel } from '../../components/customers/balance-panel';
+import { CustomerCard } from '../../components/customers/customer-card';
 import { Screen } from '../../components/layout/screen';
 import { Section } from '../../components/layout/section';
 import { WaitingScreen } from '../../components/layout/waiting-screen';
-import { Avatar } from '../../components/lists/row';
-import { formatMobile } from '../../components/wording/phrases';
 import { useTask } from '../../store/api/use-task';
 import { refreshShown } from '../../store/cache/query-client';
 import { paths } from '../../store/navigation/paths';
@@ -41,7 +40,7 @@ export function CustomerPage({ id }: { id: string }): ReactNode {
     );
   }
   if (!loaded.data) return <WaitingScreen title={title} onBack={back} awaited={loaded} />;
-  const { name, mobile, upiId, email, notes, balance } = loaded.data;
+  const { name, balance } = loaded.data;
 
   async function remove(): Promise<void> {
     const question = {
@@ -63,24 +62,7 @@ export function CustomerPage({ id }: { id: string }): ReactNode {
       onRefresh={refreshShown}
       footer={<NewMandateBar customerId={id} problem={task.problem} />}
     >
-      <div className="card rows">
-        <div className="row">
-          <Avatar name={name} />
-          <div className="grow">
-            <h2>{name}</h2>
-            {[formatMobile(mobile), upiId, email].map(
-              (line, place) =>
-                line && (
-                  <p key={place} className="quiet">
-                    {line}
-                  </p>
-                ),
-            )}
-          </div>
-          <CallLink mobile={mobile} iconOnly />
-        </div>
-        {notes && <p className="row quiet notes">{notes}</p>}
-      </div>
+      <CustomerCard customer={loaded.data} />
       <div className="pair">
         <Button
           look="tonal"
