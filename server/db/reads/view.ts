@@ -18,5 +18,5 @@ export function ownedBy(
   { businessId }: View,
   table: 'customers' | 'mandates' | 'debits',
 ): RawBuilder<boolean> {
-  return sql`${sql.table(table)}.business_id is not distinct from ${businessId}`;
+  return sql`${sql.table(table)}.business_id || '' = ${businessId}`;
 }
