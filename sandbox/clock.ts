@@ -7,10 +7,15 @@ export interface SandboxClock {
 }
 
 export function sandboxClock(control: SandboxControl): SandboxClock {
-  return {
-    now: () => control.estimateNow(),
-    async sync() {
-      await control.now();
-    },
-  };
+  let asking: Promise<unknown> = Promise.resolve();
+  let next: Promise<void> | undefined;
+
+  // An answer already on its way may be too old, so callers share the question after it.
+  async function askAgain(): Promise<void> {
+    await Promise.allSettled([asking]);
+    next = undefined;
+    await (asking = control.now());
+  }
+
+  return { now: () => control.estimateNow(), sync: () => (next ??= askAgain()) };
 }

@@ -3,16 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { runCommand } from './startup/commands';
 import type { SimulatorKit } from './startup/simulator';
 
-async function loadSandbox(): Promise<SimulatorKit> {
-  return {
-    ...(await import('../sandbox/clock')),
-    ...(await import('../sandbox/control')),
-    ...(await import('../sandbox/listen')),
-    ...(await import('../sandbox/network')),
-    ...(await import('../sandbox/settings')),
-    ...(await import('../sandbox/test-routes')),
-  };
-}
+const loadSandbox = (): Promise<SimulatorKit> => import('../sandbox/kit');
 
 // The same folder from server/cli.ts and from dist/cli.js.
 const builtAppDir = fileURLToPath(new URL('../dist/app', import.meta.url));

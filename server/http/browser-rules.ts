@@ -1,5 +1,5 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 import type { Api, HttpOptions } from './api';
 
 /** Where Capacitor serves the app from, on iOS and on Android. */
@@ -9,7 +9,8 @@ const PREFLIGHT_LIFE_SECONDS = 7200;
 /** What a browser may load into our pages, and which other origins may call us. */
 export function setBrowserRules(app: Api, { context, crashReportOrigin }: HttpOptions): void {
   const secure = context.publicUrl.startsWith('https:');
-  app.register(helmet, {
+  // Made once: Fastify's own plugin would parse these rules again for every request.
+  const setHeaders = helmet({
     strictTransportSecurity: secure,
     xFrameOptions: { action: 'deny' },
     contentSecurityPolicy: {
@@ -28,6 +29,9 @@ export function setBrowserRules(app: Api, { context, crashReportOrigin }: HttpOp
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
   app.register(cors, {
     origin: NATIVE_ORIGINS,
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'DELETE'],

@@ -1,24 +1,10 @@
-import { sandboxClock } from '../../sandbox/clock';
-import { remoteControl } from '../../sandbox/control';
-import { listenSandbox } from '../../sandbox/listen';
-import { simulateNetwork } from '../../sandbox/network';
-import { sandboxSettings } from '../../sandbox/settings';
-import { testRoutes } from '../../sandbox/test-routes';
+import * as kit from '../../sandbox/kit';
 import { createLogger } from '../../server/startup/logger';
 import { readSettings, type Settings } from '../../server/startup/settings';
 import { startServer } from '../../server/startup/start-server';
 import { createDatabase } from './postgres';
 import { START } from './samples';
 import { SandboxClient } from './sandbox-client';
-
-const kit = {
-  listenSandbox,
-  remoteControl,
-  sandboxClock,
-  sandboxSettings,
-  simulateNetwork,
-  testRoutes,
-};
 
 /**
  * Starts what `upi-autopay serve` starts, in this process, with its clock at `start`. Data is in

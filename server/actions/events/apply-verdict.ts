@@ -1,21 +1,7 @@
 import type { KycEvent, RailEvent } from '../../../domain/rail-events';
 import type { RailName } from '../../../domain/vocabulary';
+import { VERDICT_COLUMNS } from '../../db/account-tables';
 import type { Database } from '../../db/database';
-
-const COLUMNS = {
-  upi: {
-    account: 'providerMerchantId',
-    status: 'status',
-    reason: 'rejectionReason',
-    at: 'verdictAt',
-  },
-  enach: {
-    account: 'enachMerchantId',
-    status: 'enachStatus',
-    reason: 'enachRejectionReason',
-    at: 'enachVerdictAt',
-  },
-} as const;
 
 /** Returns false while no business has that account. An older verdict never undoes a newer one. */
 export async function applyVerdict(
@@ -23,7 +9,7 @@ export async function applyVerdict(
   rail: RailName,
   event: RailEvent & KycEvent,
 ): Promise<boolean> {
-  const columns = COLUMNS[rail];
+  const columns = VERDICT_COLUMNS[rail];
   const business = await trx
     .selectFrom('businesses')
     .select(['id', `${columns.at} as newestAt`])
