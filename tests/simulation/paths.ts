@@ -1,1 +1,44 @@
-export const REQUIRED_PATHS = [];
+import { FAILURE_REASONS } from '../../domain/vocabulary';
+
+const each = (prefix, names) => names.split(' ').map((name) => `${prefix}: ${name}`);
+
+/** A long run that never takes one of these has stopped testing it, and fails. */
+export const REQUIRED_PATHS = [
+  ...each('fault', 'crash stall databaseError serverOutage providerOutage reversal'),
+  ...each('fault', 'neverSent lostRequest slowRequest lostReply tooManyRequests serverError'),
+  ...each('fault', 'lateWebhook doubledWebhook withheldToken'),
+  ...each('mandate', 'approved awaiting_bank approval_declined approval_lapsed paused resumed'),
+  ...each('mandate', 'cancelled_by_merchant revoked_by_payer account_closed mandate_inactive'),
+  ...each('mandate', 'completed expired'),
+  ...FAILURE_REASONS.map((reason) => `debit: ${reason}`),
+  ...each('debit', 'collect_now never_sent paid paid_outside skipped_by_merchant paused'),
+  ...each('debit', 'retry_booked auto_retry_booked retry_dropped'),
+  ...each('notice', 'ok refused never_sent unknown'),
+  ...each('charge', 'pending failed never_sent unknown'),
+  ...each('resend', 'pending succeeded failed never_sent unknown'),
+  ...each('look_up', 'absent pending succeeded failed unknown'),
+  ...each('case', 'unresolved_debit second_success failure_after_success chargeback'),
+  ...each('case', 'success_on_skipped_debit success_after_carry_over unmatched_event'),
+  ...each('operator settles', 'succeeded failed'),
+  ...each('refused', 'already_replaced attempts_exhausted debit_processing past_validity'),
+  ...each('refused', 'amount_above_maximum period_already_collected provider_refused'),
+  ...each('guard bars', 'mandateInForce onNoticedDateInSendingHours noticeOldEnoughForThisAmount'),
+  ...each('guard bars', 'attemptLeftAndRested freshNoticeNothingInFlightOrPaid'),
+  'held back: mandateInForce',
+  'upi: attempt 3',
+  'enach: attempt 3',
+  'approval after the end',
+  'second approval',
+  'crash inside Send',
+  'cancelMandate while processing',
+  'pauseMandate while processing',
+  'report after its lease',
+  'webhook ahead of the reply',
+  'event ahead of its record',
+  'waiting event applied',
+  'redelivery',
+  'success on a failed debit',
+  'success on a notified debit',
+  'dues carried over',
+  'debit woken early',
+];

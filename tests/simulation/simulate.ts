@@ -8,14 +8,13 @@ import { createWorkers } from './machinery/workers';
 import { checkAtRest } from './oracle/final-checks';
 import { checkHome } from './oracle/totals';
 import { createBanks } from './people/banks';
-import { openBusiness } from './people/businesses';
+import { startBusinesses } from './people/businesses';
 import { startMerchants } from './people/merchants';
 import { startOperator } from './people/operator';
 import { startPayers } from './people/payers';
 import { startSales } from './people/sales';
 import { World } from './world';
 
-const BUSINESSES = 3;
 /** Far more than any seed needs: only work that never ends gets here. */
 const MOST_STEPS_A_SALE = 20_000;
 const MOST_DAYS_TO_REST = 3000;
@@ -24,9 +23,7 @@ function populate(world, sales) {
   const { random, scheduler, ours } = world;
   const servers = createServers(world, createNetwork(world, createBanks(world)));
   world.post = createPost(world, servers);
-  for (let number = 0; number < BUSINESSES; number += 1) {
-    servers.run((context) => openBusiness(world, context, number));
-  }
+  startBusinesses(world, servers);
   scheduler.after(HOUR_MS, () => {
     world.weather = drawWeather(random);
     startSales(world, servers, sales);

@@ -28,7 +28,8 @@ export class World {
   /** Takes the sandbox's webhooks. */
   post;
 
-  // These two are about the step that is running.
+  // These are about the step that is running.
+  isRequestOverdue = false;
   isDatabaseTouched = false;
   mustChangeNothing = false;
 

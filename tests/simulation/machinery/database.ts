@@ -20,7 +20,7 @@ const WATCHED = {
 const WATCHERS = [
   'create table changes (id bigint generated always as identity primary key, source text, row jsonb)',
   `create function watch() returns trigger language plpgsql as $$ begin
-    insert into changes (source, row) values (tg_table_name, to_jsonb(new) - 'payload');
+    insert into changes (source, row) values (tg_table_name, to_jsonb(new) #- '{payload,original}');
     return null; end $$`,
   ...Object.entries(WATCHED).flatMap(([table, column]) => [
     `create trigger added after insert on ${table} for each row execute function watch()`,

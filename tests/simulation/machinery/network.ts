@@ -4,6 +4,7 @@ import { isSendingHour } from '../oracle/rulebook';
 export const TIMEOUT_MS = 30 * SECOND_MS;
 /** Later than the caller's timeout, but within its lease. */
 export const SLOWEST_REQUEST_MS = 50 * SECOND_MS;
+const REPLY_MS = 400;
 
 const NEVER_SENT = { kind: 'never_sent', detail: 'Connection refused' };
 const TIMED_OUT = { kind: 'unknown', detail: 'No answer' };
@@ -46,10 +47,11 @@ export function createNetwork(world, banks) {
     let answer;
     const thereMs = travelMs();
     scheduler.after(thereMs, async () => {
-      sandbox.setBehaviour(banks.nextBehaviour());
+      sandbox.setBehaviour(banks.behaviourFor(request));
+      world.isRequestOverdue = thereMs > TIMEOUT_MS - REPLY_MS;
       answer = await sandbox.handle(request);
     });
-    const roundTripMs = thereMs + random.between(10, 400);
+    const roundTripMs = thereMs + random.between(10, REPLY_MS);
     if (roundTripMs > TIMEOUT_MS || world.strikes('lostReply')) return after(TIMEOUT_MS, TIMED_OUT);
     await scheduler.sleep(roundTripMs);
     return breaks ? answerWith(500) : { kind: 'answered', ...answer };

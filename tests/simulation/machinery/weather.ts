@@ -15,9 +15,9 @@ const WORST = {
   databaseError: 0.002,
   providerOutage: 0.04,
   serverOutage: 0.04,
-  failedDebit: 0.3,
-  slowBank: 0.1,
-  reversal: 0.06,
+  failedDebit: 0.2,
+  slowBank: 0.05,
+  reversal: 0.2,
 };
 
 export const CALM = Object.fromEntries(Object.keys(WORST).map((fault) => [fault, 0]));

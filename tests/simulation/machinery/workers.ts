@@ -15,7 +15,9 @@ export function createWorkers(world, servers) {
   let nextLookAt = Infinity;
 
   const record = servers.batching((context, reports) => {
-    for (const { kind, outcome, leaseEnd: end } of reports) {
+    for (const { kind, debitId, outcome, leaseEnd: end } of reports) {
+      const isDecided = world.ours.debits.get(debitId).recorded !== 'processing';
+      if (kind === 'charge' && isDecided) world.hit('webhook ahead of the reply');
       world.hit(`${kind}: ${outcome.kind}`);
       if (end < scheduler.now) world.hit('report after its lease');
     }

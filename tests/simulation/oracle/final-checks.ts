@@ -34,7 +34,7 @@ function checkDebit(world, debit, isRaised) {
   const wasUndisturbed =
     row.scheduled_date > indianDay(world.calmAt + RECOVERY_MS) &&
     Date.parse(mandate.row.approved_at) < world.calmAt &&
-    !mandate.wasPaused;
+    !mandate.pausedOn;
   const wasMissed = row.status === 'failed' && row.failure_reason === 'missed';
   world.check(!(wasUndisturbed && wasMissed), 'without faults no debit is missed', id);
 }
@@ -102,6 +102,7 @@ export async function checkAtRest(world) {
     );
   }
   for (const business of ours.businesses.values()) {
+    world.check(business.status === 'active', 'the newest KYC verdict stands', business.id);
     await checkHome(world, business);
     await checkTotals(world, business);
   }

@@ -59,6 +59,7 @@ export function judgeClaim(world, { kind, debitId, call }) {
   const today = indianDay(now);
   const wasAsked = debit.hasFailed ? debit.mayRetry : today === debit.row.scheduled_date;
   world.check(wasAsked, 'no debit runs unasked on another day', debitId);
+  world.check(today >= debit.row.scheduled_date, 'no debit runs before its date', debitId);
   if (!debit.hasFailed) return;
   const { retryDays } = debit.mandate;
   world.check((retryDays.get(today) ?? debit) === debit, 'one retry a mandate a day', debitId);

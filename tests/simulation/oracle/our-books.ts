@@ -1,4 +1,6 @@
 import { FAILURE_REASONS } from '../../../domain/vocabulary';
+import { indianDay } from '../../../sandbox/time';
+import { judgeEffect, judgeFailure, judgeMandateStatus } from './consequences';
 import {
   dateOfPeriod,
   lastValidDay,
@@ -52,7 +54,12 @@ export class OurBooks {
       world.check(status === record.recorded, 'every change of status is recorded', detail);
       if (record.announced === status) continue;
       record.announced = status;
+      if (record.terms) judgeMandateStatus(world, record);
+      else if (status === 'failed') judgeFailure(world, record);
       world.news.emit(`${record.terms ? 'mandate' : 'debit'} ${status}`, record);
+    }
+    for (const { source, row } of changes) {
+      if (source === 'provider_events' && row.processed) judgeEffect(world, row);
     }
   }
 
@@ -87,14 +94,16 @@ export class OurBooks {
     world.hit(`${kind}: ${cause}`);
     if (to === 'succeeded' && from !== 'processing') world.hit(`success on a ${from} debit`);
     if (debit_id) this.#followDebitMove(record, from, to, cause);
+    else if (to === 'paused') record.pausedOn = indianDay(world.scheduler.now);
     return record;
   }
 
   #followDebitMove(debit, from, to, cause) {
-    const { terms, business, wasPaused } = debit.mandate;
+    const { terms, business, pausedOn } = debit.mandate;
     if (to === 'skipped') {
       debit.wasSkipped = true;
-      const wasAsked = cause === 'paused' ? wasPaused && !debit.hasFailed : debit.isStopped;
+      const metPause = pausedOn <= debit.row.scheduled_date || debit.claim;
+      const wasAsked = cause === 'paused' ? metPause && !debit.hasFailed : debit.isStopped;
       this.#world.check(wasAsked, 'only the merchant skips a debit', debit.id);
     } else if (cause === 'retry_dropped') {
       debit.mayRetry = false;

@@ -16,6 +16,16 @@ function checkEqual(world, check, shown, expected) {
 const debitsOf = ({ database }, { id }) =>
   database.db.selectFrom('debits').selectAll().where('businessId', '=', id).execute();
 
+async function checkNextDates(world, business, debits) {
+  const mandates = world.database.db.selectFrom('mandates').select(['id', 'nextDebitDate']);
+  const toRun = debits.filter(({ runDate, status }) => runDate && status !== 'processing');
+  for (const shown of await mandates.where('businessId', '=', business.id).execute()) {
+    const dates = toRun.filter(({ mandateId }) => mandateId === shown.id).map((one) => one.runDate);
+    const expected = { ...shown, nextDebitDate: dates.sort()[0] ?? null };
+    checkEqual(world, "a mandate's next debit date is right", shown, expected);
+  }
+}
+
 export async function checkHome(world, business) {
   const debits = await debitsOf(world, business);
   const home = await readDashboard(world.viewOf(business));
@@ -47,6 +57,7 @@ export async function checkHome(world, business) {
       return { date, amountPaise: sumOf(due), debits: due.length };
     }),
   };
+  await checkNextDates(world, business, debits);
   for (const figure in expected) {
     checkEqual(world, `Home's ${figure} is right`, home[figure], expected[figure]);
   }

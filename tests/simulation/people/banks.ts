@@ -29,13 +29,16 @@ export function createBanks(world) {
   });
 
   // These are drawn for every call and matter to few, so they are not counted as they strike.
-  const happens = (fault) => random.chance(world.weather[fault]);
+  const happens = (fault, risk = 1) => random.chance(risk * world.weather[fault]);
   return {
-    nextBehaviour() {
+    behaviourFor({ body = '' }) {
+      const debit = world.ours.debits.get(/"D(\w{20})N\d+"/.exec(body)?.[1]);
+      // Daily debits are the most numerous, and the others have more to show when they fail.
+      const risk = debit?.hasFailed || debit?.mandate.terms.frequency !== 'daily' ? 3 : 1;
       isHolding = happens('slowBank');
       const calls = happens('refusal') ? 'refuse' : 'accept';
       return {
-        debits: isHolding ? 'hold' : happens('failedDebit') ? 'fail' : 'succeed',
+        debits: isHolding ? 'hold' : happens('failedDebit', risk) ? 'fail' : 'succeed',
         failureReason: random.pick(FAILURES),
         notices: calls,
         mandates: calls,

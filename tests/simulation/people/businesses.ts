@@ -1,17 +1,16 @@
 import { DAY_MS, HOUR_MS } from '../../../sandbox/time';
 import { merchant, progress } from '../../contract/fixtures';
 
+const BUSINESSES = 3;
 const SWITCH_OFF_CHANCE = 0.008;
 
-/** Opens a business at both providers, and waits for their approval. */
-export async function openBusiness(world, { db, providers, clock }, number) {
-  const { random, sandbox, scheduler } = world;
-  const [id, ownerUid, customerId] = [random.id(), random.id(), random.id()];
+/** Opens a business at both providers, whose approvals then come by webhook. */
+export async function openBusiness({ db, providers, clock, newId }, sandbox, number) {
+  const [id, ownerUid, customerId] = [newId(), newId(), newId()];
   const details = { ...merchant(), businessId: id };
   const { value: providerMerchantId } = await providers.rails.upi.onboard(details, progress());
   const { value: enachMerchantId } = await providers.rails.enach.onboard(details, progress());
-  const business = { id, customerId, autoRetry: number > 0 };
-  world.ours.businesses.set(id, business);
+  const business = { id, customerId, providerMerchantId, autoRetry: number > 0 };
 
   const now = clock.now();
   const { name, category, pan, bankIfsc } = details;
@@ -34,7 +33,7 @@ export async function openBusiness(world, { db, providers, clock }, number) {
       enachMerchantId,
       status: 'kyc_pending',
       enachStatus: 'pending',
-      language: random.pick(['en', 'hi']),
+      language: number % 2 ? 'hi' : 'en',
       autoRetry: business.autoRetry,
       createdAt: now,
     })
@@ -46,12 +45,24 @@ export async function openBusiness(world, { db, providers, clock }, number) {
     .values({ id: customerId, businessId: id, ...payer, ...dates })
     .execute();
 
-  const tell = (type) => sandbox.sendEvent({ type, providerRef: providerMerchantId });
-  tell('kyc_approved');
+  sandbox.sendEvent({ type: 'kyc_approved', providerRef: providerMerchantId });
   sandbox.sendEvent({ type: 'enach_approved', providerRef: enachMerchantId });
-  world.daily(() => {
-    if (!random.chance(SWITCH_OFF_CHANCE)) return;
-    tell('kyc_rejected');
-    scheduler.after(random.pick([HOUR_MS, DAY_MS, 2 * DAY_MS]), () => tell('kyc_approved'));
-  });
+  return business;
+}
+
+/** Now and then the provider withdraws a business's approval for a while. */
+export function startBusinesses(world, servers) {
+  const { random, sandbox, scheduler } = world;
+  for (let number = 0; number < BUSINESSES; number += 1) {
+    servers.run(async (context) => {
+      const business = await openBusiness(context, sandbox, number);
+      world.ours.businesses.set(business.id, business);
+      const tell = (type) => sandbox.sendEvent({ type, providerRef: business.providerMerchantId });
+      world.daily(() => {
+        if (!random.chance(SWITCH_OFF_CHANCE)) return;
+        tell('kyc_rejected');
+        scheduler.after(random.pick([HOUR_MS, DAY_MS, 2 * DAY_MS]), () => tell('kyc_approved'));
+      });
+    });
+  }
 }

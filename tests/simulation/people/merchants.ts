@@ -22,7 +22,7 @@ export function startMerchants(world, servers) {
     }, delayMs);
 
   const cancel = tap(cancelMandate, { isCancelled: true });
-  const pause = tap(pauseMandate, { isPaused: true, wasPaused: true });
+  const pause = tap(pauseMandate, { isPaused: true });
   const resume = tap(resumeMandate, { isPaused: false });
   const skip = tap(skipDebit, { isStopped: true });
   const payOutside = tap(markPaidOutside, { isStopped: true });

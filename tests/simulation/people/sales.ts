@@ -25,6 +25,11 @@ function drawTerms(random, today) {
     : { ...terms, endDate: plusDays(dateOfPeriod(terms, periods - 1), random.between(0, 5)) };
 }
 
+export function mandateRequest({ customerId }, terms) {
+  const blanks = { label: null, endDate: null, totalDebits: null, replacesMandateId: null };
+  return { customerId, purpose: 'emi_credit', ...blanks, ...terms };
+}
+
 /** New mandates, and Send again for the dues of ended ones. */
 export function startSales(world, servers, count) {
   const { random, scheduler, ours } = world;
@@ -42,9 +47,7 @@ export function startSales(world, servers, count) {
   }
 
   async function sell(context, business, terms) {
-    const { customerId } = business;
-    const blanks = { label: null, endDate: null, totalDebits: null, replacesMandateId: null };
-    const request = { customerId, purpose: 'emi_credit', ...blanks, ...terms };
+    const request = mandateRequest(business, terms);
     const mandate = ours.addMandate(random.id(), business, request);
     await createMandate(context, business.id, request, mandate.id);
     // A second tap may race the first. The later ones are for a Send that did not work.
