@@ -8,7 +8,7 @@ import { planDebit } from './plan';
 
 /** The mandate's status has changed, and the book now holds all its open debits. */
 export function followStatusChange(book: Book, before: MandateStatus): void {
-  for (const debit of book.debits) planDebit(book, debit, { afterPause: before === 'paused' });
+  for (const debit of book.debits) planDebit(book, debit, before);
   endIfOver(book);
 }
 

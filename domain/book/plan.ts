@@ -7,26 +7,27 @@ import { backOff, noticeTime, runTime } from './timing';
 
 /**
  * Brings a debit that is waiting for its run into line with its mandate and the time: it either
- * lapses, or learns when its next step is due. `afterPause` blames a lost date on the pause.
+ * lapses, or learns when its next step is due. `before` is the status that the mandate has just left.
  */
-export function planDebit(book: Book, debit: DebitState, { afterPause = false } = {}): void {
+export function planDebit(book: Book, debit: DebitState, before = book.mandate.status): void {
   const { status } = book.mandate;
   const { runDate } = debit;
   if (runDate === null) return;
   debit.mandateActive = status === 'active';
   if (debit.status === 'processing' || status === 'pending_authorisation') return;
-
   if (status !== 'active' && debit.retryKind) return dropRetry(book, debit);
-  if (hasEnded(status)) return closeRun(book, debit, 'remove', book.mandate.endReason ?? 'expired');
-  if (status === 'paused') {
-    if (book.today > runDate) return skipDebit(book, debit, 'paused');
-    return wakeAt(debit, endOfDay(runDate));
+
+  // The collector may be behind, so a lost date is judged by the status under which it was lost.
+  const runsAt = runTime(book, debit, runDate);
+  if (before === 'paused' && (status === 'active' ? !runsAt : book.today > runDate)) {
+    return skipDebit(book, debit, 'paused');
+  }
+  if (!runsAt && (before === 'active' || status === 'active')) {
+    return failDebit(book, debit, 'missed', null);
   }
 
-  const runsAt = runTime(book, debit, runDate);
-  if (!runsAt) {
-    return afterPause ? skipDebit(book, debit, 'paused') : failDebit(book, debit, 'missed', null);
-  }
+  if (hasEnded(status)) return closeRun(book, debit, 'remove', book.mandate.endReason ?? 'expired');
+  if (!runsAt || status === 'paused') return wakeAt(debit, endOfDay(runDate));
   if (debit.retryKind) debit.nextAttemptAt = runsAt;
   wakeAt(debit, debit.status === 'notified' ? runsAt : noticeTime(book, runDate));
 }

@@ -4,9 +4,9 @@ const each = (prefix, names) => names.split(' ').map((name) => `${prefix}: ${nam
 
 /** A long run that never takes one of these has stopped testing it, and fails. */
 export const REQUIRED_PATHS = [
-  ...each('fault', 'crash stall databaseError serverOutage providerOutage reversal'),
+  ...each('fault', 'crash stall databaseError serverOutage workerOutage providerOutage'),
   ...each('fault', 'neverSent lostRequest slowRequest lostReply tooManyRequests serverError'),
-  ...each('fault', 'lateWebhook doubledWebhook withheldToken'),
+  ...each('fault', 'lateWebhook doubledWebhook withheldToken reversal'),
   ...each('mandate', 'approved awaiting_bank approval_declined approval_lapsed paused resumed'),
   ...each('mandate', 'cancelled_by_merchant revoked_by_payer account_closed mandate_inactive'),
   ...each('mandate', 'completed expired'),

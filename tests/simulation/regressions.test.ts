@@ -10,6 +10,7 @@ import { retryDebit } from '../../server/actions/debits/retry-debit';
 import { createWebhookInbox } from '../../server/actions/events/webhook-inbox';
 import { cancelMandate } from '../../server/actions/mandates/cancel-mandate';
 import { createMandate } from '../../server/actions/mandates/create-mandate';
+import { pauseMandate } from '../../server/actions/mandates/pause-mandate';
 import { sendMandate } from '../../server/actions/mandates/send-mandate';
 import { claimDebits } from '../../server/collector/claim-debits';
 import { createCollector } from '../../server/collector/collector';
@@ -84,6 +85,7 @@ async function approvedMandate(rail) {
       }
     },
     cancel: () => cancelMandate(context, business.id, id),
+    pause: () => pauseMandate(context, business.id, id),
     retry: async () => retryDebit(context, business.id, (await debit()).id),
     change: async (change) => changeDebit(context, business.id, (await debit()).id, change),
   };
@@ -121,6 +123,23 @@ describe.each(['upi', 'enach'])('on %s', (rail) => {
     await workAt(`${story.day}T06:01`);
     expect(sandbox.ledger()).toMatchObject({ violations: [], tokens: [{ status: 'cancelled' }] });
     expect(await debit()).toMatchObject({ status: story.status, claimed: false, dueAt: null });
+  });
+});
+
+describe('while the collector is behind', () => {
+  test('Pause does not forgive a debit whose date was already lost', async () => {
+    const { goTo, pause, debit } = await approvedMandate('upi');
+    goTo('11T09:00');
+    await pause();
+    expect(await debit()).toMatchObject({ status: 'failed', failureReason: 'missed' });
+  });
+
+  test('Cancel does not make a debit owed whose date passed in a pause', async () => {
+    const { goTo, pause, cancel, debit } = await approvedMandate('upi');
+    await pause();
+    goTo('11T09:00');
+    await cancel();
+    expect(await debit()).toMatchObject({ status: 'skipped', skipReason: 'paused' });
   });
 });
 

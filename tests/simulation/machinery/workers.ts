@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '../../../sandbox/time';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../sandbox/time';
 import { cancelAtProvider } from '../../../server/collector/cancel-at-provider';
 import { claimDebits } from '../../../server/collector/claim-debits';
 import { performJob } from '../../../server/collector/debit-jobs';
@@ -13,6 +13,12 @@ import { judgeClaim } from '../oracle/guard-checks';
 export function createWorkers(world, servers) {
   const { random, scheduler } = world;
   let nextLookAt = Infinity;
+  let downUntil = 0;
+
+  // Workers can run apart from the API, which then goes on taking requests and webhooks.
+  world.daily(() => {
+    if (world.strikes('workerOutage')) downUntil = scheduler.now + random.between(0, 4 * DAY_MS);
+  });
 
   const record = servers.batching((context, reports) => {
     for (const { kind, debitId, outcome, leaseEnd: end } of reports) {
@@ -55,6 +61,7 @@ export function createWorkers(world, servers) {
   }
 
   async function look() {
+    if (scheduler.now < downUntil) return lookAt(downUntil);
     const dueTimes = await nextDueTimes(world.database.db);
     const due = QUEUES.filter((queue) => dueTimes[queue] && dueTimes[queue] <= scheduler.now);
     if (due.length > 0) return due.forEach(work);

@@ -95,16 +95,23 @@ export class OurBooks {
     if (to === 'succeeded' && from !== 'processing') world.hit(`success on a ${from} debit`);
     if (debit_id) this.#followDebitMove(record, from, to, cause);
     else if (to === 'paused') record.pausedOn = indianDay(world.scheduler.now);
+    else record.endedPaused = from === 'paused' && to !== 'active';
     return record;
   }
 
   #followDebitMove(debit, from, to, cause) {
     const { terms, business, pausedOn } = debit.mandate;
+    const today = indianDay(this.#world.scheduler.now);
     if (to === 'skipped') {
       debit.wasSkipped = true;
       const metPause = pausedOn <= debit.row.scheduled_date || debit.claim;
       const wasAsked = cause === 'paused' ? metPause && !debit.hasFailed : debit.isStopped;
       this.#world.check(wasAsked, 'only the merchant skips a debit', debit.id);
+    } else if (to === 'removed') {
+      const { scheduled_date: date } = debit.row;
+      const wasPausedOver = debit.mandate.endedPaused && pausedOn <= date && date < today;
+      const check = 'a date that passes in a pause is skipped';
+      this.#world.check(!wasPausedOver || debit.claim, check, debit.id);
     } else if (cause === 'retry_dropped') {
       debit.mayRetry = false;
     } else if (to === 'failed' && FAILURE_REASONS.includes(cause)) {
