@@ -14,7 +14,7 @@ import { useDates } from '../components/wording/dates';
 import { dotted } from '../components/wording/phrases';
 import { type Task, useTask } from '../store/api/use-task';
 import { paths } from '../store/navigation/paths';
-import { showToast } from '../store/overlays';
+import { showToast } from './overlays';
 import { accountTypedEarlier, useBusiness } from '../store/records/business';
 import { useConfig } from '../store/records/config';
 import { useMandate, useMandates } from '../store/records/mandates';

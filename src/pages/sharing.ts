@@ -4,7 +4,7 @@ import type { Debit, Mandate } from '../../domain/schemas/records';
 import { useDates } from '../components/wording/dates';
 import { amountOf, subjectOf } from '../components/wording/phrases';
 import { copyText, shareText } from '../store/device/share';
-import { showToast } from '../store/overlays';
+import { showToast } from './overlays';
 import { useOwnBusiness } from '../store/records/business';
 
 interface Sharing {

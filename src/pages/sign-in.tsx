@@ -15,7 +15,7 @@ import { formatMobile } from '../components/wording/phrases';
 import { useTask } from '../store/api/use-task';
 import { useApiForm } from '../store/forms/use-api-form';
 import { chooseLanguage } from '../store/language/language';
-import { showToast } from '../store/overlays';
+import { showToast } from './overlays';
 import { requestCode, signIn } from '../store/session/session';
 
 /** An SMS can take this long, and a number gets only a few codes an hour. */

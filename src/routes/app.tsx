@@ -13,8 +13,7 @@ import { useToken } from '../store/session/token';
 import { Gates } from './gates';
 import { SandboxPanel } from './lazy-pages';
 
-function TopStrip({ sandbox }: { sandbox: boolean }): ReactNode {
-  const signedIn = useToken() !== null;
+function TopStrip({ sandbox, signedIn }: { sandbox: boolean; signedIn: boolean }): ReactNode {
   const [panel, setPanel] = useState<'unused' | 'open' | 'closed'>('unused');
   return (
     <>
@@ -24,7 +23,7 @@ function TopStrip({ sandbox }: { sandbox: boolean }): ReactNode {
         dataReadAt={useShownDataReadAt()}
       />
       <Suspense>
-        {signedIn && panel !== 'unused' && (
+        {panel !== 'unused' && (
           <SandboxPanel open={panel === 'open'} onClose={() => setPanel('closed')} />
         )}
       </Suspense>
@@ -33,12 +32,13 @@ function TopStrip({ sandbox }: { sandbox: boolean }): ReactNode {
 }
 
 function Shell({ children }: { children: ReactNode }): ReactNode {
+  const token = useToken();
   const config = useConfig().data;
   const [today, offline, checking] = [config?.today, useOffline(), useChecking()];
   const status = useMemo(() => ({ today, offline, checking }), [today, offline, checking]);
   return (
     <AppStatusContext value={status}>
-      <TopStrip sandbox={config?.mode === 'sandbox'} />
+      <TopStrip key={token} signedIn={token !== null} sandbox={config?.mode === 'sandbox'} />
       <div className="stage">{children}</div>
     </AppStatusContext>
   );

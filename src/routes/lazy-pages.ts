@@ -1,6 +1,6 @@
 // Only Home is in the first download.
 import { lazyPart } from '../components/lazy-part';
-import { loadOverlays } from '../store/overlays';
+import { loadOverlays } from '../pages/overlays';
 
 export const SignInPage = lazyPart(async () => (await import('../pages/sign-in')).SignInPage);
 export const SandboxPanel = lazyPart(

@@ -38,7 +38,7 @@ const pushedRoutes = Object.entries(PUSHED).map(([path, draw]) => (
     exact
     path={path}
     render={({ match }) => (
-      <PageFrame key={match.url} path={match.url}>
+      <PageFrame key={match.url} path={match.url} deferred>
         {draw((match.params as { id: string }).id)}
       </PageFrame>
     )}

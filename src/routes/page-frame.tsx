@@ -1,5 +1,5 @@
 import { IonPage } from '@ionic/react';
-import { type ReactNode, Suspense } from 'react';
+import { type ReactNode, Suspense, useDeferredValue } from 'react';
 import { useLocation } from 'react-router-dom';
 import { Skeleton } from '../components/feedback/placeholders';
 import { PageShown } from '../store/navigation/page-shown';
@@ -7,12 +7,15 @@ import { PageShown } from '../store/navigation/page-shown';
 interface PageFrameProps {
   /** The page's own address, where it stays mounted under others. */
   path?: string;
+  /** Starts the page's way in first and draws it after, so that the tap is answered at once. */
+  deferred?: boolean;
   children: ReactNode;
 }
 
 /** Outside Suspense, so that Ionic can bring a page in before its code has arrived. */
-export function PageFrame({ path, children }: PageFrameProps): ReactNode {
+export function PageFrame({ path, deferred = false, children }: PageFrameProps): ReactNode {
   const { pathname } = useLocation();
+  const ready = useDeferredValue(true, !deferred);
   const starting = (
     <div className="column starting">
       <Skeleton />
@@ -21,7 +24,7 @@ export function PageFrame({ path, children }: PageFrameProps): ReactNode {
   return (
     <IonPage>
       <PageShown value={path === undefined || path === pathname}>
-        <Suspense fallback={starting}>{children}</Suspense>
+        <Suspense fallback={starting}>{ready ? children : starting}</Suspense>
       </PageShown>
     </IonPage>
   );

@@ -1,4 +1,4 @@
-import type { BaseSyntheticEvent, ReactNode } from 'react';
+import type { BaseSyntheticEvent, KeyboardEvent, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../feedback/notice';
 import { Button } from './button';
@@ -8,13 +8,27 @@ interface FormProps {
   onSubmit: (event: BaseSyntheticEvent) => void;
   /** Given while the form shows what was typed on an earlier visit. */
   onDiscardDraft?: () => void;
+  /** For a form that must be read before it is sent: Enter only closes the keyboard. */
+  buttonOnly?: boolean;
   children: ReactNode;
 }
 
-export function Form({ id, onSubmit, onDiscardDraft, children }: FormProps): ReactNode {
+function leaveOnEnter(event: KeyboardEvent): void {
+  if (event.key !== 'Enter' || !(event.target instanceof HTMLInputElement)) return;
+  event.preventDefault();
+  event.target.blur();
+}
+
+export function Form({ id, onSubmit, onDiscardDraft, buttonOnly, children }: FormProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <form id={id} className="stack" noValidate onSubmit={onSubmit}>
+    <form
+      id={id}
+      className="stack"
+      noValidate
+      onSubmit={onSubmit}
+      onKeyDownCapture={buttonOnly ? leaveOnEnter : undefined}
+    >
       {onDiscardDraft && (
         <Notice
           aside={

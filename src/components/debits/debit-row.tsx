@@ -23,18 +23,20 @@ export function DebitRow({ debit, inSchedule, onOpen }: DebitRowProps): ReactNod
     nextAttemptAt && t('debit.retryOn', { day: dates.moment(nextAttemptAt, 'dayAndMonth') }),
     debit.carriedOver && t('debit.carriedOver'),
   );
+  const note = inSchedule
+    ? t('debit.numbered', { number: debit.sequenceNo })
+    : dotted(dates.nearDay(runDate ?? scheduledDate), subjectOf(t, debit));
   return (
     <MoneyRow
       title={inSchedule ? dates.day(scheduledDate) : debit.customerName}
-      note={
-        inSchedule
-          ? t('debit.numbered', { number: debit.sequenceNo })
-          : dotted(dates.nearDay(runDate ?? scheduledDate), subjectOf(t, debit))
-      }
       amount={formatRupees(debit.amountPaise)}
-      status={<DebitPill debit={debit} />}
-      warning={warning}
       onOpen={onOpen}
-    />
+    >
+      <span className="row-line">
+        <span className="quiet grow one-line">{note}</span>
+        <DebitPill debit={debit} />
+      </span>
+      {warning && <span className="row-warning">{warning}</span>}
+    </MoneyRow>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { AttentionRow } from '../../../domain/schemas/records';
 import { Button, CallLink } from '../controls/button';
+import { MoneyRow } from '../lists/row';
 import { useDates } from '../wording/dates';
 
 function causeOf(t: TFunction, { kind, debit, mandate }: AttentionRow): string {
@@ -34,16 +35,12 @@ export function AttentionCard({
   const { action, customerName, customerMobile, amountPaise, kind } = row;
   return (
     <div className="attention" role="group" aria-label={customerName}>
-      <button type="button" className="row money-row" onClick={onOpen}>
-        <span className="row-line">
-          <span className="row-title grow one-line">{customerName}</span>
-          <span className="amount">{formatRupees(amountPaise)}</span>
-        </span>
+      <MoneyRow title={customerName} amount={formatRupees(amountPaise)} onOpen={onOpen}>
         <span className={`quiet ${kind === 'link_expiring' ? 'text-waiting' : 'text-bad'}`}>
           {causeOf(t, row)}
           {row.debit && <span className="quiet"> · {dates.nearDay(row.debit.scheduledDate)}</span>}
         </span>
-      </button>
+      </MoneyRow>
       <div className="attention-actions">
         {action === 'call' ? (
           <CallLink mobile={customerMobile} />

@@ -38,33 +38,20 @@ export function Row({ start, title, note, end, onOpen }: RowProps): ReactNode {
 interface MoneyRowProps {
   title: string;
   amount: string;
-  note: string;
-  status: ReactNode;
-  /** A further line, for what has gone wrong. */
-  warning?: string | false | null;
   onOpen: () => void;
+  /** The lines under the title. */
+  children: ReactNode;
 }
 
 /** A row whose amount is the largest thing in it. */
-export function MoneyRow({
-  title,
-  amount,
-  note,
-  status,
-  warning,
-  onOpen,
-}: MoneyRowProps): ReactNode {
+export function MoneyRow({ title, amount, onOpen, children }: MoneyRowProps): ReactNode {
   return (
     <button type="button" className="row money-row" onClick={onOpen}>
       <span className="row-line">
         <span className="row-title grow one-line">{title}</span>
         <span className="amount">{amount}</span>
       </span>
-      <span className="row-line">
-        <span className="quiet grow one-line">{note}</span>
-        {status}
-      </span>
-      {warning && <span className="row-warning">{warning}</span>}
+      {children}
     </button>
   );
 }

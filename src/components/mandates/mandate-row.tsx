@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { Mandate } from '../../../domain/schemas/records';
 import { MandatePill } from '../feedback/status';
+import { MoneyRow } from '../lists/row';
 import { useDates } from '../wording/dates';
 import { amountOf, dotted, progressOf, subjectOf } from '../wording/phrases';
 
@@ -20,11 +21,11 @@ export function MandateRow({ mandate, withoutName, onOpen }: MandateRowProps): R
   const subject = subjectOf(t, mandate);
   const hasBegun = paidDebits > 0 || status === 'active' || status === 'paused';
   return (
-    <button type="button" className="row money-row" onClick={onOpen}>
-      <span className="row-line">
-        <span className="row-title grow one-line">{withoutName ? subject : customerName}</span>
-        <span className="amount">{amountOf(t, mandate)}</span>
-      </span>
+    <MoneyRow
+      title={withoutName ? subject : customerName}
+      amount={amountOf(t, mandate)}
+      onOpen={onOpen}
+    >
       <span className="row-line quiet">
         <span className="grow one-line">{withoutName ? t(`rail.${mandate.rail}`) : subject}</span>
         <span>{t(`frequency.${frequency}`)}</span>
@@ -45,6 +46,6 @@ export function MandateRow({ mandate, withoutName, onOpen }: MandateRowProps): R
           </span>
         )}
       </span>
-    </button>
+    </MoneyRow>
   );
 }

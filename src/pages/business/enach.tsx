@@ -20,7 +20,7 @@ import { Section } from '../../components/layout/section';
 import { useApiForm } from '../../store/forms/use-api-form';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
-import { showToast } from '../../store/overlays';
+import { showToast } from '../overlays';
 import {
   accountTypedEarlier,
   hasPersonalPan,

@@ -10,7 +10,7 @@ import { formatMobile } from '../../components/wording/phrases';
 import { useApiForm } from '../../store/forms/use-api-form';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
-import { showToast } from '../../store/overlays';
+import { showToast } from '../overlays';
 import { changeBusiness, useOwnBusiness } from '../../store/records/business';
 import { BankFields, IdentityFields } from './business-fields';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/button';
 import { canPickContacts, pickContact } from '../../store/device/contacts';
-import { showToast } from '../../store/overlays';
+import { showToast } from '../overlays';
 
 interface Props {
   onPick: (contact: { name: string; mobile: string }) => void;

@@ -11,7 +11,7 @@ import { WaitingScreen } from '../../components/layout/waiting-screen';
 import { useApiForm } from '../../store/forms/use-api-form';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
-import { showToast } from '../../store/overlays';
+import { showToast } from '../overlays';
 import {
   addCustomer,
   changeCustomer,

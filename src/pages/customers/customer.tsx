@@ -11,7 +11,7 @@ import { useTask } from '../../store/api/use-task';
 import { refreshShown } from '../../store/cache/query-client';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
-import { ask, showToast } from '../../store/overlays';
+import { ask, showToast } from '../overlays';
 import { deleteCustomer, useCustomer } from '../../store/records/customers';
 import { MandateList } from '../mandates/mandate-list';
 import { NewMandateBar } from '../new-mandate/new-mandate-bar';

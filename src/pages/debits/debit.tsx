@@ -11,7 +11,7 @@ import { useTask } from '../../store/api/use-task';
 import { refreshShown } from '../../store/cache/query-client';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
-import { ask, showToast } from '../../store/overlays';
+import { ask, showToast } from '../overlays';
 import { actOnDebit, useDebit } from '../../store/records/debits';
 import { useSharing } from '../sharing';
 import { useRetry } from './use-retry';

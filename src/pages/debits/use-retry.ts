@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Debit } from '../../../domain/schemas/records';
 import { useDates } from '../../components/wording/dates';
-import { ask, showToast } from '../../store/overlays';
+import { ask, showToast } from '../overlays';
 import { actOnDebit } from '../../store/records/debits';
 
 /** Books a retry and says when it will run. On eNACH it warns first: a return costs the payer. */

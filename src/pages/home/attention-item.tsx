@@ -4,7 +4,7 @@ import { AttentionCard } from '../../components/home/attention-card';
 import { useTask } from '../../store/api/use-task';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
-import { toastProblem } from '../../store/overlays';
+import { toastProblem } from '../overlays';
 import { dismissAttention } from '../../store/records/home';
 import { useRetry } from '../debits/use-retry';
 import { useSharing } from '../sharing';

@@ -1,23 +1,24 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatRupees, sumPaise } from '../../../domain/money';
-import type { AttentionRow, Dashboard } from '../../../domain/schemas/records';
+import type { AttentionRow } from '../../../domain/schemas/records';
 import { KycBanner } from '../../components/business/kyc-banner';
 import { Button } from '../../components/controls/button';
 import { NotLoaded } from '../../components/feedback/placeholders';
 import { Figures } from '../../components/home/figures';
 import { FirstMandate } from '../../components/home/first-mandate';
-import { WeekBars } from '../../components/home/week-bars';
 import { Screen } from '../../components/layout/screen';
 import { Section } from '../../components/layout/section';
+import { lazyPart } from '../../components/lazy-part';
 import { refreshShown } from '../../store/cache/query-client';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { useOwnBusiness } from '../../store/records/business';
-import { useAttention, useDashboard, useUpcoming } from '../../store/records/home';
-import { DebitList } from '../debits/debit-list';
+import { useAttention, useDashboard } from '../../store/records/home';
 import { NewMandateBar } from '../new-mandate/new-mandate-bar';
 import { AttentionItem, attentionKey } from './attention-item';
+
+/** The figures show first. The list and its virtualiser follow them. */
+const WeekAhead = lazyPart(async () => (await import('./week-ahead')).WeekAhead);
 
 /** The rest are one tap away, so that the week ahead is never pushed far down. */
 const ATTENTION_ROWS_SHOWN = 3;
@@ -43,24 +44,6 @@ function NeedsAttention({ rows, hasMore }: { rows: AttentionRow[]; hasMore: bool
   );
 }
 
-function WeekAhead({ dashboard }: { dashboard: Dashboard }): ReactNode {
-  const { t } = useTranslation();
-  const totalPaise = sumPaise(dashboard.upcomingDays);
-  return (
-    <Section
-      title={t('home.weekAhead')}
-      end={totalPaise > 0 && <span className="amount">{formatRupees(totalPaise)}</span>}
-    >
-      {totalPaise > 0 && <WeekBars days={dashboard.upcomingDays} />}
-      <DebitList
-        label={t('home.upcoming')}
-        list={useUpcoming(dashboard)}
-        empty={<p className="card padded quiet">{t('home.noUpcoming')}</p>}
-      />
-    </Section>
-  );
-}
-
 export function HomePage(): ReactNode {
   const { open } = useNavigation();
   const business = useOwnBusiness();
@@ -74,7 +57,7 @@ export function HomePage(): ReactNode {
       {dashboard?.hasMandates === false && <FirstMandate />}
       {dashboard && <Figures dashboard={dashboard} onOpenFailed={() => open(paths.failedDebits)} />}
       {attention.data?.[0] && <NeedsAttention rows={attention.data} hasMore={attention.hasMore} />}
-      {dashboard?.hasMandates && <WeekAhead dashboard={dashboard} />}
+      <Suspense>{dashboard?.hasMandates && <WeekAhead dashboard={dashboard} />}</Suspense>
     </Screen>
   );
 }

@@ -11,7 +11,7 @@ import { useOffline } from '../../store/api/connection';
 import { problemText } from '../../store/api/problem-text';
 import { useTask } from '../../store/api/use-task';
 import { usePageShown } from '../../store/navigation/page-shown';
-import { toastProblem } from '../../store/overlays';
+import { toastProblem } from '../overlays';
 import { actOnMandate, useUpiRequest } from '../../store/records/mandates';
 import { useSharing } from '../sharing';
 

@@ -12,7 +12,7 @@ import { useDates } from '../../components/wording/dates';
 import { confirmTap } from '../../store/device/haptics';
 import { amountUpTo } from '../../store/forms/typed-amount';
 import { useApiForm } from '../../store/forms/use-api-form';
-import { showToast } from '../../store/overlays';
+import { showToast } from '../overlays';
 import { collectNow } from '../../store/records/mandates';
 
 interface Props {

@@ -18,7 +18,7 @@ import { usePageShown } from '../../store/navigation/page-shown';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { forgetUnsentOf } from '../../store/new-mandate/unsent';
-import { ask, showToast } from '../../store/overlays';
+import { ask, showToast } from '../overlays';
 import { actOnMandate, type MandateAction } from '../../store/records/mandates';
 import { useSharing } from '../sharing';
 import { CollectSheet } from './collect-sheet';
@@ -69,7 +69,8 @@ export function MandateActions({ mandate }: { mandate: Mandate }): ReactNode {
   const { shareLink } = useSharing();
   const { id, status, canSendAgain } = mandate;
   const canShare = mandateAllows(status, 'resend') && !mandate.awaitingBank;
-  const canCollect = mandateAllows(status, 'collect') && mandate.amountType === 'variable_max';
+  const isVariable = mandate.amountType === 'variable_max';
+  const canCollect = isVariable && mandateAllows(status, 'collect');
   const canCancel = mandateAllows(status, 'revoke');
 
   const button = (action: Action, look: 'main' | 'tonal' | 'danger'): ReactNode =>
@@ -112,10 +113,10 @@ export function MandateActions({ mandate }: { mandate: Mandate }): ReactNode {
           </Button>
         )}
       </ActionBar>
-      {canCollect && (
+      {isVariable && (
         <CollectSheet
           mandate={mandate}
-          open={collecting && shown}
+          open={collecting && canCollect && shown}
           onClose={() => setCollecting(false)}
         />
       )}

@@ -14,7 +14,7 @@ import { refreshShown } from '../../store/cache/query-client';
 import { confirmTap } from '../../store/device/haptics';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
-import { showToast } from '../../store/overlays';
+import { showToast } from '../overlays';
 import { useSchedule } from '../../store/records/debits';
 import { useMandate, useTimeline } from '../../store/records/mandates';
 import { DebitList } from '../debits/debit-list';

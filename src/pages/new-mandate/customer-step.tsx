@@ -52,7 +52,6 @@ function Finder({
         hideLabel
         value={typed}
         onChange={(event) => setTyped(event.target.value)}
-        onKeyDown={(event) => event.key === 'Enter' && event.preventDefault()}
         problem={fieldState.error?.message}
       />
       {!text && <ContactButton onPick={onNew} />}

@@ -10,7 +10,7 @@ import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import type { MandateForm } from '../../store/new-mandate/mandate-form';
 import { useMandateForm } from '../../store/new-mandate/use-mandate-form';
-import { ask, showToast } from '../../store/overlays';
+import { ask, showToast } from '../overlays';
 import { CustomerStep } from './customer-step';
 import { RailStep } from './rail-step';
 import { SendBar } from './send-bar';
@@ -55,7 +55,7 @@ export function MandateFormScreen({ title, config, ended, ...start }: Props): Re
         onBack={back}
         footer={<SendBar formId={formId} config={config} busy={busy} problem={problem} />}
       >
-        <Form id={formId} onSubmit={submit} onDiscardDraft={discardDraft}>
+        <Form buttonOnly id={formId} onSubmit={submit} onDiscardDraft={discardDraft}>
           {ended && ended.owedPaise > 0 && (
             <Notice>{t('newMandate.owed', { amount: formatRupees(ended.owedPaise) })}</Notice>
           )}

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, startTransition, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocation } from 'react-router-dom';
 import type { Customer, Mandate } from '../../../domain/schemas/records';
@@ -24,7 +24,9 @@ function Start({ customer, ended }: { customer?: Customer; ended?: Mandate }): R
   const [path] = useState(useLocation().pathname);
   const [start, setStart] = useState<FormStart>();
   const { category } = business;
-  useEffect(() => void readFormStart(path, category).then(setStart), [path, category]);
+  useEffect(() => {
+    void readFormStart(path, category).then((read) => startTransition(() => setStart(read)));
+  }, [path, category]);
 
   const title = ended ? t('attention.action.send_again') : t('newMandate.title');
   if (business.status !== 'active') {

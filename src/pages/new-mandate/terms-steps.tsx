@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -114,13 +114,20 @@ function DateField({
 }: TextFieldProps & { name: 'startDate' | 'endDate'; shown?: string }): ReactNode {
   const dates = useDates();
   const { field, fieldState } = useController<MandateForm, typeof name>({ name });
-  const value = shown ?? field.value;
+  // A half-typed date reads as blank, which must not bring the default back under the typist.
+  const [halfTyped, setHalfTyped] = useState(false);
+  const value = halfTyped ? '' : (shown ?? field.value);
   return (
     <TextField
       {...field}
       {...props}
       type="date"
       value={value}
+      onChange={(event) => {
+        setHalfTyped(event.target.value === '');
+        field.onChange(event);
+      }}
+      onBlur={() => setHalfTyped(false)}
       hint={dayRule.safeParse(value).success ? dates.day(value, 'fullDate') : undefined}
       problem={fieldState.error?.message}
     />

@@ -9,7 +9,7 @@ import { FormScreen } from '../../components/layout/form-screen';
 import { useApiForm } from '../../store/forms/use-api-form';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
-import { showToast } from '../../store/overlays';
+import { showToast } from '../overlays';
 import { sendFeedback } from '../../store/records/business';
 
 export function FeedbackPage(): ReactNode {

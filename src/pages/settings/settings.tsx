@@ -20,7 +20,7 @@ import { refreshShown } from '../../store/cache/query-client';
 import { chooseLanguage } from '../../store/language/language';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
-import { ask, toastProblem } from '../../store/overlays';
+import { ask, toastProblem } from '../overlays';
 import { changeBusiness, useOwnBusiness } from '../../store/records/business';
 import { useConfig } from '../../store/records/config';
 import { signOut } from '../../store/session/session';

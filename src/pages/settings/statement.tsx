@@ -11,7 +11,7 @@ import { useTask } from '../../store/api/use-task';
 import { shareFile } from '../../store/device/share';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
-import { showToast } from '../../store/overlays';
+import { showToast } from '../overlays';
 import { useOwnBusiness } from '../../store/records/business';
 import { useConfig } from '../../store/records/config';
 import { readStatement, statementMonths } from '../../store/records/statement';

@@ -10,6 +10,9 @@ import { trimCache } from './trim-cache';
 /** As long as a sign-in lasts. */
 const MAX_AGE_MS = 30 * DAY_MS;
 
+const MIN_REFRESH_GAP_MS = 3000;
+let refreshedAt = 0;
+
 const persister = createAsyncStoragePersister({
   key: 'cache',
   throttleTime: 300,
@@ -45,9 +48,6 @@ export function refreshOnReconnect(): void {
     }
   });
 }
-
-const MIN_REFRESH_GAP_MS = 3000;
-let refreshedAt = 0;
 
 /** Where one route fails and another answers, each refresh would otherwise set off the next. */
 function isRefreshTooSoon(): boolean {

@@ -11,6 +11,9 @@ import type { Loaded } from './use-record';
 /** A small first page shows sooner. Whoever scrolls past it gets the largest that the API gives. */
 const LATER_PAGE_SIZE = 200;
 
+/** Reading a list again takes a request a page, so one that was scrolled far is read less often. */
+const FRESH_MS_PER_LATER_PAGE = 10_000;
+
 export interface List<Item> extends Loaded<Item[]> {
   hasMore: boolean;
   loadMore: () => void;
@@ -56,6 +59,7 @@ export function useList<Item>(path: string, options: ListOptions<Item> = {}): Li
   >({
     ...pagesOf(path, query, firstPage),
     enabled,
+    staleTime: ({ state }) => ((state.data?.pages.length ?? 1) - 1) * FRESH_MS_PER_LATER_PAGE,
     placeholderData: firstPage ? undefined : keepPreviousData,
     subscribed: usePageShown(),
   });

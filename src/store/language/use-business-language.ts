@@ -15,5 +15,5 @@ export function useBusinessLanguage(business: Business | null | undefined): void
     await changeBusiness({ language: agreed });
   });
   // The app has already switched. What could not be saved now is saved at the next start.
-  useEffect(() => void agree().catch(() => undefined), [language, business?.id]);
+  useEffect(() => void agree().catch(() => undefined), [language, business?.language]);
 }

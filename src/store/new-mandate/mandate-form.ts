@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import type { Day } from '../../../domain/calendar';
 import { decimalRupees, MAX_DEBIT_PAISE, parseRupees } from '../../../domain/money';
-import { normaliseCode } from '../../../domain/normalise';
+import { asciiDigits } from '../../../domain/normalise';
 import * as rule from '../../../domain/schemas/fields';
 import type { Config, Customer, Mandate } from '../../../domain/schemas/records';
 import { type MandateRequest, mandateRequest } from '../../../domain/schemas/requests';
@@ -101,7 +101,7 @@ export function startOf(
 function lengthOf({ frequency, endsBy, endDate, totalDebits }: MandateForm): object {
   if (frequency === 'one_time') return {};
   if (endsBy === 'date') return { endDate };
-  const digits = normaliseCode(totalDebits);
+  const digits = asciiDigits(totalDebits).trim();
   return { totalDebits: /^\d+$/.test(digits) ? Number(digits) : 0 };
 }
 

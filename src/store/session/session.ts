@@ -25,6 +25,8 @@ export function requestCode(mobile: string): Promise<CodeSent> {
 
 export async function signIn(body: { mobile: string; code: string }): Promise<void> {
   const { token } = await request<SignedIn>('/auth/verify', { method: 'POST', body });
+  // An answer that came after the last sign-out may have left a record behind.
+  forgetRecords();
   await keepToken(token);
 }
 

@@ -1,9 +1,9 @@
-import { problemText } from './api/problem-text';
-import type { Question } from './ionic-overlays';
+import { problemText } from '../store/api/problem-text';
+import type { Question } from '../components/feedback/overlays';
 
 /** Kept out of the first download, which shows no toast and asks no question. */
-export const loadOverlays = (): Promise<typeof import('./ionic-overlays')> =>
-  import('./ionic-overlays');
+export const loadOverlays = (): Promise<typeof import('../components/feedback/overlays')> =>
+  import('../components/feedback/overlays');
 
 export function showToast(message: string): void {
   void loadOverlays().then(({ presentToast }) => presentToast(message));
