@@ -76,7 +76,7 @@ export async function changeMandate<Result>(
   context: Context,
   businessId: string,
   mandateId: string,
-  change: (book: Book, trx: Database) => Result | Promise<Result>,
+  change: (book: Book, trx: Database, predecessor: Book | null) => Result | Promise<Result>,
 ): Promise<Result> {
   const { replacesMandateId } = found(
     await context.db
@@ -88,7 +88,9 @@ export async function changeMandate<Result>(
   );
   // A successor's dues are its predecessor's, which must not be paid off while it is being sent.
   const keys = [{ mandateId }, ...(replacesMandateId ? [{ mandateId: replacesMandateId }] : [])];
-  return changeBooks(context, keys, (open, trx) => change(open.book(mandateId), trx));
+  return changeBooks(context, keys, (open, trx) =>
+    change(open.book(mandateId), trx, replacesMandateId ? open.book(replacesMandateId) : null),
+  );
 }
 
 export async function changeDebit(

@@ -14,8 +14,9 @@ export function openPostgres(
     max: connections,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_IN_TRANSACTION_MS,
-    // Compiling costs more than it saves on short statements.
-    options: '-c jit=off',
+    // Compiling costs more than it saves on short statements, and at the default page cost, which is
+    // a spinning disk's, searches scan the table.
+    options: '-c jit=off -c random_page_cost=1.1',
     types: { getTypeParser: (oid: number) => PARSERS[oid] ?? pg.types.getTypeParser(oid) },
   });
   // A connection that the server drops emits an error, which unheard would end the process. The

@@ -41,10 +41,12 @@ export async function sendMandate(
 
   try {
     // No lock was held during the call, so everything is checked again.
-    await changeMandate(context, businessId, mandateId, async (book, trx) => {
+    await changeMandate(context, businessId, mandateId, async (book, trx, predecessor) => {
       moveMandate(book, 'send', 'sent');
       await checkMandate(context, trx, book.mandate);
       keepRegistration(context, book, sent, registration);
+      // Should this one come to nothing, the dues need attention again.
+      if (predecessor) predecessor.mandate.dismissed = false;
       watchApproval(book, { polled: rail.pollApproval !== undefined });
     });
   } catch (error) {

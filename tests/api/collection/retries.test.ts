@@ -215,6 +215,16 @@ describe('Send again', () => {
     );
   });
 
+  test('that lapses brings dismissed dues back to attention', async () => {
+    const { old, terms } = await revokedWithArrears();
+    await at.shop.post('/attention/dismiss', { kind: 'mandate_revoked', mandateId: old.id });
+    await at.shop.pendingMandate(terms);
+    await at.moveTo(4, '09:00');
+    expect(await at.shop.list('/attention')).toMatchObject([
+      { mandateId: old.id, amountPaise: 7500_00 },
+    ]);
+  });
+
   test('never asks for more than is owed when it is sent', async () => {
     const { debit, terms } = await revokedWithArrears();
     const draft = await at.shop.draftMandate(terms);
