@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { useSetting } from './setting';
+import { settingForFile } from './setting';
 
-const at = useSetting();
+const at = settingForFile();
 
 describe('Send', () => {
   test('lists the debits, which stay inert until approval', async () => {

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { hoursBetween, inIndia, useSetting } from './setting';
+import { hoursBetween, inIndia, settingForFile } from './setting';
 
-const at = useSetting();
+const at = settingForFile();
 
 test('₹2,500 monthly × 12 collects itself', async () => {
   const mandate = await at.shop.activeMandate({ totalDebits: 12 });

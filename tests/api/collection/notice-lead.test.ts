@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { hoursBetween, useSetting } from './setting';
+import { hoursBetween, settingForFile } from './setting';
 
-const at = useSetting({ env: { NOTICE_LEAD_HOURS: '48' } });
+const at = settingForFile({ env: { NOTICE_LEAD_HOURS: '48' } });
 
 test('a longer notice lead moves the earliest date, the debit and its retry', async () => {
   expect(await at.refusal('/mandates', await at.shop.terms({ startDate: at.day(1) }))).toBe(

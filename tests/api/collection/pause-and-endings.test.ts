@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { useSetting } from './setting';
+import { settingForFile } from './setting';
 
-const at = useSetting();
+const at = settingForFile();
 const act = (mandate, action) => at.shop.post(`/mandates/${mandate.id}/${action}`);
 const weekly = () => at.shop.activeMandate({ frequency: 'weekly' });
 

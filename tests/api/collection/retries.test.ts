@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { hoursBetween, inIndia, useSetting } from './setting';
+import { hoursBetween, inIndia, settingForFile } from './setting';
 
-const at = useSetting();
+const at = settingForFile();
 const retry = (debit) => at.shop.post(`/debits/${debit.id}/retry`);
 
 describe('Retry', () => {

@@ -15,7 +15,7 @@ export const inIndia = (instant: string) =>
  * One server for the file. Each test starts at 08:00 on a new day with a new merchant and
  * well-behaved providers, and must end with no provider rule broken.
  */
-export function useSetting(options = {}) {
+export function settingForFile(options = {}) {
   const setting = {
     server: undefined as unknown as TestServer,
     shop: undefined as unknown as Merchant,
