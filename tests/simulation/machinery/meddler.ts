@@ -1,4 +1,4 @@
-import { startAttempt } from '../../../domain/book/charges';
+import { guardRefusal } from '../../../domain/book/guard';
 import { indianDay } from '../../../sandbox/time';
 import { Shelf } from '../../../server/db/books/shelf';
 import { judgeAdmission } from '../oracle/guard-checks';
@@ -11,7 +11,7 @@ export function startMeddler(world) {
   const noticed = new Set();
   world.news.on('debit notified', (debit) => noticed.add(debit));
 
-  /** Puts debits before the guard on a copy of their books, which is then thrown away. */
+  /** Puts debits before the guard whether they are due or not. The oracle judges any that pass. */
   async function tryGuard(debits) {
     const shelf = new Shelf(db);
     await shelf.load(
@@ -23,8 +23,8 @@ export function startMeddler(world) {
     );
     for (const book of shelf.books.values()) {
       for (const debit of book.debits) {
-        const outcome = startAttempt(book, debit);
-        if (typeof outcome === 'string') world.hit(`guard bars: ${outcome}`);
+        const refusal = guardRefusal(book, debit);
+        if (refusal) world.hit(`guard bars: ${refusal}`);
         else judgeAdmission(world, ours.debits.get(debit.id));
       }
     }

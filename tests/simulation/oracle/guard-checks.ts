@@ -78,7 +78,7 @@ export function judgeAdmission(world, debit) {
   const { amount_paise: amountPaise } = debit.row;
   const today = indianDay(world.scheduler.now);
   const notices = world.theirs.noticesFor(debit.mandate.row.provider_mandate_ref, today);
-  const best = notices.find((notice) => !notice.isUsed && notice.amountPaise === amountPaise);
+  const unused = notices.find((notice) => !notice.isUsed && notice.amountPaise === amountPaise);
   judgeStart(world, debit);
-  judgeByProvider(world, debit, amountPaise, best ?? notices[0]);
+  judgeByProvider(world, debit, amountPaise, unused);
 }
