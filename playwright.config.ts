@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './scripts/find-programs';
+import { CHROMIUM, PHONE } from './tests/browser/support/phone';
 
 export default defineConfig({
   testDir: 'tests/browser',
@@ -8,13 +8,5 @@ export default defineConfig({
   workers: 2,
   forbidOnly: true,
   reporter: 'list',
-  use: {
-    viewport: { width: 360, height: 740 },
-    hasTouch: true,
-    isMobile: true,
-    launchOptions: {
-      executablePath: findChromium(),
-      args: ['--disable-background-networking', '--disable-component-update', '--disable-quic'],
-    },
-  },
+  use: { ...PHONE, launchOptions: CHROMIUM, actionTimeout: 30_000 },
 });

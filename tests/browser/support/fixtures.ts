@@ -1,0 +1,83 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { test as base, expect } from '@playwright/test';
+import { startCommand } from '../../support/command';
+import type { Merchant } from '../../support/merchant';
+import { START } from '../../support/samples';
+import { SandboxClient } from '../../support/sandbox-client';
+import { App } from './app';
+
+export { expect };
+
+/** Days are given as '01-05', in the year that the test has to itself. */
+export interface Calendar {
+  year: number;
+  day: (monthAndDay: string) => string;
+  moveTo: (monthAndDay: string, time?: string) => Promise<unknown>;
+}
+
+interface Fixtures {
+  calendar: Calendar;
+  /** A new merchant with an approved business, for set-up and checks through the API. */
+  shop: Merchant;
+  app: App;
+}
+
+function throwOnCspViolation() {
+  addEventListener('securitypolicyviolation', ({ violatedDirective, blockedURI }) => {
+    throw new Error(`CSP: ${violatedDirective} blocked ${blockedURI}`);
+  });
+}
+
+export const test = base.extend<Fixtures, { server: SandboxClient }>({
+  server: [
+    // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
+    async ({}, provide) => {
+      const DATA_DIR = await mkdtemp(join(tmpdir(), 'upi-autopay-browser-'));
+      const APP_DIR = resolve(process.env.APP_DIR ?? 'dist/app');
+      const command = await startCommand(['serve'], { DATA_DIR, APP_DIR });
+      const server = new SandboxClient(new URL(command.url).origin);
+      await server.moveClock(START);
+      await provide(server);
+      await command.stop();
+      await rm(DATA_DIR, { recursive: true });
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  // Tests of the service worker allow it. Elsewhere it would only download the app once more.
+  serviceWorkers: 'block',
+
+  /** Each test starts at 08:00 on 2 January of a new year, and may break no provider's rule. */
+  calendar: [
+    async ({ server }, provide) => {
+      const year = Number((await server.today()).slice(0, 4)) + 1;
+      const day = (monthAndDay) => `${year}-${monthAndDay}`;
+      await server.behave({ debits: 'succeed', mandates: 'accept', bankDelayHours: 0 });
+      await server.moveTo(day('01-02'), '08:00', { outage: true });
+      const earlier = (await server.ledger()).violations.length;
+      await provide({ year, day, moveTo: (to, time) => server.moveTo(day(to), time) });
+      expect((await server.ledger()).violations.slice(earlier)).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  shop: async ({ server }, provide) => provide(await server.merchant()),
+
+  async app({ page, context, server }, provide) {
+    const errors = [];
+    context.on('weberror', (report) => errors.push(report.error().stack));
+    // React only logs an error that a boundary has caught.
+    context.on('console', (message) => {
+      const isOurs = !message.text().startsWith('Failed to load resource');
+      if (message.type() === 'error' && isOurs) errors.push(message.text());
+    });
+    await context.addInitScript(throwOnCspViolation);
+    // Chromium has a share sheet on some systems only.
+    await context.addInitScript(() => delete Navigator.prototype.share);
+    await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+    await provide(new App(page, server.url));
+    expect(errors, 'errors in the page').toEqual([]);
+  },
+});

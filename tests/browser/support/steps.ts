@@ -1,0 +1,62 @@
+// Steps that several tests take on the way to their subject.
+import { expect } from '@playwright/test';
+import { BUSINESS } from '../../support/samples';
+import { type App, HOME } from './app';
+
+export async function signIn(app: App, mobile: string) {
+  await app.expectScreen('Sign in');
+  await app.fill({ 'Mobile number': mobile });
+  await app.tap('Get code');
+  const [code] = /\d{6}/.exec(await app.text('Sandbox code:').innerText());
+  await app.fill({ '6-digit code': code });
+  await app.tap('Sign in');
+}
+
+export async function setUpBusiness(app: App) {
+  await app.expectScreen('Set up your business');
+  await app.field('Category').selectOption('Electronics');
+  await app.fill({
+    'Business name': BUSINESS.name,
+    'Account number': BUSINESS.bankAccount,
+    IFSC: BUSINESS.bankIfsc,
+    PAN: BUSINESS.pan,
+  });
+  await app.tap('Save', HOME);
+}
+
+/** From Home to New Mandate, with a new customer who is already in the books picked. */
+export async function beginMandate(app: App, shop, fields = {}) {
+  const customer = await shop.addCustomer(fields);
+  await app.start(shop);
+  await app.tap('New mandate', 'New mandate');
+  await app.tap(new RegExp(`^${customer.name}`));
+  return customer;
+}
+
+export async function openMandate(app: App, shop, mandate) {
+  await app.start(shop, `/mandates/${mandate.id}`);
+  await expect(app.status).toBeVisible();
+}
+
+/** One mandate for each name, whose first debit failed this morning, 5 January. */
+export async function failedMandates(
+  { server, shop, calendar },
+  names: string[],
+  { failureReason = 'payer_declined', ...terms } = {},
+) {
+  const mandates = [];
+  for (const name of names) {
+    const { id: customerId } = await shop.addCustomer({ name });
+    mandates.push(await shop.activeMandate({ customerId, ...terms }));
+  }
+  await server.behave({ debits: 'fail', failureReason });
+  await calendar.moveTo('01-05');
+  await server.behave({ debits: 'succeed' });
+  return mandates;
+}
+
+/** Each charge at the provider, as its status and amount. */
+export async function chargesOf(server, mandate) {
+  const { charges } = await server.ledger(mandate);
+  return charges.map(({ status, amountPaise }) => [status, amountPaise]);
+}
