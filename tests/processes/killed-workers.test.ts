@@ -52,7 +52,7 @@ async function runDayWithKills(day: string) {
 test('20 kills during a run of 5,000 debits on three workers lose and double none', async () => {
   await cluster.start({ workers: 3, env: { CALLS_IN_FLIGHT: 20 } });
   const merchant = await cluster.visitor().merchant({ enach: true });
-  await activeMandates(cluster, merchant, 1000, { totalDebits: 5 });
+  await activeMandates(cluster, merchant, 500, { totalDebits: 10 });
   await cluster.runDays(days(1, 2));
 
   for (const day of days(3, 7)) {
@@ -60,6 +60,7 @@ test('20 kills during a run of 5,000 debits on three workers lose and double non
     expect(kills).toEqual({ beforeProvider: 2, afterProvider: 2 });
     expect(attemptsInDoubt).toBeGreaterThanOrEqual(kills.beforeProvider);
   }
+  await cluster.runDays(days(8, 12));
 
   await expectEachCollectedOnce(cluster, merchant, 5000);
   expect(cluster.errors()).toEqual([]);

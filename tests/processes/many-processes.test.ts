@@ -9,7 +9,7 @@ afterAll(() => cluster.close());
 test('two servers and two workers collect 2,000 debits on both rails exactly once', async () => {
   await cluster.start({ servers: 2, workers: 2, env: { CALLS_IN_FLIGHT: 20 } });
   const merchant = await cluster.visitor().merchant({ enach: true });
-  await activeMandates(cluster, merchant, 500, { totalDebits: 4 });
+  await activeMandates(cluster, merchant, 250, { totalDebits: 8 });
 
   const charging = new Set();
   const calls = { adyen: 0, razorpay: 0 };
@@ -20,7 +20,7 @@ test('two servers and two workers collect 2,000 debits on both rails exactly onc
     }
     return pass();
   };
-  await cluster.runDays(days(1, 6));
+  await cluster.runDays(days(1, 10));
 
   await expectEachCollectedOnce(cluster, merchant, 2000);
   expect((await cluster.visitor(1).ledger()).notices).toHaveLength(2000);
