@@ -12,6 +12,8 @@ interface FieldProps {
   optional?: boolean;
   /** Fixed text before what is typed, such as ₹ or +91. */
   prefix?: string;
+  /** Drawn in place of the control's own text, except while that is being typed. */
+  shownAs?: string;
   /** For a field whose heading already names it. */
   hideLabel?: boolean;
 }
@@ -37,6 +39,7 @@ function Field<Rest>({
   problem,
   optional,
   prefix,
+  shownAs,
   hideLabel,
   draw,
   ...rest
@@ -50,7 +53,7 @@ function Field<Rest>({
         {label}
         {optional && <span className="quiet"> {t('common.optional')}</span>}
       </label>
-      <div className="field-box" data-prefix={prefix}>
+      <div className="field-box" data-prefix={prefix} data-shown={shownAs}>
         {draw({ ...(rest as Rest), id, 'aria-invalid': !!problem, 'aria-describedby': noteId })}
       </div>
       {problem ? (

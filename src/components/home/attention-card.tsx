@@ -36,9 +36,11 @@ export function AttentionCard({
   return (
     <div className="attention" role="group" aria-label={customerName}>
       <MoneyRow title={customerName} amount={formatRupees(amountPaise)} onOpen={onOpen}>
-        <span className={`quiet ${kind === 'link_expiring' ? 'text-waiting' : 'text-bad'}`}>
-          {causeOf(t, row)}
-          {row.debit && <span className="quiet"> · {dates.nearDay(row.debit.scheduledDate)}</span>}
+        <span className="row-line quiet">
+          <span className={`grow ${kind === 'link_expiring' ? 'text-waiting' : 'text-bad'}`}>
+            {causeOf(t, row)}
+          </span>
+          {row.debit && <span>{dates.nearDay(row.debit.scheduledDate)}</span>}
         </span>
       </MoneyRow>
       <div className="attention-actions">

@@ -32,8 +32,9 @@ export function Figures({ dashboard, onOpenFailed }: FiguresProps): ReactNode {
         <span className="amount">{formatRupees(dashboard.collectedThisMonthPaise)}</span>
       </p>
       <button type="button" className="figure" onClick={onOpenFailed}>
-        <span className="grow">
-          {t('home.failed')} <Icon icon={chevronForward} />
+        <span className="grow figure-link">
+          {t('home.failed')}
+          <Icon icon={chevronForward} />
         </span>
         <span className={`amount ${failedThisMonthPaise > 0 ? 'text-bad' : ''}`}>
           {formatRupees(failedThisMonthPaise)}

@@ -13,7 +13,8 @@ interface ActionBarProps {
 /** A screen's main action, under the thumb, with whatever stands in its way. */
 export function ActionBar({ problem, writes = true, children }: ActionBarProps): ReactNode {
   const { t } = useTranslation();
-  const blocked = useAppStatus().offline && writes;
+  const { offline, checking } = useAppStatus();
+  const blocked = writes && offline && !checking;
   if (!problem && !blocked && Children.toArray(children).length === 0) return null;
   return (
     <div className="action-bar">

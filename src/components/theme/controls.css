@@ -82,6 +82,7 @@ button.row:active {
 
 .choice {
   display: flex;
+  flex-wrap: wrap;
 }
 
 .choice label {
@@ -130,7 +131,6 @@ button.row:active {
 }
 
 .choice.chips {
-  flex-wrap: wrap;
   column-gap: 8px;
   margin-block: -4px;
 }
@@ -150,11 +150,12 @@ button.row:active {
 
 .segments label {
   flex: 1 1 auto;
+  font-size: 0.875rem;
 }
 
 .segments span {
   margin: 4px;
-  padding-inline: 4px;
+  padding-inline: 2px;
   border-radius: 9px;
 }
 
@@ -172,8 +173,7 @@ ion-toggle {
   --handle-height: 22px;
   --handle-spacing: 3px;
   --border-radius: 14px;
-  display: block;
-  padding: 12px var(--gutter);
+  flex: 1;
 }
 
 ion-toggle::part(track) {

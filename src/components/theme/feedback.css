@@ -79,7 +79,7 @@
 }
 
 button.strip .strip-line {
-  min-height: 44px;
+  min-height: var(--target);
 }
 
 button.strip:active {

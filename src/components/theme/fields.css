@@ -88,6 +88,28 @@
   padding-inline-start: calc(16px + 1.125rem);
 }
 
+.field-box[data-shown]::before {
+  content: attr(data-shown);
+  position: absolute;
+  left: 13px;
+  pointer-events: none;
+}
+
+.field-box[data-shown] input {
+  color: transparent;
+}
+
+/* With a mouse, a date is typed into the field. On a phone it is picked, and stays spelt out. */
+@media (hover: hover) {
+  .field-box[data-shown]:focus-within::before {
+    content: none;
+  }
+
+  .field-box[data-shown]:focus-within input {
+    color: inherit;
+  }
+}
+
 .capitals {
   text-transform: uppercase;
 }
@@ -104,7 +126,7 @@
 }
 
 .search-box input {
-  padding-inline: 40px;
+  padding-inline: calc(20px + 1.25rem) 40px;
   border-color: var(--hairline);
   text-overflow: ellipsis;
 }

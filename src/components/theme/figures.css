@@ -25,9 +25,14 @@
   border-top: 1px solid rgb(255 255 255 / 12%);
 }
 
-.figure ion-icon {
+.figure-link {
+  display: flex;
+  align-items: center;
+  gap: 4px;
+}
+
+.figure-link ion-icon {
   font-size: 0.875rem;
-  vertical-align: -2px;
 }
 
 button.figure:active {

@@ -79,6 +79,17 @@ ion-header[data-scrolled='true'] {
   margin-inline-end: -12px;
 }
 
+.top-bar-note {
+  visibility: hidden;
+  max-width: 36%;
+  font-size: 0.8125rem;
+  text-align: end;
+}
+
+ion-header[data-scrolled='true'] .top-bar-note {
+  visibility: visible;
+}
+
 .tools {
   display: grid;
   gap: 8px;
@@ -113,6 +124,10 @@ ion-header[data-scrolled='true'] {
 
 .section-head .button {
   margin: -12px -8px;
+}
+
+.step {
+  scroll-margin-top: 8px;
 }
 
 .step-number {
@@ -250,7 +265,7 @@ ion-modal.sheet {
 
 @media (min-width: 720px) {
   ion-modal.sheet {
-    --max-width: 480px;
+    --max-width: 420px;
     --border-radius: 16px;
     align-items: center;
   }

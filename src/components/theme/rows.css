@@ -36,6 +36,10 @@
   gap: 12px;
 }
 
+.row-line.quiet {
+  align-items: baseline;
+}
+
 .row-tags {
   display: flex;
   flex-wrap: wrap;

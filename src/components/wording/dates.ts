@@ -5,7 +5,7 @@ import { useAppStatus } from '../app-status';
 const STYLES = {
   date: { day: 'numeric', month: 'short', year: 'numeric' },
   dayAndMonth: { day: 'numeric', month: 'short' },
-  fullDate: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+  fullDate: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
   weekday: { weekday: 'short' },
   month: { month: 'long', year: 'numeric' },
   moment: { day: 'numeric', month: 'short', year: 'numeric', hour: 'numeric', minute: '2-digit' },

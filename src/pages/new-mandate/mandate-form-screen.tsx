@@ -1,5 +1,5 @@
 import { type ReactNode, useId } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { Config, Mandate } from '../../../domain/schemas/records';
@@ -23,6 +23,19 @@ interface Props {
   blank: MandateForm;
   unsent: MandateForm | undefined;
   ended: Mandate | undefined;
+}
+
+/** Keeps the first two steps in sight once the page has scrolled to the amount. */
+function ForWhom(): ReactNode {
+  const { t } = useTranslation();
+  const [name, purpose] = useWatch<MandateForm, ['name', 'purpose']>({ name: ['name', 'purpose'] });
+  if (!name) return null;
+  return (
+    <span className="lines top-bar-note" aria-hidden="true">
+      <b className="one-line">{name}</b>
+      <span className="one-line">{t(`purpose.${purpose}`)}</span>
+    </span>
+  );
 }
 
 export function MandateFormScreen({ title, config, ended, ...start }: Props): ReactNode {
@@ -53,6 +66,7 @@ export function MandateFormScreen({ title, config, ended, ...start }: Props): Re
       <Screen
         title={title}
         onBack={back}
+        headerEnd={<ForWhom />}
         footer={<SendBar formId={formId} config={config} busy={busy} problem={problem} />}
       >
         <Form buttonOnly id={formId} onSubmit={submit} onDiscardDraft={discardDraft}>

@@ -68,7 +68,12 @@ export function AmountStep(): ReactNode {
   );
   return (
     <Section step={3} title={t('newMandate.howMuch')}>
-      <AmountField {...useTextField('amountPaise')} hideLabel />
+      <AmountField
+        {...useTextField('amountPaise')}
+        hideLabel
+        // To the top, so that the keyboard hides neither the field nor a note that appears under it.
+        onFocus={(event) => event.target.closest('section')?.scrollIntoView()}
+      />
       {note === 'switched' && (
         <Notice tone="waiting">
           {t('newMandate.switched', { limit: formatRupees(MAX_DEBIT_PAISE.upi) })}
@@ -106,7 +111,7 @@ export function FrequencyStep(): ReactNode {
   );
 }
 
-/** Spells the date out, because a phone's own picker may show the month first. */
+/** Spells the date out, because the browser's own field may show the month first. */
 function DateField({
   name,
   shown,
@@ -128,7 +133,7 @@ function DateField({
         field.onChange(event);
       }}
       onBlur={() => setHalfTyped(false)}
-      hint={dayRule.safeParse(value).success ? dates.day(value, 'fullDate') : undefined}
+      shownAs={dayRule.safeParse(value).success ? dates.day(value, 'fullDate') : undefined}
       problem={fieldState.error?.message}
     />
   );

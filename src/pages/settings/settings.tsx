@@ -81,7 +81,9 @@ export function SettingsPage(): ReactNode {
       </Section>
       <Section title={t('settings.collecting')}>
         <div className="card rows">
-          <AutoRetry saved={business.autoRetry} />
+          <div className="row">
+            <AutoRetry saved={business.autoRetry} />
+          </div>
           {hasEnach === false ? (
             <p className="row quiet">
               {t('newMandate.railUnavailable', { rail: t('rail.enach') })}
