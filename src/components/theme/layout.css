@@ -39,8 +39,12 @@ ion-tabs {
   --bottom-inset: 0px;
 }
 
+ion-header {
+  border-bottom: 1px solid transparent;
+}
+
 ion-header[data-scrolled='true'] {
-  box-shadow: 0 1px var(--hairline);
+  border-color: var(--hairline);
 }
 
 .top-bar {
@@ -62,9 +66,12 @@ ion-header[data-scrolled='true'] {
 
 .back-arrow ion-back-button {
   --color: var(--text);
+  --min-height: var(--target);
+  --min-width: var(--target);
   --icon-font-size: 24px;
   --padding-start: 0;
   --padding-end: 0;
+  display: flex;
   width: var(--target);
   height: var(--target);
 }
