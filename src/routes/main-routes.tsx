@@ -57,10 +57,10 @@ function useAddressAsTruth(): void {
 export function MainRoutes(): ReactNode {
   useAddressAsTruth();
   useEffect(() => {
-    void prefetchTabs();
     // A page whose code cannot be fetched now is asked for again when it is opened.
-    const timer = setTimeout(() => preloadPages().catch(() => undefined), PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
+    void prefetchTabs().then(() =>
+      setTimeout(() => preloadPages().catch(() => undefined), PRELOAD_AFTER_MS),
+    );
   }, []);
 
   return (

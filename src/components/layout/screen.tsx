@@ -1,13 +1,7 @@
-import {
-  IonBackButton,
-  IonContent,
-  IonFooter,
-  IonHeader,
-  IonRefresher,
-  IonRefresherContent,
-} from '@ionic/react';
-import { createContext, type ReactNode, useEffect, useRef, useState } from 'react';
+import { IonBackButton, IonContent, IonFooter, IonHeader } from '@ionic/react';
+import { createContext, type ReactNode, Suspense, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { lazyPart } from '../lazy-part';
 
 /** The element that scrolls the screen, for lists that draw only the rows in view. */
 export const Scroller = createContext<HTMLElement | null>(null);
@@ -26,6 +20,19 @@ function BackArrow({ onBack }: { onBack: () => void }): ReactNode {
       <IonBackButton aria-label={t('common.back')} defaultHref="/" />
     </span>
   );
+}
+
+const PullToRefresh = lazyPart(async () => (await import('./pull-to-refresh')).PullToRefresh);
+const PULL_READY_AFTER_MS = 600;
+
+/** Nobody pulls a screen as it appears, so its code and its gesture wait until it has. */
+function LatePullToRefresh({ onRefresh }: { onRefresh: () => Promise<unknown> }): ReactNode {
+  const [ready, setReady] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setReady(true), PULL_READY_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return <Suspense>{ready && <PullToRefresh onRefresh={onRefresh} />}</Suspense>;
 }
 
 interface ScreenProps {
@@ -67,14 +74,7 @@ export function Screen(props: ScreenProps): ReactNode {
         {tools && <div className="column tools">{tools}</div>}
       </IonHeader>
       <IonContent ref={content}>
-        {onRefresh && (
-          <IonRefresher
-            slot="fixed"
-            onIonRefresh={({ detail }) => void onRefresh().then(() => detail.complete())}
-          >
-            <IonRefresherContent />
-          </IonRefresher>
-        )}
+        {onRefresh && <LatePullToRefresh onRefresh={onRefresh} />}
         <div className="column stack screen-body">
           <Scroller value={scroller}>{children}</Scroller>
         </div>

@@ -69,9 +69,9 @@ ion-header[data-scrolled='true'] {
   --min-height: var(--target);
   --min-width: var(--target);
   --icon-font-size: 24px;
+  line-height: 0;
   --padding-start: 0;
   --padding-end: 0;
-  display: flex;
   width: var(--target);
   height: var(--target);
 }

@@ -51,7 +51,7 @@ export function HomePage(): ReactNode {
   const attention = useAttention();
   const dashboard = loaded.data;
   return (
-    <Screen title={business.name} onRefresh={refreshShown} footer={<NewMandateBar />}>
+    <Screen title={business.name} onRefresh={dashboard && refreshShown} footer={<NewMandateBar />}>
       <KycBanner business={business} onCorrect={() => open(paths.profile)} />
       {!dashboard && <NotLoaded {...loaded} />}
       {dashboard?.hasMandates === false && <FirstMandate />}
