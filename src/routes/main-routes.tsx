@@ -9,7 +9,7 @@ import { TABS, Tabs } from './tabs';
 
 const ID = ':id';
 /** Leaves the network and the processor to the first screen. */
-const PRELOAD_AFTER_MS = 1000;
+const PRELOAD_AFTER_MS = 400;
 
 /** The pages that are pushed over the tabs. */
 const PUSHED: Record<string, (id: string) => ReactNode> = {

@@ -1,7 +1,9 @@
 import { IonPage } from '@ionic/react';
 import { type ReactNode, Suspense, useDeferredValue } from 'react';
 import { useLocation } from 'react-router-dom';
+import { CrashBoundary } from '../components/feedback/crash-boundary';
 import { Skeleton } from '../components/feedback/placeholders';
+import { reportCrash } from '../store/crash-reports/crash-reports';
 import { PageShown } from '../store/navigation/page-shown';
 
 interface PageFrameProps {
@@ -24,7 +26,9 @@ export function PageFrame({ path, deferred = false, children }: PageFrameProps):
   return (
     <IonPage>
       <PageShown value={path === undefined || path === pathname}>
-        <Suspense fallback={starting}>{ready ? children : starting}</Suspense>
+        <CrashBoundary onCrash={reportCrash}>
+          <Suspense fallback={starting}>{ready ? children : starting}</Suspense>
+        </CrashBoundary>
       </PageShown>
     </IonPage>
   );

@@ -1,16 +1,19 @@
 import { alertCircleOutline } from 'ionicons/icons';
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAppStatus } from '../app-status';
 import { Button } from '../controls/button';
 import { Empty } from './placeholders';
 
 function Crashed(): ReactNode {
   const { t } = useTranslation();
+  // Offline, the usual cause is a page whose code had not been fetched yet.
+  const { offline } = useAppStatus();
   return (
     <Empty
       icon={alertCircleOutline}
       title={t('crash.title')}
-      text={t('crash.text')}
+      text={offline ? t('connection.needed') : t('crash.text')}
       action={<Button onClick={() => window.location.reload()}>{t('crash.reload')}</Button>}
     />
   );

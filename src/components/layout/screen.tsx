@@ -22,7 +22,13 @@ function BackArrow({ onBack }: { onBack: () => void }): ReactNode {
   );
 }
 
-const PullToRefresh = lazyPart(async () => (await import('./pull-to-refresh')).PullToRefresh);
+// A screen whose gesture cannot be fetched is still worth showing.
+const PullToRefresh = lazyPart(() =>
+  import('./pull-to-refresh').then(
+    (module) => module.PullToRefresh,
+    () => () => null,
+  ),
+);
 const PULL_READY_AFTER_MS = 600;
 
 /** Nobody pulls a screen as it appears, so its code and its gesture wait until it has. */

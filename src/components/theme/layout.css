@@ -69,14 +69,19 @@ ion-header[data-scrolled='true'] {
   --min-height: var(--target);
   --min-width: var(--target);
   --icon-font-size: 24px;
-  line-height: 0;
   --padding-start: 0;
   --padding-end: 0;
   width: var(--target);
   height: var(--target);
 }
 
+.back-arrow ion-back-button::part(native) {
+  height: var(--target);
+  padding: 0;
+}
+
 .back-arrow {
+  align-items: center;
   display: flex;
   flex: none;
   margin-inline-start: -12px;
