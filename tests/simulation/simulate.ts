@@ -88,7 +88,7 @@ export async function simulate(database, { seed, sales, log = undefined }) {
     trace: world.trace.digest('hex'),
     paths: world.paths,
     figures: {
-      mandates: world.ours.mandates.size,
+      mandates: [...world.ours.mandates.values()].filter(({ row }) => row).length,
       debits: debits.length,
       debitsCharged: debits.filter(({ charges }) => charges.length > 0).length,
       charges: world.theirs.charges.size,
