@@ -24,7 +24,7 @@ export default defineConfig(({ mode }) => {
     build: {
       outDir: native ? 'dist/native' : 'dist/app',
       // The oldest browsers that Ionic 8 supports.
-      target: ['chrome89', 'safari15', 'firefox115'],
+      target: ['chrome89', 'safari15', 'firefox125'],
       reportCompressedSize: false,
       // React and Ionic's shell alone pass Vite's 500 kB, and the first screen needs both.
       chunkSizeWarningLimit: 800,

@@ -3,7 +3,7 @@ import { honourIdempotencyKeys, isWrite } from './idempotency';
 import { payerRoutes } from './payer/payer-routes';
 import { addressOf, limitRate, SESSIONS_PER_ADDRESS } from './request-rate';
 import { requireBusiness, requireSignIn } from './require-sign-in';
-import { businessRoutes, enachRoute } from './routes/business';
+import { businessRoutes, enachRoutes } from './routes/business';
 import { customerRoutes } from './routes/customers';
 import { debitRoutes } from './routes/debits';
 import { feedbackRoute } from './routes/feedback';
@@ -48,7 +48,7 @@ export function routeTree(root: Api, options: HttpOptions): void {
 
   function withBusiness(scope: Api): void {
     requireBusiness(scope);
-    add(scope, enachRoute, customerRoutes, mandateRoutes, debitRoutes);
+    add(scope, enachRoutes, customerRoutes, mandateRoutes, debitRoutes);
     add(scope, overviewRoutes, feedbackRoute);
   }
 

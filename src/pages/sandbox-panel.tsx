@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRouteMatch } from 'react-router-dom';
 import { isLive, mandateAllows } from '../../domain/mandate-lifecycle';
@@ -6,7 +6,6 @@ import { formatRupees } from '../../domain/money';
 import type { Business, Mandate } from '../../domain/schemas/records';
 import { Button } from '../components/controls/button';
 import { Choice } from '../components/controls/choice';
-import { AccountField } from '../components/controls/typed-fields';
 import { Notice } from '../components/feedback/notice';
 import { Section } from '../components/layout/section';
 import { Sheet } from '../components/layout/sheet';
@@ -15,7 +14,7 @@ import { dotted } from '../components/wording/phrases';
 import { type Task, useTask } from '../store/api/use-task';
 import { paths } from '../store/navigation/paths';
 import { showToast } from './overlays';
-import { accountTypedEarlier, useBusiness } from '../store/records/business';
+import { useBusiness } from '../store/records/business';
 import { useConfig } from '../store/records/config';
 import { useMandate, useMandates } from '../store/records/mandates';
 import * as sandbox from '../store/sandbox';
@@ -46,26 +45,6 @@ function Control({ task, name, work, children }: ControlProps): ReactNode {
   );
 }
 
-function EnachShortcut({ task, business }: PartProps & { business: Business }): ReactNode {
-  const { t } = useTranslation();
-  const [account, setAccount] = useState(accountTypedEarlier() ?? '');
-  const asksAccount = business.enachStatus !== 'pending' && !accountTypedEarlier();
-  return (
-    <>
-      {asksAccount && (
-        <AccountField
-          hint={t('enach.accountHint', { digits: business.bankAccountMasked.slice(-4) })}
-          value={account}
-          onChange={(event) => setAccount(event.target.value)}
-        />
-      )}
-      <Control task={task} name="enach" work={() => sandbox.approveEnach(business, account)}>
-        {t('enach.turnOn')}
-      </Control>
-    </>
-  );
-}
-
 function Reviews({ task, business }: PartProps & { business: Business }): ReactNode {
   const { t } = useTranslation();
   const { status, enachStatus } = business;
@@ -84,7 +63,11 @@ function Reviews({ task, business }: PartProps & { business: Business }): ReactN
           </Control>
         )}
       </div>
-      {status === 'active' && <EnachShortcut task={task} business={business} />}
+      {status === 'active' && (
+        <Control task={task} name="enach" work={() => sandbox.approveEnach(business)}>
+          {t('enach.turnOn')}
+        </Control>
+      )}
     </Section>
   );
 }

@@ -11,7 +11,6 @@ import { addMonths } from '../../domain/schedule';
 import type { Business, Config, Mandate, Page } from '../../domain/schemas/records';
 import { request } from './api/request';
 import { useRecord } from './cache/use-record';
-import { hasPersonalPan, turnOnEnach } from './records/business';
 
 export const PAYER_EVENTS = ['authorised', 'declined', 'revoked'] as const;
 export type PayerEvent = (typeof PAYER_EVENTS)[number];
@@ -37,24 +36,9 @@ export function decideKyc(business: Business, approved: boolean): Promise<unknow
 }
 
 /** Applies with sample details where the merchant has not applied, and approves. */
-export async function approveEnach(business: Business, bankAccount: string): Promise<void> {
+export async function approveEnach(business: Business): Promise<void> {
   const { enachMerchantId } =
-    business.enachStatus === 'pending'
-      ? business
-      : await turnOnEnach({
-          email: `${business.ownerMobile}@example.com`,
-          ownerName: 'Sandbox Owner',
-          ownerPan: hasPersonalPan(business) ? null : 'ABCPE1234F',
-          businessType: 'proprietorship',
-          address: {
-            street: '1 Main Road',
-            city: 'Pune',
-            state: 'Maharashtra',
-            postalCode: '411001',
-          },
-          bankAccount,
-          acceptTerms: true,
-        });
+    business.enachStatus === 'pending' ? business : await tell<Business>('enach', {});
   await tell('events', { type: 'enach_approved', providerRef: enachMerchantId });
 }
 

@@ -232,3 +232,14 @@ describe('feedback', () => {
     expect(await send(` ${longest} `)).toMatchObject({ status: 200, body: { text: longest } });
   });
 });
+
+test.each(['ABCPE1234F', 'ABCCE1234F'])(
+  'the sandbox applies for eNACH by itself, for the PAN %s',
+  async (pan) => {
+    const merchant = await server.merchant({ business: { pan } });
+    expect(await merchant.post('/test/enach')).toMatchObject({
+      enachStatus: 'pending',
+      enachMerchantId: expect.stringMatching(/^acc_/),
+    });
+  },
+);

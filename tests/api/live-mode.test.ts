@@ -51,7 +51,7 @@ async function activeMerchant() {
 
 test('there are no /test routes', async () => {
   expect((await listRoutes(server)).filter(({ path }) => path.startsWith('/test'))).toEqual([]);
-  for (const path of ['events', 'provider', 'clock', 'ledger', 'bank/inv_1']) {
+  for (const path of ['events', 'provider', 'clock', 'ledger', 'enach', 'bank/inv_1']) {
     expect((await server.call('GET', `/test/${path}`)).status).toBe(404);
     expect((await server.call('POST', `/test/${path}`, {})).status).toBe(404);
   }

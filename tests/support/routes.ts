@@ -89,9 +89,10 @@ export async function furnishMerchant(server: SandboxClient, name = 'Asha Verma'
     'GET /statement.csv': { query: { from: '2040-01-01', to: '2040-12-31' } },
     'POST /feedback': { body: { category: 'issue', text: `Something ${name} noticed` } },
   };
-  /** These cannot succeed for this merchant in any order: one is done, the other ends the session. */
+  /** These cannot succeed for this merchant in any order: they repeat a step, or end the session. */
   const others: Record<string, RouteRequest> = {
     'POST /business': { body: BUSINESS },
+    'POST /test/enach': {},
     'POST /auth/sign-out': {},
   };
 

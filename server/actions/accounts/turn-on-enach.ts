@@ -7,10 +7,23 @@ import type { AccountContext } from './account-context';
 import { findBusiness } from './find-business';
 import { accountTraces, inOwnersTurn, onboard } from './onboarding';
 
+function sampleRequest(mobile: string, bankAccountMasked: string): EnachRequest {
+  return {
+    email: `${mobile}@example.com`,
+    ownerName: 'Sandbox Owner',
+    ownerPan: 'ABCPE1234F',
+    businessType: 'proprietorship',
+    address: { street: '1 Main Road', city: 'Pune', state: 'Maharashtra', postalCode: '411001' },
+    bankAccount: bankAccountMasked.replaceAll('X', '1'),
+    acceptTerms: true,
+  };
+}
+
+/** `sample` is for sandbox mode: made-up details, the account number too, as we do not keep it. */
 export function turnOnEnach(
   context: AccountContext,
   { ownerUid, isRepeat, ip }: { ownerUid: string; isRepeat: boolean; ip: string },
-  { bankAccount, email, ownerName, ownerPan, businessType, address }: EnachRequest,
+  request: EnachRequest | 'sample',
 ): Promise<void> {
   const { db } = context;
   availableRail(context, 'enach');
@@ -24,8 +37,10 @@ export function turnOnEnach(
     }
     // Until then the bank account may still change, and the two rails would settle to different ones.
     if (business.status !== 'active') throw new Refusal('kyc_not_approved');
+    const { bankAccount, email, ownerName, ownerPan, businessType, address } =
+      request === 'sample' ? sampleRequest(mobile, business.bankAccountMasked) : request;
     const { bankAccountHash } = accountTraces(context, ownerUid, bankAccount);
-    if (bankAccountHash !== business.bankAccountHash) {
+    if (request !== 'sample' && bankAccountHash !== business.bankAccountHash) {
       throw new Refusal('account_mismatch', 'bankAccount');
     }
     if (!ownerPan && !personalPan.safeParse(pan).success) {

@@ -44,12 +44,22 @@ export function businessRoutes(api: Api, { context }: HttpOptions): void {
   );
 }
 
-export function enachRoute(api: Api, { context }: HttpOptions): void {
+export function enachRoutes(api: Api, { context, mode }: HttpOptions): void {
   api.post(
     '/business/enach',
     { schema: { summary: 'Turn on eNACH', body: enachRequest, response } },
     async (request) => {
       await turnOnEnach(context, submitter(request), request.body);
+      return ownBusiness(context, request);
+    },
+  );
+
+  if (mode === 'live') return;
+  api.post(
+    '/test/enach',
+    { schema: { summary: 'Apply for eNACH with sample details', response } },
+    async (request) => {
+      await turnOnEnach(context, submitter(request), 'sample');
       return ownBusiness(context, request);
     },
   );
