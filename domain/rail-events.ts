@@ -21,6 +21,8 @@ export type MandateEvent = MandateNames &
     /** The payer or their bank said no. A request that merely timed out is `ignored`. */
     | { kind: 'declined'; detail: string }
     | { kind: 'revoked'; token: string }
+    /** The payer has not had the set-up charge back. */
+    | { kind: 'refund_failed'; detail: string }
   );
 
 /** At least one of the two names the attempt. */

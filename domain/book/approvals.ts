@@ -2,7 +2,7 @@ import { hasEnded } from '../mandate-lifecycle';
 import type { MandateEvent } from '../rail-events';
 import type { Book } from './book';
 import { cancelAtProvider, endMandate } from './endings';
-import { moveMandate, note } from './moves';
+import { moveMandate, note, raiseCase } from './moves';
 
 type Approval = Extract<MandateEvent, { kind: 'approved' | 'payer_finished' }>;
 
@@ -12,6 +12,8 @@ export function applyMandateEvent(book: Book, event: MandateEvent, at: Date): bo
   const pending = mandate.status === 'pending_authorisation';
   if (event.kind === 'declined') {
     if (pending) endMandate(book, 'approval_declined');
+  } else if (event.kind === 'refund_failed') {
+    raiseCase(book, 'refund_failed', mandate, event.detail);
   } else if (event.kind === 'revoked') {
     if (pending && mandate.token === null) return false;
     if (event.token === mandate.token && !hasEnded(mandate.status)) {

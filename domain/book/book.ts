@@ -134,6 +134,7 @@ export type CaseKind =
   | 'success_after_carry_over'
   | 'wrong_amount'
   | 'chargeback'
+  | 'refund_failed'
   | 'unmatched_event'
   | 'unresolved_registration'
   | 'cancellation_stuck';

@@ -2,7 +2,7 @@ import { addDays, type Day } from '../calendar';
 import { Refusal } from '../problems';
 import type { FailureReason, MandateStatus, RetryBar, RetryKind } from '../vocabulary';
 import type { Book, DebitState } from './book';
-import { setRunDate } from './debits';
+import { dropRetry, setRunDate } from './debits';
 import { note } from './moves';
 import { planDebit } from './plan';
 import { earliestRunDate, MAX_ATTEMPTS, type RunConditions } from './timing';
@@ -69,6 +69,11 @@ export function retryByHand(book: Book, debit: DebitState): void {
   if (!bookRetry(book, debit, 'manual', earliestRetryDate(conditions))) {
     throw new Refusal('past_validity');
   }
+}
+
+/** One whose notice has gone still runs: the payer has been told, and it is no longer `failed`. */
+export function dropAutomaticRetry(book: Book, debit: DebitState): void {
+  if (debit.retryKind === 'automatic' && debit.status === 'failed') dropRetry(book, debit);
 }
 
 /** Never on a daily mandate, whose next debit is tomorrow, or on eNACH, where each return has a fee. */

@@ -3,7 +3,7 @@ export interface CallOptions {
   key?: string;
   headers?: Record<string, string>;
   /** Sent as it is, in place of a JSON body. */
-  raw?: string | Uint8Array;
+  raw?: string | Uint8Array<ArrayBuffer>;
 }
 
 export class Client {

@@ -1,4 +1,5 @@
 import { addDays } from '../../domain/calendar';
+import type { Business } from '../../domain/schemas/records';
 import { Client } from './client';
 import { BUSINESS, enachDetails, newMobile } from './samples';
 
@@ -6,7 +7,7 @@ import { BUSINESS, enachDetails, newMobile } from './samples';
 export class Merchant extends Client {
   mobile = '';
   /** As it was after the last step here that changed it. */
-  business;
+  business!: Business;
 
   static async signIn(url: string, mobile = newMobile()) {
     const visitor = new Client(url);

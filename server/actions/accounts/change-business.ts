@@ -1,17 +1,18 @@
 import { Refusal } from '../../../domain/problems';
 import type { BusinessChange } from '../../../domain/schemas/requests';
+import { dropAutomaticRetries } from '../debits/drop-automatic-retries';
 import type { AccountContext } from './account-context';
 import { findBusiness } from './find-business';
 import { accountTraces, inOwnersTurn, onboard } from './onboarding';
 
 /** After a rejection, sending the PAN or a bank field submits the business for review again. */
-export function changeBusiness(
+export async function changeBusiness(
   context: AccountContext,
   ownerUid: string,
   change: BusinessChange,
 ): Promise<void> {
   const { db } = context;
-  return inOwnersTurn(context, ownerUid, async () => {
+  await inOwnersTurn(context, ownerUid, async () => {
     const business = await findBusiness(db, ownerUid);
     const { name, category, language, autoRetry, pan, bankIfsc } = { ...business, ...change };
     const { bankAccount } = change;
@@ -42,4 +43,6 @@ export function changeBusiness(
       .where('verdictAt', 'is not distinct from', business.verdictAt)
       .execute();
   });
+  if (change.autoRetry === false)
+    await dropAutomaticRetries(context, (await findBusiness(db, ownerUid)).id);
 }

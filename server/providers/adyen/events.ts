@@ -34,6 +34,10 @@ export function readPaymentItem(item: z.infer<typeof PaymentItem>): Meaning {
     const detail = scrub(`${item.eventCode} ${item.reason ?? ''}`.trim());
     return { kind: 'chargeback', attemptRef, paymentRef, detail };
   }
+  if (item.eventCode === 'REFUND_FAILED' && mandateRef) {
+    const detail = `The refund of set-up payment ${item.originalReference} failed.`;
+    return { kind: 'refund_failed', mandateRef, token: null, detail };
+  }
   if (item.eventCode !== 'AUTHORISATION') return IGNORED;
 
   const names = { attemptRef, paymentRef: item.pspReference };

@@ -1,4 +1,6 @@
 import { describe, expect, test } from 'vitest';
+import { standardWebhook } from '../../../sandbox/adyen/webhooks';
+import { settleCase } from '../../../server/actions/settle-case';
 import { hoursBetween, inIndia, settingForFile } from './setting';
 
 const at = settingForFile();
@@ -218,4 +220,43 @@ test('a redelivered event is applied once', async () => {
     .where('mandateId', '=', mandate.id)
     .execute();
   expect(queued).toEqual([]);
+});
+
+/** Sends a signed webhook that the sandbox's own Adyen never would. */
+async function sendFromAdyen(eventCode, merchantReference, pspReference, value) {
+  const { path, body } = standardWebhook(
+    {
+      eventCode,
+      success: 'true',
+      reason: 'null',
+      pspReference,
+      merchantReference,
+      merchantAccountCode: at.shop.business.providerMerchantId,
+      amount: { currency: 'INR', value },
+      paymentMethod: 'upi_qr',
+      additionalData: {},
+    },
+    (await at.server.now()).getTime(),
+  );
+  await at.server.post(path, undefined, { raw: body });
+}
+
+test('a failed refund of the ₹2 check is raised', async () => {
+  const mandate = await at.shop.activeMandate();
+  await sendFromAdyen('REFUND_FAILED', `S${mandate.id}request`, 'REFUND1', 200);
+  expect(await at.cases(mandate)).toMatchObject([{ kind: 'refund_failed' }]);
+});
+
+test('a success for the wrong amount stops the retry until the operator decides', async () => {
+  const { mandate, debit } = await at.withFailedDebit({}, 'insufficient_funds');
+  const [{ reference, paymentRef }] = await at.charges(mandate);
+  await sendFromAdyen('AUTHORISATION', reference, paymentRef, debit.amountPaise + 1);
+  await at.moveTo(12);
+  expect(await at.debit(mandate)).toMatchObject({ status: 'processing', canRetry: false });
+  expect(await at.charges(mandate)).toHaveLength(1);
+
+  const [raised] = await at.cases(mandate);
+  expect(raised.kind).toBe('wrong_amount');
+  await settleCase(at.server.context, raised.id, { note: 'Paisa refunded', result: 'succeeded' });
+  expect((await at.debit(mandate)).status).toBe('succeeded');
 });

@@ -119,6 +119,14 @@ describe('automatic retry', () => {
     expect(await at.charges(mandate)).toHaveLength(1);
   });
 
+  test('that is booked is dropped by the switch', async () => {
+    const { mandate } = await at.withFailedDebit({}, 'insufficient_funds');
+    await at.shop.put('/business', { autoRetry: false });
+    expect(await at.debit(mandate)).toMatchObject({ nextAttemptAt: null, canRetry: true });
+    await at.moveTo(12);
+    expect(await at.charges(mandate)).toHaveLength(1);
+  });
+
   test('can be switched off', async () => {
     await at.shop.put('/business', { autoRetry: false });
     const { debit } = await at.withFailedDebit({}, 'insufficient_funds');
