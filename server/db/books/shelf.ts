@@ -52,15 +52,15 @@ export class Shelf {
       from mandates m where m.id = any(${mandateIds})`.execute(this.trx);
 
     const today = dayOf(now);
-    for (const { business, hasSuccessor, ...mandate } of mandates.rows) {
-      const [name, language, active, autoRetry] = business;
+    for (const mandate of mandates.rows) {
+      const [name, language, active, autoRetry] = mandate.business;
       this.books.set(mandate.id, {
         now,
         today,
         noticeLeadHours,
         business: { name, language, active, autoRetry },
         mandate: this.mandates.track(mandate),
-        hasSuccessor,
+        hasSuccessor: mandate.hasSuccessor,
         debits: [],
         attempts: [],
         history: [],
