@@ -1,5 +1,5 @@
 import { IonRouterOutlet, useIonRouter } from '@ionic/react';
-import { type ReactNode, useEffect } from 'react';
+import { memo, type ReactNode, useEffect } from 'react';
 import { Route, useHistory } from 'react-router-dom';
 import { paths } from '../store/navigation/paths';
 import { prefetchTabs } from '../store/records/home';
@@ -31,6 +31,11 @@ const PUSHED: Record<string, (id: string) => ReactNode> = {
 
 export const MAIN_PATHS = [...TABS.map((tab) => tab.path), ...Object.keys(PUSHED)];
 
+/** Every move redraws each route that is mounted, and must not redraw the pages in them. */
+const PushedPage = memo(({ draw, id }: { draw: (id: string) => ReactNode; id: string }) =>
+  draw(id),
+);
+
 // The id comes from the page's own match and keys it, so no page ever holds another record's state.
 const pushedRoutes = Object.entries(PUSHED).map(([path, draw]) => (
   <Route
@@ -39,7 +44,7 @@ const pushedRoutes = Object.entries(PUSHED).map(([path, draw]) => (
     path={path}
     render={({ match }) => (
       <PageFrame key={match.url} path={match.url} deferred>
-        {draw((match.params as { id: string }).id)}
+        <PushedPage draw={draw} id={(match.params as { id: string }).id} />
       </PageFrame>
     )}
   />

@@ -1,10 +1,10 @@
 import { IonPage } from '@ionic/react';
-import { type ReactNode, Suspense, useDeferredValue } from 'react';
+import { type ReactNode, Suspense, useDeferredValue, useEffect, useRef } from 'react';
 import { useLocation } from 'react-router-dom';
 import { CrashBoundary } from '../components/feedback/crash-boundary';
 import { Skeleton } from '../components/feedback/placeholders';
 import { reportCrash } from '../store/crash-reports/crash-reports';
-import { PageShown } from '../store/navigation/page-shown';
+import { MayNavigate, PageShown } from '../store/navigation/page-shown';
 
 interface PageFrameProps {
   /** The page's own address, where it stays mounted under others. */
@@ -17,6 +17,16 @@ interface PageFrameProps {
 /** Outside Suspense, so that Ionic can bring a page in before its code has arrived. */
 export function PageFrame({ path, deferred = false, children }: PageFrameProps): ReactNode {
   const { pathname } = useLocation();
+  const shown = path === undefined || path === pathname;
+  const mayNavigate = useRef(shown);
+  useEffect(() => {
+    mayNavigate.current = shown;
+    return () => {
+      mayNavigate.current = false;
+    };
+  }, [shown]);
+  // Being covered or uncovered redraws the whole page, which can wait until the tap is answered.
+  const shownLately = useDeferredValue(shown);
   const ready = useDeferredValue(true, !deferred);
   const starting = (
     <div className="column starting">
@@ -25,11 +35,13 @@ export function PageFrame({ path, deferred = false, children }: PageFrameProps):
   );
   return (
     <IonPage>
-      <PageShown value={path === undefined || path === pathname}>
-        <CrashBoundary onCrash={reportCrash}>
-          <Suspense fallback={starting}>{ready ? children : starting}</Suspense>
-        </CrashBoundary>
-      </PageShown>
+      <MayNavigate value={mayNavigate}>
+        <PageShown value={shownLately}>
+          <CrashBoundary onCrash={reportCrash}>
+            <Suspense fallback={starting}>{ready ? children : starting}</Suspense>
+          </CrashBoundary>
+        </PageShown>
+      </MayNavigate>
     </IonPage>
   );
 }

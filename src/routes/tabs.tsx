@@ -23,7 +23,9 @@ export function Tabs(): ReactNode {
       <IonRouterOutlet>
         {TABS.map(({ path, page }) => (
           <Route key={path} exact path={path}>
-            <PageFrame path={path}>{page}</PageFrame>
+            <PageFrame path={path} deferred={path !== paths.home}>
+              {page}
+            </PageFrame>
           </Route>
         ))}
       </IonRouterOutlet>

@@ -1,7 +1,10 @@
 import { createContext, use } from 'react';
 
-/** Ionic keeps visited pages mounted. A covered page neither reads nor navigates. */
+/** Ionic keeps visited pages mounted. A covered page reads nothing. */
 export const PageShown = createContext(true);
+
+/** Cleared the moment that the page is left, and read without redrawing anything. */
+export const MayNavigate = createContext({ current: true });
 
 export function usePageShown(): boolean {
   return use(PageShown);

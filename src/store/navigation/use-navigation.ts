@@ -1,6 +1,6 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { use, useMemo } from 'react';
 import { useHistory } from 'react-router-dom';
-import { usePageShown } from './page-shown';
+import { MayNavigate } from './page-shown';
 import { paths } from './paths';
 
 export interface Navigation {
@@ -14,15 +14,7 @@ export interface Navigation {
 export function useNavigation(parent: string = paths.home): Navigation {
   // The mark lives in the browser's history entry, so it outlives a reload.
   const history = useHistory<{ pushed: true } | undefined>();
-  const shown = usePageShown();
-  const mayNavigate = useRef(shown);
-
-  useEffect(() => {
-    mayNavigate.current = shown;
-    return () => {
-      mayNavigate.current = false;
-    };
-  }, [shown]);
+  const mayNavigate = use(MayNavigate);
 
   return useMemo(() => {
     // Neither a second tap nor a slow answer may navigate from a page that has been left.
@@ -40,5 +32,5 @@ export function useNavigation(parent: string = paths.home): Navigation {
         history.location.state?.pushed ? history.goBack() : history.replace(parent),
       ),
     };
-  }, [history, parent]);
+  }, [history, mayNavigate, parent]);
 }
