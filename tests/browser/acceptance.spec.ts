@@ -136,19 +136,21 @@ test('10. Delete guard', async ({ app, shop }) => {
   expect(await shop.list('/customers')).toHaveLength(1);
 });
 
-test('11. Offline', async ({ app, shop, context }) => {
-  await shop.activeMandate();
-  await app.start(shop, '/tabs/mandates');
-  await app.openRow('Mandates', 'Asha Verma', 'Mandate');
-  await app.back('Mandates');
-  await app.tab('Home');
+test.describe(() => {
+  test.use({ serviceWorkers: 'allow' });
 
-  await context.setOffline(true);
-  await app.tab('Mandates');
-  await expect(app.text(/^Offline\. Showing data from/)).toBeVisible();
-  await app.openRow('Mandates', 'Asha Verma', 'Mandate');
-  await expect(app.button('Cancel')).toBeDisabled();
-  await expect(app.text('Needs connection')).toBeVisible();
+  test('11. Offline', async ({ app, shop }) => {
+    await shop.activeMandate();
+    await app.start(shop);
+    await expect.poll(() => app.saved()).toContain('/mandates');
+    await app.goOffline();
+
+    await app.tab('Mandates');
+    await expect(app.text(/^Offline\. Showing data from/)).toBeVisible();
+    await app.openRow('Mandates', 'Asha Verma', 'Mandate');
+    await expect(app.button('Cancel')).toBeDisabled();
+    await expect(app.page.getByRole('contentinfo')).toContainText('Needs connection');
+  });
 });
 
 test('12. Feedback', async ({ app, shop }) => {

@@ -13,7 +13,7 @@ const LANGUAGES = [
   ['hi', hindi, 'श्री वेंकटनरसिंहराजु लक्ष्मीनारायण सुब्रह्मण्यम चक्रवर्ती जी'],
 ] as const;
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
+test.use({ contextOptions: { reducedMotion: 'reduce' }, serviceWorkers: 'allow' });
 test.describe.configure({ mode: 'parallel', timeout: 240_000 });
 
 for (const [language, t, name] of LANGUAGES) {
@@ -148,7 +148,7 @@ for (const [language, t, name] of LANGUAGES) {
       await lookBehind(app, new RegExp(t.statement.title), t.statement.title);
       await lookBehind(app, new RegExp(t.feedback.note), t.feedback.title);
       await look(app, 'Settings');
-      await context.setOffline(true);
+      await app.goOffline();
       await expect(app.text(t.connection.needed)).toBeVisible();
       await look(app, 'Settings, offline');
       await context.setOffline(false);

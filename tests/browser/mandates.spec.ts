@@ -19,7 +19,7 @@ test('the link is copied where there is no share sheet, and shared where there i
 
   const shared = await app.page.evaluateHandle(() => {
     const texts = [];
-    navigator.share = async ({ text }) => void texts.push(text);
+    navigator.share = async ({ text }) => void texts.push(text.replaceAll('\u00A0', ' '));
     return texts;
   });
   await app.tap('Resend link');

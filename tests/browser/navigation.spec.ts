@@ -52,6 +52,37 @@ for (const [how, goBack] of Object.entries({
   }
 }
 
+test("the browser's Forward shows the page that its address names", async ({ app, shop }) => {
+  await shop.activeMandate();
+  await app.start(shop, '/tabs/mandates');
+  await app.openRow('Mandates', 'Asha Verma', 'Mandate');
+  await app.openRow('Schedule', 'Debit 2', 'Debit 2');
+  for (const [move, screen] of [
+    ['goBack', 'Mandate'],
+    ['goBack', 'Mandates'],
+    ['goForward', 'Mandate'],
+    ['goForward', 'Debit 2'],
+  ]) {
+    await app.page[move]();
+    await app.expectScreen(screen);
+  }
+  await app.back('Mandate');
+  await app.openRow('Schedule', 'Debit 3', 'Debit 3');
+});
+
+test('a double tap opens one page, and goes back by one', async ({ app, shop }) => {
+  await shop.activeMandate();
+  await app.start(shop, '/tabs/mandates');
+  await app.openRow('Mandates', 'Asha Verma', 'Mandate');
+  // In one task, as a slow phone delivers two taps that waited.
+  const tapTwice = (target) => target.evaluate((button) => [button.click(), button.click()]);
+  await tapTwice(app.button(/Debit 2/));
+  await app.expectScreen('Debit 2');
+  await tapTwice(app.button(/^back$/i));
+  await app.expectScreen('Mandate');
+  await app.openRow('Schedule', 'Debit 3', 'Debit 3');
+});
+
 test('a long list reads its further pages as it scrolls', async ({ app, shop }) => {
   const mandate = await shop.pendingMandate({ frequency: 'daily', totalDebits: 300 });
   await app.start(shop, `/mandates/${mandate.id}`);

@@ -12,12 +12,11 @@ async function expectTabsSaved(app) {
 test.describe('installed', () => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('with no network it restarts, and saved rows open', async ({ app, shop, context }) => {
+  test('with no network it restarts, and saved rows open', async ({ app, shop }) => {
     await shop.activeMandate({ label: 'Flat 12' });
     await app.start(shop);
-    await app.page.waitForFunction(() => navigator.serviceWorker.controller);
     await expectTabsSaved(app);
-    await context.setOffline(true);
+    await app.goOffline();
     await app.visit();
 
     await expect(app.text(/^Offline\. Showing data from/)).toBeVisible();
@@ -44,24 +43,24 @@ test.describe('installed', () => {
     await app.radio('हिन्दी').tap();
     await app.expectScreen('सेटिंग');
   });
-});
 
-test('a write confirmed as the network drops is not queued', async ({ app, shop, context }) => {
-  const mandate = await shop.activeMandate();
-  await openMandate(app, shop, mandate);
-  await app.tap('Cancel');
-  await expect(app.text('Cancel this mandate?')).toBeVisible();
-  await context.setOffline(true);
-  await expect(app.text(/^Offline\./)).toBeVisible();
-  await app.answer('Cancel mandate');
-  await expect(app.page.getByRole('alert').filter({ hasText: /connect/ })).toBeVisible();
+  test('a write confirmed as the network drops is not queued', async ({ app, shop, context }) => {
+    const mandate = await shop.activeMandate();
+    await openMandate(app, shop, mandate);
+    await app.tap('Cancel');
+    await expect(app.text('Cancel this mandate?')).toBeVisible();
+    await app.goOffline();
+    await expect(app.text(/^Offline\./)).toBeVisible();
+    await app.answer('Cancel mandate');
+    await expect(app.page.getByRole('alert').filter({ hasText: /connect/ })).toBeVisible();
 
-  await context.setOffline(false);
-  await app.tap('Pause');
-  await expect(app.status).toHaveText('Paused');
-  await app.page.reload();
-  await expect(app.button('Resume')).toBeEnabled();
-  expect((await shop.mandate(mandate.id)).status).toBe('paused');
+    await context.setOffline(false);
+    await app.tap('Pause');
+    await expect(app.status).toHaveText('Paused');
+    await app.page.reload();
+    await expect(app.button('Resume')).toBeEnabled();
+    expect((await shop.mandate(mandate.id)).status).toBe('paused');
+  });
 });
 
 test('a silent server shows saved lists, until it answers again', async ({ app, shop }) => {

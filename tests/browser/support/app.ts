@@ -126,7 +126,20 @@ export class App {
     await expect(panel).toBeHidden();
   }
 
+  /** Pulls again where the gesture was not ready, as it loads after its screen. */
   async pullToRefresh() {
+    const pulls = await this.page.evaluateHandle(() => {
+      const seen = [];
+      addEventListener('ionRefresh', ({ type }) => seen.push(type));
+      return seen;
+    });
+    await expect(async () => {
+      await this.#pullDown();
+      await expect.poll(() => pulls.jsonValue(), { timeout: 2000 }).not.toEqual([]);
+    }).toPass();
+  }
+
+  async #pullDown() {
     const screen = await this.page.context().newCDPSession(this.page);
     const touch = (type, ...touchPoints) =>
       screen.send('Input.dispatchTouchEvent', { type, touchPoints });
@@ -137,6 +150,12 @@ export class App {
     }
     await touch('touchEnd');
     await screen.detach();
+  }
+
+  /** Waits for the service worker first, so the test must allow one. */
+  async goOffline() {
+    await this.page.waitForFunction(() => navigator.serviceWorker.controller);
+    await this.page.context().setOffline(true);
   }
 
   /** Scrolls as far as it takes, through any pages that are still to be read. */
