@@ -89,8 +89,8 @@ export class Refusal extends Error {
   readonly code: ProblemCode;
   readonly field: string | undefined;
 
-  constructor(code: ProblemCode, field?: string) {
-    super(PROBLEMS[code]);
+  constructor(code: ProblemCode, field?: string, message: string = PROBLEMS[code]) {
+    super(message);
     this.code = code;
     this.field = field;
   }

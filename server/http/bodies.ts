@@ -19,7 +19,7 @@ export function refuseDeepNesting(json: string): void {
     else if (character === '}' || character === ']') depth -= 1;
     else if ((character === '{' || character === '[') && ++depth > MAX_NESTING) {
       const message = `The request is nested more than ${MAX_NESTING} deep.`;
-      throw Object.assign(new Refusal('malformed_request', 'body'), { message });
+      throw new Refusal('malformed_request', 'body', message);
     }
   }
 }

@@ -21,6 +21,18 @@ const OUTAGE_CODE =
 const OUTAGE_MESSAGE =
   /^Connection terminated|timeout exceeded when trying to connect|not queryable/;
 
+/** For callers of the API, where the code's own wording is vague or is meant for a form. */
+function whatIsAllowed(code: ProblemCode, issue: Record<string, unknown>): string | undefined {
+  if (code === 'invalid_amount') return 'This must be a whole number of paise.';
+  if (code !== 'invalid_value' && code !== 'too_long') return undefined;
+  const { values, origin, maximum, minimum, expected } = issue;
+  const unit = origin === 'string' ? ' characters' : '';
+  if (Array.isArray(values)) return `This must be one of: ${values.join(', ')}.`;
+  if (maximum !== undefined) return `This must be at most ${maximum}${unit}.`;
+  if (minimum !== undefined) return `This must be at least ${minimum}${unit}.`;
+  return expected === undefined ? undefined : `This must be of the type ${expected}.`;
+}
+
 function refusalFor(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
   const [issue] = error.validation ?? [];
@@ -29,7 +41,8 @@ function refusalFor(error: FastifyError): Refusal {
     if (error.validationContext === 'params') return new Refusal('not_found');
     const { message = '', instancePath } = issue;
     const field = instancePath.slice(1).replaceAll('/', '.') || 'body';
-    return new Refusal(isProblemCode(message) ? message : 'invalid_value', field);
+    const code = isProblemCode(message) ? message : 'invalid_value';
+    return new Refusal(code, field, whatIsAllowed(code, issue.params));
   }
   const { statusCode = 500 } = error;
   if (statusCode === 413) return new Refusal('too_large');

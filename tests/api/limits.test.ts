@@ -11,6 +11,22 @@ async function statusesOf(count: number, send: (index: number) => Promise<{ stat
   return answers.map(({ status }) => status);
 }
 
+test('a refusal says what is allowed', async () => {
+  const merchant = await server.merchant();
+  const terms = await merchant.terms();
+  const messageOf = async (...call) => (await merchant.call(...call)).body.message;
+  expect(await messageOf('GET', '/mandates?limit=201')).toBe('This must be at most 200.');
+  expect(await messageOf('POST', '/mandates', { ...terms, rail: 'card' })).toBe(
+    'This must be one of: upi, enach.',
+  );
+  expect(await messageOf('POST', '/mandates', { ...terms, label: 'x'.repeat(61) })).toBe(
+    'This must be at most 60 characters.',
+  );
+  expect(await messageOf('POST', '/mandates', { ...terms, amountPaise: 159.2 })).toBe(
+    'This must be a whole number of paise.',
+  );
+});
+
 describe('bodies', () => {
   const padded = (bytes: number) => JSON.stringify(CUSTOMER).padEnd(bytes);
   const nested = (depth: number) =>
