@@ -26,7 +26,7 @@ export function lockDirectory(directory: string): () => void {
       unlockFor(process.pid);
       throw new Error(
         `DATA_DIR ${directory} is in use by process ${pid}. Stop it, or use PostgreSQL ` +
-          '(DATABASE_URL) to run several processes.',
+          `(DATABASE_URL) to run several processes. If it is another program, delete ${holders}.`,
       );
     }
     unlockFor(pid);
