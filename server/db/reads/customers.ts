@@ -48,8 +48,8 @@ const ORDERS: Record<'name' | 'recent', Omit<Listing, 'sources'>> = {
 
 export async function listCustomers(view: View, query: CustomerQuery): Promise<Page<Customer>> {
   const source = allOf(
-    sql`customers where business_id = ${view.businessId} and deleted_at is null`,
-    query.q && (await customerSearch(view, query.q)),
+    sql`customers where deleted_at is null`,
+    await customerSearch(view, query.q),
   );
   const listing = { sources: [source], ...ORDERS[query.sort ?? 'name'] };
   return readPage(view.db, listing, query, (ids) => loadCustomers(view, ids));

@@ -148,11 +148,10 @@ export async function hasMandates({ db, businessId }: View): Promise<boolean> {
 export async function listMandates(view: View, query: MandateQuery): Promise<Page<Mandate>> {
   const { status, purpose, customerId, q } = query;
   const source = allOf(
-    sql`mandates where business_id = ${view.businessId}`,
+    sql`mandates where ${await mandateSearch(view, q)}`,
     status && sql`status = ${status}`,
     purpose && sql`purpose = ${purpose}`,
     customerId && sql`customer_id = ${customerId}`,
-    q && (await mandateSearch(view, q)),
   );
   const listing = { sources: [source], keys: SOONEST_THEN_NEWEST };
   return readPage(view.db, listing, query, (ids) => loadMandates(view, ids));

@@ -3,7 +3,7 @@
 import { sql } from 'kysely';
 import { asciiDigits, normaliseMobile } from '../../../domain/normalise';
 import { allOf, type Sql } from './paging';
-import type { View } from './view';
+import { ownedBy, type View } from './view';
 
 /** Above this many candidates, walking the list in its own order is the quicker way. */
 const FEW = 400;
@@ -70,15 +70,22 @@ async function candidates(
   return rows.length > FEW ? null : rows.map(({ id }) => id);
 }
 
-/** A condition on `customers`: part of the name or mobile. */
-export async function customerSearch(view: View, typed: string): Promise<Sql> {
+const ofBusiness = ({ businessId }: View): Sql => sql`business_id = ${businessId}`;
+
+/** A condition on `customers`: the business's own, with `typed` in the name or mobile. */
+export async function customerSearch(view: View, typed: string | null): Promise<Sql> {
+  if (!typed) return ofBusiness(view);
   const clues = customerClues(typed);
   const ids = await candidates(view, 'customers', clues);
-  return allOf(passesAny(clues), ids && sql`id = any(${ids})`);
+  return allOf(
+    ids ? sql`id = any(${ids}) and ${ownedBy(view, 'customers')}` : ofBusiness(view),
+    passesAny(clues),
+  );
 }
 
-/** A condition on `mandates`: part of the label, or of the customer's name or mobile. */
-export async function mandateSearch(view: View, typed: string): Promise<Sql> {
+/** A condition on `mandates`: the business's own, with `typed` in the label or the customer. */
+export async function mandateSearch(view: View, typed: string | null): Promise<Sql> {
+  if (!typed) return ofBusiness(view);
   const [ofCustomer, ofLabel] = [customerClues(typed), textClues('label', typed)];
   const customerIds = await candidates(view, 'customers', ofCustomer);
   const mandateIds = await candidates(view, 'labels', ofLabel);
@@ -89,7 +96,8 @@ export async function mandateSearch(view: View, typed: string): Promise<Sql> {
     areIndexed(ofCustomer)
       ? sql`(select ${passesAny(ofCustomer)} from customers where id = mandates.customer_id)`
       : sql`customer_id in (
-          select id from customers where business_id = ${view.businessId} and ${passesAny(ofCustomer)})`,
+          select id from customers where ${ofBusiness(view)} and ${passesAny(ofCustomer)})`,
   );
-  return anyOf([byLabel, byCustomer]);
+  const owner = customerIds && mandateIds ? ownedBy(view, 'mandates') : ofBusiness(view);
+  return allOf(owner, anyOf([byLabel, byCustomer]));
 }
