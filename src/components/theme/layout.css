@@ -73,6 +73,8 @@ ion-header[data-scrolled='true'] {
   --padding-end: 0;
   width: var(--target);
   height: var(--target);
+  /* Ionic gives it the class `button`, which is also ours. */
+  padding: 0;
 }
 
 .back-arrow ion-back-button::part(native) {
@@ -196,6 +198,7 @@ ion-header[data-scrolled='true'] .top-bar-note {
 .send-line .button {
   min-width: 5.5rem;
   max-width: 45%;
+  font-size: 1rem;
 }
 
 ion-tab-bar {
