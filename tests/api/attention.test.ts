@@ -1,17 +1,14 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { HOUR_MS, later } from '../../domain/calendar';
-import { startTestServer } from '../support/server';
+import { serverForFile } from '../support/shared-server';
 import { pagesOf, runNextDebit } from './reading';
 
-let server, merchant;
+const server = await serverForFile();
+let merchant;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   merchant = await server.merchant();
 });
-afterAll(() => server.close());
 
 const rows = async () =>
   (await merchant.list('/attention')).map((row) => [row.kind, row.mandateId, row.action]);

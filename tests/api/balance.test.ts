@@ -1,18 +1,15 @@
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { startTestServer } from '../support/server';
+import { beforeEach, expect, test } from 'vitest';
+import { serverForFile } from '../support/shared-server';
 import { runNextDebit } from './reading';
 
 const NOTHING = { paidPaise: 0, overduePaise: 0, toComePaise: 0, uncollectedPaise: 0 };
 
-let server, merchant;
+const server = await serverForFile();
+let merchant;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   merchant = await server.merchant();
 });
-afterAll(() => server.close());
 
 const balanceOf = async ({ customerId }) =>
   (await merchant.get(`/customers/${customerId}`)).balance;
