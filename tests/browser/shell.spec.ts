@@ -48,7 +48,10 @@ test('every screen opens with no server, and nothing of the API is kept', async 
   expect(await askApi()).toBe('failed');
 });
 
-test('a release waits for open pages, and arrives with a reload', async ({ page, context }) => {
+test('a release waits for open pages, and arrives once they have closed', async ({
+  page,
+  context,
+}) => {
   await install(page);
   await page.locator('input').fill('2,500');
   const other = await context.newPage();
@@ -64,10 +67,18 @@ test('a release waits for open pages, and arrives with a reload', async ({ page,
   await expectLazyScreen(page, 'one');
   await expect(page.locator('input')).toHaveValue('2,500');
 
-  await other.goto('about:blank');
-  await page.reload();
-  await expect(page.locator('h1')).toHaveText('two');
-  await expectLazyScreen(page, 'two');
+  await Promise.all([page.close(), other.close()]);
+  // The hand-over takes a moment, and a page that opens before it holds the old release again.
+  await expect(async () => {
+    const reopened = await context.newPage();
+    try {
+      await reopened.goto(app.url, { timeout: 10_000 });
+      await expect(reopened.locator('h1')).toHaveText('two', { timeout: 1000 });
+      await expectLazyScreen(reopened, 'two');
+    } finally {
+      await reopened.close();
+    }
+  }).toPass({ intervals: [1000, 2000, 5000] });
 });
 
 /** The globals through which @capacitor/core reaches Android. It records each plugin call. */
