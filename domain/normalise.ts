@@ -3,11 +3,25 @@
 // The zero of each script that an Indian keyboard may type digits in.
 const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66];
 
-/** Also drops the invisible direction marks that chat apps wrap around a copied number. */
+/** Such as the direction marks that chat apps wrap around a copied name or number. */
+const INVISIBLE = /[\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/gu;
+/** These shape the Hindi letter or the emoji that they follow. */
+const SHAPING = /\u200C|\u200D|\uFE0F/;
+const SHAPED = /[^\p{ASCII}\s]/u;
+
+function visible(text: string): string {
+  return text
+    .replace(INVISIBLE, (mark) => (SHAPING.test(mark) ? mark : ''))
+    .replace(/(?:\u200C|\u200D|\uFE0F)+/g, (marks, at: number, whole: string) =>
+      SHAPED.test(whole.charAt(at - 1)) ? marks : '',
+    );
+}
+
+/** Also drops every invisible mark. */
 export function asciiDigits(text: string): string {
   return text
     .normalize('NFKC')
-    .replace(/\p{Cf}/gu, '')
+    .replace(INVISIBLE, '')
     .replace(/\p{Nd}/gu, (digit) => {
       const code = digit.codePointAt(0) ?? 0;
       const zero = ZEROS.find((candidate) => code >= candidate && code <= candidate + 9);
@@ -30,11 +44,11 @@ export function normaliseMobile(text: string): string {
 }
 
 export function normaliseLine(text: string): string {
-  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return visible(text).normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
 export function normaliseParagraphs(text: string): string {
-  return text.normalize('NFC').replace(/\r\n?/g, '\n').trim();
+  return visible(text).normalize('NFC').replace(/\r\n?/g, '\n').trim();
 }
 
 /** For UPI IDs and email addresses. */

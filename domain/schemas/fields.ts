@@ -20,9 +20,8 @@ export function because(code: ProblemCode): { error: (issue: { input?: unknown }
   return { error: ({ input }) => (input === undefined || input === '' ? 'required' : code) };
 }
 
-// Control characters, half surrogate pairs and direction overrides: PostgreSQL cannot store some,
-// and the rest can disguise a name. The joiners that Hindi needs are not among them.
-const UNSTORABLE = /[^\P{Cc}\n\t]|\p{Cs}|[\u202A-\u202E\u2066-\u2069]/u;
+// Control characters and half surrogate pairs, some of which PostgreSQL cannot store.
+const UNSTORABLE = /[^\P{Cc}\n\t]|\p{Cs}/u;
 
 function text(normalise: (typed: string) => string, maxLength: number): Text {
   return z.string(because('invalid_value')).check(
@@ -35,7 +34,7 @@ function text(normalise: (typed: string) => string, maxLength: number): Text {
 export const line = (maxLength: number): Text => text(normaliseLine, maxLength);
 export const paragraphs = (maxLength: number): Text => text(normaliseParagraphs, maxLength);
 export const requiredLine = (maxLength: number): Text =>
-  line(maxLength).check(z.refine((value) => /[^\s\p{Cf}]/u.test(value), 'required'));
+  line(maxLength).check(z.refine((value) => value !== '', 'required'));
 
 function formatted(normalise: (typed: string) => string, format: RegExp, code: ProblemCode): Text {
   return z.string(because(code)).check(z.overwrite(normalise), z.regex(format, because(code)));
@@ -88,7 +87,7 @@ type Blankable<Value> = z.ZodMiniType<Value | null, Value | '' | null | undefine
 /** A field that may be left out, null or blank, all of which mean the same: it comes out as null. */
 export function orBlank<Value>(schema: z.ZodMiniType<Value, Value>): Blankable<Value> {
   const blankToNull = z.transform((value): unknown =>
-    typeof value === 'string' && value.trim() === '' ? null : value,
+    typeof value === 'string' && normaliseLine(value) === '' ? null : value,
   );
   const filled: z.ZodMiniType = z.nullable(schema);
   return z._default(z.pipe(blankToNull, filled), null) as Blankable<Value>;

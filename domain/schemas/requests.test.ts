@@ -40,7 +40,18 @@ test('blank optional fields are null, and the rest is tidied', () => {
 });
 
 test.each([
+  ['\u202aAsha Verma\u202c', 'Asha Verma'],
+  ['\u2068As\u00adha\u2069 \u200b Verma\u200d\ufeff', 'Asha Verma'],
+  ['\u202eAsha', 'Asha'],
+  ['लक्\u200dष्मी', 'लक्\u200dष्मी'],
+])('the pasted name %j loses its invisible marks, but not the joiners of Hindi', (name, kept) => {
+  const pasted = { name, mobile: '9160912345', notes: '\u200e', email: '\u200b' };
+  expect(customerRequest.parse(pasted)).toMatchObject({ name: kept, notes: null, email: null });
+});
+
+test.each([
   [' ', 'required'],
+  ['\u202a\u200d \u3164\u2800\u202c', 'required'],
   ['\u200b', 'required'],
   ['a\u0000b', 'invalid_characters'],
   ['a\ud800', 'invalid_characters'],
