@@ -1,12 +1,21 @@
 import { problemText } from '../store/api/problem-text';
+import { currentSignIn, onSignOut } from '../store/session/token';
 import type { Question } from '../components/feedback/overlays';
 
 /** Kept out of the first download, which shows no toast and asks no question. */
 export const loadOverlays = (): Promise<typeof import('../components/feedback/overlays')> =>
   import('../components/feedback/overlays');
 
+// A toast or a question names a customer, and its buttons act: none is left for the next owner.
+onSignOut(() => {
+  for (const overlay of document.querySelectorAll<HTMLIonAlertElement>('ion-toast, ion-alert')) {
+    void overlay.dismiss();
+  }
+});
+
 export function showToast(message: string): void {
-  void loadOverlays().then(({ presentToast }) => presentToast(message));
+  const { ended } = currentSignIn();
+  void loadOverlays().then(({ presentToast }) => ended.aborted || presentToast(message));
 }
 
 /** For `useTask`, where the screen has no place of its own for the error. */
@@ -16,5 +25,7 @@ export function toastProblem(error: unknown): true {
 }
 
 export async function ask(question: Question): Promise<boolean> {
-  return (await loadOverlays()).presentQuestion(question);
+  const { ended } = currentSignIn();
+  const { presentQuestion } = await loadOverlays();
+  return !ended.aborted && (await presentQuestion(question)) && !ended.aborted;
 }

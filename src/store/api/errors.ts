@@ -23,6 +23,9 @@ export class NoAnswer extends Error {}
 /** A write that got no result however often it was repeated. It may have been done. */
 export class Unconfirmed extends Error {}
 
+/** The sign-in that began this work has ended, so there is nobody to go on for, or to tell. */
+export class SignedOut extends Error {}
+
 export function isRefusal(error: unknown, code: ProblemCode): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }

@@ -1,8 +1,8 @@
 import type { ErrorBody } from '../../../domain/schemas/records';
 import { API_ADDRESS } from '../device/api-address';
-import { useToken } from '../session/token';
+import { currentSignIn, dropToken, type SignIn } from '../session/token';
 import { useConnection } from './connection';
-import { ApiError, NoAnswer } from './errors';
+import { ApiError, NoAnswer, SignedOut } from './errors';
 
 const READ_TIMEOUT_MS = 10_000;
 /** A write may wait for a payment provider. */
@@ -17,6 +17,8 @@ export interface RequestOptions {
   idempotencyKey?: string;
   timeoutMs?: number;
   as?: 'json' | 'blob';
+  /** Whose request it is, where that was settled before now. */
+  signIn?: SignIn;
 }
 
 function addressOf(path: string, query: Query = {}): string {
@@ -29,11 +31,13 @@ function addressOf(path: string, query: Query = {}): string {
 async function exchange(
   path: string,
   { method = 'GET', query, body, idempotencyKey, timeoutMs, as = 'json' }: RequestOptions,
-  token: string | null,
+  { token, ended }: SignIn,
 ): Promise<{ response: Response; content: unknown }> {
   const patience = new AbortController();
+  const giveUp = (): void => patience.abort();
+  ended.addEventListener('abort', giveUp);
   const timer = setTimeout(
-    () => patience.abort(),
+    giveUp,
     timeoutMs ?? (method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS),
   );
   try {
@@ -52,18 +56,25 @@ async function exchange(
     useConnection.setState({ serverAnswers: true });
     return { response, content };
   } catch (cause) {
+    if (ended.aborted) throw new SignedOut();
     useConnection.setState({ serverAnswers: false });
     throw new NoAnswer('The server did not answer', { cause });
   } finally {
     clearTimeout(timer);
+    ended.removeEventListener('abort', giveUp);
   }
 }
 
+/** Nothing is sent for a sign-in that has ended, and no answer is given to one. */
 export async function request<Answer>(path: string, options: RequestOptions = {}): Promise<Answer> {
-  const token = useToken.getState();
-  const { response, content } = await exchange(path, options, token);
+  const { signIn = currentSignIn() } = options;
+  if (signIn.ended.aborted) throw new SignedOut();
+  const { response, content } = await exchange(path, options, signIn);
+  if (signIn.ended.aborted) throw new SignedOut();
   if (response.ok) return content as Answer;
-  // A late 401 for an old token must not end the sign-in that followed it.
-  if (response.status === 401 && token === useToken.getState()) useToken.setState(null);
+  if (response.status === 401 && signIn.token && signIn.token === currentSignIn().token) {
+    void dropToken('expired');
+    throw new SignedOut();
+  }
   throw new ApiError(response.status, content as ErrorBody);
 }

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { refreshShown } from '../cache/query-client';
 import { reportCrash } from '../crash-reports/crash-reports';
-import { ApiError, NoAnswer, Unconfirmed } from './errors';
+import { ApiError, NoAnswer, SignedOut, Unconfirmed } from './errors';
 import { problemText } from './problem-text';
 
 export interface Task {
@@ -30,6 +30,8 @@ export function useTask(onError?: (error: unknown) => boolean): Task {
     try {
       await work();
     } catch (error) {
+      // Its screen went with the sign-in.
+      if (error instanceof SignedOut) return;
       if (!EXPECTED_ERRORS.some((kind) => error instanceof kind)) reportCrash(error);
       if (!onError?.(error)) setFailure(error);
     }

@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { dropToken, keepToken } from '../session/token';
 import { useConnection } from './connection';
-import { Unconfirmed } from './errors';
+import { SignedOut, Unconfirmed } from './errors';
 import { write } from './write';
 
 const disk = vi.hoisted(() => new Map());
@@ -33,7 +34,8 @@ async function play(answers, path = '/mandates/1/pause', body = {}) {
   return outcome;
 }
 
-beforeEach(() => {
+beforeEach(async () => {
+  await keepToken('first');
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date'] });
   keys = [];
   disk.clear();
@@ -101,4 +103,26 @@ test('a key left by another body gives way to a new one', async () => {
   const answers = [refusal(409, 'idempotency_key_reused'), DONE];
   expect(await play(answers, '/customers', { name: 'Ravi' })).toEqual({ id: 'made' });
   expect(keys.at(-1)).not.toBe(keys[0]);
+});
+
+test.each([
+  ['is on its way', 0, () => new Promise((done) => setTimeout(done, 500, Response.json({})))],
+  ['waits to be repeated', 500, () => Promise.reject(new TypeError('Failed to fetch'))],
+])('a write that %s at sign-out goes no further', async (_when, ms, answer) => {
+  const senders = [];
+  vi.stubGlobal('fetch', (_address, { headers }) => {
+    senders.push(headers.Authorization);
+    return answer();
+  });
+  const keep = vi.fn();
+  const outcome = write('/business', { keep }).catch((error) => error);
+  await vi.advanceTimersByTimeAsync(ms);
+  await dropToken('signed_out');
+  await keepToken('second');
+  await vi.runAllTimersAsync();
+
+  expect(await outcome).toBeInstanceOf(SignedOut);
+  expect(senders).toEqual(['Bearer first']);
+  expect(keep).not.toHaveBeenCalled();
+  expect(useConnection.getState().writesInDoubt).toBe(0);
 });

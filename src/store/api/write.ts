@@ -1,11 +1,12 @@
+import { currentSignIn, type SignIn } from '../session/token';
 import { useConnection } from './connection';
-import { ApiError, isRefusal, NoAnswer, Unconfirmed } from './errors';
+import { ApiError, isRefusal, NoAnswer, SignedOut, Unconfirmed } from './errors';
 import { closeKey, openKey } from './idempotency-keys';
 import { request, type RequestOptions } from './request';
 
 const REPEAT_AFTER_MS = [1000, 2000, 4000, 8000];
 
-interface WriteOptions<Answer> extends Pick<RequestOptions, 'method' | 'body'> {
+interface WriteOptions<Answer> extends Pick<RequestOptions, 'method' | 'body' | 'signIn'> {
   /** Runs before the key is dropped, so that a restart finds either the key or what this saved. */
   keep?: (answer: Answer) => Promise<void>;
 }
@@ -21,11 +22,23 @@ function countInDoubt(change: number): void {
   useConnection.setState(({ writesInDoubt }) => ({ writesInDoubt: writesInDoubt + change }));
 }
 
-async function check<Answer>(send: () => Promise<Answer>): Promise<Answer> {
+/** Cut short by a sign-out, so that the next owner never sees "Checking". */
+function pause(ms: number, { ended }: SignIn): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const stop = (): void => reject(new SignedOut());
+    ended.addEventListener('abort', stop);
+    setTimeout(() => {
+      ended.removeEventListener('abort', stop);
+      resolve();
+    }, ms);
+  });
+}
+
+async function check<Answer>(send: () => Promise<Answer>, signIn: SignIn): Promise<Answer> {
   countInDoubt(1);
   try {
     for (const wait of REPEAT_AFTER_MS) {
-      await new Promise((resolve) => setTimeout(resolve, wait));
+      await pause(wait, signIn);
       // Waiting for the network to return would be a queue, and could act long after the tap.
       if (!useConnection.getState().hasNetwork) break;
       try {
@@ -40,26 +53,32 @@ async function check<Answer>(send: () => Promise<Answer>): Promise<Answer> {
   }
 }
 
-/** Sends a write so that it is done at most once, through timeouts and restarts of the app. */
+/**
+ * Sends a write so that it is done at most once, through timeouts and restarts of the app, and only
+ * under the sign-in that began it.
+ */
 export async function write<Answer>(
   path: string,
   options: WriteOptions<Answer> = {},
 ): Promise<Answer> {
   const { method = 'POST', body = method === 'DELETE' ? undefined : {}, keep } = options;
+  const { signIn = currentSignIn() } = options;
+  if (signIn.token === null) throw new SignedOut();
   const idempotencyKey = await openKey(path);
-  const send = (): Promise<Answer> => request(path, { method, body, idempotencyKey });
+  const send = (): Promise<Answer> => request(path, { method, body, idempotencyKey, signIn });
   try {
     const answer = await send().catch((error: unknown) => {
-      if (isInDoubt(error)) return check(send);
+      if (isInDoubt(error)) return check(send, signIn);
       throw error;
     });
     await keep?.(answer);
     await closeKey(path, idempotencyKey);
+    if (signIn.ended.aborted) throw new SignedOut();
     return answer;
   } catch (error) {
     if (isDefinite(error)) await closeKey(path, idempotencyKey);
     // The key was left by an unanswered write with another body: this one is a new request.
-    if (isRefusal(error, 'idempotency_key_reused')) return write(path, options);
+    if (isRefusal(error, 'idempotency_key_reused')) return write(path, { ...options, signIn });
     throw error;
   }
 }

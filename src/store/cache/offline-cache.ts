@@ -4,7 +4,8 @@ import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { DAY_MS } from '../../../domain/calendar';
 import { isOffline, useConnection } from '../api/connection';
 import { watchNetwork } from '../device/network';
-import { isRead, queryClient, refreshShown } from './query-client';
+import { useToken } from '../session/token';
+import { forgetRecords, isRead, queryClient, refreshShown } from './query-client';
 import { trimCache } from './trim-cache';
 
 /** As long as a sign-in lasts. */
@@ -19,7 +20,7 @@ const persister = createAsyncStoragePersister({
   serialize: (client) => JSON.stringify(trimCache(client)),
   storage: {
     getItem: async (key) => (await Preferences.get({ key })).value,
-    setItem: (key, value) => Preferences.set({ key, value }),
+    setItem: (key, value) => useToken.getState() !== null && Preferences.set({ key, value }),
     removeItem: (key) => Preferences.remove({ key }),
   },
 });
@@ -30,6 +31,8 @@ export async function restoreCache(): Promise<void> {
     queryClient,
     persister,
     maxAge: MAX_AGE_MS,
+    // Records change their shape between releases, so each release reads only what it saved.
+    buster: import.meta.env.VITE_RELEASE,
     // The default would drop a list as soon as one refresh failed, which is when it is needed.
     dehydrateOptions: {
       shouldDehydrateQuery: (query) => isRead(query) && query.state.data !== undefined,
@@ -37,6 +40,11 @@ export async function restoreCache(): Promise<void> {
   });
   // An unreadable cache has been discarded by now, and the app starts without one.
   await restored.catch(() => undefined);
+}
+
+export async function forgetCache(): Promise<void> {
+  forgetRecords();
+  await persister.removeClient();
 }
 
 export function refreshOnReconnect(): void {

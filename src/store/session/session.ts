@@ -1,22 +1,26 @@
-import { Preferences } from '@capacitor/preferences';
 import type { CodeSent, SignedIn } from '../../../domain/schemas/records';
+import { isOffline, useConnection } from '../api/connection';
 import { request } from '../api/request';
-import { forgetRecords } from '../cache/query-client';
-import { LANGUAGE_KEY } from '../language/language';
-import { keepToken, onSignOut, restoreToken, useToken } from './token';
+import { forgetCache } from '../cache/offline-cache';
+import { forgetOwner, forgetOwnerUnless, keepOwner } from './owner';
+import { dropToken, followOtherTabs, keepToken, onSignOut, restoreToken, useToken } from './token';
+import { endToken, endUnendedTokens } from './unended-tokens';
 
-/** The language belongs to the phone. Everything else that was saved belongs to the merchant. */
-async function forgetMerchant(): Promise<void> {
-  forgetRecords();
-  const { keys } = await Preferences.keys();
-  await Promise.all(
-    keys.filter((key) => key !== LANGUAGE_KEY).map((key) => Preferences.remove({ key })),
-  );
+const SIGN_OUT_REPEAT_MS = 20_000;
+
+function repeatLostSignOuts(): void {
+  void endUnendedTokens();
+  setInterval(endUnendedTokens, SIGN_OUT_REPEAT_MS);
+  useConnection.subscribe((now, before) => {
+    if (isOffline(before) && !isOffline(now)) void endUnendedTokens();
+  });
 }
 
 export async function restoreSession(): Promise<void> {
   await restoreToken();
-  onSignOut(forgetMerchant);
+  onSignOut(forgetCache);
+  followOtherTabs();
+  repeatLostSignOuts();
 }
 
 export function requestCode(mobile: string): Promise<CodeSent> {
@@ -25,13 +29,17 @@ export function requestCode(mobile: string): Promise<CodeSent> {
 
 export async function signIn(body: { mobile: string; code: string }): Promise<void> {
   const { token } = await request<SignedIn>('/auth/verify', { method: 'POST', body });
-  // An answer that came after the last sign-out may have left a record behind.
-  forgetRecords();
+  // The app may have been closed before the last sign-out had emptied the phone.
+  await forgetCache();
+  await forgetOwnerUnless(body.mobile);
   await keepToken(token);
+  await keepOwner(body.mobile);
 }
 
 /** Works offline too: a phone that is being handed over must not wait for a signal. */
 export function signOut(): void {
-  request('/auth/sign-out', { method: 'POST', body: {} }).catch(() => undefined);
-  useToken.setState(null);
+  const token = useToken.getState();
+  if (token) void endToken(token);
+  void dropToken('signed_out');
+  void forgetOwner();
 }

@@ -22,12 +22,24 @@ interface Fixtures {
   /** A new merchant with an approved business, for set-up and checks through the API. */
   shop: Merchant;
   app: App;
+  /** What each call to the API takes on top of the server's own time. */
+  latencyMs: number;
 }
 
 function throwOnCspViolation() {
   addEventListener('securitypolicyviolation', ({ violatedDirective, blockedURI }) => {
     throw new Error(`CSP: ${violatedDirective} blocked ${blockedURI}`);
   });
+}
+
+/** Half on the way out and half on the way back, by a timer that a test's own clock cannot move. */
+function delayCalls(latencyMs) {
+  const { fetch, setTimeout } = window;
+  const travel = () => new Promise((arrive) => setTimeout(arrive, latencyMs / 2));
+  window.fetch = async (...call) => {
+    await travel();
+    return fetch(...call).finally(travel);
+  };
 }
 
 export const test = base.extend<Fixtures, { server: SandboxClient }>({
@@ -63,9 +75,12 @@ export const test = base.extend<Fixtures, { server: SandboxClient }>({
     { auto: true },
   ],
 
+  // A good mobile connection. With none, a cached record is replaced before anyone can see it.
+  latencyMs: [150, { option: true }],
+
   shop: async ({ server }, provide) => provide(await server.merchant()),
 
-  async app({ page, context, server }, provide) {
+  async app({ page, context, server, latencyMs }, provide) {
     const errors = [];
     context.on('weberror', (report) => errors.push(report.error().stack));
     // React only logs an error that a boundary has caught.
@@ -74,6 +89,7 @@ export const test = base.extend<Fixtures, { server: SandboxClient }>({
       if (message.type() === 'error' && isOurs) errors.push(message.text());
     });
     await context.addInitScript(throwOnCspViolation);
+    await context.addInitScript(delayCalls, latencyMs);
     // Chromium has a share sheet on some systems only.
     await context.addInitScript(() => delete Navigator.prototype.share);
     await context.grantPermissions(['clipboard-read', 'clipboard-write']);
