@@ -15,7 +15,9 @@ onSignOut(() => {
 
 export function showToast(message: string): void {
   const { ended } = currentSignIn();
-  void loadOverlays().then(({ presentToast }) => ended.aborted || presentToast(message));
+  void loadOverlays().then(({ presentToast }) =>
+    ended.aborted ? undefined : presentToast(message),
+  );
 }
 
 /** For `useTask`, where the screen has no place of its own for the error. */
