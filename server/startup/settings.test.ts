@@ -21,7 +21,26 @@ test('the defaults are the safe ones, and a blank setting is unset', () => {
     trustedProxies: [],
     metrics: undefined,
   });
-  expect(read({ HOST: '0.0.0.0', METRICS_PORT: '9100' }).metrics?.host).toBe('127.0.0.1');
+  expect(read({ MODE: 'sandbox', HOST: '0.0.0.0', METRICS_PORT: '9100' }).metrics?.host).toBe(
+    '127.0.0.1',
+  );
+});
+
+test.each([
+  ['HOST', '0.0.0.0'],
+  ['HOST', '::'],
+  ['HOST', '192.0.2.7'],
+  ['HOST', '127.0.0.1.example.com'],
+  ['PUBLIC_URL', 'https://pay.example.com'],
+  ['TRUST_PROXY', 'loopback'],
+])('with %s=%s, sandbox mode must be asked for by name', (name, value) => {
+  expect(() => read({ [name]: value, MODE: ' ' })).toThrow(new RegExp(`^MODE .*${name}`));
+  expect(read({ [name]: value, MODE: 'sandbox' }).mode).toBe('sandbox');
+});
+
+test('on loopback it need not be', () => {
+  for (const HOST of ['127.0.0.2', '::1', 'LocalHost']) expect(read({ HOST }).mode).toBe('sandbox');
+  expect(read({ PUBLIC_URL: 'http://[::1]:8100' }).mode).toBe('sandbox');
 });
 
 test('live mode has strict limits', () => {

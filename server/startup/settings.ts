@@ -106,6 +106,25 @@ function liveFaults(set: z.output<typeof variables>, env: Env): (string | false)
   ];
 }
 
+function isLoopback(host: string): boolean {
+  const name = URL.parse(`http://${isIP(host) === 6 ? `[${host}]` : host}`)?.hostname ?? '';
+  return /^(127(\.\d+){3}|\[::1\]|(.+\.)?localhost)$/.test(name);
+}
+
+/** Sandbox mode shows sign-in codes on screen, so a forgotten MODE must not put it before others. */
+function unnamedModeFaults(set: z.output<typeof variables>): string[] {
+  const exposing = Object.entries({
+    HOST: set.HOST && !isLoopback(set.HOST),
+    PUBLIC_URL: set.PUBLIC_URL && !isLoopback(new URL(set.PUBLIC_URL).hostname),
+    TRUST_PROXY: set.TRUST_PROXY,
+  }).flatMap(([name, exposes]) => (exposes ? name : []));
+  if (exposing.length === 0) return [];
+  return [
+    `MODE must be set, since others can reach this server (${exposing.join(', ')}): live, or ` +
+      'sandbox, in which anyone can sign in as anyone else',
+  ];
+}
+
 function refuse(faults: (string | false)[]): void {
   const found = faults.filter(Boolean);
   if (found.length > 0) throw new Error(found.join('\n'));
@@ -127,6 +146,7 @@ export function readSettings(given: Env, builtAppDir: string): Settings {
   const port = set.PORT ?? DEFAULT_PORT;
   refuse([
     ...(set.MODE === 'live' ? liveFaults(set, env) : []),
+    ...(env.MODE ? [] : unnamedModeFaults(set)),
     port > 0 && set.METRICS_PORT === port && 'METRICS_PORT must not be the public PORT',
   ]);
 

@@ -28,7 +28,12 @@ const withoutEnach = Object.entries(sandboxSettings(adyen.url)).filter(
 );
 const server = await serverForFile({
   start: null,
-  env: { PORT: String(port), PUBLIC_URL: 'https://pay.example.com', LOG_LEVEL: 'debug' },
+  env: {
+    MODE: 'sandbox',
+    PORT: String(port),
+    PUBLIC_URL: 'https://pay.example.com',
+    LOG_LEVEL: 'debug',
+  },
   // Set past the checks of start-up, which would insist on https providers and on PostgreSQL.
   overrides: {
     mode: 'live',

@@ -7,7 +7,7 @@ import { newMobile } from '../support/samples';
 import { serverForFile } from '../support/shared-server';
 
 const server = await serverForFile({
-  env: { TRUST_PROXY: 'loopback', SIGN_IN_SENDS_PER_ADDRESS: '8' },
+  env: { MODE: 'sandbox', TRUST_PROXY: 'loopback', SIGN_IN_SENDS_PER_ADDRESS: '8' },
 });
 const { db, providers } = server.context;
 

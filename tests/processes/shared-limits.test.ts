@@ -11,7 +11,7 @@ beforeAll(() =>
   cluster.start({
     servers: 2,
     workers: 0,
-    env: { SIGN_IN_SENDS_PER_ADDRESS: SENDS_PER_ADDRESS, TRUST_PROXY: 'loopback' },
+    env: { MODE: 'sandbox', SIGN_IN_SENDS_PER_ADDRESS: SENDS_PER_ADDRESS, TRUST_PROXY: 'loopback' },
   }),
 );
 afterAll(() => cluster.close());
