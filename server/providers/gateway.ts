@@ -1,5 +1,5 @@
 import { parseJson } from './json';
-import { createPacer, type PacerOptions } from './pacer';
+import type { Pacer, Urgency } from './pacer';
 import type { Outcome, Setback } from './rail';
 import { scrub } from './redact';
 import type { HttpRequest, Transport } from './transport';
@@ -20,10 +20,23 @@ export interface Gateway {
   send(request: HttpRequest, sendBy?: Date): Promise<Answer | Setback>;
   setback<Kind extends Setback['kind']>(kind: Kind, text: string): { kind: Kind; detail: string };
   unreadable(): Setback;
+  /** The provider did not act, and will not until the operator mends our keys. */
+  keysRejected(text: string): Setback;
 }
 
-export interface GatewayOptions extends PacerOptions {
+/** A call that did not work, as the operator hears of it. */
+export interface ProviderSetback {
   provider: string;
+  kind: Setback['kind'] | 'keys_rejected';
+  detail: string;
+}
+
+export interface GatewayOptions {
+  provider: string;
+  pacer: Pacer;
+  urgency: Urgency;
+  now: () => Date;
+  onSetback?: (setback: ProviderSetback) => void;
   transport: Transport;
   /** Our keys, in case the provider quotes one back. */
   secrets: string[];
@@ -36,12 +49,21 @@ const isInDoubt = (status: number): boolean =>
   status >= 500 || (status >= 300 && status < 400) || status === 408 || status === 409;
 
 export function createGateway(options: GatewayOptions): Gateway {
-  const { provider, transport, secrets, now } = options;
-  const pacer = createPacer(options);
-  const setback: Gateway['setback'] = (kind, text) => ({ kind, detail: scrub(text, secrets) });
+  const { provider, transport, secrets, now, pacer, urgency, onSetback } = options;
+
+  function report(kind: ProviderSetback['kind'], text: string): string {
+    const detail = scrub(text, secrets);
+    onSetback?.({ provider, kind, detail });
+    return detail;
+  }
+  const setback: Gateway['setback'] = (kind, text) => ({ kind, detail: report(kind, text) });
+  const keysRejected: Gateway['keysRejected'] = (text) => ({
+    kind: 'never_sent',
+    detail: report('keys_rejected', text),
+  });
 
   async function send(request: HttpRequest, sendBy?: Date): Promise<Answer | Setback> {
-    if (!(await pacer.takeTurn())) {
+    if (!(await pacer.takeTurn(urgency))) {
       return setback('never_sent', `Too many calls are waiting for ${provider}`);
     }
     if (sendBy && now() >= sendBy) return setback('never_sent', 'The time to send it had passed');
@@ -55,7 +77,7 @@ export function createGateway(options: GatewayOptions): Gateway {
       return setback('never_sent', `${provider} asked us to slow down (HTTP 429)`);
     }
     if (status === 401 || status === 403) {
-      return setback('never_sent', `${provider} rejected our credentials (HTTP ${status}) ${body}`);
+      return keysRejected(`${provider} rejected our credentials (HTTP ${status}) ${body}`);
     }
     if (isInDoubt(status)) return setback('unknown', `${provider} answered HTTP ${status} ${body}`);
     return { ...result, accepted: status < 300, json: parseJson(body) };
@@ -64,6 +86,7 @@ export function createGateway(options: GatewayOptions): Gateway {
   return {
     send,
     setback,
+    keysRejected,
     unreadable: () => setback('unknown', `${provider}'s answer could not be read`),
   };
 }

@@ -7,9 +7,9 @@ afterEach(() => vi.useRealTimers());
 
 const pacerOf = (rate, maxWaitMs = 10_000) =>
   createPacer({ rate, maxWaitMs, now: () => new Date() });
-const ask = (pacer, count) => {
+const ask = (pacer, count, urgency = 'tap') => {
   const from = Date.now();
-  const turn = async () => ((await pacer.takeTurn()) ? Date.now() - from : 'no');
+  const turn = async () => ((await pacer.takeTurn(urgency)) ? Date.now() - from : 'no');
   return Promise.all(Array.from({ length: count }, turn));
 };
 async function waits(pacer, count) {
@@ -70,7 +70,25 @@ test('a call that was already waiting respects a later 429', async () => {
 
 test('a clock that is set back stalls nothing', async () => {
   const pacer = pacerOf(1);
-  await pacer.takeTurn();
+  await pacer.takeTurn('tap');
   vi.setSystemTime(START - 3_600_000);
   expect(await waits(pacer, 1)).toEqual([1000]);
+});
+
+test('beside a long line of background calls a tap goes first, and the rate still holds', async () => {
+  const pacer = pacerOf(25);
+  const background = ask(pacer, 200, 'background');
+  expect(pacer.room()).toBeLessThan(0);
+  await vi.advanceTimersByTimeAsync(2500);
+  const taps = ask(pacer, 5);
+  await vi.runAllTimersAsync();
+
+  // Two turns a second are kept free, and the others come 1000 / 23 ms apart.
+  const tapWaits = await taps;
+  expect(tapWaits.slice(0, 2)).toEqual([0, 0]);
+  expect(tapWaits[4]).toBeLessThanOrEqual(3 * 44);
+  const starts = [...(await background), ...tapWaits.map((ms) => ms + 2500)].sort((a, b) => a - b);
+  expect(starts.slice(25).filter((at, index) => !(at - starts[index] >= 1000))).toEqual([]);
+  expect(starts.at(-1)).toBeLessThan((200 / (0.9 * 25)) * 1000);
+  expect(pacer.room()).toBe(23);
 });

@@ -3,6 +3,13 @@ const LONGEST_BACKOFF_MS = 60 * SECOND_MS;
 /** A mistaken Retry-After must not cost a whole day's debits. */
 const LONGEST_RETRY_AFTER_MS = 15 * 60 * SECOND_MS;
 const GOLDEN_RATIO = 0.618_033_988_75;
+/** The part of the rate that background calls leave free, so that a tap seldom waits at all. */
+const KEPT_FOR_TAPS = 0.08;
+/** How late a timer may fire without the calls that it delayed losing their turns. */
+const TIMER_SLACK_MS = 20;
+
+/** `tap`: a person is waiting for the answer. */
+export type Urgency = 'tap' | 'background';
 
 export interface PacerOptions {
   /** At most this many calls start in any one second. */
@@ -12,10 +19,17 @@ export interface PacerOptions {
 }
 
 export interface Pacer {
-  /** False, at once, when the turn would come too late. */
-  takeTurn(): Promise<boolean>;
+  /** False, as soon as that is known, when the turn would come too late. */
+  takeTurn(urgency: Urgency): Promise<boolean>;
+  /** How many more background calls could start within about a second. */
+  room(): number;
   /** The provider answered 429. */
   backOff(retryAfter: string | undefined): void;
+}
+
+interface Waiter {
+  giveUpAt: number;
+  resolve(mayStart: boolean): void;
 }
 
 function retryAfterMs(header: string | undefined, nowMs: number): number {
@@ -27,44 +41,97 @@ function retryAfterMs(header: string | undefined, nowMs: number): number {
 /** From 1 to 1.25. Taken from the clock, so that processes differ and a simulation replays. */
 const jitter = (nowMs: number): number => 1 + (((nowMs % 100_000) * GOLDEN_RATIO) % 1) / 4;
 
+/** Lets `size` calls start in any one second. */
+class SlidingSecond {
+  private starts: number[] = [];
+  /** The starts before this one are more than a second old. */
+  private oldest = 0;
+
+  constructor(private readonly size: number) {}
+
+  opensAt(): number {
+    const isFull = this.starts.length - this.oldest >= this.size;
+    return isFull ? (this.starts.at(-this.size) ?? 0) + SECOND_MS : 0;
+  }
+
+  add(start: number): void {
+    while ((this.starts[this.oldest] ?? Infinity) <= start - SECOND_MS) this.oldest += 1;
+    if (this.oldest > this.starts.length / 2) {
+      [this.starts, this.oldest] = [this.starts.slice(this.oldest), 0];
+    }
+    this.starts.push(start);
+  }
+}
+
 export function createPacer({ rate, maxWaitMs, now }: PacerOptions): Pacer {
-  // Start times in order. Those before `oldest` are more than a second old.
-  let starts: number[] = [];
-  let oldest = 0;
+  const backgroundRate = rate - Math.floor(rate * KEPT_FOR_TAPS);
+  const everyCall = new SlidingSecond(rate);
+  const backgroundCalls = new SlidingSecond(backgroundRate);
+  const waiting: Record<Urgency, Waiter[]> = { tap: [], background: [] };
+  let timer: NodeJS.Timeout | undefined;
+  /** Background calls that queue are spread over the second, so that a turn is never far off. */
+  let spreadUntil = 0;
   let resumeAt = 0;
   let backoffMs = 0;
   let lastReading = 0;
   let setBackMs = 0;
+  let reached = 0;
 
   /** Never runs backwards, so that a corrected system clock cannot stall the calls. */
   function clock(): number {
     const reading = now().getTime();
     setBackMs += Math.max(0, lastReading - reading);
     lastReading = reading;
-    return reading + setBackMs;
+    return Math.max(reached, reading + setBackMs);
   }
 
-  function nextStart(from: number): number {
-    while ((starts[oldest] ?? Infinity) <= from - SECOND_MS) oldest += 1;
-    if (oldest > starts.length / 2) [starts, oldest] = [starts.slice(oldest), 0];
-    const windowOpens = starts.length - oldest < rate ? 0 : (starts.at(-rate) ?? 0) + SECOND_MS;
-    return Math.max(from, windowOpens, resumeAt, starts.at(-1) ?? 0);
+  function nextStart(urgency: Urgency): number {
+    const open = Math.max(resumeAt, everyCall.opensAt());
+    return urgency === 'tap' ? open : Math.max(open, backgroundCalls.opensAt(), spreadUntil);
+  }
+
+  function start(urgency: Urgency, at: number): void {
+    everyCall.add(at);
+    if (urgency === 'tap') return;
+    backgroundCalls.add(at);
+    if (waiting.background.length === 1) return;
+    spreadUntil = Math.max(spreadUntil, at - TIMER_SLACK_MS) + SECOND_MS / backgroundRate;
+  }
+
+  function giveTurns(): void {
+    clearTimeout(timer);
+    const at = clock();
+    for (const urgency of ['tap', 'background'] as const) {
+      const line = waiting[urgency];
+      for (let first = line[0]; first; line.shift(), first = line[0]) {
+        const startsAt = nextStart(urgency);
+        if (startsAt > at && startsAt <= first.giveUpAt) return comeBack(startsAt, at);
+        if (startsAt <= at) start(urgency, at);
+        first.resolve(startsAt <= at);
+      }
+    }
+  }
+
+  function comeBack(startsAt: number, at: number): void {
+    timer = setTimeout(
+      () => {
+        reached = startsAt;
+        giveTurns();
+      },
+      Math.ceil(startsAt - at),
+    );
   }
 
   return {
-    async takeTurn() {
-      let from = clock();
-      const giveUpAt = from + maxWaitMs;
-      do {
-        const start = nextStart(from);
-        if (start > giveUpAt) return false;
-        starts.push(start);
-        if (start > from) await new Promise((resolve) => setTimeout(resolve, start - from));
-        from = start;
-        // A 429 may have come in the meantime.
-      } while (resumeAt > from);
-      return true;
+    async takeTurn(urgency) {
+      if (waiting[urgency].length >= rate * Math.ceil(maxWaitMs / SECOND_MS)) return false;
+      return new Promise((resolve) => {
+        waiting[urgency].push({ giveUpAt: clock() + maxWaitMs, resolve });
+        giveTurns();
+      });
     },
+
+    room: () => backgroundRate - waiting.background.length,
 
     backOff(retryAfter) {
       const at = clock();

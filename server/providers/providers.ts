@@ -1,34 +1,59 @@
 import { createAdyenRail } from './adyen/adyen-rail';
-import { createGateway, type Gateway } from './gateway';
+import { createGateway, type Gateway, type GatewayOptions } from './gateway';
 import { createSms } from './msg91/sms';
+import { createPacer, type Pacer, type Urgency } from './pacer';
 import type { Providers } from './rail';
 import { createRazorpayRail } from './razorpay/razorpay-rail';
 import type { ProviderSettings } from './settings';
-import type { Transport } from './transport';
 
 /** A call that would wait longer for its turn is better handed back, and made again later. */
 const MAX_WAIT_MS = 10_000;
 
-export interface ProviderContext {
-  transport: Transport;
-  now: () => Date;
+export type ProviderName = 'Adyen' | 'Razorpay' | 'MSG91';
+
+export type ProviderContext = Pick<GatewayOptions, 'transport' | 'now' | 'onSetback'>;
+
+/** Its own calls are for a person who is waiting. */
+export interface PacedProviders extends Providers {
+  /** The same providers, for the collector: these calls give way to a person's. */
+  inBackground: Providers;
+  /** How many more background calls the provider's rate can take within about a second. */
+  room(provider: ProviderName): number;
 }
 
-export function createProviders(settings: ProviderSettings, context: ProviderContext): Providers {
-  const { adyen, razorpay, msg91, rates } = settings;
+export function createProviders(
+  settings: ProviderSettings,
+  context: ProviderContext,
+): PacedProviders {
   const maxWaitMs = Math.min(MAX_WAIT_MS, settings.timeoutMs);
-  const gatewayTo = (provider: string, rate: number, secrets: string[]): Gateway =>
-    createGateway({ ...context, provider, rate, secrets, maxWaitMs });
+  const pacerOf = (rate: number): Pacer => createPacer({ rate, maxWaitMs, now: context.now });
+  const { adyen, razorpay, msg91 } = settings.rates;
+  const pacers = { Adyen: pacerOf(adyen), Razorpay: pacerOf(razorpay), MSG91: pacerOf(msg91) };
+  const calling = (urgency: Urgency): Providers =>
+    connectProviders(settings, context, (provider, secrets) =>
+      createGateway({ ...context, provider, secrets, urgency, pacer: pacers[provider] }),
+    );
+  return {
+    ...calling('tap'),
+    inBackground: calling('background'),
+    room: (provider) => pacers[provider].room(),
+  };
+}
 
-  const sms = msg91 && createSms(msg91, gatewayTo('MSG91', rates.msg91, [msg91.authKey]));
+function connectProviders(
+  { adyen, razorpay, msg91 }: ProviderSettings,
+  context: ProviderContext,
+  gatewayTo: (provider: ProviderName, secrets: string[]) => Gateway,
+): Providers {
+  const sms = msg91 && createSms(msg91, gatewayTo('MSG91', [msg91.authKey]));
   const rails: Providers['rails'] = {};
   if (adyen) {
     const keys = [adyen.apiKey, ...(adyen.onboarding ? [adyen.onboarding.legalEntityApiKey] : [])];
-    rails.upi = createAdyenRail(adyen, gatewayTo('Adyen', rates.adyen, keys), context.now);
+    rails.upi = createAdyenRail(adyen, gatewayTo('Adyen', keys), context.now);
   }
   if (razorpay && sms?.sendNotice) {
     const keys = [razorpay.clientSecret, razorpay.clientId];
-    const gateway = gatewayTo('Razorpay', rates.razorpay, keys);
+    const gateway = gatewayTo('Razorpay', keys);
     rails.enach = createRazorpayRail(razorpay, gateway, sms.sendNotice, context.now);
   }
 

@@ -55,7 +55,7 @@ export function createSms(settings: Msg91Settings, gateway: Gateway): Sms {
     if (reply?.type !== 'error') return gateway.unreadable();
     const message = reply.message ?? 'MSG91 gave no reason';
     const isOurKey = /authenticat|auth ?key|whitelist/i.test(message);
-    return gateway.setback(isOurKey ? 'never_sent' : 'refused', message);
+    return isOurKey ? gateway.keysRejected(message) : gateway.setback('refused', message);
   }
 
   const templates = settings.noticeTemplates;

@@ -30,7 +30,7 @@ function readError(json: unknown, gateway: Gateway): Setback {
   if (error.code !== 'BAD_REQUEST_ERROR') return gateway.setback('unknown', text);
   // Razorpay reports some bad keys under HTTP 400.
   const isOurKey = /^(Authentication failed|The api (key|secret))/i.test(error.description ?? '');
-  return gateway.setback(isOurKey ? 'never_sent' : 'refused', text);
+  return isOurKey ? gateway.keysRejected(text) : gateway.setback('refused', text);
 }
 
 export function createApi(settings: RazorpaySettings, gateway: Gateway): Api {
