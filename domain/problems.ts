@@ -39,6 +39,7 @@ export const PROBLEMS = {
   other_customer: 'The old mandate belongs to another customer.',
 
   // 409: right input, wrong moment.
+  changed_elsewhere: 'This was changed on another phone. Check it, and try again.',
   business_needed: 'Set up your business first.',
   business_exists: 'Your business is already set up.',
   kyc_not_approved: 'Mandates can be created once your business is approved.',

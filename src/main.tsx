@@ -4,6 +4,7 @@ import { createRoot } from 'react-dom/client';
 import './components/theme/theme.css';
 import { App } from './routes/app';
 import { refreshOnReconnect, restoreCache } from './store/cache/offline-cache';
+import { watchForOldData } from './store/cache/old-data';
 import { startCrashReports } from './store/crash-reports/crash-reports';
 import { startShell } from './store/device/shell';
 import { restoreLanguage } from './store/language/language';
@@ -17,6 +18,7 @@ setupIonicReact({
 });
 startShell();
 refreshOnReconnect();
+watchForOldData();
 
 void Promise.all([restoreSession(), restoreCache(), restoreLanguage()]).then(() => {
   createRoot(document.getElementById('root')!).render(

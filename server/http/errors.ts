@@ -7,6 +7,7 @@ import { ProviderFailure } from '../actions/provider-failure';
 const STATUSES: Partial<Record<ProblemCode, number>> = {
   unauthorised: 401,
   not_found: 404,
+  changed_elsewhere: 409,
   too_large: 413,
   too_many_requests: 429,
   internal_error: 500,

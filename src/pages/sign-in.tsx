@@ -17,6 +17,7 @@ import { useApiForm } from '../store/forms/use-api-form';
 import { chooseLanguage } from '../store/language/language';
 import { showToast } from './overlays';
 import { requestCode, signIn } from '../store/session/session';
+import { useSignInExpired } from '../store/session/token';
 
 /** An SMS can take this long, and a number gets only a few codes an hour. */
 const RESEND_WAIT_SECONDS = 30;
@@ -31,6 +32,7 @@ interface StepProps {
 
 function MobileStep({ lastMobile, onSent }: StepProps & { lastMobile: string }): ReactNode {
   const { t } = useTranslation();
+  const expired = useSignInExpired();
   const { field, submit, busy, problem } = useApiForm({
     schema: codeRequest,
     initial: { mobile: lastMobile },
@@ -49,6 +51,7 @@ function MobileStep({ lastMobile, onSent }: StepProps & { lastMobile: string }):
       }
     >
       <Welcome title={t('signIn.promise')} text={t('signIn.explanation')} />
+      {expired && <Notice tone="waiting">{t('signIn.expired')}</Notice>}
       <Form id="mobile" onSubmit={submit}>
         <MobileField
           {...field('mobile')}

@@ -67,6 +67,13 @@ export function MainRoutes(): ReactNode {
       setTimeout(() => preloadPages().catch(() => undefined), PRELOAD_AFTER_MS),
     );
   }, []);
+  useEffect(() => {
+    const following = import('../store/records/read-ahead').then(
+      ({ readAheadOfHome }) => readAheadOfHome(),
+      () => undefined,
+    );
+    return () => void following.then((stop) => stop?.());
+  }, []);
 
   return (
     <IonRouterOutlet>

@@ -24,9 +24,9 @@ export function StatusStrip({ sandbox, onOpenSandbox, dataReadAt }: StatusStripP
       {onOpenSandbox && <u>{t('sandbox.open')}</u>}
     </span>
   );
-  const offlineText = dataReadAt
-    ? t('connection.offlineSince', { time: dates.moment(dataReadAt, 'shortMoment') })
-    : t('connection.offline');
+  const time = dataReadAt && dates.moment(dataReadAt, 'shortMoment');
+  const offlineText = time ? t('connection.offlineSince', { time }) : t('connection.offline');
+  const oldDataText = offline ? offlineText : time && t('connection.updatingSince', { time });
 
   return (
     <aside aria-label={t('connection.status')}>
@@ -39,11 +39,11 @@ export function StatusStrip({ sandbox, onOpenSandbox, dataReadAt }: StatusStripP
           <div className="strip sandbox">{mark}</div>
         ))}
       <div role="status">
-        {(offline || checking) && (
+        {(checking || oldDataText) && (
           <div className="strip tone-waiting">
             <span className="strip-line">
-              <Icon icon={checking ? syncOutline : cloudOfflineOutline} />
-              {checking ? t('connection.checkingLong') : offlineText}
+              <Icon icon={offline && !checking ? cloudOfflineOutline : syncOutline} />
+              {checking ? t('connection.checkingLong') : oldDataText}
             </span>
           </div>
         )}

@@ -1,6 +1,7 @@
 import { measureElement, useVirtualizer } from '@tanstack/react-virtual';
 import { type ReactNode, type RefObject, use, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Notice } from '../feedback/notice';
 import { NotLoaded } from '../feedback/placeholders';
 import { Scroller } from '../layout/screen';
 
@@ -13,6 +14,7 @@ interface Source<Item> {
   problem: string | null;
   reload: () => void;
   hasMore: boolean;
+  isPartial?: boolean;
   loadMore: () => void;
 }
 
@@ -42,7 +44,7 @@ function useOffset(element: RefObject<HTMLElement | null>): number {
 
 function Rows<Item>({
   label,
-  list: { hasMore, loadMore, problem },
+  list: { hasMore, isPartial, loadMore, problem },
   items,
   keyOf,
   children,
@@ -75,6 +77,7 @@ function Rows<Item>({
 
   return (
     <>
+      {isPartial && <Notice tone="waiting">{t('connection.partial')}</Notice>}
       <ul
         ref={element}
         aria-label={label}

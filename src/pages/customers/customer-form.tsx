@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWatch } from 'react-hook-form';
 import type { Customer } from '../../../domain/schemas/records';
@@ -33,14 +33,18 @@ function CustomerForm({ customer }: { customer?: Customer }): ReactNode {
       notes: customer?.notes ?? '',
     },
     draftName: `customer ${customer?.id ?? 'new'}`,
-    async save(body) {
-      await (customer ? changeCustomer(customer.id, body) : addCustomer(body));
+    editing: customer,
+    async save(body, seen) {
+      await (customer ? changeCustomer(customer.id, { ...body, seen }) : addCustomer(body));
       showToast(t('customers.saved', { name: body.name }));
       back();
     },
   });
   const { form, field } = apiForm;
   const owner = useMobileOwner(useWatch({ control: form.control, name: 'mobile' }), customer?.id);
+  // Whoever leaves on being told that the customer is already in the books has given them up.
+  const onLeaving = useEffectEvent(() => !customer && owner && apiForm.forgetDraft());
+  useEffect(() => () => void onLeaving(), []);
 
   return (
     <FormScreen
@@ -80,7 +84,7 @@ function CustomerForm({ customer }: { customer?: Customer }): ReactNode {
 function EditCustomer({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const { back } = useNavigation(paths.customers);
-  const loaded = useCustomer(id);
+  const loaded = useCustomer(id, { fresh: true });
   if (loaded.data) return <CustomerForm customer={loaded.data} />;
   return <WaitingScreen title={t('customers.editTitle')} onBack={back} awaited={loaded} />;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/button';
 import { BalancePanel } from '../../components/customers/balance-panel';
 import { CustomerCard } from '../../components/customers/customer-card';
+import { Notice } from '../../components/feedback/notice';
 import { Screen } from '../../components/layout/screen';
 import { Section } from '../../components/layout/section';
 import { WaitingScreen } from '../../components/layout/waiting-screen';
@@ -83,6 +84,7 @@ export function CustomerPage({ id }: { id: string }): ReactNode {
         </Button>
       </div>
       {balance && <BalancePanel balance={balance} />}
+      {!balance && loaded.problem && <Notice tone="waiting">{t('connection.noBalance')}</Notice>}
       {mandates}
     </Screen>
   );

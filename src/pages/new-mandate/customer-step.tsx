@@ -4,6 +4,7 @@ import { flushSync } from 'react-dom';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Customer } from '../../../domain/schemas/records';
+import { matchesSearch } from '../../../domain/search/search';
 import { Button } from '../../components/controls/button';
 import { Icon } from '../../components/controls/icon';
 import { MobileField, NameField } from '../../components/controls/typed-fields';
@@ -18,7 +19,7 @@ import {
   type MandateForm,
 } from '../../store/new-mandate/mandate-form';
 import { useCustomerSuggestions, useMobileOwner } from '../../store/records/customers';
-import { digitsOf, matches } from '../../store/records/search';
+import { digitsOf } from '../../store/records/search';
 import { ContactButton } from '../customers/contact-button';
 import { useTextField } from './form-fields';
 
@@ -38,9 +39,7 @@ function Finder({
   const text = typed.trim();
   // Until the search catches up, a row that no longer matches must not be there to be tapped.
   const found =
-    isOutdated || term !== text
-      ? data.filter(({ name, mobile }) => matches(text, [name, mobile]))
-      : data;
+    isOutdated || term !== text ? data.filter((customer) => matchesSearch(text, customer)) : data;
 
   return (
     <>

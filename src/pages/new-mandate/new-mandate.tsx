@@ -55,7 +55,7 @@ function Start({ customer, ended }: { customer?: Customer; ended?: Mandate }): R
 function ForCustomer({ id, ended }: { id: string; ended?: Mandate }): ReactNode {
   const { t } = useTranslation();
   const { back } = useNavigation();
-  const customer = useCustomer(id);
+  const customer = useCustomer(id, { fresh: true });
   if (customer.isGone) {
     return (
       <Screen title={t('newMandate.title')} onBack={back}>
@@ -70,7 +70,7 @@ function ForCustomer({ id, ended }: { id: string; ended?: Mandate }): ReactNode 
 function SendAgain({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const { back } = useNavigation();
-  const ended = useMandate(id);
+  const ended = useMandate(id, { fresh: true });
   if (ended.data) return <ForCustomer id={ended.data.customerId} ended={ended.data} />;
   return <WaitingScreen title={t('attention.action.send_again')} onBack={back} awaited={ended} />;
 }

@@ -3,6 +3,10 @@ import { create } from 'zustand';
 interface Connection {
   hasNetwork: boolean;
   serverAnswers: boolean;
+  /** The open screen shows saved data, because the server failed to give it anew. */
+  readsFail: boolean;
+  /** The open screen shows old data while a slow read of it is under way. */
+  readsAreSlow: boolean;
   /** Writes that got no answer and are being repeated. */
   writesInDoubt: number;
 }
@@ -10,11 +14,17 @@ interface Connection {
 export const useConnection = create<Connection>(() => ({
   hasNetwork: true,
   serverAnswers: true,
+  readsFail: false,
+  readsAreSlow: false,
   writesInDoubt: 0,
 }));
 
-export function isOffline({ hasNetwork, serverAnswers }: Connection): boolean {
+export function isUnreachable({ hasNetwork, serverAnswers }: Connection): boolean {
   return !hasNetwork || !serverAnswers;
+}
+
+export function isOffline(connection: Connection): boolean {
+  return isUnreachable(connection) || connection.readsFail;
 }
 
 export function useOffline(): boolean {

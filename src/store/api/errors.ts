@@ -29,3 +29,9 @@ export class SignedOut extends Error {}
 export function isRefusal(error: unknown, code: ProblemCode): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }
+
+/** The request was not at fault, so the same one may work later. */
+export function isOutage(error: unknown): boolean {
+  if (error instanceof ApiError) return error.status >= 500 || error.status === 429;
+  return error instanceof NoAnswer;
+}

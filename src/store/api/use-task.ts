@@ -1,6 +1,8 @@
-import { useRef, useState } from 'react';
+import { t } from 'i18next';
+import { useEffect, useRef, useState } from 'react';
 import { refreshShown } from '../cache/query-client';
 import { reportCrash } from '../crash-reports/crash-reports';
+import { useConnection, isOffline } from './connection';
 import { ApiError, NoAnswer, SignedOut, Unconfirmed } from './errors';
 import { problemText } from './problem-text';
 
@@ -14,6 +16,21 @@ export interface Task {
 }
 
 const EXPECTED_ERRORS = [ApiError, NoAnswer, Unconfirmed];
+
+/** Long enough to read that the connection is back. */
+const RECONNECTED_NOTE_MS = 8000;
+
+/** "No answer" is true only until the server answers again, and the screen shows what came of it. */
+function useFailureText(failure: unknown, clear: (none: null) => void): string | null {
+  const isAnswered = useConnection((now) => failure instanceof Unconfirmed && !isOffline(now));
+  useEffect(() => {
+    if (!isAnswered) return;
+    const timer = setTimeout(clear, RECONNECTED_NOTE_MS, null);
+    return () => clearTimeout(timer);
+  }, [isAnswered, clear]);
+  if (isAnswered) return t('connection.back');
+  return failure ? problemText(failure) : null;
+}
 
 /** Work that a tap starts. `onError` answers true where it has shown the error itself. */
 export function useTask(onError?: (error: unknown) => boolean): Task {
@@ -40,5 +57,5 @@ export function useTask(onError?: (error: unknown) => boolean): Task {
     setRunning(null);
   }
 
-  return { run, busy: running !== null, running, problem: failure ? problemText(failure) : null };
+  return { run, busy: running !== null, running, problem: useFailureText(failure, setFailure) };
 }

@@ -2,7 +2,7 @@ import { Preferences } from '@capacitor/preferences';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { DAY_MS } from '../../../domain/calendar';
-import { isOffline, useConnection } from '../api/connection';
+import { isUnreachable, useConnection } from '../api/connection';
 import { watchNetwork } from '../device/network';
 import { useToken } from '../session/token';
 import { forgetRecords, isRead, queryClient, refreshShown } from './query-client';
@@ -51,7 +51,7 @@ export function refreshOnReconnect(): void {
   watchNetwork((hasNetwork) => useConnection.setState({ hasNetwork }));
   useConnection.subscribe((now, before) => {
     const networkReturned = now.hasNetwork && !before.hasNetwork;
-    if (networkReturned || (isOffline(before) && !isOffline(now) && !isRefreshTooSoon())) {
+    if (networkReturned || (isUnreachable(before) && !isUnreachable(now) && !isRefreshTooSoon())) {
       void refreshShown();
     }
   });

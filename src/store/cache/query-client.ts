@@ -1,14 +1,9 @@
-import {
-  type InfiniteData,
-  notifyManager,
-  QueryClient,
-  type QueryKey,
-} from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { type InfiniteData, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { DAY_MS } from '../../../domain/calendar';
 import type { Page } from '../../../domain/schemas/records';
-import { useOffline } from '../api/connection';
+import { isOutage } from '../api/errors';
 import type { Query } from '../api/request';
+import { keepCopiesAlike } from './copies';
 
 export type Pages<Item> = InfiniteData<Page<Item>, string | null>;
 
@@ -24,6 +19,18 @@ export const queryClient = new QueryClient({
   // A request that fails is how the app learns that it is offline, so none is paused or retried.
   defaultOptions: { queries: { networkMode: 'always', retry: false, gcTime: DAY_MS } },
 });
+keepCopiesAlike(queryClient.getQueryCache());
+
+/** Debits run, payers answer and other phones write, and none of them tells an open screen. */
+const POLL_MS = 20_000;
+const POLL_AFTER_FAILURE_MS = 4000;
+
+export function usualPollMs(error: unknown): number {
+  return isOutage(error) ? POLL_AFTER_FAILURE_MS : POLL_MS;
+}
+
+/** As a `staleTime`: what was read before this moment is read again. */
+export const staleBefore = (moment: number): number => Math.max(0, Date.now() - moment);
 
 /** Reads again what the open screen shows. Other screens read again when they are entered. */
 export function refreshShown(): Promise<void> {
@@ -49,22 +56,4 @@ export function cachedRows<Item>(path: RegExp): Item[] {
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
     .flatMap(({ state }) => (state.data as Pages<Item> | undefined)?.pages ?? [])
     .flatMap((page) => page.items);
-}
-
-function oldestShownRead(): number | null {
-  const times = queryClient
-    .getQueryCache()
-    .findAll({ type: 'active' })
-    .map(({ state }) => state.dataUpdatedAt)
-    .filter((time) => time > 0);
-  return times.length > 0 ? Math.min(...times) : null;
-}
-
-const watchCache = (onChange: () => void): (() => void) =>
-  queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange));
-
-/** While offline: when the open screen's oldest data was read, by the phone's clock. */
-export function useShownDataReadAt(): number | null {
-  const offline = useOffline();
-  return useSyncExternalStore(watchCache, () => (offline ? oldestShownRead() : null));
 }

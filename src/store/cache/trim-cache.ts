@@ -4,8 +4,8 @@ import type { Pages } from './query-client';
 
 type SavedQuery = PersistedClient['clientState']['queries'][number];
 
-/** Beyond what the tabs show. With one page a list, this keeps the cache near a megabyte at most. */
-export const MAX_OTHER_QUERIES = 30;
+/** Beyond what the tabs show. It holds what Home links to, and keeps the cache to a few megabytes. */
+export const MAX_OTHER_QUERIES = 70;
 
 const TAB_PATHS = /^\/(config|business|dashboard|attention|customers|mandates)$/;
 

@@ -5,7 +5,8 @@ import type { Page } from '../../../domain/schemas/records';
 import { problemText } from '../api/problem-text';
 import { type Query, request } from '../api/request';
 import { usePageShown } from '../navigation/page-shown';
-import { listKey, type Pages, queryClient } from './query-client';
+import { listKey, type Pages, queryClient, staleBefore, usualPollMs } from './query-client';
+import { useLastError } from './use-last-error';
 import type { Loaded } from './use-record';
 
 /** A small first page shows sooner. Whoever scrolls past it gets the largest that the API gives. */
@@ -19,6 +20,8 @@ export interface List<Item> extends Loaded<Item[]> {
   loadMore: () => void;
   /** The rows are those of the previous search or filter, kept while the new ones load. */
   isOutdated: boolean;
+  /** The list could not be read, and these are only such rows as the phone has. */
+  isPartial: boolean;
 }
 
 interface ListOptions<Item> {
@@ -44,13 +47,20 @@ function pagesOf<Item>(path: string, query: Query, firstPage?: Page<Item>) {
   };
 }
 
-export function prefetchList(path: string, query: Query = {}): Promise<void> {
-  return queryClient.prefetchInfiniteQuery(pagesOf(path, query));
+export function prefetchList(
+  path: string,
+  query: Query = {},
+  freshSince = Date.now(),
+): Promise<void> {
+  return queryClient.prefetchInfiniteQuery({
+    ...pagesOf(path, query),
+    staleTime: staleBefore(freshSince),
+  });
 }
 
 export function useList<Item>(path: string, options: ListOptions<Item> = {}): List<Item> {
   const { query = {}, enabled = true, fromCache, firstPage } = options;
-  const { data, error, refetch, hasNextPage, fetchNextPage, isPlaceholderData } = useInfiniteQuery<
+  const result = useInfiniteQuery<
     Page<Item>,
     Error,
     Pages<Item>,
@@ -60,14 +70,20 @@ export function useList<Item>(path: string, options: ListOptions<Item> = {}): Li
     ...pagesOf(path, query, firstPage),
     enabled,
     staleTime: ({ state }) => ((state.data?.pages.length ?? 1) - 1) * FRESH_MS_PER_LATER_PAGE,
+    refetchInterval: ({ state }) => usualPollMs(state.error) * (state.data?.pages.length ?? 1),
     placeholderData: firstPage ? undefined : keepPreviousData,
     subscribed: usePageShown(),
   });
+  const { data, refetch, hasNextPage, fetchNextPage, isPlaceholderData } = result;
+  const error = useLastError(result);
 
   const rows = useMemo(() => {
-    const read = enabled ? data?.pages.flatMap((page) => page.items) : undefined;
+    const read =
+      enabled && !(error && isPlaceholderData)
+        ? data?.pages.flatMap((page) => page.items)
+        : undefined;
     return firstPage ? [...firstPage.items, ...(read ?? [])] : read;
-  }, [data, enabled, firstPage]);
+  }, [data, enabled, error, firstPage, isPlaceholderData]);
   const standIns = error && !rows ? fromCache?.() : undefined;
 
   return {
@@ -77,5 +93,6 @@ export function useList<Item>(path: string, options: ListOptions<Item> = {}): Li
     hasMore: firstPage && !data ? firstPage.nextCursor !== null : hasNextPage,
     loadMore: useCallback(() => void fetchNextPage({ cancelRefetch: false }), [fetchNextPage]),
     isOutdated: isPlaceholderData,
+    isPartial: Boolean(standIns?.length),
   };
 }

@@ -1,9 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { isRefusal } from '../api/errors';
 import { problemText } from '../api/problem-text';
 import { request } from '../api/request';
 import { usePageShown } from '../navigation/page-shown';
-import { recordKey } from './query-client';
+import { copyReadAt } from './copies';
+import { queryClient, recordKey, staleBefore, usualPollMs } from './query-client';
+import { useLastError } from './use-last-error';
 
 export interface Loaded<Item> {
   data: Item | undefined;
@@ -17,28 +20,51 @@ export interface LoadedRecord<Item> extends Loaded<Item> {
   isGone: boolean;
 }
 
-interface RecordOptions<Item> {
+export interface Freshness {
+  /** For a form: there is no data until it has been read since the page opened. */
+  fresh?: boolean;
+}
+
+interface RecordOptions<Item> extends Freshness {
   read?: () => Promise<Item>;
   /** The same record as a row of a cached list: it shows at once, and offline. */
   fromCache?: () => Item | undefined;
+  /** Where it is to be read more often than usual, or less. */
   pollMs?: (record: Item | undefined) => number | false;
+}
+
+export function prefetchRecord(path: string, freshSince: number): Promise<void> {
+  return queryClient.prefetchQuery({
+    queryKey: recordKey(path),
+    queryFn: () => request(path),
+    staleTime: staleBefore(freshSince),
+  });
 }
 
 export function useRecord<Item>(
   path: string,
   options: RecordOptions<Item> = {},
 ): LoadedRecord<Item> {
-  const { read = () => request<Item>(path), fromCache, pollMs } = options;
-  const { data, error, refetch } = useQuery<Item>({
-    queryKey: recordKey(path),
+  const { read = () => request<Item>(path), fromCache, pollMs, fresh } = options;
+  const queryKey = recordKey(path);
+  const countReads = (): number => queryClient.getQueryState(queryKey)?.dataUpdateCount ?? 0;
+  const [readsAtOpening] = useState(countReads);
+  const result = useQuery<Item>({
+    queryKey,
     queryFn: read,
     initialData: fromCache,
-    initialDataUpdatedAt: 0,
-    refetchInterval: ({ state }) => pollMs?.(state.data) ?? false,
+    initialDataUpdatedAt: () =>
+      copyReadAt(queryClient.getQueryCache(), path.slice(path.lastIndexOf('/') + 1)),
+    refetchOnMount: 'always',
+    refetchInterval: ({ state }) => pollMs?.(state.data) || usualPollMs(state.error),
     subscribed: usePageShown(),
+    // An answer that changes nothing must still open the form.
+    notifyOnChangeProps: fresh ? 'all' : undefined,
   });
+  const { data, refetch } = result;
+  const error = useLastError(result);
   return {
-    data,
+    data: fresh && countReads() === readsAtOpening ? undefined : data,
     problem: error && problemText(error),
     reload: () => void refetch(),
     isGone: isRefusal(error, 'not_found'),

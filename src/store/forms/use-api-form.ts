@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from 'i18next';
 import { type BaseSyntheticEvent, useEffect, useState } from 'react';
 import {
   type DefaultValues,
@@ -11,19 +12,20 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { ZodMiniType } from 'zod/mini';
-import { ApiError } from '../api/errors';
+import type { Seen } from '../../../domain/edits';
+import { ApiError, isRefusal } from '../api/errors';
 import { useTask } from '../api/use-task';
-import { onSignOut } from '../session/token';
-
-/** In memory only, because a form can hold a PAN or an account number. */
-const drafts = new Map<string, string>();
-onSignOut(() => drafts.clear());
+import { refreshShown } from '../cache/query-client';
+import { pickFields, useKeptTyping } from './use-kept-typing';
 
 interface ApiFormOptions<Typed, Body> {
   /** The request's own schema, which the server checks too. */
   schema: ZodMiniType<Body, Typed>;
   initial: DefaultValues<Typed>;
-  save: (body: Body) => Promise<unknown>;
+  /** The record that the form changes, where it has the body's names for its fields. */
+  editing?: object;
+  /** A PUT passes `seen` on, so that it overwrites no change made since the form was filled. */
+  save: (body: Body, seen: Seen) => Promise<unknown>;
   /** What was typed is kept under this name when the form is left unsaved. */
   draftName?: string;
 }
@@ -38,29 +40,42 @@ export interface ApiForm<Typed extends FieldValues, Body> {
   problem: string | null;
   /** Set while the form shows what was typed on an earlier visit. */
   discardDraft: (() => void) | undefined;
+  /** For typing that has been given up, and must not come back on the next visit. */
+  forgetDraft: () => void;
 }
 
 export function useApiForm<Typed extends FieldValues, Body>({
   schema,
   initial,
+  editing = {},
   save,
-  draftName = '',
+  draftName,
 }: ApiFormOptions<Typed, Body>): ApiForm<Typed, Body> {
-  const [restored, setRestored] = useState(() => drafts.has(draftName));
+  const kept = useKeptTyping(draftName, { initial, editing });
   const form = useForm<Typed, unknown, Body>({
     resolver: zodResolver(schema),
-    defaultValues:
-      (JSON.parse(drafts.get(draftName) ?? 'null') as typeof initial | null) ?? initial,
+    defaultValues: kept.startValues as typeof initial,
   });
   const { errors } = form.formState;
+  const { follow } = kept;
+  useEffect(() => follow(form as UseFormReturn), [follow, form]);
 
-  useEffect(() => {
-    if (!draftName) return;
-    return form.subscribe({
-      formState: { values: true },
-      callback: ({ values, name }) => void (name && drafts.set(draftName, JSON.stringify(values))),
-    });
-  }, [form, draftName]);
+  /** The field that was also changed elsewhere. Its newer value is shown before it is replaced. */
+  const [disputed, setDisputed] = useState<string>();
+
+  async function send(body: Body): Promise<void> {
+    if (disputed) kept.see(pickFields(editing, [disputed]));
+    setDisputed(undefined);
+    try {
+      await save(body, pickFields(kept.seen(), Object.keys(body as object)));
+    } catch (error) {
+      if (!isRefusal(error, 'changed_elsewhere')) throw error;
+      await refreshShown();
+      setDisputed(error.field);
+      throw error;
+    }
+    kept.forget();
+  }
 
   const task = useTask((error) => {
     if (!(error instanceof ApiError && error.field)) return false;
@@ -71,8 +86,7 @@ export function useApiForm<Typed extends FieldValues, Body>({
 
   function discardDraft(): void {
     form.reset(initial);
-    drafts.delete(draftName);
-    setRestored(false);
+    kept.startOver();
   }
 
   return {
@@ -81,14 +95,12 @@ export function useApiForm<Typed extends FieldValues, Body>({
       ...form.register(name),
       problem: (get(errors, name) as FieldError | undefined)?.message,
     }),
-    submit: form.handleSubmit((body) =>
-      task.run(async () => {
-        await save(body);
-        drafts.delete(draftName);
-      }),
-    ),
+    submit: (event) => form.handleSubmit((body) => task.run(() => send(body)))(event),
     busy: task.busy,
-    problem: task.problem,
-    discardDraft: restored ? discardDraft : undefined,
+    problem: disputed
+      ? t('common.changedElsewhere', { value: get(initial, disputed) })
+      : task.problem,
+    discardDraft: kept.isRestored ? discardDraft : undefined,
+    forgetDraft: kept.forget,
   };
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
+import type { BusinessEdit } from '../../../domain/schemas/edits';
 import type { Business, Feedback } from '../../../domain/schemas/records';
 import type {
-  BusinessChange,
   BusinessRequest,
   EnachRequest,
   FeedbackRequest,
@@ -11,6 +11,7 @@ import { request } from '../api/request';
 import { write } from '../api/write';
 import { keepRecord } from '../cache/query-client';
 import { type Loaded, useRecord } from '../cache/use-record';
+import { keepOwner } from '../session/owner';
 import { onSignOut } from '../session/token';
 
 const PATH = '/business';
@@ -18,7 +19,10 @@ const REVIEW_POLL_MS = 8000;
 
 async function readBusiness(): Promise<Business | null> {
   try {
-    return await request<Business>(PATH);
+    const business = await request<Business>(PATH);
+    // A sign-in that release 1 stored does not say whose it is.
+    void keepOwner(business.ownerMobile);
+    return business;
   } catch (error) {
     if (isRefusal(error, 'not_found')) return null;
     throw error;
@@ -55,7 +59,7 @@ export async function createBusiness(body: BusinessRequest): Promise<Business> {
   return keepRecord(PATH, await write<Business>(PATH, { body }));
 }
 
-export async function changeBusiness(body: BusinessChange): Promise<Business> {
+export async function changeBusiness(body: BusinessEdit): Promise<Business> {
   typedAccount = body.bankAccount ?? typedAccount;
   return keepRecord(PATH, await write<Business>(PATH, { method: 'PUT', body }));
 }

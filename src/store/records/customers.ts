@@ -1,12 +1,14 @@
 import { normaliseMobile } from '../../../domain/normalise';
+import type { CustomerEdit } from '../../../domain/schemas/edits';
 import type { Balance, Customer } from '../../../domain/schemas/records';
 import type { CustomerRequest } from '../../../domain/schemas/requests';
+import { matchesSearch } from '../../../domain/search/search';
 import { isRefusal } from '../api/errors';
 import { write } from '../api/write';
 import { cachedRows, keepRecord, queryClient, recordKey } from '../cache/query-client';
 import { type List, useList } from '../cache/use-list';
-import { type LoadedRecord, useRecord } from '../cache/use-record';
-import { firstOfEach, matches } from './search';
+import { type Freshness, type LoadedRecord, useRecord } from '../cache/use-record';
+import { firstOfEach } from './search';
 
 /** A row of a list has no balance. */
 export type KnownCustomer = Customer & { balance?: Balance };
@@ -19,7 +21,7 @@ const cachedCustomers = (): Customer[] => firstOfEach(cachedRows<Customer>(/^\/c
 export function useCustomers(q: string): List<Customer> {
   return useList('/customers', {
     query: { q },
-    fromCache: () => cachedCustomers().filter(({ name, mobile }) => matches(q, [name, mobile])),
+    fromCache: () => cachedCustomers().filter((customer) => matchesSearch(q, customer)),
   });
 }
 
@@ -28,8 +30,9 @@ export function useCustomerSuggestions(q: string): List<Customer> {
   return useList('/customers', { query: { ...RECENT_CUSTOMERS, q } });
 }
 
-export function useCustomer(id: string): LoadedRecord<KnownCustomer> {
+export function useCustomer(id: string, { fresh }: Freshness = {}): LoadedRecord<KnownCustomer> {
   return useRecord<KnownCustomer>(`/customers/${id}`, {
+    fresh,
     fromCache: () => cachedCustomers().find((customer) => customer.id === id),
   });
 }
@@ -52,7 +55,7 @@ export function addCustomer(
   return write('/customers', { body, keep });
 }
 
-export async function changeCustomer(id: string, body: CustomerRequest): Promise<void> {
+export async function changeCustomer(id: string, body: CustomerEdit): Promise<void> {
   const path = `/customers/${id}`;
   const changed = await write<Customer>(path, { method: 'PUT', body });
   keepRecord(path, { ...queryClient.getQueryData<KnownCustomer>(recordKey(path)), ...changed });

@@ -1,9 +1,11 @@
 import { type Day, monthOf } from '../../../domain/calendar';
 import type { AttentionRow, Dashboard, Debit } from '../../../domain/schemas/records';
+import type { Query } from '../api/request';
 import { write } from '../api/write';
 import { cachedRows, keepRecord, queryClient, recordKey } from '../cache/query-client';
 import { type List, useList } from '../cache/use-list';
 import { type Loaded, useRecord } from '../cache/use-record';
+import { firstOfEach } from './search';
 
 export type DebitAction = 'retry' | 'skip' | 'paid-outside';
 
@@ -25,11 +27,20 @@ export function useDebit(id: string): Loaded<Debit> {
 }
 
 export function useSchedule(mandateId: string): List<Debit> {
-  return useList(`/mandates/${mandateId}/debits`);
+  return useList(`/mandates/${mandateId}/debits`, {
+    fromCache: () =>
+      firstOfEach(cachedDebits())
+        .filter((debit) => debit.mandateId === mandateId)
+        .sort((first, second) => first.sequenceNo - second.sequenceNo),
+  });
+}
+
+export function failedInMonthOf(day: Day): Query {
+  return { status: 'failed', ...monthOf(day) };
 }
 
 export function useFailedDebits(dayInMonth: Day): List<Debit> {
-  return useList('/debits', { query: { status: 'failed', ...monthOf(dayInMonth) } });
+  return useList('/debits', { query: failedInMonthOf(dayInMonth) });
 }
 
 export async function actOnDebit(id: string, action: DebitAction): Promise<Debit> {

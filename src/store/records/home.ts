@@ -1,5 +1,4 @@
 import { useCallback, useMemo, useState } from 'react';
-import { MINUTE_MS } from '../../../domain/calendar';
 import type { AttentionRow, Dashboard, Debit, Mandate } from '../../../domain/schemas/records';
 import { write } from '../api/write';
 import { type List, prefetchList, useList } from '../cache/use-list';
@@ -7,7 +6,7 @@ import { type Loaded, useRecord } from '../cache/use-record';
 import { RECENT_CUSTOMERS } from './customers';
 
 export function useDashboard(): Loaded<Dashboard> {
-  return useRecord('/dashboard', { pollMs: () => MINUTE_MS });
+  return useRecord('/dashboard');
 }
 
 /** The dashboard brings the first page. The rest is read once the merchant scrolls to it. */

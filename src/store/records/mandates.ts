@@ -7,12 +7,13 @@ import type {
   TimelineEntry,
   UpiRequest,
 } from '../../../domain/schemas/records';
+import { matchesSearch } from '../../../domain/search/search';
 import type { MandateStatus, Purpose } from '../../../domain/vocabulary';
 import { write } from '../api/write';
 import { cachedRows, keepRecord } from '../cache/query-client';
 import { type List, useList } from '../cache/use-list';
-import { type Loaded, useRecord } from '../cache/use-record';
-import { firstOfEach, matches } from './search';
+import { type Freshness, type Loaded, useRecord } from '../cache/use-record';
+import { firstOfEach } from './search';
 
 export type MandateAction = 'send' | 'resend' | 'pause' | 'resume' | 'cancel';
 
@@ -37,7 +38,12 @@ function passes(mandate: Mandate, { q = '', ...exact }: MandateFilters): boolean
   return (
     Object.entries(exact).every(
       ([key, value]) => !value || mandate[key as keyof Mandate] === value,
-    ) && matches(q, [mandate.customerName, mandate.customerMobile, mandate.label])
+    ) &&
+    matchesSearch(q, {
+      name: mandate.customerName,
+      mobile: mandate.customerMobile,
+      label: mandate.label,
+    })
   );
 }
 
@@ -48,12 +54,12 @@ export function useMandates(filters: MandateFilters): List<Mandate> {
   });
 }
 
-export function useMandate(id: string): Loaded<Mandate> {
+export function useMandate(id: string, { fresh }: Freshness = {}): Loaded<Mandate> {
   return useRecord<Mandate>(`/mandates/${id}`, {
+    fresh,
     fromCache: () => cachedMandates().find((mandate) => mandate.id === id),
     pollMs: (mandate) =>
-      mandate?.status === 'pending_authorisation' &&
-      (mandate.awaitingBank ? MINUTE_MS : APPROVAL_POLL_MS),
+      mandate?.status === 'pending_authorisation' && !mandate.awaitingBank && APPROVAL_POLL_MS,
   });
 }
 

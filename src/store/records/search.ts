@@ -6,12 +6,6 @@ export function digitsOf(typed: string): string | null {
   return /^\d+$/.test(digits) ? digits : null;
 }
 
-/** Search over cached rows, for when the server cannot be asked. */
-export function matches(term: string, texts: (string | null)[]): boolean {
-  const wanted = (digitsOf(term) ?? term).toLowerCase();
-  return texts.some((text) => text?.toLowerCase().includes(wanted));
-}
-
 export function firstOfEach<Row extends { id: string }>(rows: Row[]): Row[] {
   const byId = new Map<string, Row>();
   for (const row of rows) if (!byId.has(row.id)) byId.set(row.id, row);
