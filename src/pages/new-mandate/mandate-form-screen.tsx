@@ -8,7 +8,7 @@ import { Notice } from '../../components/feedback/notice';
 import { Screen } from '../../components/layout/screen';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
-import type { MandateForm } from '../../store/new-mandate/mandate-form';
+import type { KeptForm, MandateForm } from '../../store/new-mandate/mandate-form';
 import { useMandateForm } from '../../store/new-mandate/use-mandate-form';
 import { ask, showToast } from '../overlays';
 import { CustomerStep } from './customer-step';
@@ -21,7 +21,7 @@ interface Props {
   path: string;
   config: Config;
   blank: MandateForm;
-  unsent: MandateForm | undefined;
+  unsent: KeptForm | undefined;
   ended: Mandate | undefined;
 }
 

@@ -17,6 +17,8 @@ export interface MandateForm {
   name: string;
   mobile: string;
   email: string;
+  /** The customer's email when they were picked, so that a newer one is not overwritten. */
+  seenEmail: string;
   purpose: Purpose;
   label: string;
   amountPaise: string;
@@ -37,12 +39,13 @@ export type FormTerms = Omit<MandateRequest, 'customerId'>;
 export type Calendar = Pick<Config, 'today' | 'noticeLeadHours'>;
 export type CustomerFields = Pick<
   MandateForm,
-  'customerId' | 'isNewCustomer' | 'name' | 'mobile' | 'email'
+  'customerId' | 'isNewCustomer' | 'name' | 'mobile' | 'email' | 'seenEmail'
 >;
 
 export interface CheckedForm {
   /** With no id, the customer is new. */
   customer: { id: string | null; name: string; mobile: string; email: string | null };
+  seenEmail: string | null;
   terms: FormTerms;
 }
 
@@ -53,6 +56,7 @@ export function customerFields(customer?: Customer): CustomerFields {
     name: customer?.name ?? '',
     mobile: customer?.mobile ?? '',
     email: customer?.email ?? '',
+    seenEmail: customer?.email ?? '',
   };
 }
 
@@ -81,6 +85,23 @@ export function sendAgainForm(ended: Mandate, customer: Customer): MandateForm {
     rail,
     replacesMandateId: ended.id,
   };
+}
+
+/** A form that was left unsent, with what it started from. */
+export interface KeptForm {
+  form: Partial<MandateForm>;
+  blank: Partial<MandateForm>;
+}
+
+/** What was typed stays. What came from a customer or an ended mandate is as that is now. */
+export function resumeForm({ form, blank: earlier }: KeptForm, blank: MandateForm): MandateForm {
+  const fromRecords = Object.keys(blank.replacesMandateId ? blank : customerFields());
+  const typed = Object.entries(form).filter(
+    ([name, value]) => !fromRecords.includes(name) || value !== earlier[name as keyof MandateForm],
+  );
+  const resumed = { ...blank, ...Object.fromEntries(typed) };
+  const isEmailTyped = resumed.email !== blank.email;
+  return isEmailTyped ? { ...resumed, seenEmail: form.seenEmail ?? resumed.email } : resumed;
 }
 
 export function isAboveUpiLimit({ amountPaise }: Pick<MandateForm, 'amountPaise'>): boolean {
@@ -154,7 +175,14 @@ export function checkForm(
   const email = railOf(form) === 'enach' ? form.email : null;
   const { data, error } = typedCustomer.safeParse({ ...form, email });
   return {
-    checked: data && terms ? { customer: { ...data, id: form.customerId || null }, terms } : null,
+    checked:
+      data && terms
+        ? {
+            customer: { ...data, id: form.customerId || null },
+            seenEmail: form.seenEmail || null,
+            terms,
+          }
+        : null,
     problems: { ...problemsOf(error), ...problems },
   };
 }

@@ -6,13 +6,15 @@ import { request } from '../api/request';
 import { write } from '../api/write';
 import { addCustomer, changeCustomer } from '../records/customers';
 import { actOnMandate, keepMandate } from '../records/mandates';
+import type { Saved } from '../saved';
 import type { CheckedForm } from './mandate-form';
-import { unsentDraft } from './unsent';
+import type { UnsentDraft } from './unsent';
 
 interface SendSteps {
-  /** Puts a customer who has just been added into the saved form. */
+  /** Puts a customer who has just been added or read into the saved form. */
   keepCustomer: (customer: Customer) => Promise<void>;
   confirmDuplicate: (existing: Mandate) => Promise<boolean>;
+  draft: Saved<UnsentDraft>;
 }
 
 export interface Sent {
@@ -21,16 +23,22 @@ export interface Sent {
   earlier: boolean;
 }
 
-async function saveCustomer({ customer }: CheckedForm, steps: SendSteps): Promise<string> {
+async function saveCustomer(
+  { customer, seenEmail }: CheckedForm,
+  steps: SendSteps,
+): Promise<string> {
   const { id, ...details } = customer;
   if (id === null) {
     return (await addCustomer({ ...details, upiId: null, notes: null }, steps.keepCustomer)).id;
   }
-  if (details.email) {
-    const { name, mobile, upiId, notes, email } = await request<Customer>(`/customers/${id}`);
-    if (email !== details.email) {
-      await changeCustomer(id, { name, mobile, upiId, notes, email: details.email });
-    }
+  if (details.email && details.email !== seenEmail) {
+    const current = await request<Customer>(`/customers/${id}`);
+    const { name, mobile, upiId, notes } = current;
+    const untouched = { name, mobile, upiId, notes };
+    // If the email was changed elsewhere the merchant is told once, and the next Send replaces it.
+    await steps.keepCustomer(current);
+    const seen = { ...untouched, email: seenEmail };
+    await changeCustomer(id, { ...untouched, email: details.email, seen });
   }
   return id;
 }
@@ -50,7 +58,7 @@ async function findDuplicate(body: MandateRequest): Promise<Mandate | undefined>
 export async function sendNewMandate(form: CheckedForm, steps: SendSteps): Promise<Sent | null> {
   const body: MandateRequest = { ...form.terms, customerId: await saveCustomer(form, steps) };
 
-  const unfinished = await unsentDraft.read();
+  const unfinished = await steps.draft.read();
   const earlier = unfinished && (await request<Mandate>(`/mandates/${unfinished.id}`));
   if (earlier && isLive(earlier.status) && earlier.customerId === body.customerId) {
     return { mandate: keepMandate(earlier), earlier: true };
@@ -63,7 +71,7 @@ export async function sendNewMandate(form: CheckedForm, steps: SendSteps): Promi
     if (draft?.customerId === body.customerId) await actOnMandate(draft.id, 'cancel');
     draft = await write<Mandate>('/mandates', {
       body,
-      keep: ({ id }) => unsentDraft.write({ id, request: body }),
+      keep: ({ id }) => steps.draft.write({ id, request: body }),
     });
   }
   return { mandate: await actOnMandate(draft.id, 'send'), earlier: false };

@@ -4,9 +4,16 @@ import type { Customer, Mandate } from '../../../domain/schemas/records';
 import { ApiError } from '../api/errors';
 import { useTask } from '../api/use-task';
 import { confirmTap } from '../device/haptics';
-import { type Calendar, type CheckedForm, checkForm, type MandateForm } from './mandate-form';
+import {
+  type Calendar,
+  type CheckedForm,
+  checkForm,
+  type KeptForm,
+  type MandateForm,
+  resumeForm,
+} from './mandate-form';
 import { sendNewMandate, type Sent } from './send-new-mandate';
-import { forgetUnsent, lastPresets, unsentForm } from './unsent';
+import { forgetUnsent, lastPresets, unsentAt } from './unsent';
 
 export type MandateFormMethods = UseFormReturn<MandateForm, Calendar, CheckedForm>;
 
@@ -14,7 +21,7 @@ interface Options {
   path: string;
   calendar: Calendar;
   blank: MandateForm;
-  unsent: MandateForm | undefined;
+  unsent: KeptForm | undefined;
   confirmDuplicate: (existing: Mandate) => Promise<boolean>;
   onSent: (sent: Sent) => void;
 }
@@ -28,13 +35,13 @@ interface MandateFormState {
 }
 
 /** The fields under which a refusal of the server's can be shown. */
-const SHOWN_FIELDS = ['amountPaise', 'startDate', 'label'] as const;
+const SHOWN_FIELDS = ['amountPaise', 'startDate', 'label', 'email'] as const;
 
 export function useMandateForm(options: Options): MandateFormState {
   const { path, calendar, blank, unsent, confirmDuplicate, onSent } = options;
   const [restored, setRestored] = useState(unsent !== undefined);
   const form = useForm<MandateForm, Calendar, CheckedForm>({
-    defaultValues: unsent ?? blank,
+    defaultValues: unsent ? resumeForm(unsent, blank) : blank,
     context: calendar,
     resolver(values, context) {
       const { checked, problems } = checkForm(values, context!);
@@ -47,7 +54,9 @@ export function useMandateForm(options: Options): MandateFormState {
     },
   });
 
-  const keepTyped = (): Promise<void> => unsentForm.write({ path, form: form.getValues() });
+  const [startedFrom, setStartedFrom] = useState(blank);
+  const keepTyped = (): Promise<void> =>
+    unsentAt(path).form.write({ form: form.getValues(), blank: startedFrom });
 
   useEffect(
     () =>
@@ -56,10 +65,11 @@ export function useMandateForm(options: Options): MandateFormState {
         callback({ values, name }) {
           if (!name) return;
           const isWorthKeeping = values.amountPaise !== '' || values.isNewCustomer;
-          void (isWorthKeeping ? unsentForm.write({ path, form: values }) : unsentForm.remove());
+          const kept = unsentAt(path).form;
+          void (isWorthKeeping ? kept.write({ form: values, blank: startedFrom }) : kept.remove());
         },
       }),
-    [form, path],
+    [form, path, startedFrom],
   );
 
   const task = useTask((error) => {
@@ -68,9 +78,12 @@ export function useMandateForm(options: Options): MandateFormState {
     return field !== undefined;
   });
 
-  function keepCustomer({ id, name, mobile }: Customer): Promise<void> {
+  function keepCustomer({ id, name, mobile, email }: Customer): Promise<void> {
+    if (form.getValues('email') === form.getValues('seenEmail'))
+      form.setValue('email', email ?? '');
     form.setValue('name', name);
     form.setValue('mobile', mobile);
+    form.setValue('seenEmail', email ?? '');
     form.setValue('customerId', id);
     form.setValue('isNewCustomer', false);
     return keepTyped();
@@ -79,18 +92,23 @@ export function useMandateForm(options: Options): MandateFormState {
   async function send(checked: CheckedForm): Promise<void> {
     confirmTap();
     await keepTyped();
-    const sent = await sendNewMandate(checked, { keepCustomer, confirmDuplicate });
+    const sent = await sendNewMandate(checked, {
+      keepCustomer,
+      confirmDuplicate,
+      draft: unsentAt(path).draft,
+    });
     if (!sent) return;
     const { purpose, frequency, totalDebits, replacesMandateId } = form.getValues();
     if (!replacesMandateId) await lastPresets.write({ purpose, frequency, totalDebits });
-    await forgetUnsent();
+    await forgetUnsent(path);
     onSent(sent);
   }
 
   function discardDraft(): void {
     form.reset(blank);
+    setStartedFrom(blank);
     setRestored(false);
-    void forgetUnsent();
+    void forgetUnsent(path);
   }
 
   return {
