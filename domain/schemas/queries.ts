@@ -17,7 +17,7 @@ export type PageQuery = z.output<typeof pageQuery>;
 const search = field.orBlank(field.line(field.MAX_NAME_LENGTH));
 
 export const customerQuery = z.extend(pageQuery, {
-  /** Part of a name or mobile. */
+  /** Words of the name, the mobile and one mandate's label, in any order. */
   q: search,
   /** By name, or with `recent` the customers last added or given a mandate first. */
   sort: field.orBlank(field.oneOf(['name', 'recent'])),
@@ -28,7 +28,7 @@ export const mandateQuery = z.extend(pageQuery, {
   status: field.orBlank(field.oneOf(MANDATE_STATUSES)),
   purpose: field.orBlank(field.oneOf(PURPOSES)),
   customerId: field.orBlank(field.id),
-  /** Part of the label, or of the customer's name or mobile. */
+  /** Words of the label and the customer's name and mobile, in any order. */
   q: search,
 });
 export type MandateQuery = z.output<typeof mandateQuery>;

@@ -57,6 +57,8 @@ export interface CustomerRow {
   id: string;
   businessId: string;
   name: string;
+  /** That of the name, and written with it. */
+  searchText?: string;
   mobile: string;
   upiId: string | null;
   email: string | null;

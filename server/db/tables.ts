@@ -40,7 +40,8 @@ export interface CaseRow extends RaisedCase {
 
 /** Keys are camelCase here and snake_case in the database. */
 export interface Tables extends AccountTables {
-  mandates: MandateState;
+  /** `searchText` is that of the label, and is written with it. */
+  mandates: MandateState & { searchText: string };
   debits: DebitState;
   attempts: Attempt;
   history: HistoryEntry & { id: Generated<number> };

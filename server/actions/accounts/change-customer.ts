@@ -1,5 +1,6 @@
 import { Refusal } from '../../../domain/problems';
 import type { CustomerRequest } from '../../../domain/schemas/requests';
+import { searchText } from '../../../domain/search/search';
 import type { Context } from '../context';
 
 export async function changeCustomer(
@@ -10,7 +11,7 @@ export async function changeCustomer(
 ): Promise<void> {
   const changed = await db
     .updateTable('customers')
-    .set({ ...request, updatedAt: clock.now() })
+    .set({ ...request, searchText: searchText(request.name), updatedAt: clock.now() })
     .where((where) => where.and({ id, businessId, deletedAt: null }))
     .returning('id')
     .executeTakeFirst();

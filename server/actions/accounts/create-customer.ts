@@ -1,4 +1,5 @@
 import type { CustomerRequest } from '../../../domain/schemas/requests';
+import { searchText } from '../../../domain/search/search';
 import type { Context } from '../context';
 
 /** Does nothing where `id` exists: that is a repeat of the same request. */
@@ -11,7 +12,15 @@ export async function createCustomer(
   const now = clock.now();
   await db
     .insertInto('customers')
-    .values({ id, businessId, ...request, lastUsedAt: now, createdAt: now, updatedAt: now })
+    .values({
+      id,
+      businessId,
+      ...request,
+      searchText: searchText(request.name),
+      lastUsedAt: now,
+      createdAt: now,
+      updatedAt: now,
+    })
     .onConflict((conflict) => conflict.column('id').doNothing())
     .execute();
 }

@@ -1,5 +1,6 @@
 import { periodCount, validUntil } from '../../../domain/schedule';
 import type { MandateRequest } from '../../../domain/schemas/requests';
+import { searchText } from '../../../domain/search/search';
 import type { Context } from '../context';
 import { checkMandate } from './check-mandate';
 
@@ -20,6 +21,7 @@ export async function createMandate(
       .insertInto('mandates')
       .values({
         ...request,
+        searchText: searchText(request.label),
         id,
         businessId,
         periodCount: periodCount(request),

@@ -3,7 +3,7 @@ import type { CustomerQuery } from '../../../domain/schemas/queries';
 import type { Balance, Customer, CustomerDetail, Page } from '../../../domain/schemas/records';
 import { loadMandatesOf } from './mandates';
 import { allOf, BY_ID, found, type Listing, readPage } from './paging';
-import { customerSearch, folded } from './search';
+import { customerSearch } from './search';
 import { ownedBy, type View } from './view';
 
 const activeMandates = sql<number>`(
@@ -42,7 +42,8 @@ export async function findCustomer(view: View, id: string): Promise<CustomerDeta
 }
 
 const ORDERS: Record<'name' | 'recent', Omit<Listing, 'sources'>> = {
-  name: { keys: [[folded('name'), 'text'], BY_ID] },
+  // Folds only A to Z, and so gives one order in a database of any locale.
+  name: { keys: [[sql`lower(name collate "C")`, 'text'], BY_ID] },
   recent: { keys: [[sql`last_used_at`, 'timestamptz'], BY_ID], descending: true },
 };
 

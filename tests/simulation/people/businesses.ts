@@ -42,7 +42,7 @@ export async function openBusiness({ db, providers, clock, newId }, sandbox, num
   const dates = { lastUsedAt: now, createdAt: now, updatedAt: now };
   await db
     .insertInto('customers')
-    .values({ id: customerId, businessId: id, ...payer, ...dates })
+    .values({ id: customerId, businessId: id, ...payer, searchText: '', ...dates })
     .execute();
 
   sandbox.sendEvent({ type: 'kyc_approved', providerRef: providerMerchantId });
