@@ -1,7 +1,7 @@
 // Every screen passes axe and fits 320 px, holding the longest name and the largest amount.
 import { TEXTS } from '../../server/http/payer/texts';
-import english from '../../src/store/language/en.json' with { type: 'json' };
-import hindi from '../../src/store/language/hi.json' with { type: 'json' };
+import english from '../../src/store/language/en';
+import hindi from '../../src/store/language/hi';
 import { BUSINESS, newMobile } from '../support/samples';
 import type { App } from './support/app';
 import { audit } from './support/audit';

@@ -1,4 +1,4 @@
-import hindi from '../../src/store/language/hi.json' with { type: 'json' };
+import hindi from '../../src/store/language/hi';
 import { expect, test } from './support/fixtures';
 import { beginMandate } from './support/steps';
 

@@ -3,7 +3,7 @@ import { initReactI18next } from 'react-i18next';
 import { PROBLEMS } from '../../../domain/problems';
 import type { Language } from '../../../domain/vocabulary';
 import { saved } from '../saved';
-import english from './en.json';
+import english from './en';
 
 const ENGLISH = { ...english, problems: PROBLEMS };
 
@@ -17,7 +17,7 @@ export const LANGUAGE_KEY = 'language';
 const chosenLanguage = saved<Language>(LANGUAGE_KEY);
 
 async function loadTexts(language: Language): Promise<ResourceKey> {
-  return language === 'hi' ? (await import('./hi.json')).default : ENGLISH;
+  return language === 'hi' ? (await import('./hi')).default : ENGLISH;
 }
 
 async function showLanguage(language: Language): Promise<void> {

@@ -3,8 +3,8 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { PROBLEMS } from '../../../domain/problems';
 import * as words from '../../../domain/vocabulary';
-import en from './en.json';
-import hi from './hi.json';
+import en from './en';
+import hi from './hi';
 
 const flatten = (texts, prefix = '') =>
   Object.entries(texts).flatMap(([key, text]) =>

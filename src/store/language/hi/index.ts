@@ -1,0 +1,29 @@
+import accounts from './accounts.json' with { type: 'json' };
+import common from './common.json' with { type: 'json' };
+import customers from './customers.json' with { type: 'json' };
+import debits from './debits.json' with { type: 'json' };
+import home from './home.json' with { type: 'json' };
+import mandates from './mandates.json' with { type: 'json' };
+import newMandate from './new-mandate.json' with { type: 'json' };
+import problems from './problems.json' with { type: 'json' };
+import sandbox from './sandbox.json' with { type: 'json' };
+import settings from './settings.json' with { type: 'json' };
+import sharing from './sharing.json' with { type: 'json' };
+import statement from './statement.json' with { type: 'json' };
+import vocabulary from './vocabulary.json' with { type: 'json' };
+
+export default {
+  ...accounts,
+  ...common,
+  ...customers,
+  ...debits,
+  ...home,
+  ...mandates,
+  ...newMandate,
+  ...problems,
+  ...sandbox,
+  ...settings,
+  ...sharing,
+  ...statement,
+  ...vocabulary,
+};
