@@ -116,13 +116,13 @@ export const RETRY_KINDS = ['manual', 'automatic'] as const;
 export type RetryKind = (typeof RETRY_KINDS)[number];
 
 /** Why a failed debit has no Retry. Each is also a problem code. */
-export const RETRY_BARS = [
+export const NO_RETRY_REASONS = [
   'attempts_exhausted',
   'mandate_not_active',
   'past_validity',
   'retry_booked',
 ] as const;
-export type RetryBar = (typeof RETRY_BARS)[number];
+export type NoRetryReason = (typeof NO_RETRY_REASONS)[number];
 
 /** `disputed`: the provider reports a success for another amount, and an operator must decide. */
 export type AttemptState = 'sending' | 'unknown' | 'pending' | 'disputed' | 'succeeded' | 'failed';

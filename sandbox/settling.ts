@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { SandboxControl } from './control';
 import { SECOND_MS } from './time';
 
-export interface Survey {
+export interface Backlog {
   due: number;
   claimed: number;
   nextDueAt: Date | null;
@@ -12,7 +12,7 @@ export interface Survey {
 export interface ServerWork {
   /** Runs this process's collector until nothing is due or in flight. Absent if it has none. */
   drain?: () => Promise<void>;
-  survey(): Promise<Survey>;
+  backlog(): Promise<Backlog>;
 }
 
 export interface Sides {
@@ -50,13 +50,13 @@ export class Settling {
   }
 
   /** Alternates the two sides until neither has anything to do. */
-  async settle(): Promise<Survey> {
+  async settle(): Promise<Backlog> {
     let delivered = await this.#control.settle();
     let lastCounts = '';
     let changedAt = 0;
     for (;;) {
       await this.#work.drain?.();
-      const survey = await this.#work.survey();
+      const backlog = await this.#work.backlog();
       const deliveredBefore = delivered;
       delivered = await this.#control.settle();
       if (delivered !== deliveredBefore) {
@@ -64,18 +64,18 @@ export class Settling {
         continue;
       }
 
-      this.#abandoned = Math.min(this.#abandoned, survey.claimed);
-      const isQuiet = survey.due === 0 && survey.claimed === this.#abandoned;
-      if (isQuiet || this.#hasNoWorker) return survey;
+      this.#abandoned = Math.min(this.#abandoned, backlog.claimed);
+      const isQuiet = backlog.due === 0 && backlog.claimed === this.#abandoned;
+      if (isQuiet || this.#hasNoWorker) return backlog;
 
-      const counts = `${survey.due} ${survey.claimed}`;
+      const counts = `${backlog.due} ${backlog.claimed}`;
       if (counts !== lastCounts) {
         lastCounts = counts;
         changedAt = performance.now();
       } else if (performance.now() - changedAt >= this.#patienceMs) {
-        this.#hasNoWorker = survey.due > 0;
-        this.#abandoned = survey.claimed;
-        return survey;
+        this.#hasNoWorker = backlog.due > 0;
+        this.#abandoned = backlog.claimed;
+        return backlog;
       }
       await sleep(POLL_MS);
     }
@@ -91,8 +91,8 @@ export class Settling {
     // Work that stays in the past must not hold the clock, so each such stop steps further.
     let leastStepMs = 0;
     for (;;) {
-      const survey = await this.settle();
-      const dueTimes = [survey.nextDueAt, await this.#control.nextDueAt()];
+      const backlog = await this.settle();
+      const dueTimes = [backlog.nextDueAt, await this.#control.nextDueAt()];
       const next = Math.min(...dueTimes.map((dueAt) => dueAt?.getTime() ?? Infinity));
       const now = this.#control.estimateNow().getTime();
       const stop = next > now ? next : now + leastStepMs;

@@ -14,7 +14,7 @@ function serve(times = [], override = {}) {
     async drain() {
       ranAt.push(...waiting.splice(0, dueNow()).map(() => shop.sandbox.now()));
     },
-    survey: async () => ({ due: dueNow(), claimed: 0, nextDueAt: waiting[0] ?? null }),
+    backlog: async () => ({ due: dueNow(), claimed: 0, nextDueAt: waiting[0] ?? null }),
     ...override,
   };
   const control = localControl(shop.sandbox);
@@ -33,7 +33,7 @@ describe('the clock', () => {
   test("stops at the server's and the sandbox's due times", async () => {
     const stops = new Set();
     const { shop, move, link } = serve([], {
-      async survey() {
+      async backlog() {
         stops.add(shop.sandbox.now().getTime());
         const nextDueAt = times.map(march).find((time) => time > shop.sandbox.now());
         return { due: 0, claimed: 0, nextDueAt };
@@ -77,7 +77,7 @@ describe('the clock', () => {
     const leaseEnd = march('01 06:05');
     const heirWorkedAt = [];
     const { shop, move } = serve([], {
-      async survey() {
+      async backlog() {
         if (shop.sandbox.now() < leaseEnd) return { due: 0, claimed: 1, nextDueAt: leaseEnd };
         const claimed = heirWorkedAt.push(shop.sandbox.now()) < 3 ? 1 : 0;
         return { due: 0, claimed, nextDueAt: null };
@@ -88,8 +88,8 @@ describe('the clock', () => {
   });
 
   test('is not held by a due time that stays in the past', async () => {
-    const survey = async () => ({ due: 0, claimed: 0, nextDueAt: new Date(0) });
-    expect((await serve([], { survey }).move('20 00:00')).statusCode).toBe(200);
+    const backlog = async () => ({ due: 0, claimed: 0, nextDueAt: new Date(0) });
+    expect((await serve([], { backlog }).move('20 00:00')).statusCode).toBe(200);
   });
 });
 

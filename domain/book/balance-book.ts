@@ -8,13 +8,13 @@ import { planDebit } from './plan';
 
 /** The mandate's status has changed, and the book now holds all its open debits. */
 export function followStatusChange(book: Book, before: MandateStatus): void {
-  for (const debit of book.debits) planDebit(book, debit, before);
+  for (const debit of book.loadedDebits) planDebit(book, debit, before);
   endIfOver(book);
 }
 
-export function summarise({ mandate, debits, today }: Book): void {
+export function summarise({ mandate, loadedDebits, today }: Book): void {
   let next: Day | null = null;
-  for (const { runDate, status } of debits) {
+  for (const { runDate, status } of loadedDebits) {
     if (runDate && status !== 'processing' && (!next || runDate < next)) next = runDate;
   }
   mandate.nextDebitDate = next;

@@ -173,7 +173,7 @@ export interface Book {
    * for, every one under way or booked for a retry, and the first other one that is still scheduled.
    * When the mandate's status changes, the rest are loaded before the book is saved.
    */
-  readonly debits: DebitState[];
+  readonly loadedDebits: DebitState[];
   /** Every attempt of those debits. */
   attempts: Attempt[];
 

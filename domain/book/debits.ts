@@ -36,7 +36,7 @@ export function addDebit(book: Book, fields: NewDebit): DebitState {
     claimed: false,
     setbacks: 0,
   };
-  book.debits.push(debit);
+  book.loadedDebits.push(debit);
   return debit;
 }
 

@@ -40,7 +40,7 @@ export function endMandate(book: Book, reason: EndReason): void {
 export function endIfOver(book: Book): void {
   const { mandate } = book;
   if (mandate.status !== 'active' && mandate.status !== 'paused') return;
-  if (book.debits.some((debit) => debit.runDate !== null)) return;
+  if (book.loadedDebits.some((debit) => debit.runDate !== null)) return;
   if (mandate.lastDebitPaid) endMandate(book, 'completed');
   else if (book.today > mandate.validUntil) endMandate(book, 'expired');
 }

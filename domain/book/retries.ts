@@ -1,6 +1,6 @@
 import { addDays, type Day } from '../calendar';
 import { Refusal } from '../problems';
-import type { FailureReason, MandateStatus, RetryBar, RetryKind } from '../vocabulary';
+import type { FailureReason, MandateStatus, NoRetryReason, RetryKind } from '../vocabulary';
 import type { Book, DebitState } from './book';
 import { dropRetry, setRunDate } from './debits';
 import { note } from './moves';
@@ -29,7 +29,7 @@ function earliestRetryDate(conditions: RetryConditions): Day {
 }
 
 /** Why a failed debit has no Retry, or null when it has. An automatic retry can be brought forward. */
-export function retryBar(conditions: RetryConditions): RetryBar | null {
+export function whyNoRetry(conditions: RetryConditions): NoRetryReason | null {
   const { debit } = conditions;
   if (debit.attempts >= MAX_ATTEMPTS) return 'attempts_exhausted';
   if (conditions.mandateStatus !== 'active') return 'mandate_not_active';
@@ -44,7 +44,7 @@ function conditionsOf({ mandate, now, noticeLeadHours }: Book, debit: DebitState
 
 /** Books the first date from `from` on that no other retry of the mandate has. */
 function bookRetry(book: Book, debit: DebitState, kind: RetryKind, from: Day): boolean {
-  const others = book.debits.filter((other) => other !== debit && other.retryKind);
+  const others = book.loadedDebits.filter((other) => other !== debit && other.retryKind);
   const taken = new Set(others.map((other) => other.runDate));
   let date = from;
   while (taken.has(date)) date = addDays(date, 1);
@@ -64,7 +64,7 @@ export function retryByHand(book: Book, debit: DebitState): void {
     throw new Refusal(debit.status === 'processing' ? 'debit_processing' : 'wrong_debit_status');
   }
   const conditions = conditionsOf(book, debit);
-  const bar = retryBar(conditions);
+  const bar = whyNoRetry(conditions);
   if (bar) throw new Refusal(bar);
   if (!bookRetry(book, debit, 'manual', earliestRetryDate(conditions))) {
     throw new Refusal('past_validity');
@@ -81,7 +81,7 @@ export function retryAutomatically(book: Book, debit: DebitState, reason: Failur
   const { business, mandate } = book;
   if (!business.autoRetry || mandate.rail !== 'upi' || mandate.frequency === 'daily') return;
   const conditions = conditionsOf(book, debit);
-  if (!PASSING_FAILURES.includes(reason) || retryBar(conditions)) return;
+  if (!PASSING_FAILURES.includes(reason) || whyNoRetry(conditions)) return;
   const wanted = addDays(book.today, AUTOMATIC_RETRY_DAYS);
   const lawful = earliestRetryDate(conditions);
   bookRetry(book, debit, 'automatic', wanted > lawful ? wanted : lawful);

@@ -9,7 +9,7 @@ type Standing = Pick<MandateState, 'status' | 'approvedAt' | 'replacesMandateId'
  * Why a mandate's debits cannot be skipped or marked paid. Dues are settled only on the one mandate
  * that holds them: on the other they would still be collected.
  */
-export function skipBar(mandate: Standing, hasSuccessor: boolean): ProblemCode | null {
+export function whyNoSkip(mandate: Standing, hasSuccessor: boolean): ProblemCode | null {
   if (hasSuccessor) return 'already_replaced';
   const holdsNoDues =
     !mandate.approvedAt && (hasEnded(mandate.status) || mandate.replacesMandateId);
@@ -21,7 +21,7 @@ export function skipByHand(
   debit: DebitState,
   reason: 'skipped_by_merchant' | 'paid_outside',
 ): void {
-  const bar = skipBar(book.mandate, book.hasSuccessor);
+  const bar = whyNoSkip(book.mandate, book.hasSuccessor);
   if (bar) throw new Refusal(bar);
   skipDebit(book, debit, reason);
 }

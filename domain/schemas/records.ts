@@ -173,7 +173,7 @@ export const debit = z.object({
   retryKind: z.nullable(z.enum(words.RETRY_KINDS)),
   canRetry: z.boolean(),
   /** Why a failed debit has no Retry. */
-  retryBar: z.nullable(z.enum(words.RETRY_BARS)),
+  retryBar: z.nullable(z.enum(words.NO_RETRY_REASONS)),
   canSkip: z.boolean(),
   canMarkPaid: z.boolean(),
   /** Its dues moved to a successor that was approved. */

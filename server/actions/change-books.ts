@@ -3,7 +3,7 @@ import type { Book, DebitState } from '../../domain/book/book';
 import { endIfOver } from '../../domain/book/endings';
 import { Refusal } from '../../domain/problems';
 import { lockMandates } from '../db/books/locks';
-import { Shelf } from '../db/books/shelf';
+import { LoadedBooks } from '../db/books/loaded-books';
 import type { Database } from '../db/database';
 import type { Context } from './context';
 
@@ -30,30 +30,30 @@ export async function changeLockedBooks<Result>(
   keys: readonly BookKey[],
   change: (open: OpenBooks) => Result | Promise<Result>,
 ): Promise<Result> {
-  const shelf = new Shelf(trx);
-  await shelf.load(
+  const loaded = new LoadedBooks(trx);
+  await loaded.load(
     {
       mandateIds: [...new Set(keys.map((key) => key.mandateId))],
       debitIds: [...new Set(keys.flatMap((key) => key.debitId ?? []))],
     },
     { now: context.clock.now(), noticeLeadHours: context.noticeLeadHours },
   );
-  const book = (mandateId: string): Book => found(shelf.books.get(mandateId));
+  const book = (mandateId: string): Book => found(loaded.books.get(mandateId));
   const result = await change({
     book,
     debit: (mandateId, debitId) => ({
       book: book(mandateId),
-      debit: found(book(mandateId).debits.find((debit) => debit.id === debitId)),
+      debit: found(book(mandateId).loadedDebits.find((debit) => debit.id === debitId)),
     }),
   });
 
-  const books = [...shelf.books.values()];
+  const books = [...loaded.books.values()];
   books.forEach(endIfOver);
-  const moved = books.filter((each) => each.mandate.status !== shelf.statusAsLoaded(each));
-  await shelf.loadSchedules(moved);
-  for (const each of moved) followStatusChange(each, shelf.statusAsLoaded(each));
+  const moved = books.filter((each) => each.mandate.status !== loaded.statusAsLoaded(each));
+  await loaded.loadSchedules(moved);
+  for (const each of moved) followStatusChange(each, loaded.statusAsLoaded(each));
   books.forEach(summarise);
-  await shelf.save();
+  await loaded.save();
   return result;
 }
 

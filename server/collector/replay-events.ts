@@ -6,7 +6,7 @@ import type { Context } from '../actions/context';
 import { applyEvents } from '../actions/events/apply-events';
 import { wakeWaitingEvents } from '../actions/events/wake-waiting-events';
 import { updateRows } from '../db/books/bulk';
-import { saveCases } from '../db/books/shelf';
+import { saveCases } from '../db/books/loaded-books';
 import type { ProviderEventRow } from '../db/tables';
 
 const SHORTEST_WAIT_MS = 5000;

@@ -1,7 +1,7 @@
 // Answers that the sandbox never gives, and what each must be taken to mean.
 import { describe, expect, test, vi } from 'vitest';
 import { CREDENTIALS, sandboxSettings } from '../../sandbox/settings';
-import { debitCall, offer } from '../../tests/contract/fixtures';
+import { debitCall, proposal } from '../../tests/contract/fixtures';
 import { createProviders } from './providers';
 import { readProviderSettings } from './settings';
 
@@ -107,7 +107,7 @@ describe('Adyen', () => {
     const { upi } = answering([
       answer(200, { resultCode: 'Pending', action: { type: 'await', url } }),
     ]);
-    expect((await upi.requestApproval(offer('Shop', NOW), 'intent')).kind).toBe(kind);
+    expect((await upi.requestApproval(proposal('Shop', NOW), 'intent')).kind).toBe(kind);
   });
 
   test('a notice without its reference is unknown, and a bare 404 is no cancellation', async () => {

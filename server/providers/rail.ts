@@ -49,7 +49,7 @@ export interface Payer {
   email: string | null;
 }
 
-export interface MandateOffer {
+export interface MandateProposal {
   /** Letters and digits, like every id and reference in this file. */
   mandateId: string;
   /** The merchant's account at this provider. */
@@ -138,9 +138,12 @@ export interface Rail {
    * where accounts are made by hand and linked by the operator.
    */
   onboard?(merchant: Merchant, progress: OnboardingProgress): Promise<Outcome<string>>;
-  register(offer: MandateOffer): Promise<Outcome<Registration>>;
+  register(proposal: MandateProposal): Promise<Outcome<Registration>>;
   /** Present where the payer approves through short-lived requests. */
-  requestApproval?(offer: MandateOffer, form: 'qr' | 'intent'): Promise<Outcome<ApprovalRequest>>;
+  requestApproval?(
+    proposal: MandateProposal,
+    form: 'qr' | 'intent',
+  ): Promise<Outcome<ApprovalRequest>>;
   /** Present where webhooks about approval are not promised: what they would have said so far. */
   pollApproval?(mandate: RegisteredMandate): Promise<Outcome<RailEvent[]>>;
   /** Tells the payer, and returns the `noticeRef` that the charge must carry. */

@@ -16,7 +16,7 @@ interface Address {
 
 interface Work {
   drain?: () => Promise<void>;
-  survey(): Promise<{ due: number; claimed: number; nextDueAt: Date | null }>;
+  backlog(): Promise<{ due: number; claimed: number; nextDueAt: Date | null }>;
 }
 
 export interface SimulatorKit<Control = unknown> {

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../../domain/calendar';
 import type { AccountContext } from '../actions/accounts/account-context';
 import { purgeExpired } from '../actions/accounts/purge-expired';
 import { createCollector } from '../collector/collector';
-import { surveyWork } from '../collector/survey';
+import { measureBacklog } from '../collector/backlog';
 import { buildApp } from '../http/build-app';
 import { listen } from './listener';
 import { type Launch, openContext } from './open-context';
@@ -39,7 +39,7 @@ export function startServer(
       onAnswered: (request) => metrics?.onAnswered(request),
       testRoutes: simulator?.testRoutes({
         drain: collector && (() => collector.drain()),
-        survey: () => surveyWork(context),
+        backlog: () => measureBacklog(context),
       }),
     });
     onClose(() => app.close());

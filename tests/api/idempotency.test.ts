@@ -99,7 +99,7 @@ test('a first request that is slow keeps its key, and answers a repeat once it i
   const held = new Promise((resolve) => (letGo = resolve));
   const spy = vi
     .spyOn(upi, 'register')
-    .mockImplementation((offer) => held.then(() => register(offer)));
+    .mockImplementation((proposal) => held.then(() => register(proposal)));
 
   // The phone gives up on the first request, as it does on a bad network.
   const phone = new AbortController();

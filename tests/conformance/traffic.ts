@@ -1,4 +1,4 @@
-import { debitCall, merchant, newId, offer, progress } from '../contract/fixtures';
+import { debitCall, merchant, newId, proposal, progress } from '../contract/fixtures';
 import { startRig, valueOf } from '../contract/rig';
 
 /** Takes the real adapter through everything it does with Adyen, and returns what was exchanged. */
@@ -28,7 +28,7 @@ export async function recordAdyenTraffic() {
     await rail.notify(debitCall(byIntent, rig.now(), { noticeNo: 3 }));
 
     await control.setBehaviour({ mandates: 'refuse', notices: 'refuse' });
-    await rail.register(offer(account, rig.now()));
+    await rail.register(proposal(account, rig.now()));
     await rail.notify(debitCall(mandate, rig.now(), { noticeNo: 2 }));
     valueOf(await rail.cancel(mandate));
     valueOf(await rail.cancel(mandate));

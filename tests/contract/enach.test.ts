@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, test } from 'vitest';
-import { debitCall, offer, PAYER } from './fixtures';
+import { debitCall, proposal, PAYER } from './fixtures';
 import { startRig, valueOf } from './rig';
 
 let rig;
@@ -45,7 +45,7 @@ test('cancelling a link that the payer has just finished deletes its token', asy
 });
 
 test('a payer without an email address is refused before any call', async () => {
-  const terms = offer('acc_1', rig.now(), { payer: { ...PAYER, email: null } });
+  const terms = proposal('acc_1', rig.now(), { payer: { ...PAYER, email: null } });
   expect(await rig.rail.register(terms)).toEqual({
     kind: 'refused',
     detail: expect.stringContaining('email'),

@@ -35,7 +35,7 @@ export function progress() {
   return kept;
 }
 
-export function offer(account, now, changes = {}) {
+export function proposal(account, now, changes = {}) {
   return {
     mandateId: newId(),
     account,

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { BUSINESS_CATEGORIES, RAILS } from '../../domain/vocabulary';
-import { merchant, newId, offer, PAYER, progress } from './fixtures';
+import { merchant, newId, proposal, PAYER, progress } from './fixtures';
 import { startRig, valueOf } from './rig';
 
 const AWKWARD_NAMES = ['शर्मा किराना भंडार', '🙏🙏', 'Om', '<b>R&D</b>\r\n"x"', 'A'.repeat(300)];
@@ -105,7 +105,7 @@ describe.each(RAILS)('%s', (name) => {
   ])('registering while mandates are set to %s is %s', async (mandates, kind) => {
     const { account } = await rig.registered();
     await rig.control.setBehaviour({ mandates });
-    expect(await rig.rail.register(offer(account, rig.now()))).toEqual({
+    expect(await rig.rail.register(proposal(account, rig.now()))).toEqual({
       kind,
       detail: expect.stringMatching(/\w+ \w+/),
     });
@@ -137,7 +137,7 @@ describe.each(RAILS)('%s', (name) => {
       ADYEN_API_KEY: 'wrong',
       RAZORPAY_CLIENT_SECRET: 'wrong',
     });
-    expect((await rails[name].register(offer(account, rig.now()))).kind).toBe('never_sent');
+    expect((await rails[name].register(proposal(account, rig.now()))).kind).toBe('never_sent');
   });
 
   describe('webhooks', () => {

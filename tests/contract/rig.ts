@@ -9,7 +9,7 @@ import { sandboxSettings } from '../../sandbox/settings';
 import { createHttpTransport } from '../../server/providers/http-transport';
 import { createProviders } from '../../server/providers/providers';
 import { readProviderSettings } from '../../server/providers/settings';
-import { debitCall, merchant, offer, progress } from './fixtures';
+import { debitCall, merchant, proposal, progress } from './fixtures';
 
 export function valueOf(outcome) {
   assert.equal(outcome.kind, 'ok', outcome.detail);
@@ -79,7 +79,7 @@ export async function startRig(railName) {
 
     async registered(changes) {
       const account = valueOf(await rail.onboard(merchant(), progress()));
-      const terms = offer(account, now(), changes);
+      const terms = proposal(account, now(), changes);
       const { mandateRef, details, link } = valueOf(await rail.register(terms));
       return { account, mandateRef, details, token: null, link, terms };
     },

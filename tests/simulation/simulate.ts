@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from '../../sandbox/time';
-import { startMeddler } from './machinery/meddler';
+import { startBrokenPlanner } from './machinery/broken-planner';
 import { createNetwork } from './machinery/network';
 import { createServers } from './machinery/servers';
 import { CALM, drawWeather } from './machinery/weather';
@@ -32,7 +32,7 @@ function populate(world, sales) {
   startPayers(world, servers);
   startMerchants(world, servers);
   startOperator(world, servers);
-  startMeddler(world);
+  startBrokenPlanner(world);
   world.daily(
     () => random.chance(0.1) && checkHome(world, random.pick([...ours.businesses.values()])),
   );

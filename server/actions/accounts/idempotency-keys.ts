@@ -2,7 +2,7 @@ import { HOUR_MS } from '../../../domain/calendar';
 import { Refusal } from '../../../domain/problems';
 import { type AccountContext, keyedHash } from './account-context';
 import { derivedId } from './ids';
-import { takeLease } from './lease';
+import { takeLease } from './exclusive';
 
 /** Outlasts a phone that is off for a weekend. */
 const KEY_LIFE_MS = 72 * HOUR_MS;

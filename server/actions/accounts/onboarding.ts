@@ -4,7 +4,7 @@ import type { BusinessRow } from '../../db/account-tables';
 import type { Merchant } from '../../providers/rail';
 import { valueOrFailure } from '../provider-failure';
 import { type AccountContext, keyedHash } from './account-context';
-import { takeLease } from './lease';
+import { takeLease } from './exclusive';
 
 /** All that is kept of an account number. */
 export function accountTraces(

@@ -10,7 +10,7 @@ import { applyEvents } from './apply-events';
 import { refOf } from './find-subjects';
 import { wakeWaitingEvents } from './wake-waiting-events';
 
-export type RailsEvent = ReceivedEvent & { rail: RailName };
+export type InboundEvent = ReceivedEvent & { rail: RailName };
 
 /** Returns the rows that are new. A redelivery waits here for the first delivery's transaction. */
 async function storeOnce(
@@ -29,7 +29,7 @@ async function storeOnce(
  */
 export async function receiveEvents(
   context: Context,
-  events: readonly RailsEvent[],
+  events: readonly InboundEvent[],
 ): Promise<void> {
   const now = context.clock.now();
   const forLater = (row: ProviderEventRow): ProviderEventRow => ({

@@ -1,7 +1,7 @@
 import type { Webhook } from '../../providers/rail';
 import { batched } from '../batching';
 import type { Context } from '../context';
-import { type RailsEvent, receiveEvents } from './receive-events';
+import { type InboundEvent, receiveEvents } from './receive-events';
 
 export type WebhookInbox = (
   webhook: Webhook,
@@ -9,7 +9,7 @@ export type WebhookInbox = (
 
 /** Answers `accepted` only once the webhook's events are committed. */
 export function createWebhookInbox(context: Context): WebhookInbox {
-  const receive = batched<RailsEvent>((events) => receiveEvents(context, events));
+  const receive = batched<InboundEvent>((events) => receiveEvents(context, events));
   const rails = Object.values(context.providers.rails);
 
   return async (webhook) => {

@@ -1,5 +1,5 @@
 import type { Book } from '../../../domain/book/book';
-import type { MandateOffer, Payer } from '../../providers/rail';
+import type { MandateProposal, Payer } from '../../providers/rail';
 import type { Context } from '../context';
 
 export interface SentTerms {
@@ -9,11 +9,11 @@ export interface SentTerms {
   approvalToken: string;
 }
 
-export function offerOf(
+export function proposalOf(
   context: Context,
   { mandate, business }: Book,
   sent: SentTerms,
-): MandateOffer {
+): MandateProposal {
   return {
     mandateId: mandate.id,
     account: sent.account,

@@ -3,7 +3,7 @@ import type { ApprovalRequest } from '../../providers/rail';
 import { changeMandate } from '../change-books';
 import type { Context } from '../context';
 import { availableRail, valueOrFailure } from '../provider-failure';
-import { offerOf } from './offer';
+import { proposalOf } from './mandate-proposal';
 
 /** Asks the provider for a fresh `upi://` request, since each lives only minutes. */
 export async function requestApproval(
@@ -12,15 +12,15 @@ export async function requestApproval(
   mandateId: string,
   form: 'qr' | 'intent',
 ): Promise<ApprovalRequest> {
-  const { rail, offer } = await changeMandate(context, businessId, mandateId, (book) => {
+  const { rail, proposal } = await changeMandate(context, businessId, mandateId, (book) => {
     const { status, providerAccount: account, payer, approveBy, approvalToken } = book.mandate;
     const open = status === 'pending_authorisation' && approveBy && book.now < approveBy;
     if (!open || !account || !payer || !approvalToken) throw new Refusal('wrong_mandate_status');
     return {
       rail: availableRail(context, book.mandate.rail),
-      offer: offerOf(context, book, { account, payer, approveBy, approvalToken }),
+      proposal: proposalOf(context, book, { account, payer, approveBy, approvalToken }),
     };
   });
   if (!rail.requestApproval) throw new Refusal('wrong_mandate_status');
-  return valueOrFailure(await rail.requestApproval(offer, form));
+  return valueOrFailure(await rail.requestApproval(proposal, form));
 }

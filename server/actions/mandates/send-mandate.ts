@@ -11,14 +11,14 @@ import type { Context } from '../context';
 import { wakeWaitingEvents } from '../events/wake-waiting-events';
 import { availableRail, valueOrFailure } from '../provider-failure';
 import { checkMandate } from './check-mandate';
-import { offerOf, type SentTerms } from './offer';
+import { proposalOf, type SentTerms } from './mandate-proposal';
 
 export async function sendMandate(
   context: Context,
   businessId: string,
   mandateId: string,
 ): Promise<void> {
-  const { rail, sent, offer } = await changeMandate(
+  const { rail, sent, proposal } = await changeMandate(
     context,
     businessId,
     mandateId,
@@ -32,12 +32,12 @@ export async function sendMandate(
       return {
         rail: availableRail(context, book.mandate.rail),
         sent: terms,
-        offer: offerOf(context, book, terms),
+        proposal: proposalOf(context, book, terms),
       };
     },
   );
 
-  const registration = valueOrFailure(await rail.register(offer));
+  const registration = valueOrFailure(await rail.register(proposal));
 
   try {
     // No lock was held during the call, so everything is checked again.

@@ -24,7 +24,7 @@ export async function saveCases(db: Database, cases: RaisedCase[]): Promise<void
 }
 
 /** The books that one transaction has open. It must hold their mandates' locks before it loads them. */
-export class Shelf {
+export class LoadedBooks {
   readonly books = new Map<string, Book>();
   private readonly mandates = new TrackedRows<MandateState>('mandates');
   private readonly debits = new TrackedRows<DebitState>('debits');
@@ -61,7 +61,7 @@ export class Shelf {
         business: { name, language, active, autoRetry },
         mandate: this.mandates.track(mandate),
         hasSuccessor: mandate.hasSuccessor,
-        debits: [],
+        loadedDebits: [],
         attempts: [],
         history: [],
         cases: [],
@@ -80,7 +80,7 @@ export class Shelf {
         select * from debits
         where mandate_id = m.id collate "C" and status = 'scheduled' and id <> all(${debitIds})
         order by run_date limit 1) as next`.execute(this.trx);
-    await this.shelve(debits.rows);
+    await this.addDebits(debits.rows);
   }
 
   /** Adds every scheduled debit that the books do not hold yet. */
@@ -90,15 +90,15 @@ export class Shelf {
       select * from debits
       where mandate_id = any(${books.map((book) => book.mandate.id)}) and status = 'scheduled'
       order by mandate_id, run_date`.execute(this.trx);
-    await this.shelve(debits.rows.filter((debit) => !this.debits.loaded.has(debit.id)));
+    await this.addDebits(debits.rows.filter((debit) => !this.debits.loaded.has(debit.id)));
   }
 
-  private async shelve(debits: DebitState[]): Promise<void> {
+  private async addDebits(debits: DebitState[]): Promise<void> {
     const tried = new Map<string, Book>();
     for (const debit of debits) {
       const book = this.books.get(debit.mandateId);
       if (!book) continue;
-      book.debits.push(this.debits.track(debit));
+      book.loadedDebits.push(this.debits.track(debit));
       if (debit.attempts > 0) tried.set(debit.id, book);
     }
     if (tried.size === 0) return;
@@ -118,7 +118,7 @@ export class Shelf {
     const { trx } = this;
     const books = [...this.books.values()];
     const mandates = books.map((book) => book.mandate);
-    const debits = books.flatMap((book) => book.debits);
+    const debits = books.flatMap((book) => book.loadedDebits);
     const cancellations = books.flatMap(({ cancellations, now }) =>
       cancellations.map((cancellation) => ({ ...cancellation, dueAt: now })),
     );

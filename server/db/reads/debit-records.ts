@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { retryBar } from '../../../domain/book/retries';
-import { skipBar } from '../../../domain/book/skips';
+import { whyNoRetry } from '../../../domain/book/retries';
+import { whyNoSkip } from '../../../domain/book/skips';
 import { debitAllows } from '../../../domain/debit-lifecycle';
 import type { Debit } from '../../../domain/schemas/records';
 import type { DebitStatus } from '../../../domain/vocabulary';
@@ -70,10 +70,10 @@ function toDebit(row: DebitRow, { now, noticeLeadHours }: View): Debit {
   const failed = debit.status === 'failed';
   const { rail } = debit;
   const bar = failed
-    ? retryBar({ mandateStatus, validUntil, rail, debit: row, now, noticeLeadHours })
+    ? whyNoRetry({ mandateStatus, validUntil, rail, debit: row, now, noticeLeadHours })
     : null;
   const hasSuccessor = debit.carriedOver !== null;
-  const canChange = !skipBar(
+  const canChange = !whyNoSkip(
     { status: mandateStatus, approvedAt, replacesMandateId },
     hasSuccessor,
   );

@@ -5,7 +5,7 @@ import type { PaymentResponse } from '@adyen/api-library/lib/src/typings/checkou
 import { later, MINUTE_MS } from '../../../domain/calendar';
 import { ok, type Gateway } from '../gateway';
 import { optionalId } from '../json';
-import type { ApprovalRequest, MandateOffer, Outcome, PaymentState, Rail } from '../rail';
+import type { ApprovalRequest, MandateProposal, Outcome, PaymentState, Rail } from '../rail';
 import type { AdyenSettings } from '../settings';
 import { connect, type CallOptions } from './library';
 import { createOnboarding } from './onboarding';
@@ -52,12 +52,12 @@ export function createAdyenRail(settings: AdyenSettings, gateway: Gateway, now: 
   const notices = connect<RecurringApi>(recurring, 'recurring/recurringApi', 'RecurringApi');
 
   async function requestApproval(
-    offer: MandateOffer,
+    proposal: MandateProposal,
     form: 'qr' | 'intent',
   ): Promise<Outcome<ApprovalRequest>> {
-    const request = setUpRequest(offer, form);
+    const request = setUpRequest(proposal, form);
     const sent = await payments((api) =>
-      api.payments(request, { idempotencyKey: offer.requestId }),
+      api.payments(request, { idempotencyKey: proposal.requestId }),
     );
     if (sent.kind !== 'ok') return sent;
     if (['Refused', 'Error', 'Cancelled'].includes(String(sent.value.resultCode))) {
@@ -80,10 +80,10 @@ export function createAdyenRail(settings: AdyenSettings, gateway: Gateway, now: 
     requestApproval,
 
     // Adyen keeps nothing until the payer approves. A first request shows that it takes the terms.
-    async register(offer) {
-      const requested = await requestApproval(offer, 'qr');
+    async register(proposal) {
+      const requested = await requestApproval(proposal, 'qr');
       if (requested.kind !== 'ok') return requested;
-      return ok({ mandateRef: shopperReferenceOf(offer.mandateId), link: null, details: {} });
+      return ok({ mandateRef: shopperReferenceOf(proposal.mandateId), link: null, details: {} });
     },
 
     async notify(call) {

@@ -2,7 +2,7 @@ import type { PaymentRequest } from '@adyen/api-library/lib/src/typings/checkout
 import type { NotifyShopperRequest } from '@adyen/api-library/lib/src/typings/recurring/notifyShopperRequest';
 import { SET_UP_CHARGE_PAISE } from '../../../domain/money';
 import { asciiName } from '../names';
-import type { ChargeCall, MandateOffer, NoticeCall } from '../rail';
+import type { ChargeCall, MandateProposal, NoticeCall } from '../rail';
 import { noticeReference, sequenceNumber, setUpReference, shopperReferenceOf } from './references';
 
 // The casts stand for the library's enums, whose values would have to be imported at start-up.
@@ -11,13 +11,13 @@ const MAX_REMARKS_LENGTH = 20;
 
 const inRupees = (value: number): PaymentRequest['amount'] => ({ currency: 'INR', value });
 
-export function setUpRequest(offer: MandateOffer, form: 'qr' | 'intent'): PaymentRequest {
+export function setUpRequest(proposal: MandateProposal, form: 'qr' | 'intent'): PaymentRequest {
   return {
-    merchantAccount: offer.account,
-    reference: setUpReference(offer.mandateId, offer.requestId),
-    shopperReference: shopperReferenceOf(offer.mandateId),
+    merchantAccount: proposal.account,
+    reference: setUpReference(proposal.mandateId, proposal.requestId),
+    shopperReference: shopperReferenceOf(proposal.mandateId),
     countryCode: 'IN',
-    returnUrl: offer.returnUrl,
+    returnUrl: proposal.returnUrl,
     amount: inRupees(0),
     additionalAmount: inRupees(SET_UP_CHARGE_PAISE),
     paymentMethod: { type: `upi_${form}` },
@@ -26,11 +26,11 @@ export function setUpRequest(offer: MandateOffer, form: 'qr' | 'intent'): Paymen
     recurringProcessingModel: 'UnscheduledCardOnFile',
     // The schedule is ours, so every mandate is "as presented, up to a cap".
     mandate: {
-      amount: String(Math.max(offer.maxAmountPaise, SET_UP_CHARGE_PAISE)),
+      amount: String(Math.max(proposal.maxAmountPaise, SET_UP_CHARGE_PAISE)),
       amountRule: 'max',
       frequency: 'adhoc',
-      endsAt: offer.validUntil,
-      remarks: asciiName(offer.businessName, MAX_REMARKS_LENGTH) ?? 'UPI Autopay',
+      endsAt: proposal.validUntil,
+      remarks: asciiName(proposal.businessName, MAX_REMARKS_LENGTH) ?? 'UPI Autopay',
     },
   } as PaymentRequest;
 }

@@ -4,7 +4,7 @@ import type { RailEvent } from '../../../domain/rail-events';
 import { ok } from '../gateway';
 import { providerId } from '../json';
 import { asciiName, plainName } from '../names';
-import type { MandateOffer, Outcome, Rail, RegisteredMandate, Registration } from '../rail';
+import type { MandateProposal, Outcome, Rail, RegisteredMandate, Registration } from '../rail';
 import type { Meaning } from '../webhook-parts';
 import type { Api } from './api';
 import { Invoice, listOf, Payment, readToken, Token, tokenOf } from './entities';
@@ -24,18 +24,18 @@ const TOKEN_GONE = /does not exist|no db records|token.* (not found|already)/i;
 
 const seconds = (instant: Date): number => Math.floor(instant.getTime() / 1000);
 
-async function register(api: Api, offer: MandateOffer): Promise<Outcome<Registration>> {
-  const { payer } = offer;
+async function register(api: Api, proposal: MandateProposal): Promise<Outcome<Registration>> {
+  const { payer } = proposal;
   if (!payer.email) return { kind: 'refused', detail: "eNACH needs the customer's email address" };
   const made = await api({
     method: 'POST',
     path: '/v1/subscription_registration/auth_links',
-    account: offer.account,
+    account: proposal.account,
     body: {
       type: 'link',
       amount: 0,
       currency: 'INR',
-      description: `Automatic payments to ${plainName(offer.businessName, 200) || 'the merchant'}`,
+      description: `Automatic payments to ${plainName(proposal.businessName, 200) || 'the merchant'}`,
       customer: {
         // Only a label: the payer types the account holder's name on Razorpay's page.
         name: asciiName(payer.name, 50)?.padEnd(3, '.') ?? 'Customer',
@@ -44,12 +44,12 @@ async function register(api: Api, offer: MandateOffer): Promise<Outcome<Registra
       },
       subscription_registration: {
         method: 'emandate',
-        max_amount: Math.max(offer.maxAmountPaise, LEAST_CAP_PAISE),
-        expire_at: seconds(endOfDay(offer.validUntil)) - 1,
+        max_amount: Math.max(proposal.maxAmountPaise, LEAST_CAP_PAISE),
+        expire_at: seconds(endOfDay(proposal.validUntil)) - 1,
       },
-      expire_by: seconds(offer.approveBy),
-      receipt: offer.requestId,
-      notes: { mandate: offer.mandateId },
+      expire_by: seconds(proposal.approveBy),
+      receipt: proposal.requestId,
+      notes: { mandate: proposal.mandateId },
       // The merchant shares the link, so one whose reply was lost reaches nobody and just expires.
       sms_notify: false,
       email_notify: false,
@@ -124,7 +124,7 @@ export function createMandates(
   now: () => Date,
 ): Pick<Rail, 'register' | 'pollApproval' | 'cancel'> {
   return {
-    register: (offer) => register(api, offer),
+    register: (proposal) => register(api, proposal),
     pollApproval: (mandate) => poll(api, mandate, now().toISOString()),
     cancel: (mandate) => cancel(api, mandate),
   };

@@ -1,11 +1,11 @@
 import { guardRefusal } from '../../../domain/book/guard';
 import { indianDay } from '../../../sandbox/time';
-import { Shelf } from '../../../server/db/books/shelf';
+import { LoadedBooks } from '../../../server/db/books/loaded-books';
 import { judgeAdmission } from '../oracle/guard-checks';
 import { plusDays } from '../oracle/rulebook';
 
 /** A planner that works keeps debits from reaching the guard early, so this plays a broken one. */
-export function startMeddler(world) {
+export function startBrokenPlanner(world) {
   const { random, scheduler, ours } = world;
   const { db } = world.database;
   const noticed = new Set();
@@ -13,16 +13,16 @@ export function startMeddler(world) {
 
   /** Puts debits before the guard whether they are due or not. The oracle judges any that pass. */
   async function tryGuard(debits) {
-    const shelf = new Shelf(db);
-    await shelf.load(
+    const loaded = new LoadedBooks(db);
+    await loaded.load(
       {
         mandateIds: [...new Set(debits.map(({ mandate }) => mandate.id))],
         debitIds: debits.map(({ id }) => id),
       },
       { now: new Date(scheduler.now), noticeLeadHours: 24 },
     );
-    for (const book of shelf.books.values()) {
-      for (const debit of book.debits) {
+    for (const book of loaded.books.values()) {
+      for (const debit of book.loadedDebits) {
         const refusal = guardRefusal(book, debit);
         if (refusal) world.hit(`guard bars: ${refusal}`);
         else judgeAdmission(world, ours.debits.get(debit.id));

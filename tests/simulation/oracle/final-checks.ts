@@ -1,6 +1,6 @@
 // What must hold once faults have stopped and nothing is left to happen.
 import { DAY_MS, indianDay } from '../../../sandbox/time';
-import { surveyWork } from '../../../server/collector/survey';
+import { measureBacklog } from '../../../server/collector/backlog';
 import { ENDED, periodsIn } from './rulebook';
 import { checkHome, checkTotals, sumOf } from './totals';
 
@@ -84,7 +84,7 @@ export async function checkAtRest(world) {
   const isRaised = (kind, id) => raised.has(kind + id);
 
   const clock = { now: () => new Date(world.scheduler.now), sync: async () => {} };
-  const { nextDueAt } = await surveyWork({ db: database.db, clock });
+  const { nextDueAt } = await measureBacklog({ db: database.db, clock });
   world.check(nextDueAt === null, 'all work is done', `some is due at ${nextDueAt}`);
   for (const debit of ours.debits.values()) checkDebit(world, debit, isRaised);
   for (const mandate of ours.mandates.values()) {
