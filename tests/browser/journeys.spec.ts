@@ -1,8 +1,8 @@
 import { HOUR_MS } from '../../domain/calendar';
-import { BUSINESS, newMobile } from '../support/samples';
+import { newMobile } from '../support/samples';
 import type { App } from './support/app';
 import { expect, test } from './support/fixtures';
-import { beginMandate, chargesOf, setUpBusiness, signIn } from './support/steps';
+import { fillEnach, beginMandate, chargesOf, setUpBusiness, signIn } from './support/steps';
 
 async function approveAsPayer(app: App, thanks: RegExp) {
   const opened = app.page.context().waitForEvent('page');
@@ -55,16 +55,7 @@ test('₹1,50,000 × 6 runs on eNACH, through a bounce and its retry', async ({
   await app.fill({ "Customer's email": 'asha@example.com' });
 
   await app.tap('Turn on eNACH', 'Turn on eNACH');
-  await app.fill({
-    "Owner's full name": 'Ramesh Sharma',
-    Email: `owner${shop.mobile}@example.com`,
-    'Account number': BUSINESS.bankAccount,
-    'Building and street': '12 MG Road',
-    City: 'Jaipur',
-    'PIN code': '302001',
-  });
-  await app.field('State').selectOption('Rajasthan');
-  await app.page.getByRole('checkbox', { name: "I accept Razorpay's terms" }).check();
+  await fillEnach(app, shop);
   await app.tap('Turn on', 'New mandate');
   await expect(app.button('eNACH in review')).toBeVisible();
   await app.inSandbox('Turn on eNACH');

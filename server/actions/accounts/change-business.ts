@@ -1,5 +1,6 @@
+import { editedFields } from '../../../domain/edits';
 import { Refusal } from '../../../domain/problems';
-import type { BusinessChange } from '../../../domain/schemas/requests';
+import type { BusinessEdit } from '../../../domain/schemas/edits';
 import { dropAutomaticRetries } from '../debits/drop-automatic-retries';
 import type { AccountContext } from './account-context';
 import { findBusiness } from './find-business';
@@ -9,12 +10,15 @@ import { accountTraces, inOwnersTurn, onboard } from './onboarding';
 export async function changeBusiness(
   context: AccountContext,
   ownerUid: string,
-  change: BusinessChange,
+  { seen, ...change }: BusinessEdit,
 ): Promise<void> {
   const { db } = context;
   await inOwnersTurn(context, ownerUid, async () => {
     const business = await findBusiness(db, ownerUid);
-    const { name, category, language, autoRetry, pan, bankIfsc } = { ...business, ...change };
+    const { name, category, language, autoRetry, pan, bankIfsc } = {
+      ...business,
+      ...editedFields(business, change, seen),
+    };
     const { bankAccount } = change;
     const traces = bankAccount ? accountTraces(context, ownerUid, bankAccount) : undefined;
     const update = db.updateTable('businesses').where('id', '=', business.id);

@@ -1,5 +1,6 @@
+import { editedFields } from '../../../domain/edits';
 import { Refusal } from '../../../domain/problems';
-import type { CustomerRequest } from '../../../domain/schemas/requests';
+import type { CustomerEdit } from '../../../domain/schemas/edits';
 import { searchText } from '../../../domain/search/search';
 import type { Context } from '../context';
 
@@ -7,13 +8,25 @@ export async function changeCustomer(
   { db, clock }: Context,
   businessId: string,
   id: string,
-  request: CustomerRequest,
+  { seen, ...request }: CustomerEdit,
 ): Promise<void> {
-  const changed = await db
-    .updateTable('customers')
-    .set({ ...request, searchText: searchText(request.name), updatedAt: clock.now() })
-    .where((where) => where.and({ id, businessId, deletedAt: null }))
-    .returning('id')
-    .executeTakeFirst();
-  if (!changed) throw new Refusal('not_found');
+  await db.transaction().execute(async (tx) => {
+    const current = await tx
+      .selectFrom('customers')
+      .selectAll()
+      .where((where) => where.and({ id, businessId, deletedAt: null }))
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    if (!current) throw new Refusal('not_found');
+    const edited = editedFields(current, request, seen);
+    await tx
+      .updateTable('customers')
+      .set({
+        ...edited,
+        searchText: searchText(edited.name ?? current.name),
+        updatedAt: clock.now(),
+      })
+      .where('id', '=', id)
+      .execute();
+  });
 }

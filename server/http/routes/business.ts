@@ -1,6 +1,7 @@
 import type { FastifyRequest } from 'fastify';
+import { businessEdit } from '../../../domain/schemas/edits';
 import { type Business, business } from '../../../domain/schemas/records';
-import { businessChange, businessRequest, enachRequest } from '../../../domain/schemas/requests';
+import { businessRequest, enachRequest } from '../../../domain/schemas/requests';
 import { changeBusiness } from '../../actions/accounts/change-business';
 import { createBusiness } from '../../actions/accounts/create-business';
 import { findBusiness } from '../../actions/accounts/find-business';
@@ -36,7 +37,7 @@ export function businessRoutes(api: Api, { context }: HttpOptions): void {
 
   api.put(
     '/business',
-    { schema: { summary: 'Change the business', body: businessChange, response } },
+    { schema: { summary: 'Change the business', body: businessEdit, response } },
     async (request) => {
       await changeBusiness(context, request.session.ownerUid, request.body);
       return ownBusiness(context, request);

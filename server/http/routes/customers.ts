@@ -1,3 +1,4 @@
+import { customerEdit } from '../../../domain/schemas/edits';
 import { customerQuery } from '../../../domain/schemas/queries';
 import { customer, customerDetail, pageOf } from '../../../domain/schemas/records';
 import { customerRequest } from '../../../domain/schemas/requests';
@@ -34,7 +35,7 @@ export function customerRoutes(api: Api, { context }: HttpOptions): void {
 
   api.put(
     '/customers/:id',
-    { schema: { summary: "Replace a customer's details", body: customerRequest, ...one } },
+    { schema: { summary: "Replace a customer's details", body: customerEdit, ...one } },
     async (request) => {
       await changeCustomer(context, request.businessId, request.params.id, request.body);
       return findCustomer(viewOf(context, request), request.params.id);

@@ -28,8 +28,9 @@ function Correction({ business, onBack }: Props): ReactNode {
     schema: businessRequest,
     initial: { name, category, pan, bankIfsc, bankAccount: '' },
     draftName: 'kyc',
-    async save(body) {
-      await changeBusiness(body);
+    editing: business,
+    async save(body, seen) {
+      await changeBusiness({ ...body, seen });
       showToast(t('kyc.sentAgain'));
       onBack();
     },
@@ -49,8 +50,9 @@ function Profile({ business, onBack }: Props): ReactNode {
     schema: identityRequest,
     initial: { name: business.name, category: business.category },
     draftName: 'profile',
-    async save(body) {
-      await changeBusiness(body);
+    editing: business,
+    async save(body, seen) {
+      await changeBusiness({ ...body, seen });
       showToast(t('common.saved'));
       onBack();
     },
@@ -77,7 +79,9 @@ function Profile({ business, onBack }: Props): ReactNode {
 export function ProfilePage(): ReactNode {
   const business = useOwnBusiness();
   const { back } = useNavigation(paths.settings);
-  // Fixed on entry, so that saving a correction does not swap the form as the page leaves.
-  const [Form] = useState(() => (business.status === 'rejected' ? Correction : Profile));
+  // A rejection is shown as it comes. A correction that was saved stays while its page leaves.
+  const [wasRejected, setWasRejected] = useState(false);
+  if (business.status === 'rejected' && !wasRejected) setWasRejected(true);
+  const Form = wasRejected && business.status !== 'active' ? Correction : Profile;
   return <Form business={business} onBack={back} />;
 }

@@ -95,7 +95,8 @@ export interface KeptForm {
 
 /** What was typed stays. What came from a customer or an ended mandate is as that is now. */
 export function resumeForm({ form, blank: earlier }: KeptForm, blank: MandateForm): MandateForm {
-  const fromRecords = Object.keys(blank.replacesMandateId ? blank : customerFields());
+  const ofCustomer = form.customerId === blank.customerId ? customerFields() : {};
+  const fromRecords = Object.keys(blank.replacesMandateId ? blank : ofCustomer);
   const typed = Object.entries(form).filter(
     ([name, value]) => !fromRecords.includes(name) || value !== earlier[name as keyof MandateForm],
   );

@@ -12,7 +12,21 @@ export async function signIn(app: App, mobile: string) {
   await app.tap('Sign in');
 }
 
-export async function setUpBusiness(app: App) {
+/** From any screen, by the way that a merchant would go. */
+export async function signOut(app: App) {
+  const tab = app.page.getByRole('tab', { name: 'Settings' });
+  const ways = [app.button('Close'), app.button(/^back$/i), tab];
+  await expect(async () => {
+    for (const way of ways) if (await way.isVisible()) await way.tap({ timeout: 2000 });
+    await expect(app.button('Sign out')).toBeVisible({ timeout: 1000 });
+  }).toPass();
+  const isSetUp = await tab.isVisible();
+  await app.tap('Sign out');
+  if (isSetUp) await app.answer('Yes, sign out');
+  await app.expectScreen('Sign in');
+}
+
+export async function fillBusiness(app: App) {
   await app.expectScreen('Set up your business');
   await app.field('Category').selectOption('Electronics');
   await app.fill({
@@ -21,7 +35,24 @@ export async function setUpBusiness(app: App) {
     IFSC: BUSINESS.bankIfsc,
     PAN: BUSINESS.pan,
   });
+}
+
+export async function setUpBusiness(app: App) {
+  await fillBusiness(app);
   await app.tap('Save', HOME);
+}
+
+export async function fillEnach(app: App, shop) {
+  await app.fill({
+    "Owner's full name": 'Ramesh Sharma',
+    Email: `owner${shop.mobile}@example.com`,
+    'Account number': BUSINESS.bankAccount,
+    'Building and street': '12 MG Road',
+    City: 'Jaipur',
+    'PIN code': '302001',
+  });
+  await app.field('State').selectOption('Rajasthan');
+  await app.page.getByRole('checkbox', { name: "I accept Razorpay's terms" }).check();
 }
 
 /** From Home to New Mandate, with a new customer who is already in the books picked. */
