@@ -31,7 +31,26 @@ interface AttemptNames {
   paymentRef: string | null;
 }
 
-export type PaymentEvent = AttemptNames & (PaymentResult | { kind: 'chargeback'; detail: string });
+export interface Chargeback {
+  /** The same in every event about one chargeback, and another for a second one on the payment. */
+  chargebackRef: string;
+  amountPaise: number;
+  detail: string;
+}
+
+export type PaymentEvent = AttemptNames & (PaymentResult | ({ kind: 'chargeback' } & Chargeback));
+
+/** A bank can send a refund back, so `not_refunded` may follow `refunded`. It is the last word. */
+export type RefundResult = { kind: 'refunded' } | { kind: 'not_refunded'; detail: string };
+
+export type RefundEvent = { refundId: string; amountPaise: number } & RefundResult;
+
+/** What became of a one-off payment that the payer asked for on their page. */
+export type LinkPaymentEvent = { payRequestId: string; paymentRef: string } & (
+  | { kind: 'link_paid'; amountPaise: number }
+  | { kind: 'link_failed'; detail: string }
+  | ({ kind: 'link_charged_back' } & Chargeback)
+);
 
 export type KycEvent = { kind: 'kyc'; verdict: 'approved' | 'rejected'; detail: string | null };
 
@@ -41,4 +60,4 @@ export type RailEvent = {
   account: string | null;
   /** The event's own time. */
   at: string;
-} & (MandateEvent | PaymentEvent | KycEvent | { kind: 'ignored' });
+} & (MandateEvent | PaymentEvent | RefundEvent | LinkPaymentEvent | KycEvent | { kind: 'ignored' });

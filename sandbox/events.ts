@@ -1,11 +1,13 @@
 // Scripted events and delayed tasks, passed to the provider whose record they name.
-import { chargeBack, decideDebit } from './adyen/debits';
+import { decideDebit } from './adyen/debits';
 import { approveRequest, declineRequest, openRequest, revokeMandate } from './adyen/mandates';
 import { decideMerchant } from './adyen/onboarding';
+import { chargeBack, decideAdyenRefund } from './adyen/refunds';
 import type { Task, Webhook } from './books/records';
 import { type Failure, FAILURES, isFailureName } from './failures';
-import { decidePayment, dispute } from './razorpay/debits';
+import { decidePayment } from './razorpay/debits';
 import { decideAccount } from './razorpay/onboarding';
+import { decideRazorpayRefund, dispute } from './razorpay/refunds';
 import {
   approveLink,
   confirmToken,
@@ -13,6 +15,7 @@ import {
   expireLink,
   revokeLink,
 } from './razorpay/registration';
+import { bookChargeback } from './refund-rules';
 import { readInstant, type SentEvent, type TestEvent } from './script';
 import type { World } from './world';
 
@@ -41,17 +44,35 @@ function mandateEvent(world: World, event: TestEvent, at: number): Webhook[] | u
   return declineRequest(request, declineFor(reason), at);
 }
 
+const isEnach = (world: World, paymentRef: string): boolean =>
+  world.books.payments.get(paymentRef) !== undefined;
+
+function chargebackEvent(world: World, event: TestEvent, at: number): Webhook[] | undefined {
+  const { providerRef, reason = DEFAULT_DISPUTE } = event;
+  const taken = world.books.charges.get(providerRef);
+  if (!taken) return undefined;
+  const claim = { amountPaise: bookChargeback(world, taken, event.amountPaise), reason };
+  return (isEnach(world, providerRef) ? dispute : chargeBack)(world, providerRef, claim, at);
+}
+
+/** It names a payment, and decides that payment's latest refund. */
+function refundEvent(
+  world: World,
+  { type, providerRef }: TestEvent,
+  at: number,
+): Webhook[] | undefined {
+  const refund = world.books.refunds.group(providerRef).at(-1);
+  const decide = isEnach(world, providerRef) ? decideRazorpayRefund : decideAdyenRefund;
+  return refund && decide(world, refund, type === 'refund_failed' ? 'failed' : 'succeeded', at);
+}
+
 function paymentEvent(world: World, event: TestEvent, at: number): Webhook[] | undefined {
   const { type, providerRef, reason } = event;
   const charge = world.books.charges.get(providerRef);
   if (!charge) return undefined;
-  const isEnach = world.books.payments.get(providerRef) !== undefined;
-  if (type === 'chargeback') {
-    return (isEnach ? dispute : chargeBack)(world, charge, reason ?? DEFAULT_DISPUTE, at);
-  }
   const failure = isFailureName(reason) ? reason : 'insufficient_funds';
   const result = type === 'debit_succeeded' ? 'succeeded' : failure;
-  return (isEnach ? decidePayment : decideDebit)(world, charge, result, at);
+  return (isEnach(world, providerRef) ? decidePayment : decideDebit)(world, charge, result, at);
 }
 
 function applyEvent(world: World, event: TestEvent): Webhook[] | undefined {
@@ -64,8 +85,12 @@ function applyEvent(world: World, event: TestEvent): Webhook[] | undefined {
       return mandateEvent(world, event, at);
     case 'debit_succeeded':
     case 'debit_failed':
-    case 'chargeback':
       return paymentEvent(world, event, at);
+    case 'chargeback':
+      return chargebackEvent(world, event, at);
+    case 'refund_succeeded':
+    case 'refund_failed':
+      return refundEvent(world, event, at);
     case 'kyc_approved':
       return decideMerchant(world, providerRef, null, at);
     case 'kyc_rejected':

@@ -1,5 +1,5 @@
 import type { Books } from './books/books';
-import type { Charge, Notice, Token, Violation } from './books/records';
+import type { Charge, Chargeback, Notice, Taken, Token, Violation } from './books/records';
 import { iso } from './time';
 
 type Dated<Row> = Omit<Row, 'at'> & { at: string };
@@ -8,11 +8,21 @@ type Dated<Row> = Omit<Row, 'at'> & { at: string };
 export interface Ledger {
   notices: Dated<Pick<Notice, 'mandateRef' | 'amountPaise' | 'billingDate'>>[];
   charges: Dated<Omit<Charge, 'token' | 'noticeId'>>[];
+  refunds: Dated<Taken>[];
+  chargebacks: Dated<Chargeback>[];
   tokens: { mandateRef: string; token: string; status: Token['status'] }[];
   violations: Dated<Violation>[];
 }
 
-export function readLedger({ notices, charges, tokens, violations }: Books): Ledger {
+const dated = <Row extends { at: number }>(row: Row): Dated<Row> => ({ ...row, at: iso(row.at) });
+
+function moneyRow(row: Taken & { at: number }): Dated<Taken> {
+  const { mandateRef, paymentRef, amountPaise, status, at } = row;
+  return dated({ mandateRef, paymentRef, amountPaise, status, at });
+}
+
+export function readLedger(books: Books): Ledger {
+  const { notices, charges, refunds, chargebacks, tokens, violations } = books;
   return {
     notices: notices.all().map(({ mandateRef, amountPaise, billingDate, at }) => ({
       mandateRef,
@@ -20,15 +30,10 @@ export function readLedger({ notices, charges, tokens, violations }: Books): Led
       billingDate,
       at: iso(at),
     })),
-    charges: charges.all().map((charge) => ({
-      mandateRef: charge.mandateRef,
-      paymentRef: charge.paymentRef,
-      reference: charge.reference,
-      amountPaise: charge.amountPaise,
-      status: charge.status,
-      at: iso(charge.at),
-    })),
+    charges: charges.all().map((charge) => ({ ...moneyRow(charge), reference: charge.reference })),
+    refunds: refunds.all().map(moneyRow),
+    chargebacks: chargebacks.all().map(dated),
     tokens: tokens.all().map(({ mandateRef, id, status }) => ({ mandateRef, token: id, status })),
-    violations: violations.all().map((violation) => ({ ...violation, at: iso(violation.at) })),
+    violations: violations.all().map(dated),
   };
 }

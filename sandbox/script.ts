@@ -8,6 +8,7 @@ const callBehaviour = z.enum(['accept', 'refuse', 'unreachable']);
 
 const behaviourSchema = z.strictObject({
   debits: z.enum(['succeed', 'fail', 'hold', 'drop_reply', 'unreachable']),
+  refunds: z.enum(['succeed', 'fail', 'hold', 'refuse', 'drop_reply', 'unreachable']),
   mandates: callBehaviour,
   notices: callBehaviour,
   failureReason: z.enum(FAILURE_NAMES),
@@ -23,6 +24,7 @@ export type BehaviourChange = z.infer<typeof behaviourChangeSchema>;
 
 export const DEFAULT_BEHAVIOUR: Behaviour = {
   debits: 'succeed',
+  refunds: 'succeed',
   mandates: 'accept',
   notices: 'accept',
   failureReason: 'insufficient_funds',
@@ -52,6 +54,8 @@ export const testEventSchema = z
       'debit_succeeded',
       'debit_failed',
       'chargeback',
+      'refund_succeeded',
+      'refund_failed',
       'kyc_approved',
       'kyc_rejected',
       'enach_approved',
@@ -65,6 +69,8 @@ export const testEventSchema = z
       .max(500)
       .regex(/^[^\p{Cc}\p{Cs}]*$/u, 'Use one line of plain text.')
       .optional(),
+    /** Of a chargeback, which is otherwise for the whole payment. */
+    amountPaise: z.int().positive().optional(),
     at: instantSchema
       .refine((text) => !(readInstant(text) < 0), 'Give a time from 1970 on.')
       .optional(),

@@ -27,7 +27,8 @@ export class World {
   }
 
   get behaviour(): Behaviour {
-    return this.books.behaviour.get('current') ?? DEFAULT_BEHAVIOUR;
+    // Books written by an earlier release lack the newer fields.
+    return { ...DEFAULT_BEHAVIOUR, ...this.books.behaviour.get('current') };
   }
 
   now(): number {

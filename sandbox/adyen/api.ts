@@ -18,12 +18,24 @@ import type { World } from '../world';
 import { debit, notifyShopper } from './debits';
 import { deleteToken, requestMandate } from './mandates';
 import { onboardingRoutes } from './onboarding';
+import { refundPayment } from './refunds';
 
 const MAX_KEY_LENGTH = 64;
 /** The least that Adyen promises. */
 const KEY_LIFE_MS = 7 * DAY_MS;
 
 const interactionSchema = z.object({ shopperInteraction: z.enum(['Ecommerce', 'ContAuth']) });
+
+const purposeSchema = z.object({
+  reference: z.string(),
+  paymentMethod: z.object({ storedPaymentMethodId: z.string() }).optional().catch(undefined),
+});
+
+/** A debit that is made again behind a fresh notice is still the same debit. */
+function purposeOf(call: Call): string | undefined {
+  const { reference, paymentMethod } = readBody(call, purposeSchema);
+  return paymentMethod && groupName(reference, paymentMethod.storedPaymentMethodId);
+}
 
 /**
  * A repeat under the same Idempotency-Key gets the first answer. `cutsReply` loses only that first
@@ -35,14 +47,22 @@ function once(world: World, call: Call, handler: Handler, cutsReply = false): An
   enforce(key.length <= MAX_KEY_LENGTH, 'idempotency_key', 'The idempotency key is too long.');
   const name = groupName(call.path, key);
   const digest = createHash('sha256').update(call.body).digest('base64');
+  const purpose = purposeOf(call);
   const first = adyenAnswers.get(name);
   if (first && world.now() - first.at < KEY_LIFE_MS) {
-    enforce(first.digest === digest, 'idempotency_key', `${key} was used for another request.`);
-    return reply(JSON.parse(first.body));
+    const isRepeat = first.digest === digest || (first.purpose && first.purpose === purpose);
+    enforce(isRepeat, 'idempotency_key', `${key} was used for another request.`);
+    return reply(JSON.parse(first.body), first.status);
   }
   const answer = handler(world, call);
   if (key && typeof answer !== 'string') {
-    adyenAnswers.put(name, { digest, body: answer.body, at: world.now() });
+    adyenAnswers.put(name, {
+      digest,
+      purpose,
+      status: answer.status,
+      body: answer.body,
+      at: world.now(),
+    });
   }
   return cutsReply ? 'cut' : answer;
 }
@@ -60,6 +80,12 @@ function notify(world: World, call: Call): Answer {
   return notices === 'unreachable' ? notices : once(world, call, notifyShopper);
 }
 
+function refund(world: World, call: Call, paymentRef: string): Answer {
+  const { refunds } = world.behaviour;
+  if (refunds === 'unreachable') return refunds;
+  return once(world, call, () => refundPayment(world, call, paymentRef), refunds === 'drop_reply');
+}
+
 function wordRefusal({ message, wording }: Refusal, { path }: Call): Reply {
   const { status = 422, code: errorCode = status === 401 ? '000' : '702' } = wording;
   const errorType = status === 401 ? 'security' : 'validation';
@@ -74,6 +100,7 @@ export const adyen: Provider = {
   name: 'adyen',
   routes: {
     'POST /checkout/v72/payments': pay,
+    'POST /checkout/v72/payments/:id/refunds': refund,
     'POST /recurring/v68/notifyShopper': notify,
     'DELETE /checkout/v72/storedPaymentMethods/:id': deleteToken,
     ...onboardingRoutes,

@@ -17,7 +17,7 @@ import { HOUR_MS, indianDay, iso, isPeakHour, startOfIndianDay } from '../time';
 import type { World } from '../world';
 import { amountFrom, CONTRACT_NOT_FOUND, paymentFields, shopperFields, upiType } from './fields';
 import { findToken } from './mandates';
-import { authorisationWebhook, type PaymentItem, standardWebhook } from './webhooks';
+import { authorisationWebhook, type PaymentItem } from './webhooks';
 
 /** One attempt and three retries. */
 const MAX_DEBITS_PER_NOTICE = 4;
@@ -159,7 +159,7 @@ export function debit(world: World, call: Call): Answer {
   return reply({ ...names, resultCode: 'Received' });
 }
 
-function debitItem(world: World, charge: Charge): PaymentItem {
+export function debitItem(world: World, charge: Charge): PaymentItem {
   const token = world.books.tokens.require(charge.token);
   return {
     pspReference: charge.paymentRef,
@@ -180,10 +180,4 @@ export function decideDebit(
   bookResult(world, charge, result);
   const failure = result === 'succeeded' ? null : FAILURES[result];
   return [authorisationWebhook(debitItem(world, charge), failure, at)];
-}
-
-export function chargeBack(world: World, charge: Charge, reason: string, at: number): Webhook[] {
-  const names = { pspReference: world.newReference(), originalReference: charge.paymentRef };
-  const item = { ...debitItem(world, charge), ...names, reason };
-  return [standardWebhook({ ...item, eventCode: 'CHARGEBACK', success: 'true' }, at)];
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const reference = z.string().regex(/^[A-Za-z0-9]{1,80}$/, 'must be letters and digits');
+export const reference = z.string().regex(/^[A-Za-z0-9]{1,80}$/, 'must be letters and digits');
 
 export const shopperFields = {
   merchantAccount: z.string().min(1),

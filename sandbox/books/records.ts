@@ -42,6 +42,21 @@ export interface Charge {
   at: number;
 }
 
+/** Money that a provider took, by a debit or by a one-off payment. */
+export type Taken = Pick<Charge, 'paymentRef' | 'mandateRef' | 'amountPaise' | 'status'>;
+
+export interface Refund extends Taken {
+  id: string;
+  /** The caller's own name for it. */
+  reference: string | null;
+  notes: Notes;
+  at: number;
+}
+
+export interface Chargeback extends Omit<Taken, 'status'> {
+  at: number;
+}
+
 export interface Violation {
   provider: string;
   rule: string;
@@ -60,6 +75,16 @@ export interface SetupRequest {
   capPaise: number;
   endsAt: number;
   approved: boolean;
+}
+
+/** What a repeat under the same idempotency key gets. */
+export interface AdyenAnswer {
+  digest: string;
+  /** Names a debit, whatever its notice. */
+  purpose?: string;
+  status?: number;
+  body: string;
+  at: number;
 }
 
 export interface AdyenResource {

@@ -20,7 +20,7 @@ import {
   Refusal,
   reply,
 } from '../protocol';
-import { HOUR_MS, indianDay, unixSeconds } from '../time';
+import { HOUR_MS, indianDay } from '../time';
 import type { World } from '../world';
 import { captureWebhooks, collection, orderEntity, paymentEntity, webhook } from './entities';
 import { accountOf, contact, currency, email, findOwn, NO_SUCH_ID, notes, receipt } from './fields';
@@ -157,26 +157,8 @@ export function decidePayment(
   }
   const failed = { ...payments.require(id), status: 'failed' as const, failure: result };
   if (charge.status !== 'succeeded') payments.put(id, failed);
-  const payload = { payment: { entity: paymentEntity(failed) } };
+  const payload = { payment: { entity: paymentEntity(world, failed) } };
   return [webhook(world, failed.account, 'payment.failed', payload, at)];
-}
-
-export function dispute(world: World, charge: Charge, reason: string, at: number): Webhook[] {
-  const payment = world.books.payments.require(charge.paymentRef);
-  const entity = {
-    id: world.newId('disp'),
-    entity: 'dispute',
-    payment_id: payment.id,
-    amount: payment.amountPaise,
-    currency: 'INR',
-    reason_code: 'chargeback',
-    reason_description: reason,
-    phase: 'chargeback',
-    status: 'open',
-    created_at: unixSeconds(at),
-  };
-  const payload = { payment: { entity: paymentEntity(payment) }, dispute: { entity } };
-  return [webhook(world, payment.account, 'payment.dispute.created', payload, at)];
 }
 
 /** Razorpay describes this list as the decided payments: only `attempts` shows a pending one. */
@@ -184,7 +166,7 @@ function listPayments(world: World, call: Call, orderId: string): Answer {
   const { orders, payments } = world.books;
   const all = payments.group(findOwn(orders, call, orderId).id);
   const decided = all.filter((payment) => payment.status !== 'created');
-  return reply(collection(decided.reverse().map(paymentEntity)));
+  return reply(collection(decided.reverse().map((one) => paymentEntity(world, one))));
 }
 
 export const debitRoutes: Record<string, Handler> = {
@@ -198,5 +180,5 @@ export const debitRoutes: Record<string, Handler> = {
     reply(orderEntity(world, findOwn(world.books.orders, call, id))),
   'GET /v1/orders/:id/payments': listPayments,
   'GET /v1/payments/:id': (world, call, id) =>
-    reply(paymentEntity(findOwn(world.books.payments, call, id))),
+    reply(paymentEntity(world, findOwn(world.books.payments, call, id))),
 };

@@ -2,6 +2,7 @@
 import { createHmac } from 'node:crypto';
 import type { Invoice, Notes, Order, RazorpayPayment, Token, Webhook } from '../books/records';
 import { FAILURES } from '../failures';
+import { refundedPaise } from '../refund-rules';
 import { CREDENTIALS } from '../settings';
 import { unixSeconds } from '../time';
 import type { World } from '../world';
@@ -15,7 +16,7 @@ const RECURRING_STATUS = {
 } as const;
 
 /** Razorpay writes empty notes as a list. */
-function shownNotes(notes: Notes): Notes | [] {
+export function shownNotes(notes: Notes): Notes | [] {
   return Object.keys(notes).length > 0 ? notes : [];
 }
 
@@ -63,14 +64,16 @@ export function orderEntity(world: World, order: Order): object {
   };
 }
 
-export function paymentEntity(payment: RazorpayPayment): object {
+export function paymentEntity(world: World, payment: RazorpayPayment): object {
+  const refunded = refundedPaise(world, payment.id);
   const error = payment.failure && FAILURES[payment.failure].razorpay;
   return {
     id: payment.id,
     entity: 'payment',
     amount: payment.amountPaise,
     currency: 'INR',
-    status: payment.status,
+    status: refunded > 0 && refunded === payment.amountPaise ? 'refunded' : payment.status,
+    amount_refunded: refunded,
     order_id: payment.orderId,
     invoice_id: payment.invoiceId,
     method: 'emandate',
@@ -135,7 +138,7 @@ export function webhook(
 /** The three events of a payment that went through. */
 export function captureWebhooks(world: World, captured: RazorpayPayment, at: number): Webhook[] {
   const { account, orderId } = captured;
-  const payment = { entity: paymentEntity(captured) };
+  const payment = { entity: paymentEntity(world, captured) };
   const authorised = { entity: { ...payment.entity, status: 'authorized', captured: false } };
   const order = { entity: orderEntity(world, world.books.orders.require(orderId)) };
   return [

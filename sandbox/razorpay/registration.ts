@@ -41,7 +41,7 @@ function payLink(world: World, invoice: Invoice, token: Token, at: number): Webh
   });
   const paid = invoices.update(invoice.id, { status: 'paid', paymentId: invoice.paymentId ?? id });
   const payload = {
-    payment: { entity: paymentEntity(payment) },
+    payment: { entity: paymentEntity(world, payment) },
     order: { entity: orderEntity(world, orders.require(orderId)) },
     invoice: { entity: invoiceEntity(world, paid) },
   };

@@ -1,5 +1,5 @@
 import type { Day } from '../../domain/calendar';
-import type { PaymentResult, RailEvent, RailDetails } from '../../domain/rail-events';
+import type { PaymentResult, RailEvent, RailDetails, RefundResult } from '../../domain/rail-events';
 import type { BusinessCategory, BusinessType, Language, RailName } from '../../domain/vocabulary';
 
 /** How a call ends when it does not do what was asked. `detail` is the provider's or network's text. */
@@ -105,12 +105,24 @@ export interface NoticeCall extends DebitCall {
   language: Language;
   /** What this debit's last accepted notice returned, if it had one. */
   earlierNoticeRef: string | null;
+  /** How many of the debit's attempts the books know as paid. An undo can leave it owed again. */
+  paymentsBooked?: number;
 }
 
 export interface ChargeCall extends DebitCall {
   noticeRef: string;
   returnUrl: string;
 }
+
+export interface RefundCall {
+  account: string;
+  paymentRef: string;
+  /** At least ten characters. It is the idempotency key, so every resend repeats the whole call. */
+  refundId: string;
+  amountPaise: number;
+}
+
+export type RefundState = { kind: 'pending' } | RefundResult;
 
 export interface Webhook {
   /** What follows `/webhooks/`, such as `adyen/tokens`. */
@@ -155,6 +167,8 @@ export interface Rail {
    * provider certainly holds no payment for this attempt.
    */
   lookUp?(call: ChargeCall): Promise<PaymentState | { kind: 'absent' } | Setback>;
+  /** `refused` means that nothing was refunded. The result of a `pending` one comes as an event. */
+  refund(call: RefundCall): Promise<RefundState | Setback>;
   /** Ends the token, or the unapproved registration. Something already gone counts as `ok`. */
   cancel(mandate: RegisteredMandate): Promise<Outcome<null>>;
   readWebhook(webhook: Webhook): ReceivedEvent[] | 'bad_signature' | 'malformed';

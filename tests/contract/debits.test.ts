@@ -79,6 +79,22 @@ describe.each(RAILS)('%s', (name) => {
     expect((await ledger()).violations).toEqual([]);
   });
 
+  test.each([[[2_143_00, 1_143_00]], [[2_143_00, 1_143_00, 2_143_00]], [[2_143_00, 2_143_00]]])(
+    'after notices of %j on later and later dates, the last is collected',
+    async (amounts) => {
+      let call;
+      for (const [index, amountPaise] of amounts.entries()) {
+        const earlier = call && { debitId: call.debitId, earlierNoticeRef: call.noticeRef };
+        call = await rig.notified(mandate, { ...earlier, amountPaise, noticeNo: index + 1 });
+      }
+      await rig.rail.charge(call);
+      expect(await ledger()).toMatchObject({
+        charges: [{ amountPaise: amounts.at(-1), status: 'succeeded' }],
+        violations: [],
+      });
+    },
+  );
+
   test('a lost reply is unknown, and is resolved without a second payment', async () => {
     const call = await rig.notified(mandate);
     await rig.control.setBehaviour({ debits: 'drop_reply' });

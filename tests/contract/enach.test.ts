@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, test } from 'vitest';
-import { debitCall, proposal, PAYER } from './fixtures';
+import { debitCall, newId, proposal, PAYER } from './fixtures';
 import { startRig, valueOf } from './rig';
 
 let rig;
@@ -116,4 +116,19 @@ test('the sign-in code goes by SMS', async () => {
     mobiles: '919123456789',
     code: '012345',
   });
+});
+
+test('a refunded payment reads as collected, not as pending', async () => {
+  const call = await rig.notified(await rig.approved());
+  const { paymentRef } = await rig.rail.charge(call);
+  const { mandate, amountPaise } = call;
+  await rig.rail.refund({ account: mandate.account, paymentRef, amountPaise, refundId: newId() });
+  expect(await rig.rail.lookUp(call)).toEqual({ kind: 'succeeded', paymentRef, amountPaise });
+});
+
+test('no notice goes for another amount once the first order turns out paid', async () => {
+  const { mandate, first, paymentRef } = await bounced();
+  await rig.send('debit_succeeded', paymentRef);
+  const rest = debitCall(mandate, rig.now(), { ...retryOf(first), amountPaise: 1_000_00 });
+  expect((await rig.rail.notify(rest)).detail).toContain('already paid');
 });

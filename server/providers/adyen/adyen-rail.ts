@@ -1,3 +1,4 @@
+import type { ModificationsApi } from '@adyen/api-library/lib/src/services/checkout/modificationsApi';
 import type { PaymentsApi } from '@adyen/api-library/lib/src/services/checkout/paymentsApi';
 import type { RecurringApi as TokensApi } from '@adyen/api-library/lib/src/services/checkout/recurringApi';
 import type { RecurringApi } from '@adyen/api-library/lib/src/services/recurring/recurringApi';
@@ -11,7 +12,7 @@ import { connect, type CallOptions } from './library';
 import { createOnboarding } from './onboarding';
 import { shopperReferenceOf } from './references';
 import { readRefusal } from './refusals';
-import { debitRequest, noticeRequest, setUpRequest } from './requests';
+import { debitRequest, noticeRequest, refundRequest, setUpRequest } from './requests';
 import { createWebhookReader } from './webhooks';
 
 /** What Adyen advises where its answer names no expiry. */
@@ -49,6 +50,11 @@ export function createAdyenRail(settings: AdyenSettings, gateway: Gateway, now: 
   const recurring = { ...checkout, url: settings.recurringUrl };
   const payments = connect<PaymentsApi>(checkout, 'checkout/paymentsApi', 'PaymentsApi');
   const tokens = connect<TokensApi>(checkout, 'checkout/recurringApi', 'RecurringApi');
+  const refunds = connect<ModificationsApi>(
+    checkout,
+    'checkout/modificationsApi',
+    'ModificationsApi',
+  );
   const notices = connect<RecurringApi>(recurring, 'recurring/recurringApi', 'RecurringApi');
 
   async function requestApproval(
@@ -107,6 +113,15 @@ export function createAdyenRail(settings: AdyenSettings, gateway: Gateway, now: 
         readPayment(sent.value, call.amountPaise) ??
         gateway.setback('unknown', `Adyen's result was ${sent.value.resultCode ?? 'missing'}`)
       );
+    },
+
+    async refund(call) {
+      const request = refundRequest(call);
+      const sent = await refunds((api) =>
+        api.refundCapturedPayment(call.paymentRef, request, { idempotencyKey: request.reference }),
+      );
+      if (sent.kind !== 'ok') return sent;
+      return String(sent.value.status) === 'received' ? { kind: 'pending' } : gateway.unreadable();
     },
 
     async cancel({ token, mandateRef, account }) {

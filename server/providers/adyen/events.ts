@@ -1,8 +1,9 @@
 import * as z from 'zod/mini';
+import type { Chargeback } from '../../../domain/rail-events';
 import { optionalText, providerId } from '../json';
 import { scrub } from '../redact';
 import { IGNORED, type Meaning } from '../webhook-parts';
-import { isAttemptRef, isOurShopper, mandateOfSetUp } from './references';
+import { isAttemptRef, isOurShopper, mandateOfSetUp, refundIdOf } from './references';
 import { readRefusal } from './refusals';
 
 export const PaymentItem = z.object({
@@ -22,17 +23,41 @@ export const PaymentItem = z.object({
   ),
 });
 
-const CHARGEBACKS = ['NOTIFICATION_OF_CHARGEBACK', 'CHARGEBACK', 'SECOND_CHARGEBACK'];
+type PaymentItem = z.infer<typeof PaymentItem>;
 
-export function readPaymentItem(item: z.infer<typeof PaymentItem>): Meaning {
+const CHARGEBACKS = ['NOTIFICATION_OF_CHARGEBACK', 'CHARGEBACK', 'SECOND_CHARGEBACK'];
+const REFUNDS = ['REFUND', 'REFUND_FAILED', 'REFUNDED_REVERSED'];
+
+const detailOf = ({ eventCode, reason }: PaymentItem): string =>
+  scrub(`${eventCode} ${reason === 'null' ? '' : (reason ?? '')}`.trim());
+
+/** Every event of one dispute bears its reference, though a second chargeback takes money again. */
+function chargebackOf(item: PaymentItem): Chargeback & { paymentRef: string } {
+  const { eventCode, pspReference, originalReference, amount } = item;
+  return {
+    paymentRef: originalReference || pspReference,
+    chargebackRef: eventCode === 'SECOND_CHARGEBACK' ? `${pspReference}-2` : pspReference,
+    amountPaise: amount.value,
+    detail: detailOf(item),
+  };
+}
+
+function readRefund(item: PaymentItem, refundId: string): Meaning {
+  const names = { refundId, amountPaise: item.amount.value };
+  return item.eventCode === 'REFUND' && item.success === 'true'
+    ? { kind: 'refunded', ...names }
+    : { kind: 'not_refunded', ...names, detail: detailOf(item) };
+}
+
+export function readPaymentItem(item: PaymentItem): Meaning {
   const reference = item.merchantReference ?? '';
+  const refundId = refundIdOf(reference);
+  if (refundId && REFUNDS.includes(item.eventCode)) return readRefund(item, refundId);
+
   const attemptRef = isAttemptRef(reference) ? reference : null;
   const mandateRef = mandateOfSetUp(reference);
-
   if (CHARGEBACKS.includes(item.eventCode) && !mandateRef) {
-    const paymentRef = item.originalReference || item.pspReference;
-    const detail = scrub(`${item.eventCode} ${item.reason ?? ''}`.trim());
-    return { kind: 'chargeback', attemptRef, paymentRef, detail };
+    return { kind: 'chargeback', attemptRef, ...chargebackOf(item) };
   }
   if (item.eventCode === 'REFUND_FAILED' && mandateRef) {
     const detail = `The refund of set-up payment ${item.originalReference} failed.`;

@@ -14,7 +14,13 @@ export function mandateOfSetUp(reference: string): string | null {
   return mandateId ? shopperReferenceOf(mandateId) : null;
 }
 
-export const isAttemptRef = (reference: string): boolean => /^D[A-Za-z0-9]+N\d+$/.test(reference);
+export const isAttemptRef = (reference: string): boolean =>
+  /^D[A-Za-z0-9]+[AN]\d+$/.test(reference);
+
+export const refundReference = (refundId: string): string => `R${refundId}`;
+
+export const refundIdOf = (reference: string): string | undefined =>
+  /^R([A-Za-z0-9]{10,})$/.exec(reference)?.[1];
 
 export const noticeReference = (attemptRef: string): string => `N${attemptRef}`;
 

@@ -1,9 +1,16 @@
+import type { PaymentRefundRequest } from '@adyen/api-library/lib/src/typings/checkout/paymentRefundRequest';
 import type { PaymentRequest } from '@adyen/api-library/lib/src/typings/checkout/paymentRequest';
 import type { NotifyShopperRequest } from '@adyen/api-library/lib/src/typings/recurring/notifyShopperRequest';
 import { SET_UP_CHARGE_PAISE } from '../../../domain/money';
 import { asciiName } from '../names';
-import type { ChargeCall, MandateProposal, NoticeCall } from '../rail';
-import { noticeReference, sequenceNumber, setUpReference, shopperReferenceOf } from './references';
+import type { ChargeCall, MandateProposal, NoticeCall, RefundCall } from '../rail';
+import {
+  noticeReference,
+  refundReference,
+  sequenceNumber,
+  setUpReference,
+  shopperReferenceOf,
+} from './references';
 
 // The casts stand for the library's enums, whose values would have to be imported at start-up.
 
@@ -64,4 +71,12 @@ export function debitRequest(call: ChargeCall): PaymentRequest {
     shopperInteraction: 'ContAuth',
     recurringProcessingModel: 'UnscheduledCardOnFile',
   } as PaymentRequest;
+}
+
+export function refundRequest(call: RefundCall): PaymentRefundRequest {
+  return {
+    merchantAccount: call.account,
+    reference: refundReference(call.refundId),
+    amount: inRupees(call.amountPaise),
+  };
 }

@@ -11,6 +11,7 @@ export interface Call<Value> {
   /** The sub-merchant that a `/v1` call is for. */
   account?: string;
   body?: object;
+  headers?: HttpRequest['headers'];
   sendBy?: Date;
   reply: z.ZodMiniType<Value>;
 }
@@ -37,8 +38,8 @@ export function createApi(settings: RazorpaySettings, gateway: Gateway): Api {
   const credentials = Buffer.from(`${settings.clientId}:${settings.clientSecret}`);
   const authorization = `Basic ${credentials.toString('base64')}`;
 
-  return async ({ method, path, account, body, sendBy, reply }) => {
-    const headers: HttpRequest['headers'] = { authorization };
+  return async ({ method, path, account, body, sendBy, reply, ...call }) => {
+    const headers: HttpRequest['headers'] = { ...call.headers, authorization };
     if (account) headers['x-razorpay-account'] = account;
     if (body) headers['content-type'] = 'application/json';
     const answer = await gateway.send(

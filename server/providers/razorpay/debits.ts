@@ -6,8 +6,8 @@ import type { ChargeCall, NoticeCall, Outcome, PaymentState, Rail, Setback } fro
 import type { Api } from './api';
 import { failureReason, listOf, Order, Payment, stateOf } from './entities';
 
-// Razorpay has no idempotency key. Each debit has one order, which can be paid only once, and a
-// notice records how many payments that order had seen: any more than that are this attempt's.
+// Razorpay has no idempotency key. A debit keeps to one order for each amount, which can be paid
+// only once, and a notice records how many payments that order had seen: any more are its attempt's.
 
 const noticeRefOf = (order: Order): string => `${order.id}:${order.attempts}`;
 
@@ -22,28 +22,53 @@ const Accepted = z.object({ razorpay_payment_id: providerId });
 
 const ALREADY_PAID = /already.{0,6}paid/i;
 
-const isAlive = ({ status }: Payment): boolean => status !== 'failed';
+const isAlive = (payment: Payment): boolean => stateOf(payment).kind !== 'failed';
 
 const readOrder = (api: Api, account: string, orderId: string): Promise<Outcome<Order>> =>
   api({ method: 'GET', path: `/v1/orders/${orderId}`, account, reply: Order });
 
-async function orderFor(api: Api, call: NoticeCall): Promise<Outcome<Order>> {
-  const { account } = call.mandate;
-  if (call.earlierNoticeRef) {
-    return readOrder(api, account, readNoticeRef(call.earlierNoticeRef).orderId);
-  }
-  // An earlier try may have made the order, and then lost the reply or failed to send the SMS.
-  const receipt = call.debitId;
+async function findOrder(
+  api: Api,
+  account: string,
+  receipt: string,
+): Promise<Outcome<Order | undefined>> {
   const path = `/v1/orders?receipt=${receipt}`;
   const found = await api({ method: 'GET', path, account, reply: Orders });
   if (found.kind !== 'ok') return found;
-  const [mostUsed] = found.value.items
-    .filter((order) => order.receipt === receipt)
-    .sort((first, second) => second.attempts - first.attempts);
-  if (mostUsed) return ok(mostUsed);
+  const own = found.value.items.filter((order) => order.receipt === receipt);
+  return ok(own.sort((first, second) => second.attempts - first.attempts)[0]);
+}
 
-  const body = { amount: call.amountPaise, currency: 'INR', payment_capture: true, receipt };
-  return api({ method: 'POST', path: '/v1/orders', account, body, reply: Order });
+/**
+ * An order's amount is fixed, so another amount needs another order. One that was paid without the
+ * books' knowledge is returned whatever its amount, as it must stop the notice.
+ */
+async function orderFor(api: Api, call: NoticeCall): Promise<Outcome<Order>> {
+  const { account } = call.mandate;
+  const { debitId, amountPaise: amount, paymentsBooked = 0 } = call;
+  const decides = (order: Order): boolean => order.status === 'paid' || order.amount === amount;
+  const firstReceipt = `${debitId}${paymentsBooked > 0 ? `P${paymentsBooked}` : ''}`;
+  const create = (receipt: string): Promise<Outcome<Order>> => {
+    const body = { amount, currency: 'INR', payment_capture: true, receipt };
+    return api({ method: 'POST', path: '/v1/orders', account, body, reply: Order });
+  };
+
+  if (call.earlierNoticeRef) {
+    const earlier = await readOrder(api, account, readNoticeRef(call.earlierNoticeRef).orderId);
+    if (earlier.kind !== 'ok') return earlier;
+    const isSpent = paymentsBooked > 0 && !earlier.value.receipt?.startsWith(firstReceipt);
+    if (!isSpent && decides(earlier.value)) return earlier;
+  }
+  // An earlier try may have made the order, and then lost the reply or failed to send the SMS.
+  const first = await findOrder(api, account, firstReceipt);
+  if (first.kind !== 'ok') return first;
+  if (!first.value) return create(firstReceipt);
+  if (decides(first.value)) return ok(first.value);
+
+  const receipt = `${firstReceipt}A${amount}`;
+  const other = await findOrder(api, account, receipt);
+  if (other.kind !== 'ok') return other;
+  return other.value ? ok(other.value) : create(receipt);
 }
 
 /** A look-up that Razorpay refuses says nothing about the payment. */
@@ -62,7 +87,7 @@ async function lookUp(
 
   const payments = listed.value.items;
   const own = payments.filter(({ notes }) => notes?.attempt === call.attemptRef);
-  const telling = own.find(({ status }) => status === 'captured') ?? own.find(isAlive);
+  const telling = own.find((one) => stateOf(one).kind === 'succeeded') ?? own.find(isAlive);
   if (telling) return stateOf(telling);
   // An earlier attempt's payment can turn good after it was reported failed. That result is its
   // own attempt's, and this one must not become retryable meanwhile.
@@ -127,9 +152,6 @@ export function createDebits(
       if (order.kind !== 'ok') return order;
       if (order.value.status === 'paid') {
         return { kind: 'refused', detail: `This debit is already paid, on ${order.value.id}` };
-      }
-      if (order.value.amount !== call.amountPaise) {
-        return { kind: 'refused', detail: `${order.value.id} is for another amount` };
       }
       const sent = await sendNotice(call);
       return sent.kind === 'ok' ? ok(noticeRefOf(order.value)) : sent;

@@ -31,6 +31,7 @@ export const Payment = z.object({
   id: providerId,
   status: z.string(),
   amount: z.int(),
+  captured: z.catch(z.optional(z.boolean()), undefined),
   created_at: z.catch(z.number(), 0),
   invoice_id: optionalId,
   token_id: optionalId,
@@ -79,10 +80,21 @@ export function failureReason(
   return isFinal ? 'mandate_inactive' : 'bank_unavailable';
 }
 
-/** `authorized` is not yet money: only a captured payment is. */
+/** `authorized` is not yet money. One that is never captured is `refunded` too, within days. */
+function wasCollected({ captured }: Payment, status: string): boolean {
+  return status === 'captured' || (status === 'refunded' && captured !== false);
+}
+
+/** A refund is a fact of its own, so a payment that was collected and refunded has succeeded. */
 export function stateOf(payment: Payment, status: string = payment.status): PaymentState {
   const paymentRef = payment.id;
-  if (status === 'captured') return { kind: 'succeeded', paymentRef, amountPaise: payment.amount };
+  if (wasCollected(payment, status)) {
+    return { kind: 'succeeded', paymentRef, amountPaise: payment.amount };
+  }
+  if (status === 'refunded') {
+    const detail = 'Razorpay did not capture the payment, and has returned it';
+    return { kind: 'failed', paymentRef, reason: 'other', detail };
+  }
   if (status !== 'failed') return { kind: 'pending', paymentRef };
   const { error_reason, error_description, created_at, notes } = payment;
   const text = [error_reason, error_description].filter(Boolean).join(': ');

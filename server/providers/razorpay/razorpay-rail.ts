@@ -6,6 +6,7 @@ import { createApi } from './api';
 import { createDebits } from './debits';
 import { createMandates } from './mandates';
 import { onboard } from './onboarding';
+import { refund } from './refunds';
 import { readWebhook } from './webhooks';
 
 export function createRazorpayRail(
@@ -21,6 +22,7 @@ export function createRazorpayRail(
     onboard: (merchant, progress) => onboard(api, merchant, progress),
     ...createMandates(api, now),
     ...createDebits(api, sendNotice, now),
+    refund: (call) => refund(api, call),
     readWebhook: (webhook) => readWebhook(webhook, settings.webhookSecrets, now),
   };
 }

@@ -5,6 +5,7 @@ import type { Rail, Webhook } from '../rail';
 import { redact, scrub } from '../redact';
 import { digest, eventTime, IGNORED, type Meaning } from '../webhook-parts';
 import { Created, Payment, readToken, stateOf, Token, tokenOf } from './entities';
+import { readRefund, Refund } from './refunds';
 
 const part = <Entity>(
   entity: z.ZodMiniType<Entity>,
@@ -25,6 +26,8 @@ const Body = z.object({
     payment: part(Payment),
     invoice: part(Created),
     token: part(Token),
+    refund: part(Refund),
+    dispute: part(z.object({ id: providerId, amount: z.int() })),
     merchant_product: z.catch(
       z.optional(z.object({ data: z.object({ requirements: z.array(Requirement) }) })),
       undefined,
@@ -51,21 +54,28 @@ const KYC_VERDICTS = new Map<string, 'approved' | 'rejected'>([
   ['account.suspended', 'rejected'],
 ]);
 
-function readPayment(payment: Payment, status: string, invoiceId: string | undefined): Meaning {
+function readPayment(
+  payment: Payment,
+  status: string,
+  { invoice, dispute }: Payload,
+): Meaning | null {
   if (payment.amount === 0) {
     // After a failed try the link stays open, and the payer can try again.
     const token = tokenOf({ ...payment, status });
-    const mandateRef = payment.invoice_id ?? invoiceId;
+    const mandateRef = payment.invoice_id ?? invoice?.entity.id;
     return token && mandateRef ? { kind: 'payer_finished', mandateRef, token } : IGNORED;
   }
   const attemptRef = payment.notes?.attempt ?? null;
   // The merchant may take other payments through the same account.
   if (!attemptRef && !payment.token_id) return IGNORED;
   if (status === 'disputed') {
+    if (!dispute) return null;
     return {
       kind: 'chargeback',
       attemptRef,
       paymentRef: payment.id,
+      chargebackRef: dispute.entity.id,
+      amountPaise: dispute.entity.amount,
       detail: 'Disputed by the payer',
     };
   }
@@ -83,9 +93,12 @@ function kycDetail(type: string, payload: Payload): string | null {
 
 /** Null where the event lacks what its type promises. */
 function meaningOf(type: string, payload: Payload, at: string): Meaning | null {
-  const { payment, invoice, token } = payload;
+  const { payment, token, refund } = payload;
   const status = PAYMENT_STATUSES.get(type);
-  if (status) return payment ? readPayment(payment.entity, status, invoice?.entity.id) : null;
+  if (status) return payment ? readPayment(payment.entity, status, payload) : null;
+  if (type.startsWith('refund.')) {
+    return refund ? readRefund(refund.entity, type.slice('refund.'.length)) : null;
+  }
   if (type.startsWith('token.')) {
     const state = type.slice('token.'.length);
     return token ? readToken(token.entity, state, { mandateRef: null, at }) : null;
