@@ -5,7 +5,7 @@ import { resolve } from 'node:path';
 const ROOT = resolve(import.meta.dirname, '../..');
 
 /** Only `env` reaches the process, so no setting of the developer's shell does. */
-function spawnCommand(args: string[], env: Record<string, string | number>) {
+export function spawnCommand(args: string[], env: Record<string, string | number>) {
   const { CLI_PATH, PATH, TMPDIR } = process.env;
   const entry = CLI_PATH ? [resolve(CLI_PATH)] : ['--import', 'tsx', 'server/cli.ts'];
   const child = spawn(process.execPath, [...entry, ...args], {
