@@ -44,13 +44,25 @@ export function termsProblem(
   today: Day,
   noticeLeadHours: number,
 ): FieldProblem | null {
+  return amountProblem(terms) ?? scheduleProblem(terms, today, noticeLeadHours);
+}
+
+export function amountProblem(terms: Terms): FieldProblem | null {
+  if (terms.amountPaise > MAX_DEBIT_PAISE[terms.rail]) {
+    return { field: 'amountPaise', code: 'amount_above_upi_limit' };
+  }
+  return null;
+}
+
+export function scheduleProblem(
+  terms: Schedule,
+  today: Day,
+  noticeLeadHours: number,
+): FieldProblem | null {
   const { startDate, endDate, totalDebits } = terms;
   const lengthField = endDate ? 'endDate' : 'totalDebits';
   const horizon = addMonths(today, MAX_YEARS * 12);
 
-  if (terms.amountPaise > MAX_DEBIT_PAISE[terms.rail]) {
-    return { field: 'amountPaise', code: 'amount_above_upi_limit' };
-  }
   if (startDate < earliestStart(terms, today, noticeLeadHours)) {
     return { field: 'startDate', code: 'start_too_early' };
   }

@@ -1,5 +1,6 @@
 import type { MandateRequest } from '../../../domain/schemas/requests';
-import type { BusinessCategory, Purpose } from '../../../domain/vocabulary';
+import { usualPurpose } from '../../../domain/usual-purpose';
+import type { BusinessCategory } from '../../../domain/vocabulary';
 import { type Saved, saved, savedKeys } from '../saved';
 import type { KeptForm, MandateForm, Presets } from './mandate-form';
 
@@ -36,17 +37,9 @@ async function moveSingleForm(): Promise<void> {
 
 export const lastPresets = saved<Presets>('last-presets');
 
-const USUAL_PURPOSE: Partial<Record<BusinessCategory, Purpose>> = {
-  coaching: 'subscription',
-  tuition: 'subscription',
-  landlord: 'rent_maintenance',
-  housing_society: 'rent_maintenance',
-  jewellery: 'deposit_advance',
-};
-
 function firstPresets(category: BusinessCategory): Presets {
   return {
-    purpose: USUAL_PURPOSE[category] ?? 'emi_credit',
+    purpose: usualPurpose(category),
     frequency: 'monthly',
     totalDebits: '12',
   };
