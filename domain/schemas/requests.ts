@@ -14,8 +14,12 @@ import {
 } from '../vocabulary';
 import * as field from './fields';
 
-export const codeRequest = z.object({ mobile: field.mobile });
-export const verifyRequest = z.object({ mobile: field.mobile, code: field.signInCode });
+export const codeRequest = z.object({
+  mobile: field.mobile,
+  /** From this phone's last sign-in. */
+  phoneToken: field.orBlank(z.string().check(z.regex(/^[\w-]{43}$/, 'invalid_value'))),
+});
+export const verifyRequest = z.extend(codeRequest, { code: field.signInCode });
 
 export const businessRequest = z.object({
   name: field.requiredLine(field.MAX_NAME_LENGTH),

@@ -1,4 +1,4 @@
-import { Refusal } from '../../domain/problems';
+import { type ProblemCode, Refusal } from '../../domain/problems';
 import type { RailName } from '../../domain/vocabulary';
 import type { Outcome, Rail, Setback } from '../providers/rail';
 import type { Context } from './context';
@@ -7,9 +7,18 @@ import type { Context } from './context';
 export class ProviderFailure extends Refusal {
   readonly providerReason: string;
 
-  constructor(setback: Setback) {
-    super(setback.kind === 'refused' ? 'provider_refused' : 'provider_unreachable');
+  constructor(
+    setback: Setback,
+    code: ProblemCode = setback.kind === 'refused' ? 'provider_refused' : 'provider_unreachable',
+  ) {
+    super(code);
     this.providerReason = setback.detail;
+  }
+}
+
+export class SmsFailure extends ProviderFailure {
+  constructor(setback: Setback) {
+    super(setback, setback.kind === 'refused' ? 'sms_refused' : 'sms_unavailable');
   }
 }
 

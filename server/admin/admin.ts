@@ -1,12 +1,18 @@
 import { parseArgs } from 'node:util';
-import { normaliseMobile } from '../../domain/normalise';
 import { RAILS } from '../../domain/vocabulary';
-import { type Decision, decideBusiness } from '../actions/accounts/decide-business';
-import type { Context } from '../actions/context';
 import { settleCase } from '../actions/settle-case';
 import { type Launch, openContext } from '../startup/open-context';
 import { openParts } from '../startup/parts';
 import { serverUrl } from '../startup/settings';
+import {
+  deciding,
+  suspending,
+  transferring,
+  unlockingBank,
+  unlockingSignIn,
+  unsuspending,
+} from './business-jobs';
+import { given, type Job } from './job';
 import { listBusinesses, listCases, listFeedback } from './listings';
 
 const HELP = `Usage: upi-autopay admin <job>
@@ -16,6 +22,11 @@ const HELP = `Usage: upi-autopay admin <job>
   activate <business> [--rail R]       Approve without waiting for the provider's verdict
   reject <business> --reason TEXT [--rail R]
                                        Reject, which lets the owner correct the PAN and bank account
+  suspend <business>                   Hold its collection, whatever the providers say
+  unsuspend <business>                 Lift that hold
+  unlock-bank <business>               Let the owner enter a new bank account, for both rails
+  transfer <business> <mobile>         Give it to another number, and sign the old one out
+  unlock-sign-in <mobile>              Clear that number's limits on codes and tries
   cases [--all]                        The open cases
   settle <case> --note TEXT [--result succeeded|failed]
                                        Close a case; --result also decides its unresolved debit
@@ -35,13 +46,6 @@ const OPTIONS = {
 } as const;
 
 type Values = ReturnType<typeof parseArgs<{ options: typeof OPTIONS }>>['values'];
-/** Returns the lines to print. */
-type Job = (context: Context) => Promise<string[]>;
-
-function given(value: string | undefined, name: string): string {
-  if (!value?.trim()) throw new Error(`${name} is needed. See upi-autopay admin --help.`);
-  return value.trim();
-}
 
 function wholeNumber(value: string | undefined, name: string): number {
   if (!/^[1-9]\d{0,14}$/.test(given(value, name))) throw new Error(`${name} must be a number.`);
@@ -60,17 +64,6 @@ function listing(list: typeof listCases, values: Values): Job {
   return async ({ db }) => (await list(db, values.all, limit)).map((row) => JSON.stringify(row));
 }
 
-function deciding(business: string | undefined, values: Values, decision: Decision): Job {
-  const typed = given(business, '<business>');
-  const mobile = normaliseMobile(typed);
-  const who = /^\d{10}$/.test(mobile) ? mobile : typed;
-  const rail = among(RAILS, values.rail, '--rail');
-  return async (context) => {
-    const { id, name } = await decideBusiness(context, { who, rail }, decision);
-    return [`${name} (${id}) is ${decision.status} on ${rail}.`];
-  };
-}
-
 function settling(caseNumber: string | undefined, values: Values): Job {
   const id = wholeNumber(caseNumber, '<case>');
   const note = given(values.note, '--note');
@@ -84,7 +77,8 @@ function settling(caseNumber: string | undefined, values: Values): Job {
   };
 }
 
-function chooseJob([name, subject, account]: string[], values: Values): Job {
+function chooseJob([name, subject, target]: string[], values: Values): Job {
+  const rail = among(RAILS, values.rail, '--rail');
   switch (name) {
     case 'businesses':
       return listing(listBusinesses, values);
@@ -93,13 +87,23 @@ function chooseJob([name, subject, account]: string[], values: Values): Job {
     case 'feedback':
       return listing(listFeedback, values);
     case 'link':
-      return deciding(subject, values, { status: 'active', account: given(account, '<account>') });
+      return deciding(subject, rail, { status: 'active', account: given(target, '<account>') });
     case 'activate':
-      return deciding(subject, values, { status: 'active' });
+      return deciding(subject, rail, { status: 'active' });
     case 'reject': {
       const reason = given(values.reason, '--reason');
-      return deciding(subject, values, { status: 'rejected', reason });
+      return deciding(subject, rail, { status: 'rejected', reason });
     }
+    case 'suspend':
+      return suspending(subject);
+    case 'unsuspend':
+      return unsuspending(subject);
+    case 'unlock-bank':
+      return unlockingBank(subject);
+    case 'transfer':
+      return transferring(subject, target);
+    case 'unlock-sign-in':
+      return unlockingSignIn(subject);
     case 'settle':
       return settling(subject, values);
     default:
@@ -115,7 +119,7 @@ export async function runJob(
   const { values, positionals } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
   if (values.help || positionals.length === 0) return [HELP];
   // A word too many means a forgotten option or quote.
-  const extra = positionals[positionals[0] === 'link' ? 3 : 2];
+  const extra = positionals[positionals[0] === 'link' || positionals[0] === 'transfer' ? 3 : 2];
   if (extra) throw new Error(`"${extra}" was not expected. See upi-autopay admin --help.`);
   return perform(chooseJob(positionals, values));
 }

@@ -8,6 +8,7 @@ export function listBusinesses(db: Database, all: boolean, limit: number): Promi
     .innerJoin('owners', 'owners.id', 'businesses.ownerUid')
     .select(['businesses.id', 'name', 'mobile', 'bankIfsc', 'bankAccountMasked', 'createdAt'])
     .select(['status', 'providerMerchantId', 'enachStatus', 'enachMerchantId'])
+    .select(['enachAwaitsBank', 'suspended'])
     .$if(!all, (query) =>
       query.where((where) => where.or({ status: 'kyc_pending', enachStatus: 'pending' })),
     )

@@ -1,4 +1,6 @@
+import type { Generated, Selectable } from 'kysely';
 import type { RailDetails } from '../../domain/rail-events';
+import type { EnachApplication } from '../../domain/schemas/records';
 import type {
   BusinessCategory,
   BusinessStatus,
@@ -13,7 +15,7 @@ export interface OwnerRow {
   mobile: string;
 }
 
-export interface BusinessRow {
+interface BusinessTable {
   id: string;
   ownerUid: string;
   name: string;
@@ -34,8 +36,17 @@ export interface BusinessRow {
   enachVerdictAt: Date | null;
   language: Language;
   autoRetry: boolean;
+  /** The operator's hold, which no provider's verdict lifts. */
+  suspended: Generated<boolean>;
+  /** The operator lets the owner change the bank account, once. */
+  bankUnlocked: Generated<boolean>;
+  /** The bank account changed, and Razorpay may still pay out to the old one. */
+  enachAwaitsBank: Generated<boolean>;
+  enachApplication: EnachApplication | null;
   createdAt: Date;
 }
+
+export type BusinessRow = Selectable<BusinessTable>;
 
 /** Where a business keeps its standing on each rail. */
 export const VERDICT_COLUMNS = {
@@ -72,7 +83,7 @@ export interface CustomerRow {
 
 export interface AccountTables {
   owners: OwnerRow;
-  businesses: BusinessRow;
+  businesses: BusinessTable;
   onboardings: { ownerUid: string; rail: RailName; progress: RailDetails };
   customers: CustomerRow;
   feedback: {
@@ -86,7 +97,8 @@ export interface AccountTables {
   installation: { mode: 'sandbox' | 'live'; secret: string | null };
 
   // These expire in real time, whatever the sandbox's clock says.
-  signInCodes: { mobile: string; codeHash: string; tries: number; expiresAt: Date };
+  signInCodes: { mobile: string; asker: string; codeHash: string; expiresAt: Date };
+  knownPhones: { mobile: string; tokenHash: string; expiresAt: Date };
   sessions: { tokenHash: string; ownerUid: string; expiresAt: Date };
   tryCounts: { name: string; tries: number; expiresAt: Date };
   leases: { name: string; holder: string; expiresAt: Date };

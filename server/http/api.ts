@@ -9,7 +9,7 @@ import type {
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
 import * as field from '../../domain/schemas/fields';
-import { errorBody } from '../../domain/schemas/records';
+import { type Config, errorBody } from '../../domain/schemas/records';
 import type { AccountContext } from '../actions/accounts/account-context';
 
 export type Api = FastifyInstance<
@@ -36,6 +36,7 @@ export interface HttpOptions {
   trustedProxies: string[];
   requestsPerMinute: number;
   crashReportOrigin: string | undefined;
+  support: Config['support'];
   /** Tells a collector in this process that work may be due. */
   wake(): void;
   onAnswered(request: AnsweredRequest): void;

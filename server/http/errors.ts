@@ -10,9 +10,12 @@ const STATUSES: Partial<Record<ProblemCode, number>> = {
   changed_elsewhere: 409,
   too_large: 413,
   too_many_requests: 429,
+  code_spent: 429,
   internal_error: 500,
   provider_refused: 502,
   provider_unreachable: 502,
+  sms_refused: 502,
+  sms_unavailable: 502,
 };
 
 // The socket's errors, and PostgreSQL's classes for connections, resources and shutdown.
@@ -64,13 +67,15 @@ export function describeError(error: FastifyError, reply: FastifyReply): ErrorBo
     if (OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message)) reply.code(503);
   }
   if (status === 401) reply.header('www-authenticate', 'Bearer');
-  if (refusal instanceof TooManyTries) reply.header('retry-after', refusal.retryAfterSeconds);
+  const retryAfterSeconds = refusal instanceof TooManyTries ? refusal.retryAfterSeconds : undefined;
+  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   return {
     code,
     message,
     field,
     reason: status === 409 ? message : undefined,
     providerReason: refusal instanceof ProviderFailure ? refusal.providerReason : undefined,
+    retryAfterSeconds,
   };
 }
 

@@ -1,6 +1,8 @@
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import * as z from 'zod/mini';
+import { email } from '../../domain/schemas/fields';
+import type { Config } from '../../domain/schemas/records';
 
 export type Env = Record<string, string | undefined>;
 
@@ -64,6 +66,11 @@ const variables = z.object({
   METRICS_PORT: whole(0, 65_535),
   SIGN_IN_SENDS_PER_ADDRESS: whole(1, 100_000_000),
   REQUESTS_PER_MINUTE: whole(1, 1_000_000_000),
+  SUPPORT_PHONE: textThat(
+    (phone) => /^\+?\d[\d -]{6,18}\d$/.test(phone),
+    'must be a phone number: digits, with spaces, dashes or a leading +',
+  ),
+  SUPPORT_EMAIL: textThat((typed) => email.safeParse(typed).success, 'must be an email address'),
   LOG_LEVEL: z.optional(z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`)),
   VITE_SENTRY_DSN: textThat((dsn) => /^https?:/.test(dsn) && URL.canParse(dsn), 'must be a URL'),
 });
@@ -89,6 +96,7 @@ export interface Settings {
   requestsPerMinute: number;
   logLevel: (typeof LOG_LEVELS)[number];
   crashReportOrigin: string | undefined;
+  support: Config['support'];
   /** The variables that are set, for the providers to read theirs from. */
   env: Env;
 }
@@ -173,6 +181,7 @@ export function readSettings(given: Env, builtAppDir: string): Settings {
     requestsPerMinute: set.REQUESTS_PER_MINUTE ?? defaults.requestsPerMinute,
     logLevel: set.LOG_LEVEL ?? defaults.logLevel,
     crashReportOrigin: originOf(set.VITE_SENTRY_DSN),
+    support: { phone: set.SUPPORT_PHONE ?? null, email: set.SUPPORT_EMAIL ?? null },
     env,
   };
 }

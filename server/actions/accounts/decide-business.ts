@@ -1,6 +1,7 @@
 import type { RailName } from '../../../domain/vocabulary';
 import { VERDICT_COLUMNS } from '../../db/account-tables';
 import type { Context } from '../context';
+import { findNamedBusiness } from './find-business';
 
 export type Decision =
   /** With `account`, the business is first linked to that account, made by hand. */
@@ -13,14 +14,7 @@ export async function decideBusiness(
   decision: Decision,
 ): Promise<{ id: string; name: string }> {
   const column = VERDICT_COLUMNS[rail];
-  const business = await db
-    .selectFrom('businesses')
-    .innerJoin('owners', 'owners.id', 'businesses.ownerUid')
-    .selectAll('businesses')
-    .where((where) => where('businesses.id', '=', who).or('mobile', '=', who))
-    .executeTakeFirst();
-  if (!business) throw new Error(`No business has the id or mobile ${who}.`);
-
+  const business = await findNamedBusiness(db, who);
   const account = (decision.status === 'active' && decision.account) || business[column.account];
   // A server with eNACH alone has no UPI account to give, and its businesses still need approval.
   if (decision.status === 'active' && rail === 'enach' && !account) {
@@ -40,6 +34,10 @@ export async function decideBusiness(
     .set(column.status, decision.status)
     .set(column.reason, decision.status === 'rejected' ? decision.reason : null)
     .set(column.at, clock.now())
+    // The operator activates eNACH once they have seen that Razorpay has the new bank account.
+    .$if(rail === 'enach' && decision.status === 'active', (update) =>
+      update.set({ enachAwaitsBank: false }),
+    )
     .where('id', '=', business.id)
     .execute();
   return business;

@@ -1,6 +1,13 @@
 import type { Database } from '../../db/database';
 
-const EXPIRING = ['signInCodes', 'sessions', 'tryCounts', 'leases', 'idempotencyKeys'] as const;
+const EXPIRING = [
+  'signInCodes',
+  'sessions',
+  'knownPhones',
+  'tryCounts',
+  'leases',
+  'idempotencyKeys',
+] as const;
 
 export async function purgeExpired(db: Database): Promise<void> {
   for (const table of EXPIRING) {

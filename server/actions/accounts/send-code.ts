@@ -1,41 +1,37 @@
 import { randomInt } from 'node:crypto';
-import { HOUR_MS, MINUTE_MS } from '../../../domain/calendar';
-import { valueOrFailure } from '../provider-failure';
+import { SmsFailure } from '../provider-failure';
 import { type AccountContext, keyedHash } from './account-context';
-import { countTry, refundTry } from './try-limits';
+import { identifyAsker, type Visit } from './known-phones';
+import { CODE_LIFE_MS, sendsFromAddress, sendsToNumber } from './sign-in-limits';
+import { countTries, refundTries } from './try-limits';
 
-export const CODE_LIFE_MS = 10 * MINUTE_MS;
-const SENDS_PER_NUMBER = 5;
-
-/** Texts a new code, which replaces any earlier one, and returns it. */
-export async function sendCode(
-  context: AccountContext,
-  { mobile, address }: { mobile: string; address: string },
-): Promise<string> {
-  const { db, providers, signInSendsPerAddress } = context;
-  const perNumber = { name: `send to ${mobile}`, most: SENDS_PER_NUMBER, windowMs: HOUR_MS };
-  await countTry(db, {
-    name: `send from ${address}`,
-    most: signInSendsPerAddress,
-    windowMs: HOUR_MS,
-  });
-  await countTry(db, perNumber);
+/** Texts a new code, which replaces the one that this asker had, and returns it. */
+export async function sendCode(context: AccountContext, visit: Visit): Promise<string> {
+  const { db, providers, log } = context;
+  const { mobile } = visit;
+  const asker = await identifyAsker(db, visit);
+  const toNumber = sendsToNumber(asker);
+  const limits = [...sendsFromAddress(context, asker), ...toNumber];
+  await countTries(db, limits);
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const outcome = await providers.sendSignInCode(mobile, code);
-  // An outage of the SMS service must not lock the number out for the rest of the hour.
-  if (outcome.kind === 'never_sent') await refundTry(db, perNumber);
-  valueOrFailure(outcome);
+  if (outcome.kind !== 'ok') {
+    log.warn({ setback: outcome }, 'A sign-in code could not be sent');
+    // A fault of the SMS service must not use up the number's hour. An SMS that may have gone
+    // still counts against the address, which bounds a flood while the fault lasts.
+    await refundTries(db, outcome.kind === 'unknown' ? toNumber : limits);
+    throw new SmsFailure(outcome);
+  }
 
   const fresh = {
     codeHash: keyedHash(context, 'code', mobile, code),
-    tries: 0,
     expiresAt: new Date(Date.now() + CODE_LIFE_MS),
   };
   await db
     .insertInto('signInCodes')
-    .values({ mobile, ...fresh })
-    .onConflict((conflict) => conflict.column('mobile').doUpdateSet(fresh))
+    .values({ mobile, asker: asker.name, ...fresh })
+    .onConflict((conflict) => conflict.columns(['mobile', 'asker']).doUpdateSet(fresh))
     .execute();
   return code;
 }

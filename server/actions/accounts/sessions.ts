@@ -1,6 +1,6 @@
-import { createHash, randomBytes } from 'node:crypto';
 import { DAY_MS } from '../../../domain/calendar';
 import type { Database } from '../../db/database';
+import { hashOfToken, newToken } from './tokens';
 
 const SESSION_LIFE_MS = 30 * DAY_MS;
 
@@ -11,16 +11,13 @@ export interface Session {
   businessId: string | null;
 }
 
-// A token is 256 random bits, so its hash needs no key.
-const hashOf = (token: string): string => createHash('sha256').update(token).digest('hex');
-
 /** Returns the token, which is kept only as a hash. */
 export async function openSession(db: Database, ownerUid: string): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
+  const token = newToken();
   const expiresAt = new Date(Date.now() + SESSION_LIFE_MS);
   await db
     .insertInto('sessions')
-    .values({ tokenHash: hashOf(token), ownerUid, expiresAt })
+    .values({ tokenHash: hashOfToken(token), ownerUid, expiresAt })
     .execute();
   return token;
 }
@@ -30,7 +27,7 @@ export function findSession(db: Database, token: string): Promise<Session | unde
     .selectFrom('sessions')
     .leftJoin('businesses', 'businesses.ownerUid', 'sessions.ownerUid')
     .select(['tokenHash', 'sessions.ownerUid', 'businesses.id as businessId'])
-    .where('tokenHash', '=', hashOf(token))
+    .where('tokenHash', '=', hashOfToken(token))
     .where('expiresAt', '>', new Date())
     .executeTakeFirst();
 }

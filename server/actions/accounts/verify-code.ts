@@ -1,48 +1,56 @@
-import { sql } from 'kysely';
-import { DAY_MS, HOUR_MS } from '../../../domain/calendar';
 import { Refusal } from '../../../domain/problems';
 import type { SignedIn } from '../../../domain/schemas/records';
+import type { Database } from '../../db/database';
 import { type AccountContext, keyedHash } from './account-context';
+import { type Asker, BY_ADDRESS, identifyAsker, rememberPhone, type Visit } from './known-phones';
 import { openSession } from './sessions';
-import { countTry, refundTry } from './try-limits';
+import { triesFromAddress, triesOfCode, wrongTriesForNumber } from './sign-in-limits';
+import { countTries, refundTries } from './try-limits';
 
-const TRIES_PER_CODE = 5;
-/** A fresh code does not reset this, so a day's guessing wins at most once in 50,000 days. */
-const WRONG_TRIES_PER_NUMBER = 20;
+/**
+ * A try is judged against one code only: the asker's own, or else the newest sent to any address,
+ * since a phone's address can change while its SMS is on the way.
+ */
+function findWaitingCode(
+  db: Database,
+  { mobile, name }: Asker,
+): Promise<{ asker: string; expiresAt: Date } | undefined> {
+  return db
+    .selectFrom('signInCodes')
+    .select(['asker', 'expiresAt'])
+    .where('mobile', '=', mobile)
+    .where('expiresAt', '>', new Date())
+    .where((where) => where('asker', '=', name).or('asker', 'like', `${BY_ADDRESS}%`))
+    .orderBy((where) => where('asker', '=', name), 'desc')
+    .orderBy('expiresAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+}
 
 export async function verifyCode(
   context: AccountContext,
-  { mobile, code, address }: { mobile: string; code: string; address: string },
+  { code, ...visit }: Visit & { code: string },
 ): Promise<SignedIn> {
   const { db } = context;
-  await countTry(db, {
-    name: `try from ${address}`,
-    most: context.signInSendsPerAddress * TRIES_PER_CODE,
-    windowMs: HOUR_MS,
-  });
+  const { mobile } = visit;
+  const asker = await identifyAsker(db, visit);
+  await countTries(db, triesFromAddress(context, asker));
 
-  // Each try is counted before it is judged, so that tries made at once cannot outrun the count.
-  const waiting = await db
-    .updateTable('signInCodes')
-    .set({ tries: sql`tries + 1` })
-    .where('mobile', '=', mobile)
-    .where('expiresAt', '>', new Date())
-    .returning('tries')
-    .executeTakeFirst();
+  const waiting = await findWaitingCode(db, asker);
   if (!waiting) throw new Refusal('wrong_code', 'code');
-  if (waiting.tries > TRIES_PER_CODE) throw new Refusal('too_many_requests');
-  const perNumber = { name: `try for ${mobile}`, most: WRONG_TRIES_PER_NUMBER, windowMs: DAY_MS };
-  await countTry(db, perNumber);
+  // Each try is counted before it is judged, so that tries made at once cannot outrun the count.
+  const wrongTries = wrongTriesForNumber(asker);
+  await countTries(db, [...wrongTries, triesOfCode(asker, waiting)]);
 
   return db.transaction().execute(async (tx) => {
+    const codeHash = keyedHash(context, 'code', mobile, code);
     const used = await tx
       .deleteFrom('signInCodes')
-      .where('mobile', '=', mobile)
-      .where('codeHash', '=', keyedHash(context, 'code', mobile, code))
+      .where((where) => where.and({ mobile, asker: waiting.asker, codeHash }))
       .returning('mobile')
       .executeTakeFirst();
     if (!used) throw new Refusal('wrong_code', 'code');
-    await refundTry(tx, perNumber);
+    await refundTries(tx, wrongTries);
 
     const newId = context.newId();
     const owner = await tx
@@ -51,6 +59,10 @@ export async function verifyCode(
       .onConflict((conflict) => conflict.column('mobile').doUpdateSet({ mobile }))
       .returning('id')
       .executeTakeFirstOrThrow();
-    return { token: await openSession(tx, owner.id), isNew: owner.id === newId };
+    return {
+      token: await openSession(tx, owner.id),
+      isNew: owner.id === newId,
+      phoneToken: await rememberPhone(tx, visit),
+    };
   });
 }

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '../../../domain/calendar';
 import { Refusal } from '../../../domain/problems';
 import * as field from '../../../domain/schemas/fields';
 import { type Language, LANGUAGES } from '../../../domain/vocabulary';
-import { countTry, TooManyTries } from '../../actions/accounts/try-limits';
+import { countTries, TooManyTries } from '../../actions/accounts/try-limits';
 import type { Context } from '../../actions/context';
 import { requestApproval } from '../../actions/mandates/request-approval';
 import { answers, type Api, type HttpOptions } from '../api';
@@ -37,7 +37,7 @@ async function tap(
   form: 'qr' | 'intent',
 ): Promise<[status: number, Tap]> {
   try {
-    await countTry(context.db, { name: `tap on ${mandate.id}`, ...TAPS });
+    await countTries(context.db, [{ name: `tap on ${mandate.id}`, ...TAPS }]);
     const request = await requestApproval(context, mandate.businessId, mandate.id, form);
     return [200, { request, form }];
   } catch (error) {

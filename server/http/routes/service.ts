@@ -12,7 +12,7 @@ export function healthRoute(api: Api, { context }: HttpOptions): void {
   });
 }
 
-export function serviceRoutes(api: Api, { context, mode }: HttpOptions): void {
+export function serviceRoutes(api: Api, { context, mode, support }: HttpOptions): void {
   const { clock, noticeLeadHours, providers } = context;
   const rails = { upi: Boolean(providers.rails.upi), enach: Boolean(providers.rails.enach) };
 
@@ -21,7 +21,7 @@ export function serviceRoutes(api: Api, { context, mode }: HttpOptions): void {
     { schema: { summary: "The server's mode, time and rails", response: answers(config) } },
     async () => {
       const now = clock.now();
-      return { mode, now: now.toISOString(), today: dayOf(now), noticeLeadHours, rails };
+      return { mode, now: now.toISOString(), today: dayOf(now), noticeLeadHours, rails, support };
     },
   );
 

@@ -1,8 +1,9 @@
 import * as z from 'zod/mini';
 import { codeSent, signedIn } from '../../../domain/schemas/records';
 import { codeRequest, verifyRequest } from '../../../domain/schemas/requests';
-import { CODE_LIFE_MS, sendCode } from '../../actions/accounts/send-code';
+import { sendCode } from '../../actions/accounts/send-code';
 import { closeSession } from '../../actions/accounts/sessions';
+import { CODE_LIFE_MS } from '../../actions/accounts/sign-in-limits';
 import { verifyCode } from '../../actions/accounts/verify-code';
 import { answers, type Api, type HttpOptions } from '../api';
 import { addressOf } from '../request-rate';
