@@ -78,6 +78,7 @@ export const END_REASONS = [
   'account_closed',
   'mandate_inactive',
   'approval_declined',
+  'approval_rejected',
   'approval_lapsed',
   'completed',
   'expired',

@@ -9,6 +9,7 @@ const ENDING_STEP: Record<EndReason, MandateStep> = {
   account_closed: 'revoke',
   mandate_inactive: 'revoke',
   approval_declined: 'fail',
+  approval_rejected: 'fail',
   approval_lapsed: 'fail',
   completed: 'complete',
   expired: 'expire',

@@ -49,7 +49,7 @@ export function attentionSections({ businessId, now }: View): Section[] {
 
   // A successor that was not approved stands for its predecessor, which still holds the dues.
   const unapproved = sql`mandates as unapproved where business_id = ${businessId} and not dismissed
-    and status = 'failed' and end_reason in ('approval_lapsed', 'approval_declined') and (
+    and status = 'failed' and end_reason in ('approval_lapsed', 'approval_declined', 'approval_rejected') and (
       select not mandates.dismissed and ${IS_OPEN} and (
         mandates.id = unapproved.id or (${isLatestAttempt} and ${HAS_DUES} and not ${HAS_OWN_ROW}))
       from mandates where id = coalesce(unapproved.replaces_mandate_id, unapproved.id))`;

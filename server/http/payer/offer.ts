@@ -16,7 +16,7 @@ function stateOf({ status, endReason, approveBy }: MandateState, now: Date): Off
   if (status === 'pending_authorisation')
     return approveBy && now < approveBy ? 'waiting' : 'lapsed';
   if (status === 'active' || status === 'paused') return 'approved';
-  if (status === 'failed') return endReason === 'approval_declined' ? 'declined' : 'lapsed';
+  if (status === 'failed') return endReason === 'approval_lapsed' ? 'lapsed' : 'declined';
   return status === 'revoked' ? 'cancelled' : 'finished';
 }
 
