@@ -40,13 +40,12 @@ interface Match {
 async function fewMatches(view: View, words: SearchWord[]): Promise<Match[] | null> {
   const customersWith = (wanted: SearchWord[]): Sql =>
     allOf(sql`customers where ${ofBusiness(view)}`, ...wanted.map(customerHas));
-  const labelled = allOf(
-    sql`mandates where ${ofBusiness(view)} and search_text <> ''`,
-    anyOf(...words.map(labelHas)),
-    ...words.map((word) =>
-      anyOf(labelHas(word), sql`customer_id in (select id from ${customersWith([word])})`),
-    ),
+  const eachSomewhere = words.map((word) =>
+    anyOf(labelHas(word), sql`customer_id in (select id from ${customersWith([word])})`),
   );
+  // The case keeps the order of the tests, so customers are swept again only if a label has a word.
+  const labelled = sql`mandates where ${ofBusiness(view)} and search_text <> ''
+    and case when ${anyOf(...words.map(labelHas))} then ${allOf(...eachSomewhere)} end`;
   const { rows } = await sql<Match>`
     select id as customer_id, null as mandate_id from ${customersWith(words)}
     union all select customer_id, id from ${labelled}
