@@ -60,6 +60,8 @@ export function openCharge(world: World, charge: Omit<Charge, 'status' | 'at'>):
 /** Money once collected stays collected, whatever is said later. */
 export function bookResult(world: World, charge: Charge, result: PaymentResult): void {
   if (charge.status === 'succeeded') return;
-  const status = result === 'succeeded' ? result : 'failed';
-  world.books.charges.update(charge.paymentRef, { status });
+  world.books.charges.update(
+    charge.paymentRef,
+    result === 'succeeded' ? { status: result } : { status: 'failed', failure: result },
+  );
 }

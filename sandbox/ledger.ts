@@ -1,5 +1,5 @@
 import type { Books } from './books/books';
-import type { Charge, Chargeback, Notice, Taken, Token, Violation } from './books/records';
+import type { Charge, Chargeback, Message, Notice, Taken, Token, Violation } from './books/records';
 import { iso } from './time';
 
 type Dated<Row> = Omit<Row, 'at'> & { at: string };
@@ -7,9 +7,11 @@ type Dated<Row> = Omit<Row, 'at'> & { at: string };
 /** The providers' books, oldest first and without set-up charges. */
 export interface Ledger {
   notices: Dated<Pick<Notice, 'mandateRef' | 'amountPaise' | 'billingDate'>>[];
-  charges: Dated<Omit<Charge, 'token' | 'noticeId'>>[];
+  charges: Dated<Omit<Charge, 'token' | 'noticeId' | 'failure'>>[];
   refunds: Dated<Taken>[];
   chargebacks: Dated<Chargeback>[];
+  /** Every SMS but sign-in codes. */
+  messages: Dated<Message>[];
   tokens: { mandateRef: string; token: string; status: Token['status'] }[];
   violations: Dated<Violation>[];
 }
@@ -22,7 +24,7 @@ function moneyRow(row: Taken & { at: number }): Dated<Taken> {
 }
 
 export function readLedger(books: Books): Ledger {
-  const { notices, charges, refunds, chargebacks, tokens, violations } = books;
+  const { notices, charges, refunds, chargebacks, messages, tokens, violations } = books;
   return {
     notices: notices.all().map(({ mandateRef, amountPaise, billingDate, at }) => ({
       mandateRef,
@@ -33,6 +35,7 @@ export function readLedger(books: Books): Ledger {
     charges: charges.all().map((charge) => ({ ...moneyRow(charge), reference: charge.reference })),
     refunds: refunds.all().map(moneyRow),
     chargebacks: chargebacks.all().map(dated),
+    messages: messages.all().map(dated),
     tokens: tokens.all().map(({ mandateRef, id, status }) => ({ mandateRef, token: id, status })),
     violations: violations.all().map(dated),
   };

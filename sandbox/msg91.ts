@@ -9,33 +9,31 @@ import {
   reply,
 } from './protocol';
 import { CREDENTIALS } from './settings';
+import { TEMPLATES } from './sms-templates';
 import type { World } from './world';
+
+/** Operators drop an SMS with a longer one. */
+const MAX_VARIABLE_LENGTH = 40;
 
 const NOTICE_TEMPLATES: string[] = [
   CREDENTIALS.MSG91_NOTICE_TEMPLATE_EN,
   CREDENTIALS.MSG91_NOTICE_TEMPLATE_HI,
 ];
 
-/** MSG91 takes the template under either name, and one recipient inline or several in a list. */
-function flowOf<Recipient>(recipient: z.ZodType<Recipient>): z.ZodType<Recipient[]> {
-  return z
-    .looseObject({ recipients: z.array(z.unknown()).min(1).optional() })
-    .transform((flow): unknown[] => flow.recipients ?? [flow])
-    .pipe(z.array(recipient));
-}
+const recipientSchema = z
+  .object({ mobiles: z.string().regex(/^91[6-9]\d{9}$/, 'must be 91 and ten digits') })
+  .catchall(z.string().min(1).max(MAX_VARIABLE_LENGTH));
+type Recipient = z.infer<typeof recipientSchema>;
 
-const template = z
-  .object({ flow_id: z.string().optional(), template_id: z.string().optional() })
-  .transform((flow) => flow.flow_id ?? flow.template_id ?? '');
+const flowOf = <Item>(recipient: z.ZodType<Item>): z.ZodType<{ recipients: Item[] }> =>
+  z.object({ recipients: z.array(recipient).min(1) });
 
-const mobiles = z.string().regex(/^91[6-9]\d{9}$/, 'must be 91 and ten digits');
-
-const codeFlow = flowOf(z.object({ mobiles, code: z.string().regex(/^\d{4,9}$/) }));
+const templateSchema = z.object({ template_id: z.string(), short_url: z.literal('0').optional() });
+const messageFlow = flowOf(recipientSchema);
+const codeFlow = flowOf(recipientSchema.extend({ code: z.string().regex(/^\d{4,9}$/) }));
 
 const noticeFlow = flowOf(
   z.object({
-    mobiles,
-    business: z.string().min(1),
     amount: z
       .string()
       .regex(/^(\d{1,2},(\d\d,)*\d{3}|\d{1,3})\.\d\d$/, 'must read like 1,50,000.00')
@@ -48,27 +46,47 @@ const noticeFlow = flowOf(
   }),
 );
 
-function sendFlow(world: World, call: Call): Answer {
-  const templateId = readBody(call, template);
-  const requestId = world.newReference();
+function fillIn(world: World, template: string, recipient: Recipient): string {
+  return template.replace('PUBLIC_URL', world.publicUrl).replaceAll(/##(\w+)##/g, (_all, name) => {
+    const value = recipient[name];
+    enforce(value, 'missing_variable', `The template's variable ${name} has no value.`);
+    return value;
+  });
+}
 
-  if (templateId === CREDENTIALS.MSG91_CODE_TEMPLATE) {
-    readBody(call, codeFlow);
-    return reply({ type: 'success', message: requestId });
-  }
-
-  enforce(NOTICE_TEMPLATES.includes(templateId), 'unknown_template', 'The flow id is invalid.');
-  if (world.behaviour.notices === 'unreachable') return 'unreachable';
-  const recipients = readBody(call, noticeFlow);
-  if (world.behaviour.notices === 'refuse') {
-    throw new Refusal(null, 'The operator rejected the message.');
-  }
-  for (const [index, { ref, amount, date }] of recipients.entries()) {
-    const id = `${requestId}.${index}`;
+/** A notice that goes to two numbers is still one notice, and serves one payment. */
+function bookNotices(world: World, call: Call, requestId: string): void {
+  for (const { ref, amount, date } of readBody(call, noticeFlow).recipients) {
+    const id = `${requestId}.${ref}`;
     const notice = { id, mandateRef: ref, amountPaise: amount, billingDate: date, at: world.now() };
     world.books.notices.put(id, notice);
   }
-  return reply({ type: 'success', message: requestId });
+}
+
+function sendFlow(world: World, call: Call): Answer {
+  const templateId = readBody(call, templateSchema).template_id;
+  const accepted = { type: 'success', message: world.newReference() };
+  if (templateId === CREDENTIALS.MSG91_CODE_TEMPLATE) {
+    readBody(call, codeFlow);
+    return reply(accepted);
+  }
+
+  const template = TEMPLATES.get(templateId);
+  enforce(template, 'unknown_template', 'The template id is invalid.');
+  const isNotice = NOTICE_TEMPLATES.includes(templateId);
+  const scripted = isNotice ? world.behaviour.notices : world.behaviour.messages;
+  if (scripted === 'unreachable') return scripted;
+  const filled = readBody(call, messageFlow).recipients.map((recipient) => ({
+    to: recipient.mobiles.slice('91'.length),
+    text: fillIn(world, template, recipient),
+    at: world.now(),
+  }));
+  if (scripted === 'refuse') throw new Refusal(null, 'The operator rejected the message.');
+
+  if (isNotice) bookNotices(world, call, accepted.message);
+  const { messages } = world.books;
+  for (const message of filled) messages.put(String(messages.size), message);
+  return scripted === 'drop_reply' ? 'cut' : reply(accepted);
 }
 
 export const msg91: Provider = {

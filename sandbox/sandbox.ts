@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { receivedPaymentsReport } from './adyen/report';
 import { openBooks } from './books/books';
 import type { Change } from './books/journal';
 import { Courier, type Deliver } from './courier';
@@ -32,6 +33,8 @@ export interface Sandbox {
   /** Fields left out keep their values. */
   setBehaviour(change: BehaviourChange): Behaviour;
   ledger(): Ledger;
+  /** As CSV. */
+  adyenReport(): string;
   /** What the bank's page shows for an eNACH link. */
   link(invoiceId: string): LinkSummary | null;
   now(): Date;
@@ -73,6 +76,7 @@ export function createSandbox({
       return books.transact(() => books.behaviour.put('current', behaviour));
     },
     ledger: () => readLedger(books),
+    adyenReport: () => receivedPaymentsReport(world),
     link: (invoiceId) => summariseLink(world, invoiceId),
     now: () => new Date(world.now()),
     offsetMs: () => world.offsetMs,

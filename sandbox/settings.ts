@@ -13,6 +13,14 @@ export const CREDENTIALS = {
   MSG91_CODE_TEMPLATE: 'sandbox-code',
   MSG91_NOTICE_TEMPLATE_EN: 'sandbox-notice-en',
   MSG91_NOTICE_TEMPLATE_HI: 'sandbox-notice-hi',
+  MSG91_APPROVE_TEMPLATE_EN: 'sandbox-approve-en',
+  MSG91_APPROVE_TEMPLATE_HI: 'sandbox-approve-hi',
+  MSG91_FAILED_TEMPLATE_EN: 'sandbox-failed-en',
+  MSG91_FAILED_TEMPLATE_HI: 'sandbox-failed-hi',
+  MSG91_RETRY_TEMPLATE_EN: 'sandbox-retry-en',
+  MSG91_RETRY_TEMPLATE_HI: 'sandbox-retry-hi',
+  MSG91_REMINDER_TEMPLATE_EN: 'sandbox-reminder-en',
+  MSG91_REMINDER_TEMPLATE_HI: 'sandbox-reminder-hi',
 } as const;
 
 /** The sandbox has no rate limit, so the server need not pace itself. */

@@ -104,6 +104,13 @@ export function testRoutes(sides: Sides): FastifyPluginAsync {
       atRest(control.ledger),
     );
 
+    app.get(
+      '/test/adyen-report',
+      { schema: { tags, summary: "Adyen's report of payments received, as CSV" } },
+      async (_request, reply) =>
+        reply.type('text/csv; charset=utf-8').send(await atRest(control.adyenReport)),
+    );
+
     await app.register(bankRoutes(sides));
   };
 }

@@ -14,6 +14,13 @@ export function unixSeconds(at: number): number {
   return Math.floor(at / SECOND_MS);
 }
 
+/** `YYYY-MM-DD HH:MM:SS` in India. */
+export function indianTime(at: number): string {
+  return iso(at + INDIA_OFFSET_MS)
+    .slice(0, 19)
+    .replace('T', ' ');
+}
+
 /** `YYYY-MM-DD` in India. */
 export function indianDay(at: number): string {
   return iso(at + INDIA_OFFSET_MS).slice(0, 10);

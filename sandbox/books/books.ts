@@ -7,6 +7,7 @@ import type {
   Chargeback,
   Invoice,
   Job,
+  Message,
   Notice,
   Order,
   RazorpayAccount,
@@ -51,6 +52,7 @@ function createTables(record: (change: Change) => void) {
     refunds: table<Refund>('refunds', (refund) => [refund.paymentRef]),
     refundKeys: table<{ body: string; refundId: string }>('refundKeys'),
     chargebacks: table<Chargeback>('chargebacks'),
+    messages: table<Message>('messages'),
     setupRequests: table<SetupRequest>('setupRequests', (request) => [request.shopperReference]),
     adyenResources: table<AdyenResource>('adyenResources'),
     adyenAnswers: table<AdyenAnswer>('adyenAnswers'),
@@ -58,7 +60,7 @@ function createTables(record: (change: Change) => void) {
     customerIds: table<string>('customerIds'),
     invoices: table<Invoice>('invoices', byReceipt),
     orders: table<Order>('orders', byReceipt),
-    payments: table<RazorpayPayment>('payments', (payment) => [payment.orderId]),
+    payments: table<RazorpayPayment>('payments', (payment) => [payment.orderId, payment.account]),
   };
   return { tables, byName };
 }

@@ -39,6 +39,7 @@ export interface Charge {
   noticeId: string;
   amountPaise: number;
   status: 'pending' | 'succeeded' | 'failed';
+  failure?: FailureName;
   at: number;
 }
 
@@ -54,6 +55,14 @@ export interface Refund extends Taken {
 }
 
 export interface Chargeback extends Omit<Taken, 'status'> {
+  at: number;
+}
+
+/** An SMS as its reader sees it. */
+export interface Message {
+  /** Ten digits. */
+  to: string;
+  text: string;
   at: number;
 }
 

@@ -4,7 +4,7 @@ import { CREDENTIALS } from '../settings';
 import { ENACH_LINK, march, TestCaller } from '../test-caller';
 
 const PAID = ['payment.authorized', 'payment.captured', 'order.paid'];
-const FLOW = 'POST /msg91/api/v5/flow/';
+const FLOW = 'POST /msg91/api/v5/flow';
 const eventsOf = (shop) => shop.take().map(({ event }) => event);
 
 async function linked(behaviour = {}) {
@@ -27,13 +27,17 @@ async function notified(sms = {}, behaviour = {}) {
   const order = await newOrder();
   const notify = (change) =>
     shop.call(FLOW, {
-      flow_id: CREDENTIALS.MSG91_NOTICE_TEMPLATE_HI,
-      mobiles: '919876543210',
-      business: 'Asha Stores',
-      amount: '1,50,000.00',
-      date: '02-03-2027',
-      ref: invoice.id,
-      ...change,
+      template_id: CREDENTIALS.MSG91_NOTICE_TEMPLATE_HI,
+      recipients: [
+        {
+          mobiles: '919876543210',
+          business: 'Asha Stores',
+          amount: '1,50,000.00',
+          date: '02-03-2027',
+          ref: invoice.id,
+          ...change,
+        },
+      ],
     });
   await notify(sms);
   const pay = (order_id = order) =>
@@ -159,7 +163,7 @@ describe('debits', () => {
 test('the script for notices leaves the sign-in SMS alone', async () => {
   const { shop, notify } = await notified({}, { notices: 'unreachable' });
   const code = { mobiles: '919876543210', code: '123456' };
-  const flow = { flow_id: CREDENTIALS.MSG91_CODE_TEMPLATE, recipients: [code] };
+  const flow = { template_id: CREDENTIALS.MSG91_CODE_TEMPLATE, recipients: [code] };
   expect((await notify()).status).toBe('unreachable');
   expect((await shop.call(FLOW, flow)).json.type).toBe('success');
   expect(shop.sandbox.ledger().notices).toEqual([]);

@@ -20,7 +20,7 @@ import {
   Refusal,
   reply,
 } from '../protocol';
-import { HOUR_MS, indianDay } from '../time';
+import { HOUR_MS, indianDay, unixSeconds } from '../time';
 import type { World } from '../world';
 import { captureWebhooks, collection, orderEntity, paymentEntity, webhook } from './entities';
 import { accountOf, contact, currency, email, findOwn, NO_SUCH_ID, notes, receipt } from './fields';
@@ -169,6 +169,22 @@ function listPayments(world: World, call: Call, orderId: string): Answer {
   return reply(collection(decided.reverse().map((one) => paymentEntity(world, one))));
 }
 
+const pageSchema = z.object({
+  from: z.coerce.number().int().min(0).default(0),
+  count: z.coerce.number().int().min(1).max(100).default(10),
+  skip: z.coerce.number().int().min(0).default(0),
+});
+
+function listAccountPayments(world: World, call: Call): Answer {
+  const query = JSON.stringify(Object.fromEntries(call.query));
+  const { from, count, skip } = readBody({ ...call, body: query }, pageSchema);
+  const since = world.books.payments
+    .group(accountOf(call))
+    .filter(({ at }) => unixSeconds(at) >= from);
+  const page = since.reverse().slice(skip, skip + count);
+  return reply(collection(page.map((payment) => paymentEntity(world, payment))));
+}
+
 export const debitRoutes: Record<string, Handler> = {
   'POST /v1/payments/create/recurring': createPayment,
   'POST /v1/orders': createOrder,
@@ -179,6 +195,7 @@ export const debitRoutes: Record<string, Handler> = {
   'GET /v1/orders/:id': (world, call, id) =>
     reply(orderEntity(world, findOwn(world.books.orders, call, id))),
   'GET /v1/orders/:id/payments': listPayments,
+  'GET /v1/payments': listAccountPayments,
   'GET /v1/payments/:id': (world, call, id) =>
     reply(paymentEntity(world, findOwn(world.books.payments, call, id))),
 };

@@ -195,12 +195,17 @@ describe('Razorpay', () => {
     };
     expect(await enach.notify({ ...call, ...notice })).toEqual({ kind: 'ok', value: 'order_1:1' });
     expect(JSON.parse(transport.mock.lastCall[0].body)).toEqual({
-      flow_id: CREDENTIALS.MSG91_NOTICE_TEMPLATE_HI,
-      mobiles: '919876501234',
-      business: 'https pay example com x code a',
-      amount: '1,50,000.00',
-      date: '07-01-2027',
-      ref: 'inv_1',
+      template_id: CREDENTIALS.MSG91_NOTICE_TEMPLATE_HI,
+      short_url: '0',
+      recipients: [
+        {
+          mobiles: '919876501234',
+          business: 'https pay example com x code a',
+          amount: '1,50,000.00',
+          date: '07-01-2027',
+          ref: 'inv_1',
+        },
+      ],
     });
   });
 });

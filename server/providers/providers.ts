@@ -59,6 +59,7 @@ function connectProviders(
 
   return {
     rails,
+    sendMessage: sms?.sendMessage ?? null,
     sendSignInCode:
       sms?.sendCode ?? (async () => ({ kind: 'never_sent', detail: 'MSG91_AUTH_KEY is not set' })),
   };

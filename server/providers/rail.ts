@@ -16,6 +16,19 @@ export type Outcome<Value> = { kind: 'ok'; value: Value } | Setback;
 /** The provider holds a payment for the attempt, decided or not. */
 export type PaymentState = { kind: 'pending'; paymentRef: string | null } | PaymentResult;
 
+/** A debit's payment as the provider's own records show it. */
+export type ListedDebit = PaymentState & {
+  account: string;
+  /** When it was started, as ISO 8601 text. */
+  at: string;
+  attemptRef: string;
+  amountPaise: number;
+  /** Adyen's records name the mandate, and Razorpay's its token. */
+  drawnOn: { mandateRef: string | null; token: string | null };
+};
+
+export type ListedPayment = ListedDebit | (RailEvent & { kind: 'link_paid' });
+
 export interface Merchant {
   businessId: string;
   name: string;
@@ -107,6 +120,8 @@ export interface NoticeCall extends DebitCall {
   earlierNoticeRef: string | null;
   /** How many of the debit's attempts the books know as paid. An undo can leave it owed again. */
   paymentsBooked?: number;
+  /** Where a notice by SMS goes, if not to `payer.mobile` alone. */
+  mobiles?: string[];
 }
 
 export interface ChargeCall extends DebitCall {
@@ -169,13 +184,33 @@ export interface Rail {
   lookUp?(call: ChargeCall): Promise<PaymentState | { kind: 'absent' } | Setback>;
   /** `refused` means that nothing was refunded. The result of a `pending` one comes as an event. */
   refund(call: RefundCall): Promise<RefundState | Setback>;
+  /** Present where the provider lists the payments that were started since a time. */
+  listPayments?(account: string, since: Date): Promise<Outcome<ListedPayment[]>>;
   /** Ends the token, or the unapproved registration. Something already gone counts as `ok`. */
   cancel(mandate: RegisteredMandate): Promise<Outcome<null>>;
   readWebhook(webhook: Webhook): ReceivedEvent[] | 'bad_signature' | 'malformed';
 }
 
+/** An SMS to a payer. It leads to their page, whose address the registered template holds. */
+export type PayerMessage = {
+  mobile: string;
+  language: Language;
+  businessName: string;
+  linkToken: string;
+  sendBy?: Date;
+} & (
+  | { kind: 'approve' }
+  | { kind: 'failed' | 'reminder'; amountPaise: number }
+  | { kind: 'failed_retry'; amountPaise: number; retryDate: Day }
+);
+
+/** There is no idempotency key: one that is `unknown` may have gone. */
+export type SendMessage = (message: PayerMessage) => Promise<Outcome<null>>;
+
 export interface Providers {
   /** A rail without keys is absent. */
   rails: Partial<Record<RailName, Rail>>;
   sendSignInCode(mobile: string, code: string): Promise<Outcome<null>>;
+  /** Null without the templates. */
+  sendMessage: SendMessage | null;
 }

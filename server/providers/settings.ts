@@ -1,4 +1,5 @@
 import type { Language } from '../../domain/vocabulary';
+import type { PayerMessage } from './rail';
 
 export interface AdyenOnboardingSettings {
   companyId: string;
@@ -25,11 +26,14 @@ export interface RazorpaySettings {
   webhookSecrets: string[];
 }
 
+type Templates = Record<Language, string>;
+
 export interface Msg91Settings {
   url: string;
   authKey: string;
   codeTemplate: string;
-  noticeTemplates: Record<Language, string> | null;
+  noticeTemplates: Templates | null;
+  messageTemplates: Record<PayerMessage['kind'], Templates> | null;
 }
 
 export interface ProviderSettings {
@@ -144,14 +148,27 @@ function readRazorpay(read: Reader): RazorpaySettings | null {
 }
 
 function readMsg91(read: Reader, enachIsOn: boolean): Msg91Settings | null {
-  const notices = enachIsOn || read.anyOf('MSG91_NOTICE_TEMPLATE_EN', 'MSG91_NOTICE_TEMPLATE_HI');
-  if (!notices && !read.anyOf('MSG91_AUTH_KEY', 'MSG91_CODE_TEMPLATE')) return null;
+  const isSet = (name: string): boolean =>
+    read.anyOf(`MSG91_${name}_TEMPLATE_EN`, `MSG91_${name}_TEMPLATE_HI`);
+  const templates = (name: string): Templates => ({
+    en: read.key(`MSG91_${name}_TEMPLATE_EN`),
+    hi: read.key(`MSG91_${name}_TEMPLATE_HI`),
+  });
+  const notices = enachIsOn || isSet('NOTICE');
+  const messages = ['APPROVE', 'FAILED', 'RETRY', 'REMINDER'].some(isSet);
+  if (!notices && !messages && !read.anyOf('MSG91_AUTH_KEY', 'MSG91_CODE_TEMPLATE')) return null;
   return {
-    url: read.url('MSG91_URL', 'https://api.msg91.com'),
+    url: read.url('MSG91_URL', 'https://control.msg91.com'),
     authKey: read.key('MSG91_AUTH_KEY'),
     codeTemplate: read.key('MSG91_CODE_TEMPLATE'),
-    noticeTemplates: notices
-      ? { en: read.key('MSG91_NOTICE_TEMPLATE_EN'), hi: read.key('MSG91_NOTICE_TEMPLATE_HI') }
+    noticeTemplates: notices ? templates('NOTICE') : null,
+    messageTemplates: messages
+      ? {
+          approve: templates('APPROVE'),
+          failed: templates('FAILED'),
+          failed_retry: templates('RETRY'),
+          reminder: templates('REMINDER'),
+        }
       : null,
   };
 }

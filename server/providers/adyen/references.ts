@@ -17,6 +17,11 @@ export function mandateOfSetUp(reference: string): string | null {
 export const isAttemptRef = (reference: string): boolean =>
   /^D[A-Za-z0-9]+[AN]\d+$/.test(reference);
 
+export const payReference = (payRequestId: string): string => `P${payRequestId}`;
+
+export const payRequestIdOf = (reference: string): string | undefined =>
+  /^P([A-Za-z0-9]{20})$/.exec(reference)?.[1];
+
 export const refundReference = (refundId: string): string => `R${refundId}`;
 
 export const refundIdOf = (reference: string): string | undefined =>

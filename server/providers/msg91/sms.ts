@@ -1,14 +1,15 @@
 import * as z from 'zod/mini';
+import type { Day } from '../../../domain/calendar';
 import { decimalRupees } from '../../../domain/money';
 import { ok, type Gateway } from '../gateway';
 import { optionalText } from '../json';
 import { plainName } from '../names';
-import type { NoticeCall, Outcome } from '../rail';
+import type { NoticeCall, Outcome, PayerMessage, SendMessage } from '../rail';
 import { scrub } from '../redact';
 import type { Msg91Settings } from '../settings';
 
-/** Operators drop an SMS with a longer template variable. */
-const MAX_VARIABLE_LENGTH = 30;
+/** Operators drop an SMS with a longer variable: some allow 40 characters, and some only this. */
+const MAX_NAME_LENGTH = 30;
 
 const Reply = z.object({ type: z.enum(['success', 'error']), message: optionalText });
 
@@ -18,32 +19,53 @@ export interface Sms {
   sendCode(mobile: string, code: string): Promise<Outcome<null>>;
   /** Null without the notice templates. */
   sendNotice: SendNotice | null;
+  sendMessage: SendMessage | null;
 }
 
-function noticeVariables(call: NoticeCall): Record<string, string> {
-  // Without dots and slashes, no phone shows a name as a link.
-  const unlinked = call.businessName.normalize('NFKC').replace(/[./]/g, ' ');
+type Variables = Record<string, string>;
+
+/** Without dots and slashes, no phone shows a name as a link. */
+function unlinkedName(name: string): string {
+  return plainName(name.normalize('NFKC').replace(/[./]/g, ' '), MAX_NAME_LENGTH) || 'Merchant';
+}
+
+const amountText = (paise: number): string => decimalRupees(paise, { grouped: true });
+const dateText = (day: Day): string => day.split('-').reverse().join('-');
+
+function noticeVariables(call: NoticeCall): Variables {
   return {
-    business: plainName(unlinked, MAX_VARIABLE_LENGTH) || 'Merchant',
-    amount: decimalRupees(call.amountPaise, { grouped: true }),
-    date: call.billingDate.split('-').reverse().join('-'),
+    business: unlinkedName(call.businessName),
+    amount: amountText(call.amountPaise),
+    date: dateText(call.billingDate),
     ref: call.mandate.mandateRef,
+  };
+}
+
+/** A whole link would not fit in a variable, so only its token is one. */
+function messageVariables(message: PayerMessage): Variables {
+  return {
+    business: unlinkedName(message.businessName),
+    ...('amountPaise' in message && { amount: amountText(message.amountPaise) }),
+    ...('retryDate' in message && { date: dateText(message.retryDate) }),
+    token: message.linkToken,
   };
 }
 
 export function createSms(settings: Msg91Settings, gateway: Gateway): Sms {
   async function send(
     template: string,
-    mobile: string,
-    variables: Record<string, string>,
+    mobiles: string[],
+    variables: Variables,
     sendBy?: Date,
   ): Promise<Outcome<null>> {
+    const recipients = mobiles.map((mobile) => ({ mobiles: `91${mobile}`, ...variables }));
     const answer = await gateway.send(
       {
         method: 'POST',
-        url: `${settings.url}/api/v5/flow/`,
+        url: `${settings.url}/api/v5/flow`,
         headers: { authkey: settings.authKey, 'content-type': 'application/json' },
-        body: JSON.stringify({ flow_id: template, mobiles: `91${mobile}`, ...variables }),
+        // A shortened link would not be the one that is registered with the operators.
+        body: JSON.stringify({ template_id: template, short_url: '0', recipients }),
       },
       sendBy,
     );
@@ -58,15 +80,23 @@ export function createSms(settings: Msg91Settings, gateway: Gateway): Sms {
     return isOurKey ? gateway.keysRejected(message) : gateway.setback('refused', message);
   }
 
-  const templates = settings.noticeTemplates;
+  const { noticeTemplates, messageTemplates } = settings;
   return {
     async sendCode(mobile, code) {
-      const sent = await send(settings.codeTemplate, mobile, { code });
+      const sent = await send(settings.codeTemplate, [mobile], { code });
       return sent.kind === 'ok' ? sent : { ...sent, detail: scrub(sent.detail, [code]) };
     },
     sendNotice:
-      templates &&
-      ((call) =>
-        send(templates[call.language], call.payer.mobile, noticeVariables(call), call.sendBy)),
+      noticeTemplates &&
+      ((call) => {
+        const { language, mobiles = [call.payer.mobile], sendBy } = call;
+        return send(noticeTemplates[language], mobiles, noticeVariables(call), sendBy);
+      }),
+    sendMessage:
+      messageTemplates &&
+      ((message) => {
+        const { kind, language, mobile, sendBy } = message;
+        return send(messageTemplates[kind][language], [mobile], messageVariables(message), sendBy);
+      }),
   };
 }

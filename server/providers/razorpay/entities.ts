@@ -6,6 +6,8 @@ import type { PaymentState } from '../rail';
 import { scrub } from '../redact';
 import { IGNORED, type Meaning } from '../webhook-parts';
 
+export const seconds = (instant: Date): number => Math.floor(instant.getTime() / 1000);
+
 export const Created = z.object({ id: providerId });
 
 export const listOf = <Item>(item: z.ZodMiniType<Item>): z.ZodMiniType<{ items: Item[] }> =>

@@ -7,7 +7,7 @@ import { asciiName, plainName } from '../names';
 import type { MandateProposal, Outcome, Rail, RegisteredMandate, Registration } from '../rail';
 import type { Meaning } from '../webhook-parts';
 import type { Api } from './api';
-import { Invoice, listOf, Payment, readToken, Token, tokenOf } from './entities';
+import { Invoice, listOf, Payment, readToken, seconds, Token, tokenOf } from './entities';
 
 /** Razorpay registers no lower cap. The exact amount is kept to by our own guard. */
 const LEAST_CAP_PAISE = 500;
@@ -21,8 +21,6 @@ const Deleted = z.object({ deleted: z.literal(true) });
 const Tokens = listOf(Token);
 
 const TOKEN_GONE = /does not exist|no db records|token.* (not found|already)/i;
-
-const seconds = (instant: Date): number => Math.floor(instant.getTime() / 1000);
 
 async function register(api: Api, proposal: MandateProposal): Promise<Outcome<Registration>> {
   const { payer } = proposal;

@@ -4,6 +4,7 @@ import type { Rail } from '../rail';
 import type { RazorpaySettings } from '../settings';
 import { createApi } from './api';
 import { createDebits } from './debits';
+import { listPayments } from './listing';
 import { createMandates } from './mandates';
 import { onboard } from './onboarding';
 import { refund } from './refunds';
@@ -23,6 +24,7 @@ export function createRazorpayRail(
     ...createMandates(api, now),
     ...createDebits(api, sendNotice, now),
     refund: (call) => refund(api, call),
+    listPayments: (account, since) => listPayments(api, account, since),
     readWebhook: (webhook) => readWebhook(webhook, settings.webhookSecrets, now),
   };
 }
