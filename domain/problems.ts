@@ -60,6 +60,7 @@ export const PROBLEMS = {
   period_already_collected: 'This period already has a debit.',
   past_validity: 'The mandate ends before this debit could run.',
   attempts_exhausted: 'All 3 attempts have been used.',
+  collection_held: 'Collection is on hold, so nothing can be debited now.',
   retry_booked: 'A retry is already booked.',
   nothing_owed: 'Nothing is owed on the old mandate.',
   already_replaced: 'These dues have moved to a new mandate.',
@@ -75,6 +76,7 @@ export const PROBLEMS = {
   sms_unavailable: 'We cannot send SMS just now. Try again in a few minutes.',
   provider_refused: 'The payment provider refused.',
   provider_unreachable: 'The payment provider could not be reached. Try again.',
+  clock_in_doubt: "Collection is on hold while the server's clock is checked. Try again later.",
   internal_error: 'Something went wrong on our side. Try again.',
 } as const;
 

@@ -136,6 +136,7 @@ export type CaseKind =
   | 'chargeback'
   | 'refund_failed'
   | 'unmatched_event'
+  | 'keys_rejected'
   | 'unresolved_registration'
   | 'cancellation_stuck';
 

@@ -27,6 +27,10 @@ export const config = z.object({
   noticeLeadHours: z.int(),
   /** Whether the server has keys for each rail. */
   rails: z.object({ upi: z.boolean(), enach: z.boolean() }),
+  /** No notice or debit goes for anyone: the database was restored, or the clock is in doubt. */
+  collectionHeld: z.boolean(),
+  /** After a recent restore: what merchants entered after this time is lost. */
+  restoredTo: z.nullable(instant),
   /** Where merchants reach the operator, besides Feedback. */
   support: z.object({ phone: maybeText, email: maybeText }),
 });

@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Database } from '../db/database';
-import type { Providers } from '../providers/rail';
+import type { WatchRow } from '../db/watch';
+import type { PacedProviders } from '../providers/providers';
 
 /** The time that money runs on. Sign-in and rate limits use real time instead. */
 export interface Clock {
@@ -9,11 +10,25 @@ export interface Clock {
   sync(): Promise<void>;
 }
 
+export interface Standing extends Pick<WatchRow, 'restoredTo' | 'resumedAt'> {
+  /** Why collection is on hold for everyone. `own_clock` stops this process alone. */
+  hold: 'own_clock' | 'clock' | 'restore' | null;
+}
+
+/** Looks out for a restored database and a wrong clock. */
+export interface Watch {
+  /** Looks afresh, and keeps the heartbeat. Never call it inside a transaction. */
+  check(): Promise<Standing>;
+  /** By the last check, and false at once if this machine's clock has been set since. */
+  trustsClock(): boolean;
+}
+
 /** Everything that an action needs from outside, so that a simulation can stand in for all of it. */
 export interface Context {
   db: Database;
-  providers: Providers;
+  providers: PacedProviders;
   clock: Clock;
+  watch: Watch;
   /** 20 unguessable letters and digits. */
   newId(): string;
   log: Logger;

@@ -12,6 +12,7 @@ import type { Day } from '../../domain/calendar';
 import type { RailEvent } from '../../domain/rail-events';
 import type { RailName } from '../../domain/vocabulary';
 import type { AccountTables } from './account-tables';
+import type { WatchRow } from './watch';
 
 export interface ProviderEventRow {
   id: string;
@@ -48,6 +49,7 @@ export interface Tables extends AccountTables {
   providerEvents: ProviderEventRow;
   cancellations: CancellationRow;
   cases: CaseRow;
+  watch: WatchRow;
   dailyTotals: DayTotals & { businessId: string; day: Day };
   mandateTotals: { businessId: string; activeMandates: number };
 }

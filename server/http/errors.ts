@@ -14,6 +14,7 @@ const STATUSES: Partial<Record<ProblemCode, number>> = {
   internal_error: 500,
   provider_refused: 502,
   provider_unreachable: 502,
+  clock_in_doubt: 503,
   sms_refused: 502,
   sms_unavailable: 502,
 };

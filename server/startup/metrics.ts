@@ -1,9 +1,10 @@
-import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
-import { later, MINUTE_MS } from '../../domain/calendar';
+import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client';
+import { dayOf, later, MINUTE_MS } from '../../domain/calendar';
 import type { Context } from '../actions/context';
 import type { AnsweredRequest } from '../http/api';
 import { listen } from './listener';
 import type { OnClose } from './parts';
+import type { SetbackWatch } from './setbacks';
 
 /** Work that has waited this long is late, and not merely queued. */
 const OVERDUE_AFTER_MS = 5 * MINUTE_MS;
@@ -13,7 +14,7 @@ export interface Metrics {
   onAnswered(request: AnsweredRequest): void;
 }
 
-function countFromDatabase({ db, clock }: Context, registry: Registry): void {
+function countFromDatabase({ db, clock, watch }: Context, registry: Registry): void {
   const count = db.fn.countAll<number>().as('count');
   type Query = { executeTakeFirstOrThrow(): Promise<{ count: number }> };
   const gauge = (name: string, help: string, query: () => Query): Gauge =>
@@ -32,6 +33,16 @@ function countFromDatabase({ db, clock }: Context, registry: Registry): void {
       .select(count)
       .where('dueAt', '<', later(clock.now(), -OVERDUE_AFTER_MS)),
   );
+  gauge('unsent_debits', 'Debits that are to run today and have not been sent', () =>
+    db
+      .selectFrom('debits')
+      .select(count)
+      .where('runDate', '=', dayOf(clock.now()))
+      .where('status', '=', 'notified'),
+  );
+  gauge('collection_held', '1 while this process collects nothing: see its log', () => ({
+    executeTakeFirstOrThrow: async () => ({ count: (await watch.check()).hold ? 1 : 0 }),
+  }));
   gauge('unknown_debits', 'Debits that the provider may or may not have taken', () =>
     db
       .selectFrom('debits')
@@ -49,15 +60,31 @@ function countFromDatabase({ db, clock }: Context, registry: Registry): void {
   );
 }
 
+function countSetbacks(setbacks: SetbackWatch, registry: Registry): Counter {
+  return new Counter({
+    name: 'upi_autopay_provider_setbacks_total',
+    help: "This process's calls that did not work",
+    labelNames: ['provider', 'kind'],
+    registers: [registry],
+    collect() {
+      this.reset();
+      for (const { provider, kind, count } of setbacks.counts())
+        this.inc({ provider, kind }, count);
+    },
+  });
+}
+
 /** Serves /metrics on a port of its own. */
 export async function serveMetrics(
   context: Context,
+  setbacks: SetbackWatch,
   address: { host: string; port: number },
   onClose: OnClose,
 ): Promise<Metrics> {
   const registry = new Registry();
   collectDefaultMetrics({ register: registry });
   countFromDatabase(context, registry);
+  countSetbacks(setbacks, registry);
   const durations = new Histogram({
     name: 'upi_autopay_request_duration_seconds',
     help: 'Time taken to answer a request',

@@ -2,11 +2,13 @@ import type { Logger } from 'pino';
 import type { AccountContext } from '../actions/accounts/account-context';
 import { randomId } from '../actions/accounts/ids';
 import type { Clock } from '../actions/context';
+import { embeddedWatch, postgresWatch } from '../actions/holds/watch';
 import { createHttpTransport } from '../providers/http-transport';
 import { createProviders } from '../providers/providers';
 import { readProviderSettings } from '../providers/settings';
 import { openDatabase } from './open-database';
 import type { OnClose } from './parts';
+import { type SetbackWatch, watchSetbacks } from './setbacks';
 import type { Settings } from './settings';
 import { openSimulator, type Simulator, type SimulatorKit } from './simulator';
 
@@ -17,13 +19,15 @@ export interface Launch {
   loadSandbox(): Promise<SimulatorKit>;
 }
 
+const PACING_SETTING = /^(PROVIDER_TIMEOUT_MS|(ADYEN|RAZORPAY|MSG91)_RATE)$/;
+
 const realClock: Clock = { now: () => new Date(), sync: async () => {} };
 
 export async function openContext(
   { settings, log, loadSandbox }: Launch,
   publicUrl: string,
   onClose: OnClose,
-): Promise<{ context: AccountContext; simulator: Simulator | undefined }> {
+): Promise<{ context: AccountContext; simulator: Simulator | undefined; setbacks: SetbackWatch }> {
   // Read first, so that a start with faulty keys leaves the database unmarked.
   const live = settings.mode === 'live' ? readProviderSettings(settings.env) : undefined;
   const { db, secret } = await openDatabase(settings, log, onClose);
@@ -31,17 +35,26 @@ export async function openContext(
     ? undefined
     : await openSimulator(await loadSandbox(), { ...settings, publicUrl }, onClose);
   // No address or key comes from the environment in sandbox mode, so it can reach no real provider.
-  const { PROVIDER_TIMEOUT_MS } = settings.env;
-  const providerSettings = live ?? readProviderSettings({ PROVIDER_TIMEOUT_MS, ...simulator?.env });
+  const pacing = Object.entries(settings.env).filter(([name]) => PACING_SETTING.test(name));
+  const providerSettings =
+    live ?? readProviderSettings({ ...simulator?.env, ...Object.fromEntries(pacing) });
 
   const http = createHttpTransport({ timeoutMs: providerSettings.timeoutMs });
   onClose(() => http.close());
   const transport = simulator?.simulateNetwork(http.transport) ?? http.transport;
   const clock = simulator?.clock ?? realClock;
+  const watch = settings.databaseUrl ? postgresWatch(db, clock, log) : embeddedWatch(db);
+  await watch.check();
+  const setbacks = watchSetbacks({ db, clock }, log);
   const context = {
     db,
-    providers: createProviders(providerSettings, { transport, now: () => clock.now() }),
+    providers: createProviders(providerSettings, {
+      transport,
+      now: () => clock.now(),
+      onSetback: setbacks.note,
+    }),
     clock,
+    watch,
     newId: randomId,
     log,
     publicUrl,
@@ -50,5 +63,5 @@ export async function openContext(
     secret,
     signInSendsPerAddress: settings.signInSendsPerAddress,
   };
-  return { context, simulator };
+  return { context, simulator, setbacks };
 }

@@ -8,6 +8,7 @@ import { listen } from './listener';
 import { type Launch, openContext } from './open-context';
 import { openParts, type Running } from './parts';
 
+const WATCH_EVERY_MS = 1000;
 const PURGE_EVERY_MS = 10 * MINUTE_MS;
 
 export interface RunningServer extends Running {
@@ -25,10 +26,12 @@ export function startServer(
     const listener = await listen(settings, 'HOST and PORT');
     onClose(() => listener.close(0));
     const publicUrl = settings.publicUrl ?? listener.url;
-    const { context, simulator } = await openContext(launch, publicUrl, onClose);
+    const { context, simulator, setbacks } = await openContext(launch, publicUrl, onClose);
     const metrics =
       settings.metrics &&
-      (await (await import('./metrics')).serveMetrics(context, settings.metrics, onClose));
+      (await (
+        await import('./metrics')
+      ).serveMetrics(context, setbacks, settings.metrics, onClose));
 
     const { callsInFlight } = settings;
     const collector = worker ? createCollector(context, { callsInFlight }) : undefined;
@@ -46,7 +49,11 @@ export function startServer(
     listener.serve(app.routing);
     onClose(() => listener.close(context.providerTimeoutMs));
 
+    // A database that is down is reported by whatever needs it.
+    const watching = setInterval(() => context.watch.check().catch(() => {}), WATCH_EVERY_MS);
+    onClose(() => clearInterval(watching));
     const purging = setInterval(() => {
+      if (!context.watch.trustsClock()) return;
       purgeExpired(context.db).catch((err: unknown) => log.warn({ err }, 'A purge failed'));
     }, PURGE_EVERY_MS);
     onClose(() => clearInterval(purging));

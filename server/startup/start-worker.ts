@@ -15,10 +15,12 @@ export async function startWorker(launch: Launch): Promise<Running & { metricsUr
   }
 
   return openParts(async (onClose) => {
-    const { context } = await openContext(launch, serverUrl(settings), onClose);
+    const { context, setbacks } = await openContext(launch, serverUrl(settings), onClose);
     const metrics =
       settings.metrics &&
-      (await (await import('./metrics')).serveMetrics(context, settings.metrics, onClose));
+      (await (
+        await import('./metrics')
+      ).serveMetrics(context, setbacks, settings.metrics, onClose));
     const collector = createCollector(context, { callsInFlight: settings.callsInFlight });
     collector.start();
     onClose(() => collector.stop());

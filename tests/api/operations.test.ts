@@ -20,7 +20,14 @@ test('metrics are on their own loopback port, and name routes by pattern', async
 });
 
 test('the gauges follow what an operator must act on', async () => {
-  const quiet = { overdue_debits: 0, unknown_debits: 0, open_cases: 0, waiting_events: 0 };
+  const quiet = {
+    overdue_debits: 0,
+    unsent_debits: 0,
+    collection_held: 0,
+    unknown_debits: 0,
+    open_cases: 0,
+    waiting_events: 0,
+  };
   const merchant = await server.merchant();
   const { startDate } = await merchant.activeMandate();
   expect(await gauges()).toEqual(quiet);

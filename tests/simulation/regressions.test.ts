@@ -16,6 +16,7 @@ import { claimDebits } from '../../server/collector/claim-debits';
 import { createCollector } from '../../server/collector/collector';
 import { performJob } from '../../server/collector/debit-jobs';
 import { recordReports } from '../../server/collector/record-reports';
+import { embeddedWatch } from '../../server/actions/holds/watch';
 import { createProviders } from '../../server/providers/providers';
 import { readProviderSettings } from '../../server/providers/settings';
 import { openDatabase } from './machinery/database';
@@ -44,6 +45,7 @@ async function approvedMandate(rail) {
     db,
     providers: createProviders(settings, { transport, now: sandbox.now }),
     clock: { now: sandbox.now, sync: async () => {} },
+    watch: embeddedWatch(db),
     newId: () => random.id(),
     log: pino(),
     publicUrl,

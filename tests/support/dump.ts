@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 import type { Database } from '../../server/db/database';
 
-/** Every row of every table, as text to search or compare. */
+/** Every row of every table but the heartbeat's, as text to search or compare. */
 export async function dumpDatabase(db: Database, except: string[] = []) {
-  const tables = (await db.introspection.getTables()).filter(({ name }) => !except.includes(name));
+  const tables = (await db.introspection.getTables()).filter(
+    ({ name }) => name !== 'watch' && !except.includes(name),
+  );
   const lines = [];
   for (const { name } of tables) {
     const query = sql<{

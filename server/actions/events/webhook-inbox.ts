@@ -1,6 +1,7 @@
 import type { Webhook } from '../../providers/rail';
 import { batched } from '../batching';
 import type { Context } from '../context';
+import { refuseWhileClockInDoubt } from '../holds/clock-in-doubt';
 import { type InboundEvent, receiveEvents } from './receive-events';
 
 export type WebhookInbox = (
@@ -17,6 +18,8 @@ export function createWebhookInbox(context: Context): WebhookInbox {
     if (!rail) return 'unknown_endpoint';
     const events = rail.readWebhook(webhook);
     if (!Array.isArray(events)) return events;
+    // The provider will send it again.
+    refuseWhileClockInDoubt(context);
     await Promise.all(events.map((event) => receive({ ...event, rail: rail.name })));
     return 'accepted';
   };

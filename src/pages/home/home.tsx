@@ -1,6 +1,7 @@
 import { type ReactNode, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AttentionRow } from '../../../domain/schemas/records';
+import { HoldBanner } from '../../components/business/hold-banner';
 import { KycBanner } from '../../components/business/kyc-banner';
 import { Button } from '../../components/controls/button';
 import { NotLoaded } from '../../components/feedback/placeholders';
@@ -13,6 +14,7 @@ import { refreshShown } from '../../store/cache/query-client';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { useOwnBusiness } from '../../store/records/business';
+import { useConfig } from '../../store/records/config';
 import { useAttention, useDashboard } from '../../store/records/home';
 import { NewMandateBar } from '../new-mandate/new-mandate-bar';
 import { AttentionItem, attentionKey } from './attention-item';
@@ -47,11 +49,13 @@ function NeedsAttention({ rows, hasMore }: { rows: AttentionRow[]; hasMore: bool
 export function HomePage(): ReactNode {
   const { open } = useNavigation();
   const business = useOwnBusiness();
+  const config = useConfig().data;
   const loaded = useDashboard();
   const attention = useAttention();
   const dashboard = loaded.data;
   return (
     <Screen title={business.name} onRefresh={dashboard && refreshShown} footer={<NewMandateBar />}>
+      <HoldBanner business={business} config={config} />
       <KycBanner business={business} onCorrect={() => open(paths.profile)} />
       {!dashboard && <NotLoaded {...loaded} />}
       {dashboard?.hasMandates === false && <FirstMandate />}

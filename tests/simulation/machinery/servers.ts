@@ -1,6 +1,7 @@
 import { Refusal } from '../../../domain/problems';
 import { sandboxSettings } from '../../../sandbox/settings';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../sandbox/time';
+import { embeddedWatch } from '../../../server/actions/holds/watch';
 import { createProviders } from '../../../server/providers/providers';
 import { readProviderSettings } from '../../../server/providers/settings';
 import { TIMEOUT_MS } from './network';
@@ -41,6 +42,7 @@ export function createServers(world, transport) {
     context: {
       db,
       clock,
+      watch: embeddedWatch(db),
       providers: createProviders(SETTINGS, { transport, now: clock.now }),
       newId: () => random.id(),
       log: { error: report, warn: report },

@@ -2,6 +2,7 @@ import accounts from './accounts.json' with { type: 'json' };
 import common from './common.json' with { type: 'json' };
 import customers from './customers.json' with { type: 'json' };
 import debits from './debits.json' with { type: 'json' };
+import holds from './holds.json' with { type: 'json' };
 import home from './home.json' with { type: 'json' };
 import mandates from './mandates.json' with { type: 'json' };
 import newMandate from './new-mandate.json' with { type: 'json' };
@@ -17,6 +18,7 @@ export default {
   ...common,
   ...customers,
   ...debits,
+  ...holds,
   ...home,
   ...mandates,
   ...newMandate,

@@ -1,0 +1,16 @@
+export const watch: string[] = [
+  `create table watch (
+    identity text,
+    timeline text,
+    beat_at timestamptz,
+    beat_on_books timestamptz,
+    clock_doubted_at timestamptz,
+    endings_wait_until timestamptz,
+    restored_to timestamptz,
+    restore_seen_at timestamptz,
+    reconciled_at timestamptz,
+    resumed_at timestamptz
+  )`,
+  `create unique index watch_has_one_row on watch ((true))`,
+  `insert into watch default values`,
+];

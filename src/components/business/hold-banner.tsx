@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Business, Config } from '../../../domain/schemas/records';
+import { Notice } from '../feedback/notice';
+import { useDates } from '../wording/dates';
+
+interface HoldBannerProps {
+  business: Business;
+  config: Config | undefined;
+}
+
+/** That collection is on hold, and after a restore, from when the merchant's entries are lost. */
+export function HoldBanner({ business, config }: HoldBannerProps): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const check = config?.restoredTo && t('hold.check', { time: dates.moment(config.restoredTo) });
+
+  if (business.suspended || config?.collectionHeld) {
+    return (
+      <Notice tone="bad" title={t('hold.title')}>
+        {business.suspended ? t('hold.suspended') : t('hold.everyone')} {check}
+      </Notice>
+    );
+  }
+  if (!check) return null;
+  return (
+    <Notice tone="waiting" title={t('hold.checkTitle')}>
+      {check} {t('hold.retry')}
+    </Notice>
+  );
+}
