@@ -66,6 +66,11 @@ export async function furnishMerchant(server: SandboxClient, name = 'Asha Verma'
     'GET /mandates': page,
     'POST /mandates': { body: await merchant.terms({ ...own, startDate: '2041-01-01' }) },
     'GET /mandates/{id}': { id: pending.id },
+    'PUT /mandates/{id}': {
+      id: (await merchant.draftMandate(own)).id,
+      body: await merchant.terms({ ...own, startDate: '2041-01-01' }),
+    },
+    'DELETE /mandates/{id}': { id: (await merchant.draftMandate(own)).id },
     'GET /mandates/{id}/debits': { id: pending.id, ...page },
     'GET /mandates/{id}/timeline': { id: pending.id, ...page },
     'POST /mandates/{id}/send': { id: (await merchant.draftMandate(own)).id },
@@ -85,6 +90,9 @@ export async function furnishMerchant(server: SandboxClient, name = 'Asha Verma'
     'GET /attention': page,
     'POST /attention/dismiss': {
       body: { kind: 'debit_failed', mandateId: toDismiss.mandateId, debitId: toDismiss.id },
+    },
+    'POST /attention/restore': {
+      body: { kind: 'debit_failed', mandateId: toRetry.mandateId, debitId: toRetry.id },
     },
     'GET /statement.csv': { query: { from: '2040-01-01', to: '2040-12-31' } },
     'POST /feedback': { body: { category: 'issue', text: `Something ${name} noticed` } },

@@ -1,8 +1,21 @@
+import type { Day } from '../../../domain/calendar';
 import { periodCount, validUntil } from '../../../domain/schedule';
 import type { MandateRequest } from '../../../domain/schemas/requests';
 import { searchText } from '../../../domain/search/search';
 import type { Context } from '../context';
 import { checkMandate } from './check-mandate';
+
+type DraftColumns = MandateRequest & { periodCount: number; validUntil: Day; searchText: string };
+
+/** What a request stores, whether it makes a draft or edits one. */
+export function draftColumns(request: MandateRequest): DraftColumns {
+  return {
+    ...request,
+    searchText: searchText(request.label),
+    periodCount: periodCount(request),
+    validUntil: validUntil(request),
+  };
+}
 
 /** Does nothing if `id` exists, so that a request repeated after a crash makes one draft. */
 export async function createMandate(
@@ -20,12 +33,9 @@ export async function createMandate(
     await trx
       .insertInto('mandates')
       .values({
-        ...request,
-        searchText: searchText(request.label),
+        ...draftColumns(request),
         id,
         businessId,
-        periodCount: periodCount(request),
-        validUntil: validUntil(request),
         status: 'draft',
         providerDetails: {},
         awaitingBank: false,

@@ -1,10 +1,12 @@
 import { APPROVAL_WINDOW_MS, watchApproval } from '../../../domain/book/approval-deadline';
-import type { Book } from '../../../domain/book/book';
+import type { Book, MandateState } from '../../../domain/book/book';
 import { addDebit } from '../../../domain/book/debits';
 import { moveMandate, statusAfter } from '../../../domain/book/moves';
 import { later } from '../../../domain/calendar';
 import { Refusal } from '../../../domain/problems';
 import { debitDates } from '../../../domain/schedule';
+import { mandateRequest } from '../../../domain/schemas/requests';
+import type { RailName } from '../../../domain/vocabulary';
 import type { Registration } from '../../providers/rail';
 import { changeMandate } from '../change-books';
 import type { Context } from '../context';
@@ -18,7 +20,7 @@ export async function sendMandate(
   businessId: string,
   mandateId: string,
 ): Promise<void> {
-  const { rail, sent, proposal } = await changeMandate(
+  const { rail, sent, proposal, draft } = await changeMandate(
     context,
     businessId,
     mandateId,
@@ -32,6 +34,7 @@ export async function sendMandate(
       return {
         rail: availableRail(context, book.mandate.rail),
         sent: terms,
+        draft: { ...book.mandate },
         proposal: proposalOf(context, book, terms),
       };
     },
@@ -43,6 +46,7 @@ export async function sendMandate(
     // No lock was held during the call, so everything is checked again.
     await changeMandate(context, businessId, mandateId, async (book, trx, predecessor) => {
       moveMandate(book, 'send', 'sent');
+      if (wasEdited(draft, book.mandate)) throw new Refusal('wrong_mandate_status');
       await checkMandate(context, trx, book.mandate);
       keepRegistration(context, book, sent, registration);
       // Should this one come to nothing, the dues need attention again.
@@ -52,12 +56,17 @@ export async function sendMandate(
   } catch (error) {
     if (error instanceof Refusal && registration.link) {
       await changeMandate(context, businessId, mandateId, (book) =>
-        withdraw(book, sent, registration),
+        withdraw(book, draft.rail, sent, registration),
       );
     }
     throw error;
   }
   await wakeWaitingEvents(context, [registration.mandateRef]);
+}
+
+function wasEdited(before: MandateState, after: MandateState): boolean {
+  const fields = Object.keys(mandateRequest.shape) as (keyof MandateState)[];
+  return fields.some((field) => before[field] !== after[field]);
 }
 
 function keepRegistration(
@@ -83,11 +92,12 @@ function keepRegistration(
 /** Another request made Send wrong while this link was being made, so nobody may approve it. */
 function withdraw(
   { mandate, cancellations }: Book,
+  rail: RailName,
   sent: SentTerms,
   registration: Registration,
 ): void {
   const { mandateRef, details } = registration;
   if (mandate.providerMandateRef === mandateRef) return;
-  const { id: mandateId, rail } = mandate;
+  const mandateId = mandate.id;
   cancellations.push({ mandateId, rail, account: sent.account, mandateRef, token: null, details });
 }

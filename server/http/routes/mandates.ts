@@ -2,6 +2,7 @@ import { mandateQuery, pageQuery } from '../../../domain/schemas/queries';
 import { mandate, pageOf, timelineEntry, upiRequest } from '../../../domain/schemas/records';
 import { mandateRequest } from '../../../domain/schemas/requests';
 import { cancelMandate } from '../../actions/mandates/cancel-mandate';
+import { deleteDraft, editDraft } from '../../actions/mandates/change-draft';
 import { createMandate } from '../../actions/mandates/create-mandate';
 import { pauseMandate } from '../../actions/mandates/pause-mandate';
 import { requestApproval } from '../../actions/mandates/request-approval';
@@ -43,6 +44,25 @@ export function mandateRoutes(api: Api, { context }: HttpOptions): void {
 
   api.get('/mandates/:id', { schema: { summary: 'Read a mandate', ...one } }, (request) =>
     findMandate(viewOf(context, request), request.params.id),
+  );
+
+  api.put(
+    '/mandates/:id',
+    { schema: { summary: "Replace a draft's terms", body: mandateRequest, ...one } },
+    async (request) => {
+      await editDraft(context, request.businessId, request.params.id, request.body);
+      return findMandate(viewOf(context, request), request.params.id);
+    },
+  );
+
+  api.delete(
+    '/mandates/:id',
+    { schema: { summary: 'Delete a draft', ...one } },
+    async (request) => {
+      const record = await findMandate(viewOf(context, request), request.params.id);
+      await deleteDraft(context, request.businessId, record.id);
+      return record;
+    },
   );
 
   for (const [step, action, summary] of STEPS) {

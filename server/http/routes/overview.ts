@@ -4,13 +4,18 @@ import { pageQuery, statementQuery } from '../../../domain/schemas/queries';
 import { attentionRow, dashboard, mandate, pageOf } from '../../../domain/schemas/records';
 import { dismissRequest } from '../../../domain/schemas/requests';
 import { findBusiness } from '../../actions/accounts/find-business';
-import { dismissAttention } from '../../actions/dismiss-attention';
+import { setDismissed } from '../../actions/dismiss-attention';
 import { listAttention } from '../../db/reads/attention';
 import { readDashboard } from '../../db/reads/dashboard';
 import { findMandate } from '../../db/reads/mandates';
 import { streamStatement } from '../../db/reads/statement';
 import { answers, type Api, type HttpOptions } from '../api';
 import { viewOf } from './view-of';
+
+const ROW_STEPS = [
+  ['dismiss', true, 'Dismiss a row'],
+  ['restore', false, 'Bring a dismissed row back'],
+] as const;
 
 export function overviewRoutes(api: Api, { context }: HttpOptions): void {
   api.get(
@@ -24,14 +29,16 @@ export function overviewRoutes(api: Api, { context }: HttpOptions): void {
     listAttention(viewOf(context, request), request.query),
   );
 
-  api.post(
-    '/attention/dismiss',
-    { schema: { summary: 'Dismiss a row', body: dismissRequest, response: answers(mandate) } },
-    async (request) => {
-      await dismissAttention(context, request.businessId, request.body);
-      return findMandate(viewOf(context, request), request.body.mandateId);
-    },
-  );
+  for (const [step, dismissed, summary] of ROW_STEPS) {
+    api.post(
+      `/attention/${step}`,
+      { schema: { summary, body: dismissRequest, response: answers(mandate) } },
+      async (request) => {
+        await setDismissed(context, request.businessId, request.body, dismissed);
+        return findMandate(viewOf(context, request), request.body.mandateId);
+      },
+    );
+  }
 
   api.get(
     '/statement.csv',
