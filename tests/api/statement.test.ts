@@ -17,7 +17,12 @@ test('a debit due in one month and collected in the next is summed once, as on H
   const late = await merchant.activeMandate({ ...once, amountPaise: 999_99 });
   await runNextDebit(server, merchant, late, 'insufficient_funds');
   expect(await statementOf(merchant, '2040-01-01', '2040-01-31')).toMatchObject([
-    { [COLLECTED]: '0.00', [FAILED]: '999.99', Status: 'Failed', Reason: 'Low balance' },
+    {
+      [COLLECTED]: '0.00',
+      [FAILED]: '999.99',
+      Status: 'Failed',
+      Reason: 'Not enough balance in the account',
+    },
   ]);
 
   await runNextDebit(server, merchant, late);

@@ -1,14 +1,9 @@
 import { type Day, dayOf } from '../../../domain/calendar';
 import { decimalRupees } from '../../../domain/money';
 import type { Language } from '../../../domain/vocabulary';
+import { WORDS } from '../../../domain/words/words';
 import type { DebitRow } from './debit-records';
-import {
-  type HEADINGS,
-  PURPOSE_WORDS,
-  RAIL_WORDS,
-  REASON_WORDS,
-  STATUS_WORDS,
-} from './statement-words';
+import { type HEADINGS, STATUS_WORDS } from './statement-words';
 
 export interface Period {
   from: Day;
@@ -46,8 +41,8 @@ export function statementRow(
     // The space keeps it from being read as a number.
     mobile: `${mobile.slice(0, 5)} ${mobile.slice(5)}`,
     label: keptAsText(debit.label),
-    purpose: PURPOSE_WORDS[debit.purpose][language],
-    rail: RAIL_WORDS[debit.rail][language],
+    purpose: WORDS[language].purpose[debit.purpose],
+    rail: WORDS[language].rail[debit.rail],
     sequenceNo: debit.sequenceNo,
     amount: amountIf(true),
     collected: amountIf(settledDate !== null && settledDate >= from && settledDate <= to),
@@ -55,6 +50,6 @@ export function statementRow(
     paidOutside: amountIf(paidOutside),
     status: STATUS_WORDS[state][language],
     reference: keptAsText(debit.providerPaymentRef),
-    reason: reason && REASON_WORDS[reason][language],
+    reason: reason && WORDS[language].reason[reason],
   };
 }

@@ -1,11 +1,4 @@
-import type {
-  DebitStatus,
-  FailureReason,
-  Language,
-  Purpose,
-  RailName,
-  SkipReason,
-} from '../../../domain/vocabulary';
+import type { DebitStatus, Language } from '../../../domain/vocabulary';
 
 type Wording = Record<Language, string>;
 
@@ -27,20 +20,6 @@ export const HEADINGS = {
   reason: { en: 'Reason', hi: 'कारण' },
 } satisfies Record<string, Wording>;
 
-export const PURPOSE_WORDS: Record<Purpose, Wording> = {
-  emi_credit: { en: 'EMI or credit', hi: 'किस्त या उधार' },
-  subscription: { en: 'Subscription', hi: 'सदस्यता' },
-  rent_maintenance: { en: 'Rent or maintenance', hi: 'किराया या मेंटेनेंस' },
-  loan: { en: 'Loan', hi: 'लोन' },
-  deposit_advance: { en: 'Deposit or advance', hi: 'जमा या एडवांस' },
-  other: { en: 'Other', hi: 'अन्य' },
-};
-
-export const RAIL_WORDS: Record<RailName, Wording> = {
-  upi: { en: 'UPI Autopay', hi: 'UPI ऑटोपे' },
-  enach: { en: 'eNACH', hi: 'eNACH' },
-};
-
 export const STATUS_WORDS: Record<DebitStatus | 'paid_outside' | 'carried_over', Wording> = {
   scheduled: { en: 'Scheduled', hi: 'तय है' },
   notified: { en: 'Notice sent', hi: 'सूचना भेजी' },
@@ -50,19 +29,4 @@ export const STATUS_WORDS: Record<DebitStatus | 'paid_outside' | 'carried_over',
   skipped: { en: 'Skipped', hi: 'छोड़ी गई' },
   paid_outside: { en: 'Paid outside', hi: 'अलग से मिला' },
   carried_over: { en: 'Failed; moved to a new mandate', hi: 'असफल; नए मैंडेट में शामिल' },
-};
-
-export const REASON_WORDS: Record<FailureReason | SkipReason, Wording> = {
-  insufficient_funds: { en: 'Low balance', hi: 'खाते में पैसे कम थे' },
-  bank_unavailable: { en: 'Bank was not available', hi: 'बैंक की सेवा बंद थी' },
-  limit_exceeded: { en: "Above the account's limit", hi: 'खाते की सीमा से ज़्यादा' },
-  payer_declined: { en: 'Customer declined', hi: 'ग्राहक ने मना किया' },
-  account_closed: { en: 'Account closed', hi: 'खाता बंद है' },
-  mandate_inactive: { en: 'Mandate not active at the bank', hi: 'बैंक में मैंडेट चालू नहीं है' },
-  notice_refused: { en: 'Notice could not be sent', hi: 'सूचना नहीं जा सकी' },
-  missed: { en: 'Could not run on its date', hi: 'तय तारीख पर नहीं कट सकी' },
-  other: { en: 'Refused by the bank', hi: 'बैंक ने मना किया' },
-  paused: { en: 'Mandate was paused', hi: 'मैंडेट रुका हुआ था' },
-  skipped_by_merchant: { en: 'Skipped by the business', hi: 'व्यापारी ने छोड़ी' },
-  paid_outside: { en: 'Cash, cheque or transfer', hi: 'नकद, चेक या ट्रांसफ़र' },
 };

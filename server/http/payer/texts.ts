@@ -1,4 +1,5 @@
-import type { Frequency, Language, Purpose } from '../../../domain/vocabulary';
+import type { Frequency, Language } from '../../../domain/vocabulary';
+import { WORDS } from '../../../domain/words/words';
 import type { OfferState } from './offer';
 
 /** What the page can say in place of an offer. */
@@ -17,14 +18,7 @@ const en = {
     weekly: 'every week',
     monthly: 'every month',
   } satisfies Record<Frequency, string>,
-  purpose: {
-    emi_credit: 'EMI or credit',
-    subscription: 'Subscription',
-    rent_maintenance: 'Rent or maintenance',
-    loan: 'Loan',
-    deposit_advance: 'Deposit or advance',
-    other: 'Other',
-  } satisfies Record<Purpose, string>,
+  purpose: WORDS.en.purpose,
   reason: 'For',
   payments: 'Payments',
   mostPayments: 'Payments, at most',
@@ -78,14 +72,7 @@ const hi: Texts = {
   asks: 'ने UPI ऑटोपे के लिए आपकी मंज़ूरी माँगी है',
   upTo: 'अधिकतम',
   frequency: { one_time: 'एक बार', daily: 'हर दिन', weekly: 'हर हफ़्ते', monthly: 'हर महीने' },
-  purpose: {
-    emi_credit: 'किस्त या उधार',
-    subscription: 'सदस्यता',
-    rent_maintenance: 'किराया या मेंटेनेंस',
-    loan: 'लोन',
-    deposit_advance: 'जमा या एडवांस',
-    other: 'अन्य',
-  },
+  purpose: WORDS.hi.purpose,
   reason: 'किसलिए',
   payments: 'किस्तें',
   mostPayments: 'अधिकतम किस्तें',

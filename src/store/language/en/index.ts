@@ -1,3 +1,4 @@
+import words from '../../../../domain/words/en.json' with { type: 'json' };
 import accounts from './accounts.json' with { type: 'json' };
 import common from './common.json' with { type: 'json' };
 import customers from './customers.json' with { type: 'json' };
@@ -26,4 +27,7 @@ export default {
   ...sharing,
   ...statement,
   ...vocabulary,
+  purpose: words.purpose,
+  rail: words.rail,
+  cause: { ...vocabulary.cause, ...words.reason },
 };
