@@ -59,6 +59,11 @@ export function useApiForm<Typed extends FieldValues, Body>({
   const { errors } = form.formState;
   const { follow } = kept;
   useEffect(() => follow(form as UseFormReturn), [follow, form]);
+  useEffect(() => {
+    for (const [name, value] of Object.entries(kept.catchUp(form.getValues()))) {
+      form.setValue(name as Path<Typed>, value);
+    }
+  });
 
   /** The field that was also changed elsewhere. Its newer value is shown before it is replaced. */
   const [disputed, setDisputed] = useState<string>();

@@ -26,6 +26,8 @@ export interface KeptTyping {
   seen: () => FieldValues;
   see: (values: FieldValues) => void;
   follow: (form: Pick<UseFormReturn, 'subscribe'>) => () => void;
+  /** Takes the record as it is now for each field that is untouched, and gives those that moved. */
+  catchUp: (values: FieldValues) => FieldValues;
   forget: () => void;
   startOver: () => void;
 }
@@ -33,6 +35,9 @@ export interface KeptTyping {
 export function pickFields(from: FieldValues, names: string[]): FieldValues {
   return Object.fromEntries(names.filter((name) => name in from).map((name) => [name, from[name]]));
 }
+
+const isSame = (first: unknown, second: unknown): boolean =>
+  JSON.stringify(first) === JSON.stringify(second);
 
 /** A form with no `draftName` is kept only where its sign-in ended under it. */
 export function useKeptTyping(draftName: string | undefined, now: Start): KeptTyping {
@@ -55,7 +60,7 @@ export function useKeptTyping(draftName: string | undefined, now: Start): KeptTy
           if (!field || useToken.getState() === null) return;
           const { initial, editing } = start.current;
           const changed = Object.keys(values).filter(
-            (each) => JSON.stringify(values[each]) !== JSON.stringify(initial[each]),
+            (each) => !isSame(values[each], initial[each]),
           );
           const typed = structuredClone(pickFields(values, changed));
           if (changed.length > 0) drafts.set(name, { typed, seen: pickFields(editing, changed) });
@@ -70,6 +75,17 @@ export function useKeptTyping(draftName: string | undefined, now: Start): KeptTy
     seen: () => start.current.editing,
     see: (values) => void Object.assign(start.current.editing, values),
     follow,
+    catchUp(values) {
+      const { initial, editing } = start.current;
+      const moved = Object.keys(now.editing).filter(
+        (each) => isSame(values[each], initial[each]) && !isSame(now.initial[each], initial[each]),
+      );
+      start.current = {
+        initial: { ...initial, ...pickFields(now.initial, moved) },
+        editing: { ...editing, ...pickFields(now.editing, moved) },
+      };
+      return pickFields(now.initial, moved);
+    },
     forget: () => void drafts.delete(name),
     startOver() {
       drafts.delete(name);

@@ -1,0 +1,72 @@
+// How a merchant sets off each function of the store that writes. A new one is added here by its
+// name, and ends on the tap that sends it. The write itself is never answered.
+import { Merchant } from '../../support/merchant';
+import { BUSINESS, newMobile } from '../../support/samples';
+import { beginMandate, failedMandates, fillBusiness, fillEnach, openMandate } from './steps';
+
+export const WRITES = {
+  async createBusiness({ app, server }) {
+    await app.start(await Merchant.signIn(server.url));
+    await fillBusiness(app);
+    await app.tap('Save');
+  },
+  async changeBusiness({ app, shop }) {
+    await app.start(shop, '/profile');
+    await app.fill({ 'Business name': `${BUSINESS.name} and Sons` });
+    await app.tap('Save');
+  },
+  async turnOnEnach({ app, shop }) {
+    await app.start(shop, '/enach');
+    await fillEnach(app, shop);
+    await app.tap('Turn on');
+  },
+  async sendFeedback({ app, shop }) {
+    await app.start(shop, '/feedback');
+    await app.page.getByRole('textbox').fill('Asha was charged late.');
+    await app.tap(/^Send/);
+  },
+  async addCustomer({ app, shop }) {
+    await app.start(shop, '/new-customer');
+    await app.fill({ Name: 'Asha Verma', 'Mobile number': newMobile() });
+    await app.tap('Save');
+  },
+  async changeCustomer({ app, shop }) {
+    await app.start(shop, `/customers/${(await shop.addCustomer()).id}/edit`);
+    await app.fill({ Name: 'Asha Rao' });
+    await app.tap('Save');
+  },
+  async deleteCustomer({ app, shop }) {
+    await app.start(shop, `/customers/${(await shop.addCustomer()).id}`);
+    await app.tap('Delete');
+    await app.answer('Delete customer');
+  },
+  async sendNewMandate({ app, shop }) {
+    await beginMandate(app, shop);
+    await app.fill({ Amount: '2500' });
+    await app.tap('Send');
+  },
+  async actOnMandate({ app, shop }) {
+    await openMandate(app, shop, await shop.activeMandate());
+    await app.tap('Pause');
+  },
+  async collectNow({ app, shop }) {
+    await openMandate(app, shop, await shop.activeMandate({ amountType: 'variable_max' }));
+    await app.tap('Collect now');
+    await app.fill({ Amount: '500' });
+    await app.field('Amount').press('Enter');
+  },
+  async useUpiRequest({ app, shop }) {
+    await openMandate(app, shop, await shop.pendingMandate());
+    await app.page.getByRole('radio', { name: /UPI app/ }).tap();
+  },
+  async actOnDebit({ app, ...books }) {
+    await failedMandates(books, ['Asha Verma']);
+    await app.start(books.shop);
+    await app.tap('Retry');
+  },
+  async dismissAttention({ app, ...books }) {
+    await failedMandates(books, ['Asha Verma']);
+    await app.start(books.shop);
+    await app.tap(/^Dismiss/);
+  },
+};
