@@ -12,6 +12,7 @@ import type { Day } from '../../domain/calendar';
 import type { RailEvent } from '../../domain/rail-events';
 import type { RailName } from '../../domain/vocabulary';
 import type { AccountTables } from './account-tables';
+import type { BatchTables } from './batches/tables';
 import type { WatchRow } from './watch';
 
 export interface ProviderEventRow {
@@ -40,7 +41,7 @@ export interface CaseRow extends RaisedCase {
 }
 
 /** Keys are camelCase here and snake_case in the database. */
-export interface Tables extends AccountTables {
+export interface Tables extends AccountTables, BatchTables {
   /** `searchText` is that of the label, and is written with it. */
   mandates: MandateState & { searchText: string };
   debits: DebitState;
