@@ -7,6 +7,7 @@ const ended = {
   frequency: 'monthly',
   rail: 'upi',
   periodCount: 12,
+  balance: { paidPaise: 0 },
 };
 
 test('a fixed mandate repeats its instalment as often as it is owed', () => {

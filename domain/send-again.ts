@@ -1,25 +1,87 @@
-import { MAX_DEBIT_PAISE } from './money';
-import type { Mandate } from './schemas/records';
-import type { Terms } from './terms';
+// Send again: whether an ended mandate may have a successor, and the terms that it is offered.
+import type { Day } from './calendar';
+import { hasEnded } from './mandate-lifecycle';
+import { MAX_DEBIT_PAISE, MIN_DEBIT_PAISE } from './money';
+import type { ProblemCode } from './problems';
+import { periodCount, periodOf, periodStart, type Schedule } from './schedule';
+import { defaultStart, earliestStart, type Terms } from './terms';
+import type { MandateStatus } from './vocabulary';
 
-export type SuccessorTerms = Omit<Terms, 'startDate' | 'endDate'>;
+export interface Predecessor {
+  status: MandateStatus;
+  wasSent: boolean;
+  holdsDues: boolean;
+  /** All that is outstanding on it, if it holds dues. */
+  owedPaise: number;
+  processingDebits: number;
+  hasPendingSuccessor: boolean;
+  /** A successor was approved, or keeps its dues. */
+  wasReplaced: boolean;
+}
 
-/** The terms that Send again offers: the old instalment, as many times as it is still owed. */
-export function successorTerms(ended: Mandate): SuccessorTerms {
-  const { amountType, amountPaise, frequency, rail, owedPaise } = ended;
-  if (amountType === 'fixed') {
-    return { amountType, amountPaise, frequency, rail, totalDebits: owedPaise / amountPaise };
+export function whyNoSendAgain(old: Predecessor): ProblemCode | null {
+  if (!hasEnded(old.status)) return 'wrong_mandate_status';
+  if (old.hasPendingSuccessor) return 'already_replaced';
+  if (old.processingDebits > 0) return 'debit_processing';
+  // What one successor did not cover can go to another.
+  const hasMoreToCollect = old.holdsDues
+    ? old.owedPaise >= MIN_DEBIT_PAISE
+    : old.wasSent && !old.wasReplaced;
+  if (hasMoreToCollect) return null;
+  return old.wasReplaced ? 'already_replaced' : 'nothing_owed';
+}
+
+/** A fixed successor takes over up to its own total. A variable one promises nothing. */
+export function duesTakenOver(successor: Terms, owedPaise: number): number {
+  if (successor.amountType !== 'fixed') return 0;
+  return Math.min(owedPaise, successor.amountPaise * periodCount(successor));
+}
+
+export type SuccessorTerms = Omit<Terms, 'startDate' | 'endDate'> & { totalDebits: number };
+
+interface Ended extends Omit<SuccessorTerms, 'totalDebits'> {
+  periodCount: number;
+  owedPaise: number;
+  balance: { paidPaise: number };
+}
+
+/** All that is owed, in instalments no larger than before. With no dues, the same terms again. */
+export function successorTerms(ended: Ended): SuccessorTerms {
+  const { amountType, amountPaise, frequency, rail, owedPaise, periodCount: count } = ended;
+  const isFixed = amountType === 'fixed';
+  const unpaidPaise = isFixed ? amountPaise * count - ended.balance.paidPaise : 0;
+  const coverPaise = owedPaise || unpaidPaise;
+  if (coverPaise < MIN_DEBIT_PAISE) {
+    return { amountType, amountPaise, frequency, rail, totalDebits: count };
   }
-  if (owedPaise === 0) {
-    return { amountType, amountPaise, frequency, rail, totalDebits: ended.periodCount };
-  }
-  // A variable mandate's dues are of uneven sizes: they become as few equal debits as the rail allows.
-  const totalDebits = Math.ceil(owedPaise / MAX_DEBIT_PAISE[rail]);
+
+  // A variable mandate's dues are of uneven sizes: they become as few debits as the rail allows.
+  const fewest = Math.ceil(coverPaise / (isFixed ? amountPaise : MAX_DEBIT_PAISE[rail]));
+  const totalDebits = Math.min(fewest, Math.floor(coverPaise / MIN_DEBIT_PAISE));
+  const recurring = frequency === 'one_time' ? 'monthly' : frequency;
+  const isOnce = totalDebits === 1 && (!isFixed || frequency === 'one_time');
   return {
     amountType: 'fixed',
-    amountPaise: Math.floor(owedPaise / totalDebits),
-    frequency: totalDebits === 1 ? 'one_time' : frequency,
+    amountPaise: Math.floor(coverPaise / totalDebits),
+    frequency: isOnce ? 'one_time' : recurring,
     rail,
     totalDebits,
   };
+}
+
+/** The next agreed date that is still possible, and never before the oldest due that is unpaid. */
+export function successorStart(
+  agreed: Schedule,
+  successor: Pick<Terms, 'amountType' | 'rail'>,
+  facts: { oldestDueDate: Day | null; today: Day; noticeLeadHours: number },
+): Day {
+  const { today, noticeLeadHours } = facts;
+  const oldest = facts.oldestDueDate ?? agreed.startDate;
+  const possible = earliestStart(successor, today, noticeLeadHours);
+  if (oldest >= possible) return oldest;
+  if (agreed.frequency === 'one_time' || agreed.amountType === 'variable_max') {
+    return defaultStart(successor, today, noticeLeadHours);
+  }
+  const period = periodOf(agreed, possible);
+  return periodStart(agreed, periodStart(agreed, period) < possible ? period + 1 : period);
 }

@@ -106,12 +106,36 @@ export const FAILURE_REASONS = [
   'mandate_inactive',
   'notice_refused',
   'missed',
+  'charged_back',
+  'reopened',
   'other',
 ] as const;
 export type FailureReason = (typeof FAILURE_REASONS)[number];
 
-export const SKIP_REASONS = ['paused', 'skipped_by_merchant', 'paid_outside'] as const;
+export const WAIVER_REASONS = ['paused', 'skipped_by_merchant', 'written_off'] as const;
+export type WaiverReason = (typeof WAIVER_REASONS)[number];
+
+/** `settled_earlier`: paid or written off on the old mandate while this one awaited approval. */
+export const SKIP_REASONS = [...WAIVER_REASONS, 'paid_outside', 'settled_earlier'] as const;
 export type SkipReason = (typeof SKIP_REASONS)[number];
+
+export const PAYMENT_SOURCES = [
+  'autopay',
+  'pay_link',
+  'paid_outside',
+  'waived',
+  'carried_over',
+] as const;
+export type PaymentSource = (typeof PAYMENT_SOURCES)[number];
+
+export const REVERSAL_KINDS = ['undo', 'chargeback', 'refund'] as const;
+export type ReversalKind = (typeof REVERSAL_KINDS)[number];
+
+export const PAYMENT_KINDS = [...PAYMENT_SOURCES, ...REVERSAL_KINDS] as const;
+export type PaymentKind = (typeof PAYMENT_KINDS)[number];
+
+export const PAYMENT_METHODS = ['cash', 'upi', 'bank', 'cheque'] as const;
+export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
 export const RETRY_KINDS = ['manual', 'automatic'] as const;
 export type RetryKind = (typeof RETRY_KINDS)[number];
@@ -121,6 +145,8 @@ export const NO_RETRY_REASONS = [
   'attempts_exhausted',
   'mandate_not_active',
   'past_validity',
+  'charged_back',
+  'nothing_to_debit',
   'retry_booked',
 ] as const;
 export type NoRetryReason = (typeof NO_RETRY_REASONS)[number];
@@ -159,6 +185,16 @@ export const HISTORY_CAUSES = [
   'retry_booked',
   'auto_retry_booked',
   'retry_dropped',
+  'approved_late',
+  'part_paid',
+  'amount_changed',
+  'notice_void',
+  'undone',
+  'carried_over',
+  'dues_kept',
+  'refund_asked',
+  'refunded',
+  'refund_failed',
   ...END_REASONS,
   ...FAILURE_REASONS,
   ...SKIP_REASONS,

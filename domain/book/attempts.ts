@@ -16,3 +16,10 @@ export function awaitsResult({ state }: Attempt): boolean {
 export function attemptInFlight(book: Book, debit: DebitState): Attempt | undefined {
   return attemptsOf(book, debit).find(awaitsResult);
 }
+
+/** Money may be moving, or has moved in an amount that the operator must decide on. */
+export function isWithBank(book: Book, debit: DebitState): boolean {
+  return attemptsOf(book, debit).some(
+    (attempt) => awaitsResult(attempt) || attempt.state === 'disputed',
+  );
+}

@@ -1,4 +1,4 @@
-// A book is one mandate with its debits and attempts: the unit that is locked, changed and saved.
+// A book is one mandate with its debits, attempts and payments: the unit that is locked, changed and saved.
 // The functions in this folder change a book in place, do no I/O and are handed the time.
 import type { Day } from '../calendar';
 import type { RailDetails } from '../rail-events';
@@ -11,11 +11,15 @@ import type {
   HistoryCause,
   Language,
   MandateStatus,
+  PaymentKind,
+  PaymentMethod,
+  PaymentSource,
   Purpose,
   RailName,
   RetryKind,
   SkipReason,
   StoredDebitStatus,
+  WaiverReason,
 } from '../vocabulary';
 
 export interface MandateState {
@@ -24,7 +28,10 @@ export interface MandateState {
   customerId: string;
   purpose: Purpose;
   label: string | null;
+  /** The instalment. On a variable mandate it is the maximum. */
   amountPaise: number;
+  /** What the payer approves: no debit is ever larger. */
+  maxAmountPaise: number;
   amountType: AmountType;
   frequency: Frequency;
   rail: RailName;
@@ -34,6 +41,10 @@ export interface MandateState {
   periodCount: number;
   validUntil: Day;
   replacesMandateId: string | null;
+  /** How much of its predecessor's dues its terms stand for. Fixed at Send. */
+  takesOverPaise: number;
+  /** Its debits are owed even if it is never approved. */
+  keepDues: boolean;
   status: MandateStatus;
 
   // Fixed at Send, so that later edits to the customer or business never redirect the mandate.
@@ -77,6 +88,24 @@ export interface DebitState {
   /** A copy of the mandate's being active, so that Home's figures need no join. */
   mandateActive: boolean;
 
+  // How many payment rows it has, and their sums.
+  paymentRows: number;
+  paidPaise: number;
+  waivedPaise: number;
+  carriedPaise: number;
+  /** Refunds that were asked for, and are not yet confirmed. */
+  refundingPaise: number;
+  /** The day on which it first failed. A retry does not clear it. */
+  failedOn: Day | null;
+
+  // Stored by `restate` for reads, and out of date until then. Rules call `outstanding` instead.
+  outstandingPaise: number;
+  overpaidPaise: number;
+  holdsDues: boolean;
+  overdueFrom: Day | null;
+  /** Its customer's running total includes it. */
+  countedOverdue: boolean;
+
   /** Numbers the notice for `runDate`, from the moment that it is first sent. */
   noticeNo: number | null;
   // The last notice that the provider accepted.
@@ -98,10 +127,8 @@ export interface DebitState {
   /** The merchant dismissed its row in Needs attention. Another failure brings the row back. */
   dismissed: boolean;
 
-  /** When the collector next has work on it. While `claimed`, the end of the worker's lease. */
+  /** When the collector next has work on it. */
   dueAt: Date | null;
-  /** A worker is calling the provider about it. */
-  claimed: boolean;
   /** Calls in a row that settled nothing. Each lengthens the wait before the next. */
   setbacks: number;
 }
@@ -111,10 +138,57 @@ export interface Attempt {
   id: string;
   debitId: string;
   attemptNo: number;
+  /** What it asked for. */
+  amountPaise: number;
+  /** What the provider says that it took instead. */
+  disputedPaise: number | null;
   state: AttemptState;
   paymentRef: string | null;
   startedAt: Date;
   closedAt: Date | null;
+}
+
+/** One change to what is owed on one debit. */
+export interface PaymentRow {
+  id: string;
+  /** Shared by the rows of one entry, such as cash that clears several debits. */
+  paymentId: string;
+  businessId: string;
+  customerId: string;
+  mandateId: string;
+  debitId: string;
+  kind: PaymentKind;
+  /** Its kind, or for a reversal the kind that it reverses. */
+  source: PaymentSource;
+  /** Negative when it makes more owed. */
+  amountPaise: number;
+  /** The `paymentId` that it reverses. */
+  reversesId: string | null;
+  receivedOn: Day;
+  recordedAt: Date;
+  method: PaymentMethod | null;
+  note: string | null;
+  reason: WaiverReason | null;
+  providerRef: string | null;
+  attemptId: string | null;
+}
+
+/** Money to send back. Its payment row is added when the provider confirms it. */
+export interface Refund {
+  /** Also its idempotency key. */
+  id: string;
+  mandateId: string;
+  debitId: string;
+  paymentId: string;
+  rail: RailName;
+  account: string;
+  paymentRef: string;
+  amountPaise: number;
+  state: 'due' | 'accepted' | 'done' | 'failed';
+  askedAt: Date;
+  dueAt: Date | null;
+  /** Calls in a row that settled nothing. */
+  waits: number;
 }
 
 export interface HistoryEntry {
@@ -135,6 +209,7 @@ export type CaseKind =
   | 'wrong_amount'
   | 'chargeback'
   | 'refund_failed'
+  | 'unresolved_refund'
   | 'unmatched_event'
   | 'keys_rejected'
   | 'unresolved_registration'
@@ -167,16 +242,16 @@ export interface Book {
   readonly noticeLeadHours: number;
   readonly business: { name: string; language: Language; active: boolean; autoRetry: boolean };
   readonly mandate: MandateState;
-  /** A new mandate for its dues is waiting for approval, or was approved. */
-  readonly hasSuccessor: boolean;
   /**
    * Not the whole schedule, which may hold 730 debits, but enough to decide anything: those asked
    * for, every one under way or booked for a retry, and the first other one that is still scheduled.
-   * When the mandate's status changes, the rest are loaded before the book is saved.
+   * `needsAllDues` says when the rest must be loaded before the book is closed.
    */
   readonly loadedDebits: DebitState[];
-  /** Every attempt of those debits. */
+  // Everything that those debits have.
   attempts: Attempt[];
+  readonly payments: PaymentRow[];
+  readonly refunds: Refund[];
 
   // Rows to add when the book is saved.
   readonly history: HistoryEntry[];

@@ -3,6 +3,8 @@ import { DAY_MS, earliest, HOUR_MS, later, MINUTE_MS } from '../calendar';
 import type { RailName } from '../vocabulary';
 import { attemptRef, attemptsOf } from './attempts';
 import type { Attempt, Book, DebitState } from './book';
+import { outstanding } from './dues';
+import { followOutstanding } from './follow-outstanding';
 import { guardRefusal } from './guard';
 import { moveDebit, raiseCase } from './moves';
 import type { Payment } from './payments';
@@ -29,6 +31,8 @@ export function startAttempt(book: Book, debit: DebitState): Attempt | string {
     id: attemptRef(debit),
     debitId: debit.id,
     attemptNo: debit.attempts,
+    amountPaise: outstanding(debit),
+    disputedPaise: null,
     state: 'sending',
     paymentRef: null,
     startedAt: book.now,
@@ -50,6 +54,7 @@ export function unsendAttempt({ book, debit, attempt }: Payment): void {
   if (debit.status === 'processing' && earlier.every(({ state }) => state !== 'disputed')) {
     moveDebit(book, debit, 'unsend', 'never_sent');
   }
+  if (outstanding(debit) !== attempt.amountPaise) followOutstanding(book, debit, 'amount_changed');
 }
 
 /** Books the next look at an attempt that has no result, and raises one that has waited too long. */

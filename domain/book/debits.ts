@@ -4,6 +4,8 @@ import type { DebitStep } from '../debit-lifecycle';
 import { periodOf } from '../schedule';
 import type { FailureReason, HistoryCause, SkipReason } from '../vocabulary';
 import type { Book, DebitState } from './book';
+import { outstanding } from './dues';
+import { rowsOf } from './ledger';
 import { moveDebit, note } from './moves';
 
 type NewDebit = Pick<DebitState, 'id' | 'sequenceNo' | 'scheduledDate' | 'amountPaise'>;
@@ -17,6 +19,17 @@ export function addDebit(book: Book, fields: NewDebit): DebitState {
     attempts: 0,
     runDate: fields.scheduledDate,
     mandateActive: false,
+    paymentRows: 0,
+    paidPaise: 0,
+    waivedPaise: 0,
+    carriedPaise: 0,
+    refundingPaise: 0,
+    failedOn: null,
+    outstandingPaise: fields.amountPaise,
+    overpaidPaise: 0,
+    holdsDues: false,
+    overdueFrom: null,
+    countedOverdue: false,
     noticeNo: null,
     noticeRef: null,
     noticeSentAt: null,
@@ -33,23 +46,19 @@ export function addDebit(book: Book, fields: NewDebit): DebitState {
     skipReason: null,
     dismissed: false,
     dueAt: null,
-    claimed: false,
     setbacks: 0,
   };
   book.loadedDebits.push(debit);
   return debit;
 }
 
-/**
- * Forgets the notice of the run before, so that a late answer to it is ignored. A worker's lease
- * stays until it reports, because its call may still be on the way.
- */
+/** Forgets the notice of the run before, so that a late answer to it is ignored. */
 export function setRunDate(debit: DebitState, runDate: Day | null): void {
   debit.runDate = runDate;
   debit.noticeNo = null;
   debit.retryKind = null;
   debit.nextAttemptAt = null;
-  if (!debit.claimed) debit.dueAt = null;
+  debit.dueAt = null;
   debit.setbacks = 0;
 }
 
@@ -68,9 +77,13 @@ export function failDebit(
   debit: DebitState,
   reason: FailureReason,
   detail: string | null,
+  cause: HistoryCause = reason,
 ): void {
-  closeRun(book, debit, 'fail', reason);
-  debit.failureReason = reason;
+  closeRun(book, debit, 'fail', cause);
+  debit.failedOn ??= book.today;
+  // Whatever else befalls it, a debit that the payer has disputed is never debited again.
+  const wasChargedBack = rowsOf(book, debit).some(({ kind }) => kind === 'chargeback');
+  debit.failureReason = wasChargedBack ? 'charged_back' : reason;
   debit.failureDetail = detail;
   debit.dismissed = false;
 }
@@ -85,11 +98,18 @@ export function dropRetry(book: Book, debit: DebitState): void {
 export function notePaid({ mandate }: Book, debit: DebitState): void {
   const period =
     mandate.amountType === 'fixed' ? debit.sequenceNo : periodOf(mandate, debit.scheduledDate) + 1;
-  if (period === mandate.periodCount) mandate.lastDebitPaid = true;
+  if (period !== mandate.periodCount) return;
+  mandate.lastDebitPaid = outstanding(debit) === 0 && debit.paidPaise > 0;
 }
 
-export function skipDebit(book: Book, debit: DebitState, reason: SkipReason): void {
-  closeRun(book, debit, reason === 'paid_outside' ? 'pay_outside' : 'skip', reason);
+/** Closes a debit that owes nothing more, although no provider collected the last of it. */
+export function skipDebit(
+  book: Book,
+  debit: DebitState,
+  reason: SkipReason,
+  cause: HistoryCause = reason,
+): void {
+  closeRun(book, debit, 'settle', cause);
   debit.skipReason = reason;
-  if (reason === 'paid_outside') notePaid(book, debit);
+  debit.settledAt = null;
 }

@@ -2,6 +2,7 @@ import type { MandateStep } from '../mandate-lifecycle';
 import type { EndReason } from '../vocabulary';
 import type { Book } from './book';
 import { moveMandate } from './moves';
+import { canBeRetried } from './retries';
 
 const ENDING_STEP: Record<EndReason, MandateStep> = {
   cancelled_by_merchant: 'revoke',
@@ -38,10 +39,20 @@ export function endMandate(book: Book, reason: EndReason): void {
 }
 
 /** Waits for every debit to close, so that one lost to an outage shows as missed and not as removed. */
+function hasNothingToRun({ mandate, loadedDebits }: Book): boolean {
+  const isInForce = mandate.status === 'active' || mandate.status === 'paused';
+  return isInForce && loadedDebits.every((debit) => debit.runDate === null);
+}
+
+export function mayComplete(book: Book): boolean {
+  return book.mandate.lastDebitPaid && hasNothingToRun(book);
+}
+
 export function endIfOver(book: Book): void {
-  const { mandate } = book;
-  if (mandate.status !== 'active' && mandate.status !== 'paused') return;
-  if (book.loadedDebits.some((debit) => debit.runDate !== null)) return;
-  if (mandate.lastDebitPaid) endMandate(book, 'completed');
-  else if (book.today > mandate.validUntil) endMandate(book, 'expired');
+  if (mayComplete(book)) {
+    if (!book.loadedDebits.some((debit) => canBeRetried(book, debit)))
+      endMandate(book, 'completed');
+  } else if (hasNothingToRun(book) && book.today > book.mandate.validUntil) {
+    endMandate(book, 'expired');
+  }
 }

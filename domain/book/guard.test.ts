@@ -19,7 +19,7 @@ function scene({
     mandate: {
       status: 'active',
       rail: 'upi',
-      amountPaise: 250000,
+      maxAmountPaise: 250000,
       startDate: '2027-02-05',
       validUntil: '2027-02-05',
       ...mandate,
@@ -30,6 +30,9 @@ function scene({
     id: 'x',
     status: 'notified',
     amountPaise: 250000,
+    paidPaise: 0,
+    waivedPaise: 0,
+    carriedPaise: 0,
     attempts: attempts.length,
     lastFailedAt: null,
     noticeNo: 7,
@@ -48,6 +51,7 @@ const rested = { lastFailedAt: india('04T06:00:00') };
 
 test('lets a debit through that is exactly at every limit', () => {
   expect(refusal()).toBeNull();
+  expect(refusal({ debit: { paidPaise: 249900, noticeAmountPaise: 100 } })).toBeNull();
   expect(refusal({ now: '05T23:59:59.999' })).toBeNull();
   expect(refusal({ attempts: failed(1, 2), debit: rested })).toBeNull();
   expect(
@@ -92,7 +96,12 @@ describe('condition 3: a notice of 24 hours for exactly this amount', () => {
     { noticeLeadHours: 25 },
     { debit: { noticeAmountPaise: 249999 } },
     { debit: { noticeAmountPaise: 250001 } },
-    { mandate: { amountPaise: 249999 } },
+    { mandate: { maxAmountPaise: 249999 } },
+    { debit: { paidPaise: 1 } },
+    { debit: { paidPaise: 250000 } },
+    { debit: { waivedPaise: 1 } },
+    { debit: { carriedPaise: 1 } },
+    { debit: { paidPaise: 249901, noticeAmountPaise: 99 } },
   ])('bars %j', (changes) => expect(refusal(changes)).toBe('noticeOldEnoughForThisAmount'));
 });
 
@@ -109,17 +118,21 @@ describe('condition 4: an attempt is left, and the last failed long enough ago',
   ])('bars %j', (changes) => expect(refusal(changes)).toBe('attemptLeftAndRested'));
 });
 
-describe('condition 5: notified, by an unused notice, with nothing in flight or paid', () => {
+describe('condition 5: notified, by an unused notice, with nothing in flight', () => {
   test.each([
     ...['scheduled', 'processing', 'succeeded', 'failed', 'skipped', 'removed'].map((status) => ({
       debit: { status },
     })),
     { attempts: failed(7), debit: rested },
-    ...['sending', 'unknown', 'pending', 'disputed', 'succeeded'].map((state) => ({
+    ...['sending', 'unknown', 'pending', 'disputed'].map((state) => ({
       attempts: [{ id: 'DxN1', state }],
       debit: rested,
     })),
-  ])('bars %j', (changes) => expect(refusal(changes)).toBe('freshNoticeNothingInFlightOrPaid'));
+  ])('bars %j', (changes) => expect(refusal(changes)).toBe('freshNoticeNothingInFlight'));
+});
+
+test('condition 6: a debit that was charged back never runs again', () => {
+  expect(refusal({ debit: { failureReason: 'charged_back' } })).toBe('neverChargedBack');
 });
 
 test('an attempt in doubt is sent again only while conditions 1 to 3 hold', () => {

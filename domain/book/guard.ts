@@ -1,8 +1,10 @@
 // Money moves only past this file. Other code plans when a debit should run; this decides, from the
 // locked rows alone, whether it may.
+import { MIN_DEBIT_PAISE } from '../money';
 import { isSendingTime } from '../sending-hours';
-import { attemptRef, attemptsOf } from './attempts';
+import { attemptInFlight, attemptRef, attemptsOf, isWithBank } from './attempts';
 import type { Book, DebitState } from './book';
+import { outstanding } from './dues';
 import { MAX_ATTEMPTS, noticeLeadMs, RETRY_GAP_MS } from './timing';
 
 type Condition = (book: Book, debit: DebitState) => boolean;
@@ -19,24 +21,33 @@ const onNoticedDateInSendingHours: Condition = ({ now, today }, debit) =>
 const noticeOldEnoughForThisAmount: Condition = (book, debit) =>
   debit.noticeSentAt !== null &&
   book.now.getTime() - debit.noticeSentAt.getTime() >= noticeLeadMs(book) &&
-  debit.noticeAmountPaise === debit.amountPaise &&
-  debit.amountPaise <= book.mandate.amountPaise;
+  debit.noticeAmountPaise !== null &&
+  debit.noticeAmountPaise >= MIN_DEBIT_PAISE &&
+  debit.noticeAmountPaise <= book.mandate.maxAmountPaise &&
+  // An undo can raise what is owed while an attempt is in doubt. That attempt keeps its amount.
+  (attemptInFlight(book, debit) && debit.status === 'processing'
+    ? debit.noticeAmountPaise <= outstanding(debit)
+    : debit.noticeAmountPaise === outstanding(debit));
 
 const attemptLeftAndRested: Condition = (book, debit) =>
   debit.attempts < MAX_ATTEMPTS &&
-  (debit.attempts === 0 ||
-    (debit.lastFailedAt !== null &&
-      book.now.getTime() - debit.lastFailedAt.getTime() >= RETRY_GAP_MS[book.mandate.rail]));
+  (debit.lastFailedAt === null
+    ? attemptsOf(book, debit).every(({ state }) => state !== 'failed')
+    : book.now.getTime() - debit.lastFailedAt.getTime() >= RETRY_GAP_MS[book.mandate.rail]);
 
-const freshNoticeNothingInFlightOrPaid: Condition = (book, debit) =>
+const freshNoticeNothingInFlight: Condition = (book, debit) =>
   debit.status === 'notified' &&
-  attemptsOf(book, debit).every(({ id, state }) => state === 'failed' && id !== attemptRef(debit));
+  !isWithBank(book, debit) &&
+  attemptsOf(book, debit).every(({ id }) => id !== attemptRef(debit));
+
+const neverChargedBack: Condition = (_, debit) => debit.failureReason !== 'charged_back';
 
 const PAYERS_TERMS = { mandateInForce, onNoticedDateInSendingHours, noticeOldEnoughForThisAmount };
 const CONDITIONS = Object.entries({
   ...PAYERS_TERMS,
   attemptLeftAndRested,
-  freshNoticeNothingInFlightOrPaid,
+  freshNoticeNothingInFlight,
+  neverChargedBack,
 });
 
 /** The name of the first condition that bars a new attempt, or null when one may start. */

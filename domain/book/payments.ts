@@ -3,11 +3,14 @@ import { earliest, latest } from '../calendar';
 import { mandateAllows } from '../mandate-lifecycle';
 import { formatRupees } from '../money';
 import type { PaymentResult } from '../rail-events';
-import { attemptInFlight, attemptsOf, awaitsResult } from './attempts';
-import type { Attempt, Book, DebitState } from './book';
-import { failDebit, notePaid, setRunDate } from './debits';
+import { attemptInFlight, awaitsResult, isWithBank } from './attempts';
+import type { Attempt, Book, CaseKind, DebitState } from './book';
+import { failDebit, setRunDate } from './debits';
+import { outstanding } from './dues';
 import { endMandate } from './endings';
+import { followOutstanding } from './follow-outstanding';
 import { moveDebit, raiseCase } from './moves';
+import { bookReceipt, isBooked } from './receipts';
 import { retryAutomatically } from './retries';
 
 export interface Payment {
@@ -28,7 +31,7 @@ const isAnotherPayment = (attempt: Attempt, paymentRef: string | null): boolean 
 export function applyResult(payment: Payment, result: PaymentResult, at: Date): void {
   keepPaymentRef(payment, result.paymentRef);
   if (result.kind === 'failed') applyFailure(payment, result);
-  else if (result.amountPaise === payment.debit.amountPaise) applySuccess(payment, result, at);
+  else if (result.amountPaise === payment.attempt.amountPaise) applySuccess(payment, result, at);
   else applyWrongAmount(payment, result.amountPaise);
 }
 
@@ -39,40 +42,45 @@ function closeAttempt(
   const wasAwaited = awaitsResult(attempt);
   attempt.state = state;
   attempt.closedAt = book.now;
-  if (!wasAwaited || attemptInFlight(book, debit)) return;
-  debit.dueAt = null;
-  debit.claimed = false;
+  if (wasAwaited && !attemptInFlight(book, debit)) debit.dueAt = null;
 }
 
-function applySuccess(payment: Payment, result: PaymentResult, at: Date): void {
+type Success = Extract<PaymentResult, { kind: 'succeeded' }>;
+
+function applySuccess(payment: Payment, result: Success, at: Date): void {
   const { book, debit, attempt } = payment;
   if (attempt.state === 'succeeded' && !isAnotherPayment(attempt, result.paymentRef)) return;
   closeAttempt(payment, 'succeeded');
+  const { amountPaise } = result;
+  const providerRef = result.paymentRef ?? attempt.paymentRef;
+  if (isBooked(book, debit, providerRef)) return;
 
-  const detail = `Payment ${result.paymentRef} of ${formatRupees(debit.amountPaise)} succeeded.`;
-  if (debit.status === 'succeeded') return raiseCase(book, 'second_success', attempt, detail);
-  if (debit.status === 'skipped') raiseCase(book, 'success_on_skipped_debit', attempt, detail);
-  if (book.hasSuccessor) raiseCase(book, 'success_after_carry_over', attempt, detail);
+  if (amountPaise > outstanding(debit)) {
+    const detail = `Payment ${providerRef} of ${formatRupees(amountPaise)} succeeded.`;
+    raiseCase(book, overpaymentCase(debit), attempt, detail);
+  }
+  bookReceipt(book, debit, {
+    source: 'autopay',
+    amountPaise,
+    providerRef,
+    attemptId: attempt.id,
+    at: latest(attempt.startedAt, earliest(at, book.now)),
+  });
+}
 
-  moveDebit(book, debit, 'succeed', 'paid');
-  const { dueAt } = debit;
-  setRunDate(debit, null);
-  // A later attempt that is still in flight keeps its follow-up, so that its result is not lost.
-  if (attemptInFlight(book, debit)) debit.dueAt = dueAt;
-  debit.failureReason = null;
-  debit.failureDetail = null;
-  debit.skipReason = null;
-  debit.settledAt = latest(attempt.startedAt, earliest(at, book.now));
-  notePaid(book, debit);
+function overpaymentCase(debit: DebitState): CaseKind {
+  if (debit.status === 'succeeded') return 'second_success';
+  return debit.carriedPaise > 0 ? 'success_after_carry_over' : 'success_on_skipped_debit';
 }
 
 /** Money moved, so nothing may run again; but not this debit's money, so it is not paid either. */
 function applyWrongAmount(payment: Payment, takenPaise: number): void {
   const { book, debit, attempt } = payment;
-  const detail = `The provider took ${formatRupees(takenPaise)}, not ${formatRupees(debit.amountPaise)}.`;
+  const detail = `The provider took ${formatRupees(takenPaise)}, not ${formatRupees(attempt.amountPaise)}.`;
   raiseCase(book, 'wrong_amount', attempt, detail);
   if (attempt.state === 'succeeded') return;
   closeAttempt(payment, 'disputed');
+  attempt.disputedPaise = takenPaise;
   if (debit.status === 'failed' || debit.status === 'notified') {
     moveDebit(book, debit, 'dispute', 'wrong_amount');
     setRunDate(debit, book.today);
@@ -87,8 +95,14 @@ function applyFailure(payment: Payment, result: Extract<PaymentResult, { kind: '
   }
   closeAttempt(payment, 'failed');
   debit.lastFailedAt = book.now;
-  if (attemptsOf(book, debit).some(({ state }) => state !== 'failed')) return;
-  if (debit.status !== 'processing') return;
+  if (isWithBank(book, debit)) return;
+  // Another payment, or its reversal, may have come while this attempt was with the bank.
+  const owes = outstanding(debit) > 0;
+  if (debit.status !== 'processing' || !owes) {
+    const isClosed = debit.status === 'succeeded' || debit.status === 'skipped';
+    if (isClosed === owes) followOutstanding(book, debit, 'amount_changed');
+    return;
+  }
 
   const { reason, detail } = result;
   failDebit(book, debit, reason, detail);
@@ -104,13 +118,12 @@ export function settleByOperator(
   result: 'succeeded' | 'failed',
   note: string,
 ): void {
-  const { book, debit, attempt } = payment;
+  const { book, attempt } = payment;
+  const amountPaise = attempt.disputedPaise ?? attempt.amountPaise;
   attempt.state = 'pending';
-  applyResult(
-    payment,
-    result === 'succeeded'
-      ? { kind: 'succeeded', paymentRef: null, amountPaise: debit.amountPaise }
-      : { kind: 'failed', paymentRef: null, reason: 'other', detail: note },
-    book.now,
-  );
+  if (result === 'succeeded') {
+    applySuccess(payment, { kind: result, paymentRef: null, amountPaise }, book.now);
+  } else {
+    applyFailure(payment, { kind: result, paymentRef: null, reason: 'other', detail: note });
+  }
 }

@@ -1,8 +1,11 @@
 import { earliest, endOfDay, latest } from '../calendar';
 import { hasEnded } from '../mandate-lifecycle';
+import { MIN_DEBIT_PAISE } from '../money';
 import { nextSendingTime } from '../sending-hours';
 import type { Book, DebitState } from './book';
-import { closeRun, dropRetry, failDebit, skipDebit } from './debits';
+import { closeRun, dropRetry, failDebit, setRunDate, skipDebit } from './debits';
+import { outstanding } from './dues';
+import { addRow } from './ledger';
 import { backOff, noticeTime, runTime } from './timing';
 
 /**
@@ -17,31 +20,36 @@ export function planDebit(book: Book, debit: DebitState, before = book.mandate.s
   if (debit.status === 'processing' || status === 'pending_authorisation') return;
   if (status !== 'active' && debit.retryKind) return dropRetry(book, debit);
 
-  // The collector may be behind, so a lost date is judged by the status under which it was lost.
   const runsAt = runTime(book, debit, runDate);
-  if (before === 'paused' && (status === 'active' ? !runsAt : book.today > runDate)) {
-    return skipDebit(book, debit, 'paused');
-  }
-  if (!runsAt && (before === 'active' || status === 'active')) {
-    return failDebit(book, debit, 'missed', null);
-  }
+  const isTooSmall = outstanding(debit) < MIN_DEBIT_PAISE;
+  // The collector may be behind, so a lost date is judged by the status under which it was lost.
+  const isResumedTooLate = status === 'active' && !runsAt;
+  const swallowedByPause = before === 'paused' && (isResumedTooLate || book.today > runDate);
+  const missedWhileActive = !runsAt && (before === 'active' || status === 'active');
 
+  if (isTooSmall) return debit.retryKind ? dropRetry(book, debit) : setRunDate(debit, null);
+  if (swallowedByPause) return skipForPause(book, debit);
+  if (missedWhileActive) return failDebit(book, debit, 'missed', null);
   if (hasEnded(status)) return closeRun(book, debit, 'remove', book.mandate.endReason ?? 'expired');
-  if (!runsAt || status === 'paused') return wakeAt(debit, endOfDay(runDate));
+
+  if (!runsAt || status === 'paused') {
+    debit.dueAt = endOfDay(runDate);
+    return;
+  }
   if (debit.retryKind) debit.nextAttemptAt = runsAt;
-  wakeAt(debit, debit.status === 'notified' ? runsAt : noticeTime(book, runDate));
+  debit.dueAt = debit.status === 'notified' ? runsAt : noticeTime(book, runDate);
 }
 
-function wakeAt(debit: DebitState, time: Date): void {
-  // While a worker holds the debit, `dueAt` is its lease. Its report plans the debit again.
-  if (!debit.claimed) debit.dueAt = time;
+function skipForPause(book: Book, debit: DebitState): void {
+  addRow(book, debit, { source: 'waived', amountPaise: outstanding(debit), reason: 'paused' });
+  skipDebit(book, debit, 'paused');
 }
 
 /** After a step that could not be taken: try again later, but learn in time that the date is lost. */
 export function postponeDebit(book: Book, debit: DebitState): void {
   debit.setbacks += 1;
   planDebit(book, debit);
-  if (!debit.dueAt || !debit.runDate || debit.claimed) return;
+  if (!debit.dueAt || !debit.runDate) return;
   const nextTry = nextSendingTime(backOff(book.now, debit.setbacks));
   debit.dueAt = latest(debit.dueAt, earliest(nextTry, endOfDay(debit.runDate)));
 }

@@ -1,8 +1,10 @@
 import { addDays, type Day } from '../calendar';
+import { MIN_DEBIT_PAISE } from '../money';
 import { Refusal } from '../problems';
 import type { FailureReason, MandateStatus, NoRetryReason, RetryKind } from '../vocabulary';
 import type { Book, DebitState } from './book';
 import { dropRetry, setRunDate } from './debits';
+import { outstanding } from './dues';
 import { note } from './moves';
 import { planDebit } from './plan';
 import { earliestRunDate, MAX_ATTEMPTS, type RunConditions } from './timing';
@@ -18,7 +20,15 @@ const PASSING_FAILURES: readonly FailureReason[] = [
 export interface RetryConditions extends Omit<RunConditions, 'lastFailedAt'> {
   mandateStatus: MandateStatus;
   validUntil: Day;
-  debit: Pick<DebitState, 'attempts' | 'retryKind' | 'lastFailedAt' | 'scheduledDate'>;
+  debit: Pick<
+    DebitState,
+    | 'attempts'
+    | 'retryKind'
+    | 'lastFailedAt'
+    | 'scheduledDate'
+    | 'failureReason'
+    | 'outstandingPaise'
+  >;
 }
 
 /** A refused notice fails a debit days ahead of its date, and the payer owes nothing before then. */
@@ -31,23 +41,37 @@ function earliestRetryDate(conditions: RetryConditions): Day {
 /** Why a failed debit has no Retry, or null when it has. An automatic retry can be brought forward. */
 export function whyNoRetry(conditions: RetryConditions): NoRetryReason | null {
   const { debit } = conditions;
+  if (debit.failureReason === 'charged_back') return 'charged_back';
   if (debit.attempts >= MAX_ATTEMPTS) return 'attempts_exhausted';
   if (conditions.mandateStatus !== 'active') return 'mandate_not_active';
+  if (debit.outstandingPaise < MIN_DEBIT_PAISE) return 'nothing_to_debit';
   if (debit.retryKind === 'manual') return 'retry_booked';
   return earliestRetryDate(conditions) > conditions.validUntil ? 'past_validity' : null;
 }
 
 function conditionsOf({ mandate, now, noticeLeadHours }: Book, debit: DebitState): RetryConditions {
   const { status: mandateStatus, validUntil, rail } = mandate;
-  return { mandateStatus, validUntil, rail, debit, now, noticeLeadHours };
+  const owing = { ...debit, outstandingPaise: outstanding(debit) };
+  return { mandateStatus, validUntil, rail, debit: owing, now, noticeLeadHours };
 }
 
-/** Books the first date from `from` on that no other retry of the mandate has. */
-function bookRetry(book: Book, debit: DebitState, kind: RetryKind, from: Day): boolean {
+/** A pause does not stand in the way, since it can be lifted. */
+export function canBeRetried(book: Book, debit: DebitState): boolean {
+  if (debit.status !== 'failed') return false;
+  return whyNoRetry({ ...conditionsOf(book, debit), mandateStatus: 'active' }) === null;
+}
+
+/** The first date from `from` on that no other retry of the mandate has. */
+export function firstFreeRetryDate(book: Book, debit: DebitState, from: Day): Day {
   const others = book.loadedDebits.filter((other) => other !== debit && other.retryKind);
   const taken = new Set(others.map((other) => other.runDate));
   let date = from;
   while (taken.has(date)) date = addDays(date, 1);
+  return date;
+}
+
+function bookRetry(book: Book, debit: DebitState, kind: RetryKind, from: Day): boolean {
+  const date = firstFreeRetryDate(book, debit, from);
   if (date > book.mandate.validUntil) return false;
 
   if (debit.runDate === null || date < debit.runDate) setRunDate(debit, date);

@@ -1,27 +1,65 @@
-import { hasEnded } from '../mandate-lifecycle';
+// Skip, Paid outside and Restore: the merchant's word on one debit.
+import { debitAllows, type DebitStep } from '../debit-lifecycle';
 import { type ProblemCode, Refusal } from '../problems';
-import type { Book, DebitState, MandateState } from './book';
-import { skipDebit } from './debits';
-
-type Standing = Pick<MandateState, 'status' | 'approvedAt' | 'replacesMandateId'>;
+import { isWithBank } from './attempts';
+import type { Book, DebitState, MandateState, PaymentRow } from './book';
+import { requireFreePeriod } from './collect-now';
+import { outstanding } from './dues';
+import { followOutstanding } from './follow-outstanding';
+import { addRow, isByMerchant, leftOf, reverseRow, standingRows } from './ledger';
 
 /**
- * Why a mandate's debits cannot be skipped or marked paid. Dues are settled only on the one mandate
- * that holds them: on the other they would still be collected.
+ * Why nothing can be entered on a mandate's debits. Until a successor is approved, the dues are
+ * still its predecessor's: settled here, they would stay owed there.
  */
-export function whyNoSkip(mandate: Standing, hasSuccessor: boolean): ProblemCode | null {
-  if (hasSuccessor) return 'already_replaced';
-  const holdsNoDues =
-    !mandate.approvedAt && (hasEnded(mandate.status) || mandate.replacesMandateId);
-  return holdsNoDues ? 'mandate_not_active' : null;
+export function whyNotSettled(
+  mandate: Pick<MandateState, 'approvedAt' | 'takesOverPaise'>,
+): ProblemCode | null {
+  return !mandate.approvedAt && mandate.takesOverPaise > 0 ? 'dues_on_old_mandate' : null;
 }
 
-export function skipByHand(
-  book: Book,
-  debit: DebitState,
-  reason: 'skipped_by_merchant' | 'paid_outside',
-): void {
-  const bar = whyNoSkip(book.mandate, book.hasSuccessor);
-  if (bar) throw new Refusal(bar);
-  skipDebit(book, debit, reason);
+function requireOpen(book: Book, debit: DebitState, step: DebitStep): void {
+  const refusal = whyNotSettled(book.mandate);
+  if (refusal) throw new Refusal(refusal);
+  if (isWithBank(book, debit)) throw new Refusal('debit_processing');
+  if (!debitAllows(debit.status, step)) throw new Refusal('wrong_debit_status');
+  if (outstanding(debit) > 0) return;
+  throw new Refusal(debit.carriedPaise > 0 ? 'already_replaced' : 'wrong_debit_status');
+}
+
+export function skipByHand(book: Book, debit: DebitState): void {
+  requireOpen(book, debit, 'skip');
+  const reason = 'skipped_by_merchant';
+  addRow(book, debit, { source: 'waived', amountPaise: outstanding(debit), reason });
+  followOutstanding(book, debit, reason);
+}
+
+export function markPaidOutside(book: Book, debit: DebitState): void {
+  requireOpen(book, debit, 'pay_outside');
+  addRow(book, debit, { source: 'paid_outside', amountPaise: outstanding(debit) });
+  followOutstanding(book, debit, 'paid_outside');
+}
+
+export function canRestore(
+  debit: Pick<DebitState, 'status' | 'skipReason' | 'paidPaise' | 'waivedPaise'>,
+): boolean {
+  if (debit.status === 'skipped') return debit.skipReason !== 'settled_earlier';
+  return debit.status === 'removed' && debit.paidPaise + debit.waivedPaise > 0;
+}
+
+/** Undoes the last thing that the merchant or a pause entered on the debit. */
+export function restoreDebit(book: Book, debit: DebitState): void {
+  const row = standingRows(book, debit).find(isByMerchant);
+  if (!row || !canRestore(debit)) throw new Refusal('wrong_debit_status');
+  undoRow(book, debit, row);
+}
+
+/** The book holds every debit. */
+export function undoRow(book: Book, debit: DebitState, row: PaymentRow, paymentId?: string): void {
+  // Closing it freed its period for another, and the two together could pass the maximum.
+  if (book.mandate.amountType === 'variable_max' && debit.status === 'skipped') {
+    requireFreePeriod(book, debit.scheduledDate, book.loadedDebits);
+  }
+  reverseRow(book, debit, row, { kind: 'undo', amountPaise: leftOf(book, row), paymentId });
+  followOutstanding(book, debit, 'undone');
 }

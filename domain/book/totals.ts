@@ -1,17 +1,29 @@
 import { type Day, dayOf } from '../calendar';
-import type { DebitState } from './book';
+import type { Attempt, DebitState, PaymentRow } from './book';
+import { isFromProvider } from './ledger';
 
-/** Home's figures for one business and day, kept in step with its debits as they are saved. */
+/** Home's figures for one business and day, kept in step with its books as they are saved. */
 export interface DayTotals {
-  /** Due that day on an active mandate and neither failed nor skipped, or already received. */
+  /** What was to run that day, whatever became of it. */
   expectedPaise: number;
   receivedPaise: number;
   upcomingPaise: number;
   upcomingDebits: number;
-  /** By the day on which it settled. */
+  processingPaise: number;
+  processingDebits: number;
+
+  // By the day on which the money came, or went back.
   collectedPaise: number;
-  /** By the day for which it was scheduled. */
+  paidOutsidePaise: number;
+
+  // By the day for which it was scheduled.
+  /** Less what was waived or carried over. */
+  billedPaise: number;
+  outstandingPaise: number;
   failedPaise: number;
+
+  /** By the first day on which it is overdue, so all that is overdue is the sum up to today. */
+  overduePaise: number;
 }
 
 export const NO_TOTALS: Readonly<DayTotals> = {
@@ -19,26 +31,45 @@ export const NO_TOTALS: Readonly<DayTotals> = {
   receivedPaise: 0,
   upcomingPaise: 0,
   upcomingDebits: 0,
+  processingPaise: 0,
+  processingDebits: 0,
   collectedPaise: 0,
+  paidOutsidePaise: 0,
+  billedPaise: 0,
+  outstandingPaise: 0,
   failedPaise: 0,
+  overduePaise: 0,
 };
 
-/** Reports each figure that the debit counts toward. */
-export function countDebit(
-  debit: DebitState,
-  add: (day: Day, figure: keyof DayTotals, amount: number) => void,
-): void {
-  const { amountPaise, runDate, status } = debit;
-  if (debit.settledAt && debit.attemptedAt) {
-    add(dayOf(debit.settledAt), 'collectedPaise', amountPaise);
-    add(dayOf(debit.attemptedAt), 'expectedPaise', amountPaise);
-    add(dayOf(debit.attemptedAt), 'receivedPaise', amountPaise);
-  }
-  if (status === 'failed') add(debit.scheduledDate, 'failedPaise', amountPaise);
-  if (!runDate || !debit.mandateActive) return;
-  if (status !== 'failed') add(runDate, 'expectedPaise', amountPaise);
-  if (status !== 'processing') {
-    add(runDate, 'upcomingPaise', amountPaise);
+/** Is told of each figure that a record counts toward. */
+export type AddToDay = (day: Day, figure: keyof DayTotals, amount: number) => void;
+
+export function countDebit(debit: DebitState, add: AddToDay): void {
+  if (!debit.holdsDues) return;
+  const { outstandingPaise, scheduledDate, runDate, failedOn } = debit;
+  add(scheduledDate, 'billedPaise', debit.amountPaise - debit.waivedPaise - debit.carriedPaise);
+  add(scheduledDate, 'outstandingPaise', outstandingPaise);
+  if (debit.overdueFrom) add(debit.overdueFrom, 'overduePaise', outstandingPaise);
+  if (failedOn) add(scheduledDate, 'failedPaise', outstandingPaise);
+
+  const missedOnItsDay = failedOn === scheduledDate && debit.failureReason === 'missed';
+  if (missedOnItsDay) add(scheduledDate, 'expectedPaise', outstandingPaise);
+  if (runDate && debit.status === 'processing') {
+    add(runDate, 'processingPaise', debit.noticeAmountPaise ?? outstandingPaise);
+    add(runDate, 'processingDebits', 1);
+  } else if (runDate && debit.mandateActive) {
+    add(runDate, 'expectedPaise', outstandingPaise);
+    add(runDate, 'upcomingPaise', outstandingPaise);
     add(runDate, 'upcomingDebits', 1);
   }
+}
+
+export function countAttempt({ startedAt, amountPaise, state }: Attempt, add: AddToDay): void {
+  add(dayOf(startedAt), 'expectedPaise', amountPaise);
+  if (state === 'succeeded') add(dayOf(startedAt), 'receivedPaise', amountPaise);
+}
+
+export function countPayment(row: PaymentRow, add: AddToDay): void {
+  if (isFromProvider(row)) add(row.receivedOn, 'collectedPaise', row.amountPaise);
+  if (row.source === 'paid_outside') add(row.receivedOn, 'paidOutsidePaise', row.amountPaise);
 }

@@ -82,6 +82,8 @@ export const mandateRequest = z.object({
   label: field.orBlank(field.line(field.MAX_LABEL_LENGTH)),
   /** Send again: the ended mandate whose dues this one takes over. */
   replacesMandateId: field.orBlank(field.id),
+  /** Its debits are owed even if it is never approved. */
+  keepDues: z._default(z.boolean('invalid_value'), false),
 });
 export type MandateRequest = z.output<typeof mandateRequest>;
 

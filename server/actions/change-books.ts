@@ -1,21 +1,24 @@
-import { followStatusChange, summarise } from '../../domain/book/balance-book';
 import type { Book, DebitState } from '../../domain/book/book';
-import { endIfOver } from '../../domain/book/endings';
+import { closeBook, needsAllDues, predecessorToSettle } from '../../domain/book/close-book';
 import { Refusal } from '../../domain/problems';
 import { lockMandates } from '../db/books/locks';
 import { LoadedBooks } from '../db/books/loaded-books';
 import type { Database } from '../db/database';
+import type { StoredDebit } from '../db/tables';
 import type { Context } from './context';
 
 /** A mandate to open, and one of its debits that the book must hold. */
 export interface BookKey {
   mandateId: string;
   debitId?: string | null;
+  /** The book must also hold every debit that still owes something, or every debit at all. */
+  holding?: 'dues' | 'everything';
 }
 
 export interface OpenBooks {
+  all: Book[];
   book(mandateId: string): Book;
-  debit(mandateId: string, debitId: string): { book: Book; debit: DebitState };
+  debit(mandateId: string, debitId: string): { book: Book; debit: StoredDebit };
 }
 
 function found<Value>(value: Value | undefined): Value {
@@ -23,38 +26,53 @@ function found<Value>(value: Value | undefined): Value {
   return value;
 }
 
-/** Every change to a mandate, debit or attempt goes through here. The caller holds the locks. */
+/** Every change to a mandate, debit, attempt or payment goes through here. The caller holds the locks. */
 export async function changeLockedBooks<Result>(
   context: Context,
   trx: Database,
   keys: readonly BookKey[],
   change: (open: OpenBooks) => Result | Promise<Result>,
 ): Promise<Result> {
-  const loaded = new LoadedBooks(trx);
+  const { clock, noticeLeadHours } = context;
+  const loaded = new LoadedBooks(trx, { now: clock.now(), noticeLeadHours });
   await loaded.load(
-    {
-      mandateIds: [...new Set(keys.map((key) => key.mandateId))],
-      debitIds: [...new Set(keys.flatMap((key) => key.debitId ?? []))],
-    },
-    { now: context.clock.now(), noticeLeadHours: context.noticeLeadHours },
+    [...new Set(keys.map((key) => key.mandateId))],
+    [...new Set(keys.flatMap((key) => key.debitId ?? []))],
   );
+  const idsHolding = (holding: BookKey['holding']): string[] =>
+    keys.filter((key) => key.holding === holding).map((key) => key.mandateId);
+  await loaded.loadDues(idsHolding('dues'));
+  await loaded.loadWhole(idsHolding('everything'));
   const book = (mandateId: string): Book => found(loaded.books.get(mandateId));
   const result = await change({
+    all: [...loaded.books.values()],
     book,
     debit: (mandateId, debitId) => ({
       book: book(mandateId),
-      debit: found(book(mandateId).loadedDebits.find((debit) => debit.id === debitId)),
+      debit: found(
+        book(mandateId).loadedDebits.find((debit) => debit.id === debitId),
+      ) as StoredDebit,
     }),
   });
 
-  const books = [...loaded.books.values()];
-  books.forEach(endIfOver);
-  const moved = books.filter((each) => each.mandate.status !== loaded.statusAsLoaded(each));
-  await loaded.loadSchedules(moved);
-  for (const each of moved) followStatusChange(each, loaded.statusAsLoaded(each));
-  books.forEach(summarise);
+  await closeBooks(loaded);
   await loaded.save();
   return result;
+}
+
+/** Loads what closing each book needs, and closes it. */
+async function closeBooks(loaded: LoadedBooks): Promise<void> {
+  const closing = [...loaded.books.values()].map((book) => {
+    const opening = loaded.opening(book);
+    return { book, opening, predecessorId: predecessorToSettle(book, opening) };
+  });
+  const predecessorIds = closing.flatMap(({ predecessorId }) => predecessorId ?? []);
+  const incomplete = closing.filter(({ book, opening }) => needsAllDues(book, opening));
+  await loaded.load(predecessorIds);
+  await loaded.loadDues([...predecessorIds, ...incomplete.map(({ book }) => book.mandate.id)]);
+  for (const { book, opening, predecessorId } of closing) {
+    closeBook(book, opening, predecessorId ? loaded.books.get(predecessorId) : undefined);
+  }
 }
 
 export function changeBooks<Result>(
@@ -77,6 +95,7 @@ export async function changeMandate<Result>(
   businessId: string,
   mandateId: string,
   change: (book: Book, trx: Database, predecessor: Book | null) => Result | Promise<Result>,
+  holding?: BookKey['holding'],
 ): Promise<Result> {
   const { replacesMandateId } = found(
     await context.db
@@ -87,7 +106,10 @@ export async function changeMandate<Result>(
       .executeTakeFirst(),
   );
   // A successor's dues are its predecessor's, which must not be paid off while it is being sent.
-  const keys = [{ mandateId }, ...(replacesMandateId ? [{ mandateId: replacesMandateId }] : [])];
+  const keys = [
+    { mandateId, holding },
+    ...(replacesMandateId ? [{ mandateId: replacesMandateId }] : []),
+  ];
   return changeBooks(context, keys, (open, trx) =>
     change(open.book(mandateId), trx, replacesMandateId ? open.book(replacesMandateId) : null),
   );
@@ -97,7 +119,8 @@ export async function changeDebit(
   context: Context,
   businessId: string,
   debitId: string,
-  change: (book: Book, debit: DebitState) => void,
+  change: (book: Book, debit: DebitState, trx: Database) => void | Promise<void>,
+  holding?: BookKey['holding'],
 ): Promise<void> {
   const { mandateId } = found(
     await context.db
@@ -105,11 +128,10 @@ export async function changeDebit(
       .select('mandateId')
       .where('id', '=', debitId)
       .where('businessId', '=', businessId)
-      .where('status', '<>', 'removed')
       .executeTakeFirst(),
   );
-  await changeBooks(context, [{ mandateId, debitId }], (open) => {
+  await changeBooks(context, [{ mandateId, debitId, holding }], (open, trx) => {
     const { book, debit } = open.debit(mandateId, debitId);
-    change(book, debit);
+    return change(book, debit, trx);
   });
 }

@@ -15,8 +15,7 @@ async function hasCallUnderWay({ db, clock }: Context, mandateId: string): Promi
     .selectFrom('debits')
     .select('id')
     .where('mandateId', '=', mandateId)
-    .where('claimed', '=', true)
-    .where('dueAt', '>', clock.now())
+    .where('leasedUntil', '>', clock.now())
     .limit(1)
     .execute();
   return claimed.length > 0;

@@ -14,7 +14,7 @@ interface Claim {
   mandateId: string;
   debitId: string;
   rail: RailName;
-  /** The debit's `dueAt` for as long as this worker's claim stands. */
+  /** The debit's `leasedUntil` for as long as this worker's claim stands. */
   leaseEnd: Date;
 }
 

@@ -1,5 +1,5 @@
 import type { Selectable } from 'kysely';
-import type { MandateState } from '../../domain/book/book';
+import type { MandateState, Refund } from '../../domain/book/book';
 import { batched } from '../actions/batching';
 import type { Context } from '../actions/context';
 import { leaseDueRows, type Queue, type Turn } from '../db/books/due-work';
@@ -11,6 +11,7 @@ import { leaseEnd } from './lease';
 import { recordReports } from './record-reports';
 import { replayEvents } from './replay-events';
 import { type MandateNews, pollMandate, reviewMandates } from './review-mandates';
+import { sendRefund } from './send-refund';
 
 /** Runs a provider call when one of the worker's slots is free. */
 export type InSlot = <Result>(call: () => Promise<Result>) => Promise<Result>;
@@ -53,6 +54,9 @@ export function createClaimers(context: Context, inSlot: InSlot): Record<Queue, 
     ]),
     mandates: leasing<MandateState>('mandates', (rows) =>
       rows.map((mandate) => inSlot(() => pollMandate(context, mandate)).then(review)),
+    ),
+    refunds: leasing<Refund>('refunds', (rows) =>
+      rows.map((refund) => inSlot(() => sendRefund(context, refund))),
     ),
     cancellations: leasing<Selectable<CancellationRow>>('cancellations', (rows) =>
       rows.map((row) => inSlot(() => cancelAtProvider(context, row))),

@@ -1,19 +1,21 @@
-import { attemptInFlight, attemptRef } from '../../domain/book/attempts';
-import type { Attempt, Book, DebitState } from '../../domain/book/book';
+import { attemptInFlight, attemptRef, attemptsOf } from '../../domain/book/attempts';
+import type { Attempt, Book } from '../../domain/book/book';
 import { followUp, startAttempt } from '../../domain/book/charges';
+import { outstanding } from '../../domain/book/dues';
 import { mayResend } from '../../domain/book/guard';
 import { numberNotice } from '../../domain/book/notices';
 import { planDebit, postponeDebit } from '../../domain/book/plan';
 import type { Context } from '../actions/context';
+import type { StoredDebit } from '../db/tables';
 import type { ChargeCall } from '../providers/rail';
 import type { ChargeJob, DebitJob } from './debit-jobs';
 import { leaseEnd, sendingDeadline } from './lease';
 
 /** Takes a due debit one step on, and returns the provider call that the step needs, if any. */
-export function nextDebitJob(context: Context, book: Book, debit: DebitState): DebitJob | null {
-  // Due and still claimed means that the lease ran out: its worker died, perhaps in mid-call.
-  const abandoned = debit.claimed;
-  debit.claimed = false;
+export function nextDebitJob(context: Context, book: Book, debit: StoredDebit): DebitJob | null {
+  // Due and still leased means that the lease ran out: its worker died, perhaps in mid-call.
+  const abandoned = debit.leasedUntil !== null;
+  debit.leasedUntil = null;
   debit.dueAt = null;
 
   const inFlight = attemptInFlight(book, debit);
@@ -30,14 +32,15 @@ export function nextDebitJob(context: Context, book: Book, debit: DebitState): D
   return null;
 }
 
-export function isDue({ now }: Book, { dueAt }: DebitState): boolean {
-  return dueAt !== null && dueAt <= now;
+export function isDue({ now }: Book, { leasedUntil, dueAt }: StoredDebit): boolean {
+  const time = leasedUntil ?? dueAt;
+  return time !== null && time <= now;
 }
 
 function followUpJob(
   context: Context,
   book: Book,
-  debit: DebitState,
+  debit: StoredDebit,
   attempt: Attempt,
   abandoned: boolean,
 ): DebitJob | null {
@@ -51,18 +54,19 @@ function followUpJob(
   return null;
 }
 
-function noticeJob(context: Context, book: Book, debit: DebitState): DebitJob | null {
+function noticeJob(context: Context, book: Book, debit: StoredDebit): DebitJob | null {
   if (!book.business.active || !debit.runDate) {
     postponeDebit(book, debit);
     return null;
   }
   numberNotice(book, debit);
   const call = {
-    ...debitCall(context, book, debit, attemptRef(debit)),
+    ...debitCall(context, book, debit, attemptRef(debit), outstanding(debit)),
     billingDate: debit.runDate,
     businessName: book.business.name,
     language: book.business.language,
     earlierNoticeRef: debit.noticeRef,
+    paymentsBooked: attemptsOf(book, debit).filter(({ state }) => state === 'succeeded').length,
   };
   return { ...claim(context, book, debit), kind: 'notice', call };
 }
@@ -70,35 +74,36 @@ function noticeJob(context: Context, book: Book, debit: DebitState): DebitJob | 
 function chargeJob(
   context: Context,
   book: Book,
-  debit: DebitState,
+  debit: StoredDebit,
   attempt: Attempt,
   kind: ChargeJob['kind'],
 ): ChargeJob {
   if (!debit.noticeRef) throw new Error(`Debit ${debit.id} has an attempt but no notice.`);
   const call = {
-    ...debitCall(context, book, debit, attempt.id),
+    ...debitCall(context, book, debit, attempt.id, attempt.amountPaise),
     noticeRef: debit.noticeRef,
     returnUrl: context.publicUrl,
   };
   return { ...claim(context, book, debit), kind, call };
 }
 
-function claim(context: Context, book: Book, debit: DebitState): Omit<DebitJob, 'kind' | 'call'> {
-  debit.claimed = true;
-  debit.dueAt = leaseEnd(context, book.now);
+function claim(context: Context, book: Book, debit: StoredDebit): Omit<DebitJob, 'kind' | 'call'> {
+  debit.leasedUntil = leaseEnd(context, book.now);
+  debit.dueAt = null;
   return {
     mandateId: debit.mandateId,
     debitId: debit.id,
     rail: book.mandate.rail,
-    leaseEnd: debit.dueAt,
+    leaseEnd: debit.leasedUntil,
   };
 }
 
 function debitCall(
   context: Context,
   { mandate, now }: Book,
-  debit: DebitState,
+  debit: StoredDebit,
   ref: string,
+  amountPaise: number,
 ): Omit<ChargeCall, 'noticeRef' | 'returnUrl'> {
   const { providerAccount: account, providerMandateRef: mandateRef, token, payer } = mandate;
   if (!account || !mandateRef || !token || !payer) {
@@ -110,7 +115,7 @@ function debitCall(
     debitId: debit.id,
     attemptRef: ref,
     noticeNo: debit.noticeNo ?? 0,
-    amountPaise: debit.amountPaise,
+    amountPaise,
     sendBy: sendingDeadline(context, now),
   };
 }

@@ -19,8 +19,8 @@ export function recordReports(context: Context, reports: readonly DebitReport[])
         for (const report of some) {
           const { book, debit } = open.debit(report.mandateId, report.debitId);
           // A webhook, the merchant or another worker may have moved the debit on meanwhile.
-          const stillOurs = debit.claimed && debit.dueAt?.getTime() === report.leaseEnd.getTime();
-          if (stillOurs) Object.assign(debit, { claimed: false, dueAt: null });
+          const stillOurs = debit.leasedUntil?.getTime() === report.leaseEnd.getTime();
+          if (stillOurs) debit.leasedUntil = null;
           if (report.kind === 'notice') recordNotice(book, debit, report, stillOurs);
           else recordCharge(context, book, debit, report, stillOurs);
         }

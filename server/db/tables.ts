@@ -5,7 +5,9 @@ import type {
   DebitState,
   HistoryEntry,
   MandateState,
+  PaymentRow,
   RaisedCase,
+  Refund,
 } from '../../domain/book/book';
 import type { DayTotals } from '../../domain/book/totals';
 import type { Day } from '../../domain/calendar';
@@ -14,6 +16,11 @@ import type { RailName } from '../../domain/vocabulary';
 import type { AccountTables } from './account-tables';
 import type { BatchTables } from './batches/tables';
 import type { WatchRow } from './watch';
+
+export interface StoredDebit extends DebitState {
+  /** A worker is calling the provider about it, and no other takes it until then. */
+  leasedUntil: Date | null;
+}
 
 export interface ProviderEventRow {
   id: string;
@@ -44,13 +51,16 @@ export interface CaseRow extends RaisedCase {
 export interface Tables extends AccountTables, BatchTables {
   /** `searchText` is that of the label, and is written with it. */
   mandates: MandateState & { searchText: string };
-  debits: DebitState;
+  debits: StoredDebit;
   attempts: Attempt;
+  payments: PaymentRow & { seq: Generated<number> };
+  refunds: Refund;
   history: HistoryEntry & { id: Generated<number> };
   providerEvents: ProviderEventRow;
   cancellations: CancellationRow;
   cases: CaseRow;
   watch: WatchRow;
   dailyTotals: DayTotals & { businessId: string; day: Day };
+  customerTotals: { customerId: string; businessId: string; overduePaise: number };
   mandateTotals: { businessId: string; activeMandates: number };
 }

@@ -46,7 +46,7 @@ test.each([
   expect(attempts.map(({ paymentRef, state }) => `${paymentRef} ${state}`).toSorted()).toEqual(
     charges.map(({ paymentRef }) => `${paymentRef} pending`).toSorted(),
   );
-  const claimed = cluster.db.selectFrom('debits').select('id').where('claimed', '=', true);
+  const claimed = cluster.db.selectFrom('debits').select('id').where('leasedUntil', 'is not', null);
   expect(await claimed.execute()).toEqual([]);
 
   // The next one goes straight on: the clock stays where it is, so no lease runs out.

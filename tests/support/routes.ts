@@ -52,6 +52,10 @@ export async function furnishMerchant(server: SandboxClient, name = 'Asha Verma'
   const pending = await merchant.pendingMandate(own);
   const paused = await merchant.post(`/mandates/${(await merchant.activeMandate(own)).id}/pause`);
   const variable = await merchant.activeMandate({ ...own, amountType: 'variable_max' });
+  const ended = async () =>
+    merchant.post(`/mandates/${(await merchant.activeMandate(own)).id}/cancel`);
+  const [toRestore] = await merchant.debitsOf((await merchant.activeMandate(own)).id);
+  await merchant.post(`/debits/${toRestore.id}/skip`);
   const page = { query: { limit: '1' } };
 
   const requests: Record<string, RouteRequest> = {
@@ -80,6 +84,10 @@ export async function furnishMerchant(server: SandboxClient, name = 'Asha Verma'
     'POST /mandates/{id}/resume': { id: paused.id },
     'POST /mandates/{id}/cancel': { id: (await merchant.activeMandate(own)).id },
     'POST /mandates/{id}/collect': { id: variable.id, body: { amountPaise: 500_00 } },
+    'POST /mandates/{id}/write-off': { id: (await ended()).id, body: { writeOff: 'future' } },
+    'POST /mandates/{id}/keep-dues': { id: (await merchant.pendingMandate(own)).id },
+    'GET /mandates/{id}/send-again': { id: (await ended()).id },
+    'POST /debits/{id}/restore': { id: toRestore.id },
     'GET /debits': page,
     'GET /debits/upcoming': page,
     'GET /debits/{id}': { id: toRetry.id },

@@ -1,40 +1,27 @@
-import { LIVE_STATUSES } from '../../../domain/mandate-lifecycle';
+import { isWithBank } from '../../../domain/book/attempts';
+import { writeOff } from '../../../domain/book/recorded-payments';
+import { isLive } from '../../../domain/mandate-lifecycle';
 import { Refusal } from '../../../domain/problems';
 import type { Context } from '../context';
+import { changeCustomerBooks, mandateIdsOf } from '../payments/customer-books';
 
-/** The customer leaves the list. Their row stays, since past mandates show their name. */
-export function deleteCustomer(
-  { db, clock }: Context,
-  businessId: string,
-  id: string,
-): Promise<void> {
-  return db.transaction().execute(async (tx) => {
-    // Send takes a share lock on this row, so no mandate goes live between the checks and the change.
-    const customer = await tx
-      .selectFrom('customers')
-      .select('id')
-      .where((where) => where.and({ id, businessId, deletedAt: null }))
-      .forUpdate()
-      .executeTakeFirst();
-    if (!customer) throw new Refusal('not_found');
-
-    const mandates = tx
-      .selectFrom('mandates')
-      .select('mandates.id')
-      .where('customerId', '=', id)
-      .limit(1);
-    if (await mandates.where('status', 'in', LIVE_STATUSES).executeTakeFirst()) {
+/** The customer leaves the list, and what they owe is written off. Past mandates keep their name. */
+export function deleteCustomer(context: Context, businessId: string, id: string): Promise<void> {
+  return changeCustomerBooks(context, { businessId, customerId: id }, async (books, trx) => {
+    // A new draft takes a share lock on this row, so none is made between the checks and the change.
+    await trx.selectFrom('customers').select('id').where('id', '=', id).forUpdate().execute();
+    const hasNewMandate = (await mandateIdsOf(trx, businessId, id)).length > books.length;
+    if (hasNewMandate || books.some(({ mandate }) => isLive(mandate.status))) {
       throw new Refusal('customer_has_mandate');
     }
-    const processing = await mandates
-      .innerJoin('debits', 'debits.mandateId', 'mandates.id')
-      .where('debits.status', '=', 'processing')
-      .executeTakeFirst();
-    if (processing) throw new Refusal('customer_has_debit');
+    if (books.some((book) => book.loadedDebits.some((debit) => isWithBank(book, debit)))) {
+      throw new Refusal('customer_has_debit');
+    }
 
-    await tx
+    writeOff(books, 'all', context.newId());
+    await trx
       .updateTable('customers')
-      .set({ deletedAt: clock.now() })
+      .set({ deletedAt: context.clock.now() })
       .where('id', '=', id)
       .execute();
   });

@@ -1,4 +1,4 @@
-import { skipByHand } from '../../../domain/book/skips';
+import { markPaidOutside as markInBook } from '../../../domain/book/skips';
 import { changeDebit } from '../change-books';
 import type { Context } from '../context';
 
@@ -8,7 +8,5 @@ export function markPaidOutside(
   businessId: string,
   debitId: string,
 ): Promise<void> {
-  return changeDebit(context, businessId, debitId, (book, debit) =>
-    skipByHand(book, debit, 'paid_outside'),
-  );
+  return changeDebit(context, businessId, debitId, markInBook);
 }

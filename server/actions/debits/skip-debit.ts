@@ -3,7 +3,5 @@ import { changeDebit } from '../change-books';
 import type { Context } from '../context';
 
 export function skipDebit(context: Context, businessId: string, debitId: string): Promise<void> {
-  return changeDebit(context, businessId, debitId, (book, debit) =>
-    skipByHand(book, debit, 'skipped_by_merchant'),
-  );
+  return changeDebit(context, businessId, debitId, skipByHand);
 }

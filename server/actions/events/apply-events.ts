@@ -1,13 +1,20 @@
 import { applyMandateEvent } from '../../../domain/book/approvals';
-import { raiseCase } from '../../../domain/book/moves';
 import { applyResult } from '../../../domain/book/payments';
+import { bookChargeback } from '../../../domain/book/receipts';
+import { applyRefundResult } from '../../../domain/book/refunds';
 import { lockMandates } from '../../db/books/locks';
 import type { Database } from '../../db/database';
 import type { ProviderEventRow } from '../../db/tables';
 import { changeLockedBooks, type OpenBooks } from '../change-books';
 import type { Context } from '../context';
 import { applyVerdict } from './apply-verdict';
-import { findSubjects, isAboutMandate, isAboutPayment, type Subject } from './find-subjects';
+import {
+  findSubjects,
+  isAboutMandate,
+  isAboutPayment,
+  isAboutRefund,
+  type Subject,
+} from './find-subjects';
 
 export interface Applied {
   /** Events whose record is not known yet. */
@@ -58,18 +65,22 @@ export async function applyEvents(
 function applyToBook(open: OpenBooks, subject: Subject, row: ProviderEventRow): boolean {
   const { event } = row.payload;
   const book = open.book(subject.mandateId);
-  const { rail, providerAccount } = book.mandate;
-  if (row.rail !== rail || (event.account ?? providerAccount) !== providerAccount) return false;
+  const refund = book.refunds.find(({ id }) => id === row.providerRef);
+  const { rail, account } = refund ?? { ...book.mandate, account: book.mandate.providerAccount };
+  if (row.rail !== rail || (event.account ?? account) !== account) return false;
   if (isAboutMandate(event)) return applyMandateEvent(book, event, new Date(event.at));
+  if (refund && isAboutRefund(event)) {
+    applyRefundResult(book, open.debit(refund.mandateId, refund.debitId).debit, refund, event);
+    return true;
+  }
 
   const attempt = book.attempts.find(({ id }) => id === subject.attemptId);
   if (!attempt || !isAboutPayment(event)) return false;
-  if (event.kind === 'chargeback') raiseCase(book, 'chargeback', attempt, event.detail);
-  else
-    applyResult(
-      { ...open.debit(subject.mandateId, attempt.debitId), attempt },
-      event,
-      new Date(event.at),
-    );
+  const { debit } = open.debit(subject.mandateId, attempt.debitId);
+  if (event.kind === 'chargeback') {
+    const names = { providerRef: event.paymentRef, attemptId: attempt.id };
+    return bookChargeback(book, debit, names, event);
+  }
+  applyResult({ book, debit, attempt }, event, new Date(event.at));
   return true;
 }

@@ -1,5 +1,10 @@
 import { sql } from 'kysely';
-import type { MandateEvent, PaymentEvent, RailEvent } from '../../../domain/rail-events';
+import type {
+  MandateEvent,
+  PaymentEvent,
+  RailEvent,
+  RefundEvent,
+} from '../../../domain/rail-events';
 import type { Database } from '../../db/database';
 
 export interface Subject {
@@ -12,11 +17,14 @@ export const isAboutPayment = (event: RailEvent): event is RailEvent & PaymentEv
   'attemptRef' in event;
 export const isAboutMandate = (event: RailEvent): event is RailEvent & MandateEvent =>
   'mandateRef' in event;
+export const isAboutRefund = (event: RailEvent): event is RailEvent & RefundEvent =>
+  'refundId' in event;
 
 /** The name by which an event finds its record: ours where it has one, or else the provider's. */
 export function refOf(event: RailEvent): string | null {
   if (isAboutPayment(event)) return event.attemptRef ?? event.paymentRef;
   if (isAboutMandate(event)) return event.mandateRef ?? event.token;
+  if (isAboutRefund(event)) return event.refundId;
   return event.account;
 }
 
@@ -47,6 +55,13 @@ async function mandatesBy(
   return rows;
 }
 
+async function refundsBy(db: Database, ids: string[]): Promise<Found[]> {
+  if (ids.length === 0) return [];
+  const { rows } = await sql<Found>`
+    select id as ref, mandate_id, debit_id from refunds where id = any(${ids})`.execute(db);
+  return rows;
+}
+
 /** The records that the events are about, by `refOf`. */
 export async function findSubjects(
   db: Database,
@@ -54,7 +69,9 @@ export async function findSubjects(
 ): Promise<Map<string | null, Subject>> {
   const payments = events.filter(isAboutPayment);
   const mandates = events.filter(isAboutMandate);
+  const refundIds = events.filter(isAboutRefund).map((event) => event.refundId);
   const found = [
+    ...(await refundsBy(db, refundIds)),
     ...(await attemptsBy(
       db,
       'id',

@@ -1,4 +1,7 @@
+import type { Book } from '../../../domain/book/book';
 import { endMandate } from '../../../domain/book/endings';
+import { cancelAndWriteOff } from '../../../domain/book/recorded-payments';
+import type { WriteOffScope } from '../../../domain/schemas/payment-requests';
 import { changeMandate } from '../change-books';
 import type { Context } from '../context';
 
@@ -7,8 +10,11 @@ export function cancelMandate(
   context: Context,
   businessId: string,
   mandateId: string,
+  writeOff: WriteOffScope | null = null,
 ): Promise<void> {
-  return changeMandate(context, businessId, mandateId, (book) =>
-    endMandate(book, 'cancelled_by_merchant'),
-  );
+  const cancel = (book: Book): void =>
+    writeOff
+      ? cancelAndWriteOff(book, writeOff, context.newId())
+      : endMandate(book, 'cancelled_by_merchant');
+  return changeMandate(context, businessId, mandateId, cancel, 'dues');
 }

@@ -1,22 +1,23 @@
 import type { MandateState } from '../../../domain/book/book';
 import { dayOf } from '../../../domain/calendar';
 import { Refusal } from '../../../domain/problems';
-import { periodCount } from '../../../domain/schedule';
+import { duesTakenOver } from '../../../domain/send-again';
 import { type Terms, termsProblem } from '../../../domain/terms';
 import type { Database } from '../../db/database';
-import { findMandate } from '../../db/reads/mandates';
 import type { Payer } from '../../providers/rail';
 import type { Context } from '../context';
 import { availableRail } from '../provider-failure';
+import { findPredecessor } from './find-predecessor';
 
 type Proposal = Terms & Pick<MandateState, 'businessId' | 'customerId' | 'replacesMandateId'>;
+type Succession = Pick<MandateState, 'replacesMandateId' | 'takesOverPaise'>;
 
-/** What must hold when a mandate is drafted, and again when it is sent. Returns its two parties. */
+/** What must hold when a mandate is drafted, and again when it is sent. */
 export async function checkMandate(
   context: Context,
   trx: Database,
   proposal: Proposal,
-): Promise<{ account: string; payer: Payer }> {
+): Promise<{ account: string; payer: Payer; succession: Succession }> {
   const { businessId, rail } = proposal;
   const business = await trx
     .selectFrom('businesses')
@@ -45,29 +46,18 @@ export async function checkMandate(
   const account = rail === 'enach' ? business.enachMerchantId : business.providerMerchantId;
   if (!account) throw new Refusal('rail_unavailable');
 
-  await checkSuccessor(context, trx, proposal);
-  return { account, payer };
+  return { account, payer, succession: await checkSuccessor(context, trx, proposal) };
 }
 
-async function checkSuccessor(context: Context, trx: Database, proposal: Proposal): Promise<void> {
-  if (!proposal.replacesMandateId) return;
-  const { publicUrl, noticeLeadHours } = context;
-  const old = await findMandate(
-    {
-      db: trx,
-      businessId: proposal.businessId,
-      now: context.clock.now(),
-      publicUrl,
-      noticeLeadHours,
-    },
-    proposal.replacesMandateId,
-  );
-  if (old.customerId !== proposal.customerId) throw new Refusal('other_customer', 'customerId');
-  if (!old.endedAt) throw new Refusal('wrong_mandate_status');
-  if (old.replacedByMandateId) throw new Refusal('already_replaced');
-  if (old.processingDebits > 0) throw new Refusal('debit_processing');
-  if (!old.canSendAgain) throw new Refusal('nothing_owed');
-  if (old.owedPaise > 0 && proposal.amountPaise * periodCount(proposal) > old.owedPaise) {
-    throw new Refusal('exceeds_owed', 'amountPaise');
-  }
+async function checkSuccessor(
+  context: Context,
+  trx: Database,
+  proposal: Proposal,
+): Promise<Succession> {
+  const { businessId, replacesMandateId } = proposal;
+  if (!replacesMandateId) return { replacesMandateId, takesOverPaise: 0 };
+  const { book, owedPaise } = await findPredecessor(context, trx, businessId, replacesMandateId);
+  const { id, customerId } = book.mandate;
+  if (customerId !== proposal.customerId) throw new Refusal('other_customer', 'customerId');
+  return { replacesMandateId: id, takesOverPaise: duesTakenOver(proposal, owedPaise) };
 }

@@ -1,16 +1,18 @@
-import type { Day } from '../../../domain/calendar';
+import type { MandateState } from '../../../domain/book/book';
 import { periodCount, validUntil } from '../../../domain/schedule';
 import type { MandateRequest } from '../../../domain/schemas/requests';
 import { searchText } from '../../../domain/search/search';
 import type { Context } from '../context';
 import { checkMandate } from './check-mandate';
 
-type DraftColumns = MandateRequest & { periodCount: number; validUntil: Day; searchText: string };
+type DraftColumns = MandateRequest &
+  Pick<MandateState, 'periodCount' | 'validUntil' | 'maxAmountPaise'> & { searchText: string };
 
 /** What a request stores, whether it makes a draft or edits one. */
 export function draftColumns(request: MandateRequest): DraftColumns {
   return {
     ...request,
+    maxAmountPaise: request.amountPaise,
     searchText: searchText(request.label),
     periodCount: periodCount(request),
     validUntil: validUntil(request),
@@ -39,6 +41,7 @@ export async function createMandate(
         status: 'draft',
         providerDetails: {},
         awaitingBank: false,
+        takesOverPaise: 0,
         noticesSent: 0,
         lastDebitPaid: false,
         dismissed: false,

@@ -19,7 +19,7 @@ export function proposalOf(
     account: sent.account,
     businessName: business.name,
     payer: sent.payer,
-    maxAmountPaise: mandate.amountPaise,
+    maxAmountPaise: mandate.maxAmountPaise,
     validUntil: mandate.validUntil,
     approveBy: sent.approveBy,
     requestId: context.newId(),

@@ -47,7 +47,10 @@ export async function sendMandate(
     await changeMandate(context, businessId, mandateId, async (book, trx, predecessor) => {
       moveMandate(book, 'send', 'sent');
       if (wasEdited(draft, book.mandate)) throw new Refusal('wrong_mandate_status');
-      await checkMandate(context, trx, book.mandate);
+      const { succession } = await checkMandate(context, trx, book.mandate);
+      // Dues that are already owed on the old mandate must not be owed on this one too.
+      const keepDues = book.mandate.keepDues && succession.takesOverPaise === 0;
+      Object.assign(book.mandate, succession, { keepDues });
       keepRegistration(context, book, sent, registration);
       // Should this one come to nothing, the dues need attention again.
       if (predecessor) predecessor.mandate.dismissed = false;

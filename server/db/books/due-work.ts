@@ -1,13 +1,17 @@
 // Each row says when it is next due, so the books are their own queue. Workers skip locked rows.
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database';
 
-export const QUEUES = ['providerEvents', 'mandates', 'debits', 'cancellations'] as const;
+export const QUEUES = ['providerEvents', 'mandates', 'debits', 'cancellations', 'refunds'] as const;
 export type Queue = (typeof QUEUES)[number];
+
+/** A debit that a worker holds is next due when the lease ends, whatever its book says meanwhile. */
+const DEBIT_DUE = sql`coalesce(leased_until, due_at)`;
+const dueIn = (queue: Queue): RawBuilder<unknown> => (queue === 'debits' ? DEBIT_DUE : sql`due_at`);
 
 export async function nextDueTimes(db: Database): Promise<Record<Queue, Date | null>> {
   const columns = QUEUES.map(
-    (queue) => sql`(select min(due_at) from ${sql.table(queue)}) as ${sql.ref(queue)}`,
+    (queue) => sql`(select min(${dueIn(queue)}) from ${sql.table(queue)}) as ${sql.ref(queue)}`,
   );
   const { rows } = await sql<Record<Queue, Date | null>>`select ${sql.join(columns)}`.execute(db);
   return rows[0] as Record<Queue, Date | null>;
@@ -18,11 +22,11 @@ export async function countWork(
   now: Date,
 ): Promise<{ due: number; claimed: number }> {
   const due = QUEUES.map(
-    (queue) => sql`(select count(*) from ${sql.table(queue)} where due_at <= ${now})`,
+    (queue) => sql`(select count(*) from ${sql.table(queue)} where ${dueIn(queue)} <= ${now})`,
   );
   const { rows } = await sql<{ due: number; claimed: number }>`
     select ${sql.join(due, sql` + `)} as due,
-      (select count(*) from debits where claimed and due_at > ${now}) as claimed`.execute(db);
+      (select count(*) from debits where leased_until > ${now}) as claimed`.execute(db);
   return rows[0] as { due: number; claimed: number };
 }
 
@@ -45,12 +49,13 @@ export async function lockDueDebits(
   after: Turn | null,
 ): Promise<DueDebit[]> {
   const onward = after
-    ? sql`and (d.due_at, d.business_id) > (${after.dueAt}, ${after.businessId})`
+    ? sql`and (${DEBIT_DUE}, business_id) > (${after.dueAt}, ${after.businessId})`
     : sql``;
   const { rows } = await sql<DueDebit>`
     select d.id as debit_id, d.mandate_id, d.due_at, d.business_id
     from (
-      select * from debits d where d.due_at <= ${now} ${onward} order by d.due_at, d.business_id
+      select id, mandate_id, ${DEBIT_DUE} as due_at, business_id from debits
+      where ${DEBIT_DUE} <= ${now} ${onward} order by ${DEBIT_DUE}, business_id
     ) as d, lateral (select from mandates where id = d.mandate_id for no key update skip locked) as m
     limit ${limit}`.execute(trx);
   return rows;
@@ -62,12 +67,9 @@ export async function postponeBrokenDebit(
   now: Date,
   until: Date,
 ): Promise<void> {
-  await db
-    .updateTable('debits')
-    .set({ dueAt: until })
-    .where('id', '=', id)
-    .where('dueAt', '<=', now)
-    .execute();
+  await sql`update debits set leased_until = ${until} where id = ${id} and ${DEBIT_DUE} <= ${now}`.execute(
+    db,
+  );
 }
 
 /** Takes due rows for this worker until `leaseEnd`, when they fall due again unless it moves them on. */

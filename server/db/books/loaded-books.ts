@@ -1,22 +1,24 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type {
   Attempt,
   Book,
   DebitState,
   MandateState,
+  PaymentRow,
   RaisedCase,
+  Refund,
 } from '../../../domain/book/book';
+import type { Opening } from '../../../domain/book/close-book';
 import { dayOf } from '../../../domain/calendar';
-import type { Language, MandateStatus } from '../../../domain/vocabulary';
+import type { Language } from '../../../domain/vocabulary';
 import type { Database } from '../database';
 import { insertRows } from './bulk';
-import { saveDailyTotals, saveMandateTotals } from './save-totals';
+import { Tally } from './save-totals';
 import { TrackedRows } from './tracked-rows';
 
 interface LoadedMandate extends MandateState {
   /** Name, language, whether it is active on the mandate's rail, and whether it retries by itself. */
   business: [string, Language, boolean, boolean];
-  hasSuccessor: boolean;
 }
 
 export async function saveCases(db: Database, cases: RaisedCase[]): Promise<void> {
@@ -29,28 +31,28 @@ export class LoadedBooks {
   private readonly mandates = new TrackedRows<MandateState>('mandates');
   private readonly debits = new TrackedRows<DebitState>('debits');
   private readonly attempts = new TrackedRows<Attempt>('attempts');
+  private readonly refunds = new TrackedRows<Refund>('refunds');
+  private readonly storedPayments = new Set<PaymentRow>();
   private readonly trx: Database;
+  private readonly time: Pick<Book, 'now' | 'noticeLeadHours'>;
 
-  constructor(trx: Database) {
+  constructor(trx: Database, time: Pick<Book, 'now' | 'noticeLeadHours'>) {
     this.trx = trx;
+    this.time = time;
   }
 
-  async load(
-    wanted: { mandateIds: string[]; debitIds: string[] },
-    { now, noticeLeadHours }: Pick<Book, 'now' | 'noticeLeadHours'>,
-  ): Promise<void> {
-    const { mandateIds, debitIds } = wanted;
+  /** Opens those of the mandates that are not open yet, each holding the debits named. */
+  async load(wanted: string[], debitIds: string[] = []): Promise<void> {
+    const mandateIds = wanted.filter((id) => !this.books.has(id));
+    if (mandateIds.length === 0) return;
     const mandates = await sql<LoadedMandate>`
       select m.*,
         (select json_build_array(b.name, b.language,
             b.status = 'active' and (m.rail = 'upi' or b.enach_status = 'active'), b.auto_retry)
-          from businesses b where b.id = m.business_id) as business,
-        m.ended_at is not null and exists (
-          select from mandates s where s.replaces_mandate_id = m.id
-            and (s.status = 'pending_authorisation' or s.approved_at is not null)
-          offset 0) as has_successor
+          from businesses b where b.id = m.business_id) as business
       from mandates m where m.id = any(${mandateIds})`.execute(this.trx);
 
+    const { now, noticeLeadHours } = this.time;
     const today = dayOf(now);
     for (const mandate of mandates.rows) {
       const [name, language, active, autoRetry] = mandate.business;
@@ -60,9 +62,10 @@ export class LoadedBooks {
         noticeLeadHours,
         business: { name, language, active, autoRetry },
         mandate: this.mandates.track(mandate),
-        hasSuccessor: mandate.hasSuccessor,
         loadedDebits: [],
         attempts: [],
+        payments: [],
+        refunds: [],
         history: [],
         cases: [],
         cancellations: [],
@@ -83,63 +86,90 @@ export class LoadedBooks {
     await this.addDebits(debits.rows);
   }
 
-  /** Adds every scheduled debit that the books do not hold yet. */
-  async loadSchedules(books: Book[]): Promise<void> {
-    if (books.length === 0) return;
+  /** Adds every debit that still owes something, and all those of a mandate that held no dues. */
+  loadDues(mandateIds: string[]): Promise<void> {
+    return this.loadMore(mandateIds, sql`outstanding_paise > 0 or not holds_dues`);
+  }
+
+  async loadWhole(mandateIds: string[]): Promise<void> {
+    await this.load(mandateIds);
+    await this.loadMore(mandateIds, sql`true`);
+  }
+
+  private async loadMore(mandateIds: string[], which: RawBuilder<unknown>): Promise<void> {
+    if (mandateIds.length === 0) return;
     const debits = await sql<DebitState>`
-      select * from debits
-      where mandate_id = any(${books.map((book) => book.mandate.id)}) and status = 'scheduled'
-      order by mandate_id, run_date`.execute(this.trx);
+      select * from debits where mandate_id = any(${mandateIds}) and (${which})
+      order by mandate_id, sequence_no`.execute(this.trx);
     await this.addDebits(debits.rows.filter((debit) => !this.debits.loaded.has(debit.id)));
   }
 
   private async addDebits(debits: DebitState[]): Promise<void> {
-    const tried = new Map<string, Book>();
+    const bookOf = new Map<string, Book>();
     for (const debit of debits) {
       const book = this.books.get(debit.mandateId);
       if (!book) continue;
       book.loadedDebits.push(this.debits.track(debit));
-      if (debit.attempts > 0) tried.set(debit.id, book);
+      bookOf.set(debit.id, book);
     }
-    if (tried.size === 0) return;
-    const attempts = await sql<Attempt>`
-      select * from attempts where debit_id = any(${[...tried.keys()]})
-      order by debit_id, attempt_no`.execute(this.trx);
-    for (const attempt of attempts.rows) {
-      tried.get(attempt.debitId)?.attempts.push(this.attempts.track(attempt));
+    const tried = debits.filter((debit) => debit.attempts > 0);
+    for (const attempt of await this.rowsOf<Attempt>('attempts', tried, 'attemptNo')) {
+      bookOf.get(attempt.debitId)?.attempts.push(this.attempts.track(attempt));
+    }
+    const entered = debits.filter((debit) => debit.paymentRows > 0);
+    for (const row of await this.rowsOf<PaymentRow>('payments', entered, 'seq')) {
+      this.storedPayments.add(row);
+      bookOf.get(row.debitId)?.payments.push(row);
+    }
+    const paidTwice = debits.filter((debit) => debit.paymentRows > 1);
+    for (const refund of await this.rowsOf<Refund>('refunds', paidTwice, 'id')) {
+      bookOf.get(refund.debitId)?.refunds.push(this.refunds.track(refund));
     }
   }
 
-  statusAsLoaded({ mandate }: Book): MandateStatus {
-    return (this.mandates.loaded.get(mandate.id) ?? mandate).status;
+  private async rowsOf<Row>(table: string, debits: DebitState[], order: string): Promise<Row[]> {
+    if (debits.length === 0) return [];
+    const { rows } = await sql<Row>`
+      select * from ${sql.table(table)} where debit_id = any(${debits.map(({ id }) => id)})
+      order by debit_id, ${sql.ref(order)}`.execute(this.trx);
+    return rows;
+  }
+
+  opening({ mandate }: Book): Opening {
+    return this.mandates.loaded.get(mandate.id) ?? mandate;
   }
 
   async save(): Promise<void> {
     const { trx } = this;
     const books = [...this.books.values()];
-    const mandates = books.map((book) => book.mandate);
-    const debits = books.flatMap((book) => book.loadedDebits);
-    const cancellations = books.flatMap(({ cancellations, now }) =>
-      cancellations.map((cancellation) => ({ ...cancellation, dueAt: now })),
+    const all = <Row>(rowsIn: (book: Book) => Row[]): Row[] => books.flatMap(rowsIn);
+    const after = {
+      mandates: books.map((book) => book.mandate),
+      debits: all((book) => book.loadedDebits),
+      attempts: all((book) => book.attempts),
+      payments: all((book) => book.payments).filter((row) => !this.storedPayments.has(row)),
+    };
+    const before = {
+      mandates: this.mandates.loaded.values(),
+      debits: this.debits.loaded.values(),
+      attempts: this.attempts.loaded.values(),
+      payments: [],
+    };
+    const refunds = all((book) => book.refunds);
+    const history = all((book) => book.history);
+    const cases = all((book) => book.cases);
+    const cancellations = all(({ cancellations: asked, now }) =>
+      asked.map((cancellation) => ({ ...cancellation, dueAt: now })),
     );
 
-    await this.mandates.save(trx, mandates);
-    await this.debits.save(trx, debits);
-    await this.attempts.save(
-      trx,
-      books.flatMap((book) => book.attempts),
-    );
-    await insertRows(
-      trx,
-      'history',
-      books.flatMap((book) => book.history),
-    );
+    await this.mandates.save(trx, after.mandates);
+    await this.debits.save(trx, after.debits);
+    await this.attempts.save(trx, after.attempts);
+    await insertRows(trx, 'payments', after.payments);
+    await this.refunds.save(trx, refunds);
+    await insertRows(trx, 'history', history);
     await insertRows(trx, 'cancellations', cancellations);
-    await saveCases(
-      trx,
-      books.flatMap((book) => book.cases),
-    );
-    await saveDailyTotals(trx, { before: this.debits.loaded.values(), after: debits });
-    await saveMandateTotals(trx, { before: this.mandates.loaded.values(), after: mandates });
+    await saveCases(trx, cases);
+    await new Tally().count(before, -1).count(after).save(trx);
   }
 }

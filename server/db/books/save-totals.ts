@@ -1,69 +1,120 @@
 import { sql } from 'kysely';
-import type { DebitState, MandateState } from '../../../domain/book/book';
-import { countDebit, NO_TOTALS } from '../../../domain/book/totals';
+import type { Attempt, DebitState, MandateState, PaymentRow } from '../../../domain/book/book';
+import {
+  type AddToDay,
+  countAttempt,
+  countDebit,
+  countPayment,
+  NO_TOTALS,
+} from '../../../domain/book/totals';
 import type { Database } from '../database';
 import type { Tables } from '../tables';
 import { insertRows } from './bulk';
 
-interface Change<Row> {
-  before: Iterable<Readonly<Row>>;
-  after: Iterable<Readonly<Row>>;
+/** Each debit comes with its mandate, and each attempt with its debit. */
+export interface Counted {
+  mandates: Iterable<Readonly<MandateState>>;
+  debits: Iterable<Readonly<DebitState>>;
+  attempts: Iterable<Readonly<Attempt>>;
+  payments: Iterable<Readonly<PaymentRow>>;
 }
 
-const FIGURES = Object.keys(NO_TOTALS) as (keyof typeof NO_TOTALS)[];
+/** For each table of running totals: what names a row, and what it adds up. */
+export const TOTALS = {
+  dailyTotals: { keys: ['businessId', 'day'], figures: Object.keys(NO_TOTALS) },
+  mandateTotals: { keys: ['businessId'], figures: ['activeMandates'] },
+  customerTotals: { keys: ['customerId'], figures: ['overduePaise'] },
+};
+export type TotalsTable = keyof typeof TOTALS;
+export const TOTALS_TABLES = Object.keys(TOTALS) as TotalsTable[];
 
-// Workers share these rows, so each takes them in the same order, and last in its transaction.
-async function addTo(
-  db: Database,
-  table: 'dailyTotals' | 'mandateTotals',
-  keys: string[],
-  figures: string[],
-  rows: object[],
-): Promise<void> {
-  const key = sql.join(keys.map((name) => sql.ref(name)));
-  const sums = figures.map(
-    (name) =>
-      sql`${sql.ref(name)} = ${sql.ref(`${table}.${name}`)} + ${sql.ref(`excluded.${name}`)}`,
-  );
-  await insertRows(
-    db,
-    table,
-    rows,
-    sql`order by ${key} on conflict (${key}) do update set ${sql.join(sums)}`,
-  );
-}
+/** Amounts to add to the running totals. */
+export class Tally {
+  private readonly rows: { [Table in TotalsTable]: Map<string, Tables[Table]> } = {
+    dailyTotals: new Map(),
+    mandateTotals: new Map(),
+    customerTotals: new Map(),
+  };
 
-export async function saveDailyTotals(db: Database, change: Change<DebitState>): Promise<void> {
-  const days = new Map<string, Tables['dailyTotals']>();
-  const count = (debits: Iterable<DebitState>, sign: number): void => {
+  count({ mandates, debits, attempts, payments }: Counted, sign: 1 | -1 = 1): this {
+    const customerOf = new Map<string, string>();
+    const businessOf = new Map<string, string>();
+    for (const { id, businessId, customerId, status } of mandates) {
+      customerOf.set(id, customerId);
+      if (status !== 'active') continue;
+      const none = { businessId, activeMandates: 0 };
+      this.row('mandateTotals', businessId, () => none).activeMandates += sign;
+    }
     for (const debit of debits) {
-      countDebit(debit, (day, figure, amount) => {
-        const key = debit.businessId + day;
-        const totals = days.get(key) ?? { businessId: debit.businessId, day, ...NO_TOTALS };
-        totals[figure] += sign * amount;
-        days.set(key, totals);
-      });
+      const { businessId } = debit;
+      businessOf.set(debit.id, businessId);
+      countDebit(debit, this.addToDay(businessId, sign));
+      if (!debit.countedOverdue) continue;
+      const customerId = customerOf.get(debit.mandateId) ?? '';
+      const none = { customerId, businessId, overduePaise: 0 };
+      this.row('customerTotals', customerId, () => none).overduePaise +=
+        sign * debit.outstandingPaise;
     }
-  };
-  count(change.before, -1);
-  count(change.after, 1);
-  const rows = [...days.values()].filter((totals) =>
-    FIGURES.some((figure) => totals[figure] !== 0),
-  );
-  await addTo(db, 'dailyTotals', ['businessId', 'day'], FIGURES, rows);
-}
+    for (const attempt of attempts) {
+      countAttempt(attempt, this.addToDay(businessOf.get(attempt.debitId) ?? '', sign));
+    }
+    for (const row of payments) countPayment(row, this.addToDay(row.businessId, sign));
+    return this;
+  }
 
-export async function saveMandateTotals(db: Database, change: Change<MandateState>): Promise<void> {
-  const active = new Map<string, number>();
-  const count = (mandates: Iterable<MandateState>, sign: number): void => {
-    for (const { businessId, status } of mandates) {
-      if (status === 'active') active.set(businessId, (active.get(businessId) ?? 0) + sign);
+  /** Takes away what a table holds, which leaves the amounts by which it is wrong. */
+  subtract<Table extends TotalsTable>(table: Table, stored: Tables[Table][]): void {
+    const { keys, figures } = TOTALS[table];
+    const zeros = Object.fromEntries(figures.map((figure) => [figure, 0]));
+    for (const row of stored) {
+      const key = keys.map((name) => Reflect.get(row, name)).join('');
+      const sums = this.row(table, key, () => ({ ...row, ...zeros }));
+      for (const figure of figures) {
+        Reflect.set(
+          sums,
+          figure,
+          Number(Reflect.get(sums, figure)) - Number(Reflect.get(row, figure)),
+        );
+      }
     }
-  };
-  count(change.before, -1);
-  count(change.after, 1);
-  const rows = [...active]
-    .filter(([, activeMandates]) => activeMandates !== 0)
-    .map(([businessId, activeMandates]) => ({ businessId, activeMandates }));
-  await addTo(db, 'mandateTotals', ['businessId'], ['activeMandates'], rows);
+  }
+
+  /** The rows that would change a table. */
+  changes(table: TotalsTable): object[] {
+    return [...this.rows[table].values()].filter((row) =>
+      TOTALS[table].figures.some((figure) => Reflect.get(row, figure) !== 0),
+    );
+  }
+
+  // Workers share these rows, so each takes them in the same order, and last in its transaction.
+  async save(db: Database): Promise<void> {
+    for (const table of TOTALS_TABLES) {
+      const rows = this.changes(table);
+      if (rows.length === 0) continue;
+      const key = sql.join(TOTALS[table].keys.map((name) => sql.ref(name)));
+      const sums = TOTALS[table].figures.map(
+        (name) =>
+          sql`${sql.ref(name)} = ${sql.ref(`${table}.${name}`)} + ${sql.ref(`excluded.${name}`)}`,
+      );
+      const tail = sql`order by ${key} on conflict (${key}) do update set ${sql.join(sums)}`;
+      await insertRows(db, table, rows, tail);
+    }
+  }
+
+  private addToDay(businessId: string, sign: number): AddToDay {
+    return (day, figure, amount) => {
+      const none = (): Tables['dailyTotals'] => ({ businessId, day, ...NO_TOTALS });
+      this.row('dailyTotals', businessId + day, none)[figure] += sign * amount;
+    };
+  }
+
+  private row<Table extends TotalsTable>(
+    table: Table,
+    key: string,
+    none: () => Tables[Table],
+  ): Tables[Table] {
+    const row = this.rows[table].get(key) ?? none();
+    this.rows[table].set(key, row);
+    return row;
+  }
 }

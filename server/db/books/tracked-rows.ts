@@ -1,6 +1,8 @@
 import type { Database } from '../database';
 import { insertRows, updateRows } from './bulk';
 
+type Table = 'mandates' | 'debits' | 'attempts' | 'refunds';
+
 function isSame(before: unknown, after: unknown): boolean {
   if (before instanceof Date && after instanceof Date) return before.getTime() === after.getTime();
   return before === after;
@@ -9,9 +11,9 @@ function isSame(before: unknown, after: unknown): boolean {
 /** Remembers one table's rows as they were loaded, so that only what changed is written back. */
 export class TrackedRows<Row extends { id: string }> {
   readonly loaded = new Map<string, Readonly<Row>>();
-  private readonly table: 'mandates' | 'debits' | 'attempts';
+  private readonly table: Table;
 
-  constructor(table: 'mandates' | 'debits' | 'attempts') {
+  constructor(table: Table) {
     this.table = table;
   }
 

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { whyNoRetry } from '../../../domain/book/retries';
-import { whyNoSkip } from '../../../domain/book/skips';
+import { whyNotSettled } from '../../../domain/book/skips';
 import { debitAllows } from '../../../domain/debit-lifecycle';
 import type { Debit } from '../../../domain/schemas/records';
 import type { DebitStatus } from '../../../domain/vocabulary';
@@ -20,7 +20,6 @@ const COLUMNS = [
   'validUntil',
   'mandates.status as mandateStatus',
   'approvedAt',
-  'replacesMandateId',
   'sequenceNo',
   'scheduledDate',
   'runDate',
@@ -29,6 +28,8 @@ const COLUMNS = [
   'debits.status',
   'attempts',
   'lastFailedAt',
+  'outstandingPaise',
+  'takesOverPaise',
   'failureReason',
   'failureDetail',
   'providerPaymentRef',
@@ -59,24 +60,13 @@ export async function readDebitRows(view: View, ids: string[]): Promise<DebitRow
 }
 
 function toDebit(row: DebitRow, { now, noticeLeadHours }: View): Debit {
-  const {
-    mandateStatus,
-    approvedAt,
-    replacesMandateId,
-    validUntil,
-    lastFailedAt: _,
-    ...debit
-  } = row;
+  const { mandateStatus, approvedAt, takesOverPaise, validUntil, lastFailedAt: _, ...debit } = row;
   const failed = debit.status === 'failed';
   const { rail } = debit;
   const bar = failed
     ? whyNoRetry({ mandateStatus, validUntil, rail, debit: row, now, noticeLeadHours })
     : null;
-  const hasSuccessor = debit.carriedOver !== null;
-  const canChange = !whyNoSkip(
-    { status: mandateStatus, approvedAt, replacesMandateId },
-    hasSuccessor,
-  );
+  const canChange = debit.outstandingPaise > 0 && !whyNotSettled({ approvedAt, takesOverPaise });
 
   return {
     ...debit,

@@ -12,7 +12,8 @@ export function successorOf<Value>(
   return sql`(
     select ${column} from mandates as successor
     where successor.replaces_mandate_id = ${sql.ref(mandateId)}
-      and (successor.status = 'pending_authorisation' or successor.approved_at is not null))`;
+      and (successor.status = 'pending_authorisation' or successor.approved_at is not null)
+    order by successor.created_at desc limit 1)`;
 }
 
 /** Whether the successor of `mandates` was approved: null when it has none. */

@@ -2,6 +2,7 @@ import { debitQuery, pageQuery } from '../../../domain/schemas/queries';
 import { debit, pageOf } from '../../../domain/schemas/records';
 import { collectRequest } from '../../../domain/schemas/requests';
 import { markPaidOutside } from '../../actions/debits/mark-paid-outside';
+import { restoreDebit } from '../../actions/debits/restore-debit';
 import { retryDebit } from '../../actions/debits/retry-debit';
 import { skipDebit } from '../../actions/debits/skip-debit';
 import { collectNow } from '../../actions/mandates/collect-now';
@@ -14,6 +15,7 @@ const STEPS = [
   ['retry', retryDebit, 'Book a retry of a failed debit'],
   ['skip', skipDebit, 'Skip a debit'],
   ['paid-outside', markPaidOutside, 'Mark a debit as paid in another way'],
+  ['restore', restoreDebit, 'Undo a skip or Paid outside'],
 ] as const;
 
 export function debitRoutes(api: Api, { context }: HttpOptions): void {

@@ -1,14 +1,19 @@
+import { writeOffRequest } from '../../../domain/schemas/payment-requests';
 import { mandateQuery, pageQuery } from '../../../domain/schemas/queries';
 import { mandate, pageOf, timelineEntry, upiRequest } from '../../../domain/schemas/records';
 import { mandateRequest } from '../../../domain/schemas/requests';
+import { successorProposal } from '../../../domain/schemas/successor';
 import { cancelMandate } from '../../actions/mandates/cancel-mandate';
 import { deleteDraft, editDraft } from '../../actions/mandates/change-draft';
 import { createMandate } from '../../actions/mandates/create-mandate';
+import { keepMandateDues } from '../../actions/mandates/keep-dues';
 import { pauseMandate } from '../../actions/mandates/pause-mandate';
+import { proposeSuccessor } from '../../actions/mandates/propose-successor';
 import { requestApproval } from '../../actions/mandates/request-approval';
 import { resendMandate } from '../../actions/mandates/resend-mandate';
 import { resumeMandate } from '../../actions/mandates/resume-mandate';
 import { sendMandate } from '../../actions/mandates/send-mandate';
+import { writeOffMandate } from '../../actions/mandates/write-off';
 import { findMandate, listMandates } from '../../db/reads/mandates';
 import { listTimeline } from '../../db/reads/timeline';
 import { answers, type Api, byId, type HttpOptions } from '../api';
@@ -20,7 +25,12 @@ const STEPS = [
   ['resend', resendMandate, 'Share the approval link again'],
   ['pause', pauseMandate, 'Pause a mandate'],
   ['resume', resumeMandate, 'Resume a mandate'],
+  ['keep-dues', keepMandateDues, 'Collect by hand what a mandate that was never approved owes'],
+] as const;
+
+const WRITING_OFF = [
   ['cancel', cancelMandate, 'Cancel a mandate'],
+  ['write-off', writeOffMandate, "Write off a mandate's dues"],
 ] as const;
 
 export function mandateRoutes(api: Api, { context }: HttpOptions): void {
@@ -71,6 +81,26 @@ export function mandateRoutes(api: Api, { context }: HttpOptions): void {
       return findMandate(viewOf(context, request), request.params.id);
     });
   }
+
+  for (const [step, action, summary] of WRITING_OFF) {
+    const schema = { summary, body: writeOffRequest, ...one };
+    api.post(`/mandates/:id/${step}`, { schema }, async (request) => {
+      await action(context, request.businessId, request.params.id, request.body.writeOff);
+      return findMandate(viewOf(context, request), request.params.id);
+    });
+  }
+
+  api.get(
+    '/mandates/:id/send-again',
+    {
+      schema: {
+        summary: 'Get the terms that Send again offers',
+        params: byId,
+        response: answers(successorProposal),
+      },
+    },
+    ({ businessId, params }) => proposeSuccessor(context, businessId, params.id),
+  );
 
   api.post(
     '/mandates/:id/upi-request',

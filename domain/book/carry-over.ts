@@ -1,0 +1,26 @@
+// Send again: a successor takes its predecessor's dues over when the payer approves it.
+import { allocate } from '../allocation';
+import { sumPaise } from '../money';
+import type { Book } from './book';
+import { skipDebit } from './debits';
+import { outstanding } from './dues';
+import { followOutstanding } from './follow-outstanding';
+import { addRow } from './ledger';
+import { openDues } from './open-dues';
+
+/** Both books hold all their dues. */
+export function carryOver(successor: Book, predecessor: Book): void {
+  const { id, takesOverPaise } = successor.mandate;
+  const taken = allocate(openDues([predecessor]), takesOverPaise);
+  for (const { due, amountPaise } of taken) {
+    addRow(predecessor, due.debit, { source: 'carried_over', amountPaise, paymentId: `${id}C` });
+    followOutstanding(predecessor, due.debit, 'carried_over');
+  }
+
+  // What was paid or written off while the link waited is in the new terms too: never collect it.
+  const settledPaise = takesOverPaise - sumPaise(taken);
+  for (const { due, amountPaise } of allocate(openDues([successor]), settledPaise)) {
+    addRow(successor, due.debit, { source: 'carried_over', amountPaise, paymentId: `${id}S` });
+    if (outstanding(due.debit) === 0) skipDebit(successor, due.debit, 'settled_earlier');
+  }
+}

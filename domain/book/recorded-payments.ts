@@ -1,0 +1,130 @@
+// What the merchant enters across debits: a payment, a write-off, and the undoing of either.
+import { allocate, sumOutstanding } from '../allocation';
+import type { Day } from '../calendar';
+import { hasEnded } from '../mandate-lifecycle';
+import { formatRupees } from '../money';
+import { Refusal } from '../problems';
+import type { PaymentRequest, WriteOffScope } from '../schemas/payment-requests';
+import { isWithBank } from './attempts';
+import type { Book } from './book';
+import { closeBook } from './close-book';
+import { holdsDues, outstanding, standingOf } from './dues';
+import { endMandate } from './endings';
+import { followOutstanding } from './follow-outstanding';
+import { addRow, isByMerchant, leftOf, rowsOf } from './ledger';
+import { note } from './moves';
+import { type OpenDue, openDues } from './open-dues';
+import { undoRow, whyNotSettled } from './skips';
+
+export class ExceedsOutstanding extends Refusal {
+  readonly outstandingPaise: number;
+
+  constructor(outstandingPaise: number, someIsWithBank: boolean) {
+    const rest = someIsWithBank ? ', apart from what is with the bank' : '';
+    const message = `This is more than the ${formatRupees(outstandingPaise)} that is outstanding${rest}.`;
+    super('exceeds_outstanding', 'amountPaise', message);
+    this.outstandingPaise = outstandingPaise;
+  }
+}
+
+export type Choice = Pick<PaymentRequest, 'mandateId' | 'debitId'>;
+
+/** One that ended unapproved owes nothing, so it takes a payment only when it is chosen. */
+function mayBeOwed({ mandate }: Book): boolean {
+  return holdsDues(mandate) || (!hasEnded(mandate.status) && whyNotSettled(mandate) === null);
+}
+
+/** The dues that a payment can go to. `books` are all the customer's, and hold all their dues. */
+export function payableDues(books: readonly Book[], { mandateId, debitId }: Choice): OpenDue[] {
+  if (!mandateId && !debitId) return openDues(books.filter(mayBeOwed));
+
+  const named = books.filter(({ mandate }) => !mandateId || mandate.id === mandateId);
+  if (mandateId && named.length === 0) throw new Refusal('not_this_customers', 'mandateId');
+  const book = named.find((each) => !debitId || each.loadedDebits.some(({ id }) => id === debitId));
+  if (!book) throw new Refusal('not_this_customers', 'debitId');
+
+  const refusal = whyNotSettled(book.mandate);
+  if (refusal) throw new Refusal(refusal);
+  if (book.loadedDebits.some((debit) => debit.id === debitId && isWithBank(book, debit))) {
+    throw new Refusal('debit_processing');
+  }
+  return openDues([book]).filter(({ id }) => !debitId || id === debitId);
+}
+
+export function recordPayment(
+  books: readonly Book[],
+  payment: PaymentRequest,
+  { paymentId, today }: { paymentId: string; today: Day },
+): void {
+  const receivedOn = payment.receivedOn ?? today;
+  if (receivedOn > today) throw new Refusal('date_in_future', 'receivedOn');
+  const dues = payableDues(books, payment);
+  if (payment.amountPaise > sumOutstanding(dues)) {
+    const someIsWithBank = books.some(
+      (book) =>
+        !payment.debitId &&
+        (payment.mandateId ?? book.mandate.id) === book.mandate.id &&
+        book.loadedDebits.some((debit) => isWithBank(book, debit)),
+    );
+    throw new ExceedsOutstanding(sumOutstanding(dues), someIsWithBank);
+  }
+
+  const entry = { paymentId, receivedOn, method: payment.method, note: payment.note };
+  for (const { due, amountPaise } of allocate(dues, payment.amountPaise)) {
+    const { book, debit } = due;
+    addRow(book, debit, { ...entry, source: 'paid_outside', amountPaise });
+    followOutstanding(book, debit, outstanding(debit) > 0 ? 'part_paid' : 'paid_outside');
+  }
+}
+
+/** `future` spares what is overdue. Returns whether there was anything to write off. */
+export function writeOff(books: readonly Book[], scope: WriteOffScope, paymentId: string): boolean {
+  const dues = openDues(books).filter(
+    (due) =>
+      due.holdsDues && (scope === 'all' || standingOf(due.debit, due.book.today) !== 'overdue'),
+  );
+  for (const { book, debit, outstandingPaise: amountPaise } of dues) {
+    addRow(book, debit, { paymentId, source: 'waived', reason: 'written_off', amountPaise });
+    followOutstanding(book, debit, 'written_off');
+  }
+  return dues.length > 0;
+}
+
+/** The ending comes first, so that the debits which it drops leave the schedule. */
+export function cancelAndWriteOff(book: Book, scope: WriteOffScope, paymentId: string): void {
+  const opening = { ...book.mandate };
+  endMandate(book, 'cancelled_by_merchant');
+  closeBook(book, opening);
+  writeOff([book], scope, paymentId);
+}
+
+/** The books are those that the entry went to, and hold every debit. */
+export function undoEntry(books: readonly Book[], paymentId: string): void {
+  const parts = books.flatMap((book) =>
+    book.loadedDebits.flatMap((debit) =>
+      rowsOf(book, debit)
+        .filter((row) => row.paymentId === paymentId)
+        .map((row) => ({ book, debit, row, amountPaise: leftOf(book, row) })),
+    ),
+  );
+  if (parts.some(({ row }) => row.reversesId !== null || !isByMerchant(row))) {
+    throw new Refusal('cannot_undo');
+  }
+  const standing = parts.filter(({ amountPaise }) => amountPaise > 0);
+  if (standing.length === 0) throw new Refusal('already_undone');
+  for (const { book, debit, row } of standing) {
+    undoRow(book, debit, row, `${paymentId}U`);
+  }
+}
+
+/** Collect by hand: the debits of a mandate that was never approved are owed all the same. */
+export function keepDues(book: Book, { isReplaced }: { isReplaced: boolean }): void {
+  const { mandate } = book;
+  if (mandate.keepDues) return;
+  if (mandate.approvedAt) throw new Refusal('wrong_mandate_status');
+  const refusal = whyNotSettled(mandate) ?? (isReplaced ? 'already_replaced' : null);
+  if (refusal) throw new Refusal(refusal);
+  mandate.keepDues = true;
+  mandate.updatedAt = book.now;
+  note(book, null, 'dues_kept');
+}

@@ -1,0 +1,123 @@
+// Sending back what was overpaid. A refund is committed before its call, and repeats under one key.
+import { DAY_MS, HOUR_MS, later } from '../calendar';
+import { formatRupees, sumPaise } from '../money';
+import { Refusal } from '../problems';
+import type { RefundResult } from '../rail-events';
+import type { Book, DebitState, PaymentRow, Refund } from './book';
+import { overpaid } from './dues';
+import { followOutstanding } from './follow-outstanding';
+import { isFromProvider, leftOf, reverseRow, rowsOf, standingRows } from './ledger';
+import { note, raiseCase } from './moves';
+import { backOff } from './timing';
+
+/** Adyen forgets a key after seven days, and a repeat after that could refund twice. */
+const REPEAT_FOR_MS = 6 * DAY_MS;
+const LONGEST_WAIT_MS = 6 * HOUR_MS;
+/** Razorpay's refunds take up to seven working days. */
+const RESULT_WITHIN_MS = 14 * DAY_MS;
+
+export const isUnderWay = ({ state }: Refund): boolean => state === 'due' || state === 'accepted';
+
+/** Asks for as much of the payment as is overpaid and not on its way back already. */
+function askRefund(book: Book, debit: DebitState, row: PaymentRow): void {
+  const earlier = book.refunds.filter(({ debitId }) => debitId === debit.id);
+  const asked = earlier.filter(
+    (refund) => refund.paymentId === row.paymentId && isUnderWay(refund),
+  );
+  const amountPaise = Math.min(
+    leftOf(book, row) - sumPaise(asked),
+    overpaid(debit) - debit.refundingPaise,
+  );
+  const attempt = book.attempts.find(({ id }) => id === row.attemptId);
+  const paymentRef = row.providerRef ?? attempt?.paymentRef;
+  const { rail, providerAccount: account } = book.mandate;
+  if (amountPaise <= 0 || !paymentRef || !account) return;
+
+  book.refunds.push({
+    id: `${debit.id}R${earlier.length + 1}`,
+    mandateId: debit.mandateId,
+    debitId: debit.id,
+    paymentId: row.paymentId,
+    rail,
+    account,
+    paymentRef,
+    amountPaise,
+    state: 'due',
+    askedAt: book.now,
+    dueAt: book.now,
+    waits: 0,
+  });
+  debit.refundingPaise += amountPaise;
+  note(book, debit, 'refund_asked');
+}
+
+/** Beside a merchant's own entry it may be the same money, so only two of the providers' count. */
+export function refundDoubleCharge(book: Book, debit: DebitState, latest: PaymentRow): void {
+  if (standingRows(book, debit).filter(isFromProvider).length > 1) askRefund(book, debit, latest);
+}
+
+/** A second tap changes nothing. */
+export function refundByHand(
+  paid: readonly { book: Book; debit: DebitState }[],
+  paymentId: string,
+): void {
+  for (const { book, debit } of paid) {
+    const row = standingRows(book, debit).find((each) => each.paymentId === paymentId);
+    if (row && isFromProvider(row)) askRefund(book, debit, row);
+  }
+  const refunds = paid.flatMap(({ book }) => book.refunds);
+  if (!refunds.some((refund) => refund.paymentId === paymentId && isUnderWay(refund))) {
+    throw new Refusal('nothing_to_refund');
+  }
+}
+
+/** A bank can send a refund back, so a failure is the last word in any order of arrival. */
+export function applyRefundResult(
+  book: Book,
+  debit: DebitState,
+  refund: Refund,
+  result: RefundResult,
+): void {
+  const { state, amountPaise } = refund;
+  const row = rowsOf(book, debit).find(({ paymentId }) => paymentId === refund.paymentId);
+  if (!row || state === 'failed' || (state === 'done' && result.kind === 'refunded')) return;
+  if (isUnderWay(refund)) debit.refundingPaise -= amountPaise;
+  refund.dueAt = null;
+
+  if (result.kind === 'refunded') {
+    refund.state = 'done';
+    reverseRow(book, debit, row, { kind: 'refund', amountPaise, paymentId: refund.id });
+    return followOutstanding(book, debit, 'refunded');
+  }
+  refund.state = 'failed';
+  debit.dismissed = false;
+  raiseCase(book, 'refund_failed', refund, `${describe(refund)} failed: ${result.detail}`);
+  if (state !== 'done') return note(book, debit, 'refund_failed');
+  reverseRow(book, debit, row, { kind: 'undo', amountPaise: -amountPaise });
+  followOutstanding(book, debit, 'refund_failed');
+}
+
+export function acceptRefund(book: Book, refund: Refund): void {
+  if (refund.state !== 'due') return;
+  refund.state = 'accepted';
+  refund.dueAt = later(book.now, RESULT_WITHIN_MS);
+}
+
+export function maySendRefund({ state, askedAt }: Refund, now: Date): boolean {
+  return state === 'due' && now < later(askedAt, REPEAT_FOR_MS);
+}
+
+/** After a call that settled nothing, or a long silence: try again, or else ask the operator. */
+export function postponeRefund(book: Book, refund: Refund): void {
+  if (maySendRefund(refund, book.now)) {
+    refund.waits += 1;
+    refund.dueAt = backOff(book.now, refund.waits, LONGEST_WAIT_MS);
+  } else if (isUnderWay(refund)) {
+    refund.dueAt = null;
+    raiseCase(book, 'unresolved_refund', refund, `${describe(refund)} has no result.`);
+  }
+}
+
+function describe({ amountPaise, paymentRef }: Refund): string {
+  return `The refund of ${formatRupees(amountPaise)} on payment ${paymentRef}`;
+}

@@ -1,0 +1,19 @@
+import * as z from 'zod/mini';
+import { AMOUNT_TYPES, FREQUENCIES, PURPOSES, RAILS } from '../vocabulary';
+
+/** `GET /mandates/{id}/send-again`. It is a body for `POST /mandates` as it stands. */
+export const successorProposal = z.object({
+  customerId: z.string(),
+  purpose: z.enum(PURPOSES),
+  label: z.nullable(z.string()),
+  amountPaise: z.int(),
+  amountType: z.enum(AMOUNT_TYPES),
+  frequency: z.enum(FREQUENCIES),
+  rail: z.enum(RAILS),
+  startDate: z.string(),
+  totalDebits: z.int(),
+  replacesMandateId: z.string(),
+  /** On the old mandate. What the new terms do not cover stays owed there. */
+  owedPaise: z.int(),
+});
+export type SuccessorProposal = z.output<typeof successorProposal>;

@@ -1,0 +1,22 @@
+import { keepDues } from '../../../domain/book/recorded-payments';
+import { requireCustomer } from '../payments/customer-books';
+import { changeMandate } from '../change-books';
+import type { Context } from '../context';
+import { successorsOf } from './find-predecessor';
+
+export function keepMandateDues(
+  context: Context,
+  businessId: string,
+  mandateId: string,
+): Promise<void> {
+  return changeMandate(context, businessId, mandateId, async (book, trx) => {
+    const { customerId, replacesMandateId } = book.mandate;
+    await requireCustomer(trx, businessId, customerId);
+    // Another try at the same terms may have taken its place.
+    const others = await successorsOf(trx, replacesMandateId ?? mandateId);
+    const isOwnLink = book.mandate.status === 'pending_authorisation';
+    keepDues(book, {
+      isReplaced: others.wasReplaced || (others.hasPendingSuccessor && !isOwnLink),
+    });
+  });
+}

@@ -1,0 +1,29 @@
+import { openDues } from '../../../domain/book/open-dues';
+import type { SuccessorProposal } from '../../../domain/schemas/successor';
+import { successorStart, successorTerms } from '../../../domain/send-again';
+import type { Context } from '../context';
+import { findPredecessor } from './find-predecessor';
+
+/** The terms that Send again starts from. */
+export async function proposeSuccessor(
+  context: Context,
+  businessId: string,
+  mandateId: string,
+): Promise<SuccessorProposal> {
+  const { book, owedPaise } = await findPredecessor(context, context.db, businessId, mandateId);
+  const { mandate, today, noticeLeadHours } = book;
+  const paidPaise = book.loadedDebits.reduce((sum, debit) => sum + debit.paidPaise, 0);
+  const terms = successorTerms({ ...mandate, owedPaise, balance: { paidPaise } });
+  const [oldestDueDate = null] = openDues([book])
+    .map((due) => due.scheduledDate)
+    .sort();
+  return {
+    ...terms,
+    startDate: successorStart(mandate, terms, { oldestDueDate, today, noticeLeadHours }),
+    customerId: mandate.customerId,
+    purpose: mandate.purpose,
+    label: mandate.label,
+    replacesMandateId: mandate.id,
+    owedPaise,
+  };
+}

@@ -1,0 +1,49 @@
+import { undoEntry } from '../../../domain/book/recorded-payments';
+import { refundByHand } from '../../../domain/book/refunds';
+import type { PaymentRow } from '../../../domain/book/book';
+import { Refusal } from '../../../domain/problems';
+import { changeBooks } from '../change-books';
+import type { Context } from '../context';
+import { requireCustomer } from './customer-books';
+
+type Part = Pick<PaymentRow, 'customerId' | 'mandateId' | 'debitId'>;
+
+async function partsOf(
+  { db }: Context,
+  businessId: string,
+  paymentId: string,
+): Promise<[Part, ...Part[]]> {
+  const [first, ...rest] = await db
+    .selectFrom('payments')
+    .select(['customerId', 'mandateId', 'debitId'])
+    .where((where) => where.and({ paymentId, businessId }))
+    .execute();
+  if (!first) throw new Refusal('not_found');
+  return [first, ...rest];
+}
+
+export async function undoPayment(
+  context: Context,
+  businessId: string,
+  paymentId: string,
+): Promise<void> {
+  const parts = await partsOf(context, businessId, paymentId);
+  const keys = parts.map((part) => ({ ...part, holding: 'everything' as const }));
+  await changeBooks(context, keys, async (open, trx) => {
+    await requireCustomer(trx, businessId, parts[0].customerId);
+    undoEntry(open.all, paymentId);
+  });
+}
+
+/** Commits the refund. The collector calls the provider. */
+export async function refundPayment(
+  context: Context,
+  businessId: string,
+  paymentId: string,
+): Promise<void> {
+  const parts = await partsOf(context, businessId, paymentId);
+  await changeBooks(context, parts, (open) => {
+    const debits = parts.map(({ mandateId, debitId }) => open.debit(mandateId, debitId));
+    refundByHand(debits, paymentId);
+  });
+}
