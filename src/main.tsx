@@ -7,6 +7,7 @@ import { refreshOnReconnect, restoreCache } from './store/cache/offline-cache';
 import { watchForOldData } from './store/cache/old-data';
 import { startCrashReports } from './store/crash-reports/crash-reports';
 import { startShell } from './store/device/shell';
+import { startTapShield } from './store/device/tap-shield';
 import { restoreLanguage } from './store/language/language';
 import { restoreSession } from './store/session/session';
 
@@ -17,6 +18,7 @@ setupIonicReact({
   animated: !matchMedia('(prefers-reduced-motion: reduce)').matches,
 });
 startShell();
+startTapShield();
 refreshOnReconnect();
 watchForOldData();
 

@@ -1,4 +1,6 @@
+import { t } from 'i18next';
 import { problemText } from '../store/api/problem-text';
+import { refreshShown } from '../store/cache/query-client';
 import { currentSignIn, onSignOut } from '../store/session/token';
 import type { Question } from '../components/feedback/overlays';
 
@@ -13,10 +15,22 @@ onSignOut(() => {
   }
 });
 
-export function showToast(message: string): void {
+/** With `undo`, the toast offers it. It outlives its screen, so it shows its own result. */
+export function showToast(message: string, undo?: () => Promise<unknown>): void {
   const { ended } = currentSignIn();
+  let isUndone = false;
+
+  async function onUndo(): Promise<void> {
+    if (isUndone || ended.aborted) return;
+    isUndone = true;
+    const result = await undo?.().then(() => t('common.undone'), problemText);
+    if (ended.aborted || !result) return;
+    showToast(result);
+    await refreshShown();
+  }
+
   void loadOverlays().then(({ presentToast }) =>
-    ended.aborted ? undefined : presentToast(message),
+    ended.aborted ? undefined : presentToast(message, undo && (() => void onUndo())),
   );
 }
 

@@ -21,6 +21,7 @@ const PUSHED: Record<string, (id: string) => ReactNode> = {
   [paths.newMandate]: () => <pages.NewMandate />,
   [paths.newMandateFor(ID)]: (id) => <pages.NewMandate customerId={id} />,
   [paths.sendAgain(ID)]: (id) => <pages.NewMandate replacesId={id} />,
+  [paths.editDraft(ID)]: (id) => <pages.NewMandate draftId={id} />,
   [paths.mandate(ID)]: (id) => <pages.Mandate id={id} />,
   [paths.debit(ID)]: (id) => <pages.Debit id={id} />,
   [paths.profile]: () => <pages.Profile />,

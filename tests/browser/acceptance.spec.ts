@@ -85,6 +85,7 @@ test('7. Debit failure and retry', async ({ app, shop, server, calendar }) => {
   for (const [attempts, day] of ['01-05', '01-07', '01-09'].entries()) {
     if (attempts > 0) {
       await app.tap('Retry');
+      await app.answer('Retry debit');
       await expect(app.button('Retry')).toBeHidden();
     }
     await calendar.moveTo(day, '23:00');
@@ -129,8 +130,7 @@ test('10. Delete guard', async ({ app, shop }) => {
   await shop.activeMandate();
   await app.start(shop, '/tabs/customers');
   await app.openRow('Customers', '1 active', 'Customer');
-  await app.tap('Delete');
-  await app.answer('Delete customer');
+  await app.choose('Delete');
 
   await expect(app.text('This customer has a mandate that is pending, active or')).toBeVisible();
   expect(await shop.list('/customers')).toHaveLength(1);
@@ -148,7 +148,7 @@ test.describe(() => {
     await app.tab('Mandates');
     await expect(app.text(/^Offline\. Showing data from/)).toBeVisible();
     await app.openRow('Mandates', 'Asha Verma', 'Mandate');
-    await expect(app.button('Cancel')).toBeDisabled();
+    await expect(app.button('Pause')).toBeDisabled();
     await expect(app.page.getByRole('contentinfo')).toContainText('Needs connection');
   });
 });

@@ -29,6 +29,7 @@ test('each row names its cause, has its action, and leaves when dealt with', asy
   await app.button('Dismiss', share).tap();
   await expect(share).toBeHidden();
   await app.button('Retry', retry).tap();
+  await app.answer('Retry debit');
   await app.expectToast('It will be tried again on');
   await expect(retry).toBeHidden();
 
@@ -52,6 +53,9 @@ test('once the attempts are used up, the action is Call', async ({
 
   const call = cardOf(app, 'Asha Verma').getByRole('link', { name: 'Call' });
   await expect(call).toHaveAttribute('href', `tel:+91${mandate.customerMobile}`);
+  await expect(cardOf(app, 'Asha Verma')).toContainText('Ask them to pay another way');
+  await app.button(/^Asha Verma/, cardOf(app, 'Asha Verma')).tap();
+  await expect(app.text('Call Asha Verma and ask for the ₹2,500')).toBeVisible();
 });
 
 test('each of 20 failures is two taps from Home, and they add up', async ({
@@ -119,4 +123,20 @@ test('Send again carries the dues over, to be collected once', async ({
   const [successor] = await shop.list('/mandates?status=completed');
   expect(await chargesOf(server, successor)).toEqual(Array(3).fill(['succeeded', 2500_00]));
   expect(await chargesOf(server, closed)).toEqual([['failed', 2500_00]]);
+});
+
+test('Dismiss names its row, and Undo brings it back', async ({ app, shop, server, calendar }) => {
+  await failedMandates({ server, shop, calendar }, ['Asha Verma']);
+  await app.start(shop);
+  await app.tap('Dismiss');
+  await app.expectToast('Dismissed: Asha Verma, ₹2,500');
+  await expect(cardOf(app, 'Asha Verma')).toBeHidden();
+  await app.tap('Undo');
+  await expect(cardOf(app, 'Asha Verma')).toBeVisible();
+});
+
+test("a day's bar never reads as more than is due", async ({ app, shop }) => {
+  await shop.activeMandate({ amountPaise: 99_600_00 });
+  await app.start(shop);
+  await expect(app.page.getByRole('list', { name: 'Due on each day' })).toContainText('99.6K');
 });

@@ -32,7 +32,7 @@ test('a customer is found, edited and deleted, and the list follows', async ({ a
   await expect(app.rows('Customers')).toHaveText([/रमेश कुमार/]);
 
   await app.openRow('Customers', 'रमेश', 'Customer');
-  await app.tap('Edit', 'Edit customer');
+  await app.choose('Edit', 'Edit customer');
   await app.fill({ Name: 'रमेश यादव', 'UPI ID (optional)': 'ramesh' });
   await app.tap('Save');
   await expect(app.text('A UPI ID looks like name@bank.')).toBeVisible();
@@ -42,7 +42,7 @@ test('a customer is found, edited and deleted, and the list follows', async ({ a
   await app.back('Customers');
 
   await app.openRow('Customers', 'रमेश यादव', 'Customer');
-  await app.tap('Delete');
+  await app.choose('Delete');
   await app.answer('Delete customer');
   await app.expectScreen('Customers');
   await expect(app.text('Nothing matches')).toBeVisible();

@@ -93,6 +93,9 @@ for (const [language, t, name] of LANGUAGES) {
       await app.openRow(t.tab.customers, name, t.customers.one);
       await expect(app.fact(t.balance.overdue)).toHaveText('₹40,00,000');
       await look(app, 'Customer');
+      await app.tap(t.common.menu);
+      await expect(app.button(t.customers.edit)).toBeVisible();
+      await look(app, "the header's menu");
       await lookBehind(app, t.customers.edit, t.customers.editTitle);
     });
 

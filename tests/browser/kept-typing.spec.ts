@@ -91,12 +91,12 @@ test('a duplicate that was given up is not in the next Add', async ({ app, shop 
 test('a kept edit holds only what was typed', async ({ app, shop }) => {
   const { id, name } = await shop.addCustomer();
   await app.start(shop, `/customers/${id}`);
-  await app.tap('Edit', 'Edit customer');
+  await app.choose('Edit', 'Edit customer');
   await app.fill({ Name: 'Asha Rao' });
   await app.back('Customer');
   const mobile = newMobile();
   await shop.put(`/customers/${id}`, { name, mobile });
-  await app.tap('Edit', 'Edit customer');
+  await app.choose('Edit', 'Edit customer');
   await expect(app.field('Name')).toHaveValue('Asha Rao');
   await expect(app.field('Mobile number')).toHaveValue(mobile);
 });

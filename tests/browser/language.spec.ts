@@ -29,9 +29,10 @@ test('Hindi comes at once, with its dates, errors and shared message', async ({
   expect(message).toContain(mandate.authUrl);
 
   await app.tap(/^Asha Verma/, hindi.customers.one);
+  await app.tap(hindi.common.menu);
   await app.tap(hindi.customers.delete.action);
-  await app.answer(hindi.customers.delete.yes);
   await expect(app.text(hindi.problems.customer_has_mandate)).toBeVisible();
+  await app.tap(hindi.common.menu);
   await app.tap(hindi.customers.edit, hindi.customers.editTitle);
   await app.fill({ [hindi.field.mobile]: '12345' });
   await app.tap(hindi.common.save);

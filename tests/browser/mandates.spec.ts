@@ -22,7 +22,9 @@ test('the link is copied where there is no share sheet, and shared where there i
     navigator.share = async ({ text }) => void texts.push(text.replaceAll('\u00A0', ' '));
     return texts;
   });
-  await app.tap('Resend link');
+  // The link stays the same, so nothing offers to send a new one.
+  await expect(app.button(/Resend/)).toBeHidden();
+  await app.tap('Share link');
   await expect.poll(() => shared.jsonValue()).toEqual([message]);
 });
 
@@ -77,7 +79,7 @@ test('Pause and Resume show in the list and the timeline', async ({ app, shop })
     await expect(app.rows('Timeline').filter({ hasText: entry })).toHaveCount(1);
   }
 
-  await app.tap('Cancel');
+  await app.choose('Cancel mandate');
   await app.answer('Keep it');
   await app.back('Mandates');
   await expect(app.rows('Mandates')).toHaveText([/Active/]);

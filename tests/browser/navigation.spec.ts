@@ -17,7 +17,7 @@ test('after mandate A and then B, Cancel revokes only B', async ({ app, shop }) 
   await app.back('Mandates');
   await app.openRow('Mandates', 'Bina Shah', 'Mandate');
 
-  await app.tap('Cancel');
+  await app.choose('Cancel mandate');
   await expect(app.text('Nothing more will be collected from Bina Shah')).toBeVisible();
   await app.answer('Cancel mandate');
   await expect(app.status).toHaveText('Revoked');

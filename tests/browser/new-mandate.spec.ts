@@ -110,7 +110,11 @@ test("a provider's refusal shows its reason and leaves one draft", async ({
   await app.fill({ Amount: '2500' });
   await server.behave({ mandates: 'refuse' });
   await app.tap('Send');
-  await expect(app.text(/The payment provider refused\. Reason: \w+/)).toBeVisible();
+  const problem = app.page.getByRole('alert');
+  const asSeen = { useInnerText: true };
+  await expect(problem).toHaveText(/^The payment provider refused\.\s+Details$/, asSeen);
+  await problem.getByText('Details').tap();
+  await expect(problem).toHaveText(/Details\s+\w+/, asSeen);
   await expect(app.field('Amount')).toHaveValue('2500');
   const drafts = await shop.list('/mandates');
   expect(drafts).toMatchObject([{ status: 'draft' }]);

@@ -30,7 +30,9 @@ test.describe('installed', () => {
     await app.tab('Customers');
     await app.openRow('Customers', 'Asha Verma', 'Customer');
     await expect(app.rows('Mandates')).toHaveText([/Flat 12/]);
+    await app.tap('Menu');
     await expect(app.button('Delete')).toBeDisabled();
+    await app.tap('Close');
     await app.back('Customers');
 
     await app.tab('Mandates');
@@ -47,7 +49,7 @@ test.describe('installed', () => {
   test('a write confirmed as the network drops is not queued', async ({ app, shop, context }) => {
     const mandate = await shop.activeMandate();
     await openMandate(app, shop, mandate);
-    await app.tap('Cancel');
+    await app.choose('Cancel mandate');
     await expect(app.text('Cancel this mandate?')).toBeVisible();
     await app.goOffline();
     await expect(app.text(/^Offline\./)).toBeVisible();

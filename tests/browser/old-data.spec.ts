@@ -75,7 +75,7 @@ test('Edit customer starts from the newest details', async ({ app, shop }) => {
   await expect(app.fact('Paid')).toBeVisible();
   const mobile = newMobile();
   await shop.put(`/customers/${id}`, { name, mobile, email: 'new@example.com' });
-  await app.tap('Edit', 'Edit customer');
+  await app.choose('Edit', 'Edit customer');
   await expect(app.field('Mobile number')).toHaveValue(mobile);
   await expect(app.field('Email (optional)')).toHaveValue('new@example.com');
 });

@@ -17,7 +17,7 @@ function writersOfStore() {
     .flatMap((file) =>
       readFileSync(join(STORE, file), 'utf8').split(/^(?=export |async |function )/m),
     )
-    .filter((source) => /(?<![.\w])write(<.*>)?\((?!value)/.test(source))
+    .filter((source) => /(?<![.\w])(write|deleteRecord)(<.*>)?\((?!value)/.test(source))
     .map((source) => /(?:function|const) (\w+)/.exec(source)[1]);
 }
 

@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { Debit } from '../../../domain/schemas/records';
+import { CallLink } from '../controls/button';
 import { Icon } from '../controls/icon';
 import { Notice } from '../feedback/notice';
 import { DebitPill } from '../feedback/status';
 import { Facts } from '../layout/section';
 import { Avatar, Row } from '../lists/row';
 import { useDates } from '../wording/dates';
-import { dotted, formatMobile } from '../wording/phrases';
+import { dotted, formatMobile, namesOfDebit } from '../wording/phrases';
 
 interface SummaryProps {
   debit: Debit;
@@ -50,10 +51,19 @@ export function DebitNotices({ debit }: { debit: Debit }): ReactNode {
   return (
     <>
       {status === 'failed' && (
-        <Notice tone="bad" title={t(`cause.${failureReason ?? 'other'}`)}>
+        <Notice
+          tone="bad"
+          title={t(`cause.${failureReason ?? 'other'}`)}
+          detail={debit.failureDetail}
+        >
           {retryBar &&
             retryBar !== 'retry_booked' &&
             t('debit.noRetry', { reason: t(`problems.${retryBar}`) })}
+        </Notice>
+      )}
+      {status === 'failed' && retryBar === 'attempts_exhausted' && debit.canMarkPaid && (
+        <Notice aside={<CallLink mobile={debit.customerMobile} iconOnly />}>
+          {t('debit.askToPay', namesOfDebit(dates, debit))}
         </Notice>
       )}
       {nextAttemptAt && (
@@ -88,7 +98,6 @@ export function DebitFacts({ debit }: { debit: Debit }): ReactNode {
         [t('debit.paidAt'), status === 'succeeded' && settledAt && dates.moment(settledAt)],
         [t('field.rail'), t(`rail.${debit.rail}`)],
         [t('debit.reference'), debit.providerPaymentRef],
-        [t('debit.providerSays'), status === 'failed' && debit.failureDetail],
       ]}
     />
   );

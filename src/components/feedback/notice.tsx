@@ -1,5 +1,6 @@
 import { alertCircle, checkmarkCircle, informationCircle } from 'ionicons/icons';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Icon } from '../controls/icon';
 
 export type Tone = 'neutral' | 'good' | 'waiting' | 'bad';
@@ -15,6 +16,8 @@ interface NoticeProps {
   tone?: Tone;
   title?: string;
   children?: ReactNode;
+  /** A provider's own words, which only support can use. They are folded away. */
+  detail?: string | null;
   /** A button under the text. */
   action?: ReactNode;
   /** A short button beside the text. */
@@ -25,15 +28,23 @@ export function Notice({
   tone = 'neutral',
   title,
   children,
+  detail,
   action,
   aside,
 }: NoticeProps): ReactNode {
+  const { t } = useTranslation();
   return (
     <div className={`notice tone-${tone}`} role={tone === 'bad' ? 'alert' : 'status'}>
       <Icon icon={ICONS[tone]} />
       <div className="grow">
         {title && <strong>{title}</strong>}
         {children && <p>{children}</p>}
+        {detail && (
+          <details>
+            <summary>{t('common.details')}</summary>
+            <p>{detail}</p>
+          </details>
+        )}
         {action}
       </div>
       {aside}

@@ -4,6 +4,8 @@ import { defineCustomElement as defineToast } from '@ionic/core/components/ion-t
 import { t } from 'i18next';
 
 const TOAST_BASE_MS = 2500;
+/** Time to see a mistake and reach for the button. */
+const UNDO_MS = 5000;
 const READING_MS_PER_CHARACTER = 50;
 
 export interface Question {
@@ -19,9 +21,12 @@ defineToast();
 
 let lastToast: HTMLIonToastElement | undefined;
 
-export async function presentToast(message: string): Promise<void> {
-  const duration = TOAST_BASE_MS + message.length * READING_MS_PER_CHARACTER;
-  const toast = await toastController.create({ message, duration });
+export async function presentToast(message: string, onUndo?: () => void): Promise<void> {
+  const toast = await toastController.create({
+    message,
+    duration: TOAST_BASE_MS + message.length * READING_MS_PER_CHARACTER + (onUndo ? UNDO_MS : 0),
+    buttons: onUndo && [{ text: t('common.undo'), handler: onUndo }],
+  });
   void lastToast?.dismiss();
   lastToast = toast;
   await toast.present();

@@ -10,6 +10,9 @@ import { useDates } from '../wording/dates';
 function causeOf(t: TFunction, { kind, debit, mandate }: AttentionRow): string {
   if (kind === 'link_expiring') return t('attention.linkExpiring');
   if (kind === 'debit_failed') return t(`cause.${debit?.failureReason ?? 'other'}`);
+  if (kind === 'approval_declined' && mandate.endReason === 'approval_rejected') {
+    return t('cause.approval_rejected');
+  }
   return t(
     `cause.${kind === 'mandate_revoked' ? (mandate.endReason ?? 'revoked_by_payer') : kind}`,
   );
@@ -42,6 +45,9 @@ export function AttentionCard({
           </span>
           {row.debit && <span>{dates.nearDay(row.debit.scheduledDate)}</span>}
         </span>
+        {action === 'call' && row.debit?.retryBar === 'attempts_exhausted' && (
+          <span className="quiet">{t('attention.askToPay')}</span>
+        )}
       </MoneyRow>
       <div className="attention-actions">
         {action === 'call' ? (

@@ -3,22 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { Dashboard } from '../../../domain/schemas/records';
 import { useDates } from '../wording/dates';
-
-const UNITS = [
-  { name: 'crore', paise: 1_00_00_000_00 },
-  { name: 'lakh', paise: 1_00_000_00 },
-  { name: 'thousand', paise: 1_000_00 },
-] as const;
+import { shortAmount } from '../wording/short-amount';
 
 export function WeekBars({ days }: { days: Dashboard['upcomingDays'] }): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
   const highest = Math.max(1, ...days.map((day) => day.amountPaise));
 
-  function rounded(paise: number): string {
-    const unit = UNITS.find((candidate) => paise >= candidate.paise);
-    if (!unit) return String(Math.round(paise / 100));
-    return t(`home.short.${unit.name}`, { number: Number((paise / unit.paise).toPrecision(2)) });
+  function short(paise: number): string {
+    const { unit, number } = shortAmount(paise);
+    return unit ? t(`home.short.${unit}`, { number }) : String(number);
   }
 
   return (
@@ -27,7 +21,7 @@ export function WeekBars({ days }: { days: Dashboard['upcomingDays'] }): ReactNo
         <li key={date}>
           <span className="unseen">{`${dates.nearDay(date)}: ${formatRupees(amountPaise)}`}</span>
           <span className="bar-track" aria-hidden="true">
-            {amountPaise > 0 && <b>{rounded(amountPaise)}</b>}
+            {amountPaise > 0 && <b>{short(amountPaise)}</b>}
             <span
               className={amountPaise > 0 ? 'bar' : 'bar none'}
               style={{ height: `${(amountPaise / highest) * 56}px` }}

@@ -5,13 +5,15 @@ import { Notice } from '../feedback/notice';
 
 interface ActionBarProps {
   problem?: string | null;
+  /** The provider's own words about the problem. */
+  detail?: string;
   /** The screen has actions that are disabled offline. */
   writes?: boolean;
   children?: ReactNode;
 }
 
 /** A screen's main action, under the thumb, with whatever stands in its way. */
-export function ActionBar({ problem, writes = true, children }: ActionBarProps): ReactNode {
+export function ActionBar({ problem, detail, writes = true, children }: ActionBarProps): ReactNode {
   const { t } = useTranslation();
   const { offline, checking } = useAppStatus();
   const blocked = writes && offline && !checking;
@@ -19,7 +21,11 @@ export function ActionBar({ problem, writes = true, children }: ActionBarProps):
   return (
     <div className="action-bar">
       <div className="column">
-        {problem && <Notice tone="bad">{problem}</Notice>}
+        {problem && (
+          <Notice tone="bad" detail={detail}>
+            {problem}
+          </Notice>
+        )}
         {blocked && problem !== t('connection.needed') && (
           <p className="quiet centred">{t('connection.needed')}</p>
         )}

@@ -12,6 +12,7 @@ interface FormScreenProps {
     submit: (event?: BaseSyntheticEvent) => void;
     busy: boolean;
     problem: string | null;
+    detail?: string;
     discardDraft: (() => void) | undefined;
   };
   onBack?: () => void;
@@ -26,7 +27,7 @@ export function FormScreen({ action, form, children, ...screen }: FormScreenProp
     <Screen
       {...screen}
       footer={
-        <ActionBar problem={form.problem}>
+        <ActionBar problem={form.problem} detail={form.detail}>
           <Button submits={id} writes busy={form.busy}>
             {action}
           </Button>

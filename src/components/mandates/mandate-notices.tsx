@@ -4,6 +4,7 @@ import { formatRupees } from '../../../domain/money';
 import type { Mandate } from '../../../domain/schemas/records';
 import { Button } from '../controls/button';
 import { Notice } from '../feedback/notice';
+import { Row } from '../lists/row';
 import { useDates } from '../wording/dates';
 
 interface Props {
@@ -58,5 +59,21 @@ export function MandateNotices({ mandate, onOpenMandate }: Props): ReactNode {
         </Notice>
       )}
     </>
+  );
+}
+
+/** Lists leave out a mandate that was never approved and was sent again, so this is the way to it. */
+export function EarlierMandate({ mandate, onOpenMandate }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { replacesMandateId: earlierId } = mandate;
+  if (!earlierId) return null;
+  return (
+    <div className="card">
+      <Row
+        title={t('mandate.earlier')}
+        note={t('mandate.earlierNote')}
+        onOpen={() => onOpenMandate(earlierId)}
+      />
+    </div>
   );
 }

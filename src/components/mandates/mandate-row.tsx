@@ -20,6 +20,7 @@ export function MandateRow({ mandate, withoutName, onOpen }: MandateRowProps): R
   const { customerName, frequency, nextDebitDate, balance, status, paidDebits } = mandate;
   const subject = subjectOf(t, mandate);
   const hasBegun = paidDebits > 0 || status === 'active' || status === 'paused';
+  const endedEarly = (status === 'revoked' || status === 'failed') && mandate.endReason;
   return (
     <MoneyRow
       title={withoutName ? subject : customerName}
@@ -34,6 +35,7 @@ export function MandateRow({ mandate, withoutName, onOpen }: MandateRowProps): R
         <MandatePill mandate={mandate} />
         <span className="quiet">
           {dotted(
+            endedEarly && t(`cause.${endedEarly}`),
             hasBegun && progressOf(t, mandate),
             status !== 'paused' &&
               nextDebitDate &&

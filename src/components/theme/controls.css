@@ -57,6 +57,11 @@
   font-size: 1.5rem;
 }
 
+.menu-item ion-icon {
+  font-size: 1.5rem;
+}
+
+.menu-item:disabled,
 .button:disabled,
 .icon-button:disabled {
   opacity: 0.45;

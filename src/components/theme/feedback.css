@@ -56,6 +56,18 @@
   margin: -12px -4px;
 }
 
+.notice summary {
+  width: fit-content;
+  margin-block: -8px -12px;
+  padding-block: 14px;
+  font-weight: 600;
+  cursor: pointer;
+}
+
+.notice details p {
+  overflow-wrap: anywhere;
+}
+
 .strip {
   display: block;
   width: 100%;
@@ -183,6 +195,28 @@ ion-toast {
 ion-toast::part(wrapper),
 ion-toast::part(container) {
   pointer-events: none;
+}
+
+ion-toast::part(button) {
+  min-height: var(--target);
+  color: var(--ground);
+  font-size: inherit;
+  font-weight: 700;
+  letter-spacing: 0;
+  text-decoration: underline;
+  text-transform: none;
+  text-underline-offset: 4px;
+  pointer-events: auto;
+}
+
+#tap-shield {
+  position: fixed;
+  /* Above Ionic's overlays, whose toasts start at 60000. */
+  z-index: 100000;
+  inset: 0;
+  cursor: pointer;
+  touch-action: none;
+  -webkit-tap-highlight-color: transparent;
 }
 
 ion-toast::part(message) {

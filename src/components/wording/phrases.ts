@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { formatRupees } from '../../../domain/money';
-import type { Mandate } from '../../../domain/schemas/records';
+import type { Debit, Mandate } from '../../../domain/schemas/records';
+import type { Dates } from './dates';
 
 export function formatMobile(mobile: string): string {
   return `${mobile.slice(0, 5)}\u00A0${mobile.slice(5)}`;
@@ -22,4 +23,30 @@ export function amountOf(t: TFunction, terms: Pick<Mandate, 'amountPaise' | 'amo
 
 export function progressOf(t: TFunction, { paidDebits, periodCount }: Mandate): string {
   return t('mandate.progress', { paid: paidDebits, total: periodCount });
+}
+
+/** What a question about a debit must name. */
+export function namesOfDebit(
+  dates: Dates,
+  debit: Debit,
+): Record<'name' | 'amount' | 'date', string> {
+  return {
+    name: debit.customerName,
+    amount: formatRupees(debit.amountPaise),
+    date: dates.day(debit.scheduledDate),
+  };
+}
+
+/** The first line of a question about a mandate: its customer, amount and date. */
+export function nameMandate(t: TFunction, dates: Dates, mandate: Mandate): string {
+  return t('mandate.named', {
+    name: mandate.customerName,
+    amount: amountOf(t, mandate),
+    frequency: t(`every.${mandate.frequency}`),
+    date: dates.day(mandate.startDate),
+  });
+}
+
+export function paragraphs(...parts: (string | null | false)[]): string {
+  return parts.filter(Boolean).join('\n\n');
 }

@@ -1,19 +1,22 @@
 import { createOutline, trashOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/controls/button';
+import { formatRupees } from '../../../domain/money';
 import { BalancePanel } from '../../components/customers/balance-panel';
 import { CustomerCard } from '../../components/customers/customer-card';
 import { Notice } from '../../components/feedback/notice';
 import { Screen } from '../../components/layout/screen';
 import { Section } from '../../components/layout/section';
 import { WaitingScreen } from '../../components/layout/waiting-screen';
+import { paragraphs } from '../../components/wording/phrases';
 import { useTask } from '../../store/api/use-task';
 import { refreshShown } from '../../store/cache/query-client';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { ask, showToast } from '../overlays';
 import { deleteCustomer, useCustomer } from '../../store/records/customers';
+import { checkDeletable } from '../../store/records/check-deletable';
+import { HeaderMenu } from '../header-menu';
 import { MandateList } from '../mandates/mandate-list';
 import { NewMandateBar } from '../new-mandate/new-mandate-bar';
 
@@ -43,16 +46,34 @@ export function CustomerPage({ id }: { id: string }): ReactNode {
   if (!loaded.data) return <WaitingScreen title={title} onBack={back} awaited={loaded} />;
   const { name, balance } = loaded.data;
 
+  const menu = [
+    {
+      label: t('customers.edit'),
+      icon: createOutline,
+      onChoose: () => open(paths.editCustomer(id)),
+    },
+    {
+      label: t('customers.delete.action'),
+      icon: trashOutline,
+      danger: true,
+      onChoose: () => task.run(remove),
+    },
+  ];
+
   async function remove(): Promise<void> {
+    const owedPaise = await checkDeletable(id);
     const question = {
       title: t('customers.delete.title'),
-      message: t('customers.delete.text', { name }),
+      message: paragraphs(
+        t('customers.delete.text', { name }),
+        owedPaise > 0 && t('customers.delete.owed', { amount: formatRupees(owedPaise) }),
+      ),
       yes: t('customers.delete.yes'),
       destructive: true,
     };
     if (!(await ask(question))) return;
     await deleteCustomer(id);
-    showToast(t('customers.delete.done'));
+    showToast(t('customers.delete.done', { name }));
     back();
   }
 
@@ -60,29 +81,11 @@ export function CustomerPage({ id }: { id: string }): ReactNode {
     <Screen
       title={title}
       onBack={back}
+      headerEnd={<HeaderMenu title={name} items={menu} />}
       onRefresh={refreshShown}
       footer={<NewMandateBar customerId={id} problem={task.problem} />}
     >
       <CustomerCard customer={loaded.data} />
-      <div className="pair">
-        <Button
-          look="tonal"
-          icon={createOutline}
-          writes
-          onClick={() => open(paths.editCustomer(id))}
-        >
-          {t('customers.edit')}
-        </Button>
-        <Button
-          look="danger"
-          icon={trashOutline}
-          writes
-          busy={task.busy}
-          onClick={() => task.run(remove)}
-        >
-          {t('customers.delete.action')}
-        </Button>
-      </div>
       {balance && <BalancePanel balance={balance} />}
       {!balance && loaded.problem && <Notice tone="waiting">{t('connection.noBalance')}</Notice>}
       {mandates}

@@ -1,12 +1,13 @@
 import { refreshOutline, shareSocialOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatRupees } from '../../../domain/money';
 import { Button } from '../../components/controls/button';
 import { DebitFacts, DebitNotices, DebitSummary } from '../../components/debits/debit-details';
 import { ActionBar } from '../../components/layout/action-bar';
 import { Screen } from '../../components/layout/screen';
 import { WaitingScreen } from '../../components/layout/waiting-screen';
+import { useDates } from '../../components/wording/dates';
+import { namesOfDebit } from '../../components/wording/phrases';
 import { useTask } from '../../store/api/use-task';
 import { refreshShown } from '../../store/cache/query-client';
 import { paths } from '../../store/navigation/paths';
@@ -19,6 +20,7 @@ import { useRetry } from './use-retry';
 export function DebitPage({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const { open, back } = useNavigation();
+  const dates = useDates();
   const loaded = useDebit(id);
   const task = useTask();
   const retry = useRetry();
@@ -27,7 +29,7 @@ export function DebitPage({ id }: { id: string }): ReactNode {
   if (!debit) return <WaitingScreen title={t('debit.title')} onBack={back} awaited={loaded} />;
 
   const { canRetry, canSkip, canMarkPaid, status } = debit;
-  const named = { amount: formatRupees(debit.amountPaise), name: debit.customerName };
+  const named = namesOfDebit(dates, debit);
 
   async function settle(action: 'skip' | 'paid-outside'): Promise<void> {
     const agreed = await ask({

@@ -1,21 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import type { Debit } from '../../../domain/schemas/records';
 import { useDates } from '../../components/wording/dates';
+import { namesOfDebit, paragraphs } from '../../components/wording/phrases';
 import { ask, showToast } from '../overlays';
 import { actOnDebit } from '../../store/records/debits';
 
-/** Books a retry and says when it will run. On eNACH it warns first: a return costs the payer. */
+/** Asks first, since the notice goes out at once and cannot be called back. */
 export function useRetry(): (debit: Debit) => Promise<void> {
   const { t } = useTranslation();
   const dates = useDates();
-  return async ({ id, rail }) => {
-    const warning = {
-      title: t('debit.enachRetry.title'),
-      message: t('debit.enachRetry.text'),
-      yes: t('debit.enachRetry.yes'),
-    };
-    if (rail === 'enach' && !(await ask(warning))) return;
-    const { nextAttemptAt } = await actOnDebit(id, 'retry');
+  return async (debit) => {
+    const agreed = await ask({
+      title: t('debit.confirm.retry.title'),
+      message: paragraphs(
+        t('debit.confirm.retry.text', namesOfDebit(dates, debit)),
+        debit.rail === 'enach' && t('debit.confirm.retry.enach'),
+      ),
+      yes: t('debit.confirm.retry.yes'),
+    });
+    if (!agreed) return;
+    const { nextAttemptAt } = await actOnDebit(debit.id, 'retry');
     showToast(
       nextAttemptAt
         ? t('debit.retryAt', { time: dates.moment(nextAttemptAt) })

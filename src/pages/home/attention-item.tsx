@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatRupees } from '../../../domain/money';
 import type { AttentionRow } from '../../../domain/schemas/records';
 import { AttentionCard } from '../../components/home/attention-card';
 import { useTask } from '../../store/api/use-task';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
-import { toastProblem } from '../overlays';
-import { dismissAttention } from '../../store/records/home';
+import { showToast, toastProblem } from '../overlays';
+import { actOnAttention } from '../../store/records/home';
 import { useRetry } from '../debits/use-retry';
 import { useSharing } from '../sharing';
 
@@ -14,6 +16,7 @@ export function attentionKey({ kind, mandateId, debitId }: AttentionRow): string
 }
 
 export function AttentionItem({ row }: { row: AttentionRow }): ReactNode {
+  const { t } = useTranslation();
   const { open } = useNavigation();
   const task = useTask(toastProblem);
   const retry = useRetry();
@@ -26,13 +29,19 @@ export function AttentionItem({ row }: { row: AttentionRow }): ReactNode {
     if (action === 'share') void shareLink(mandate);
   }
 
+  async function dismiss(): Promise<void> {
+    await actOnAttention(row, 'dismiss');
+    const named = { name: row.customerName, amount: formatRupees(row.amountPaise) };
+    showToast(t('attention.dismissed', named), () => actOnAttention(row, 'restore'));
+  }
+
   return (
     <AttentionCard
       row={row}
       running={task.running}
       onOpen={() => open(debit ? paths.debit(debit.id) : paths.mandate(mandate.id))}
       onAct={act}
-      onDismiss={() => task.run(() => dismissAttention(row), 'dismiss')}
+      onDismiss={() => task.run(dismiss, 'dismiss')}
     />
   );
 }

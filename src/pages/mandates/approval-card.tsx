@@ -9,10 +9,8 @@ import { lazyPart } from '../../components/lazy-part';
 import { useDates } from '../../components/wording/dates';
 import { useOffline } from '../../store/api/connection';
 import { problemText } from '../../store/api/problem-text';
-import { useTask } from '../../store/api/use-task';
 import { usePageShown } from '../../store/navigation/page-shown';
-import { toastProblem } from '../overlays';
-import { actOnMandate, useUpiRequest } from '../../store/records/mandates';
+import { useUpiRequest } from '../../store/records/mandates';
 import { useSharing } from '../sharing';
 
 const QrCode = lazyPart(async () => (await import('../../components/mandates/qr-code')).QrCode);
@@ -38,14 +36,9 @@ export function ApprovalCard({ mandate, link }: { mandate: Mandate; link: string
   const { t } = useTranslation();
   const dates = useDates();
   const offline = useOffline();
-  const { copyLink, shareLink } = useSharing();
-  const task = useTask(toastProblem);
+  const { copyLink } = useSharing();
   const [chosen, setChosen] = useState<'camera' | 'upi'>('camera');
   const scanner = offline ? 'camera' : chosen;
-
-  async function resend(): Promise<void> {
-    void shareLink(await actOnMandate(mandate.id, 'resend'));
-  }
 
   return (
     <section className="card padded approval" aria-label={t('approval.title')}>
@@ -81,9 +74,6 @@ export function ApprovalCard({ mandate, link }: { mandate: Mandate; link: string
         </a>
         <IconButton label={t('approval.copy')} icon={copyOutline} onClick={() => copyLink(link)} />
       </div>
-      <Button look="tonal" writes busy={task.busy} onClick={() => task.run(resend)}>
-        {t('approval.resend')}
-      </Button>
     </section>
   );
 }

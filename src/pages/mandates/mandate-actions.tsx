@@ -1,6 +1,6 @@
 import {
   cashOutline,
-  closeCircleOutline,
+  createOutline,
   pauseOutline,
   playOutline,
   sendOutline,
@@ -8,62 +8,56 @@ import {
 } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { mandateAllows } from '../../../domain/mandate-lifecycle';
+import { hasEnded, mandateAllows } from '../../../domain/mandate-lifecycle';
 import type { Mandate } from '../../../domain/schemas/records';
+import { earliestStart } from '../../../domain/terms';
 import { Button } from '../../components/controls/button';
+import { Notice } from '../../components/feedback/notice';
 import { ActionBar } from '../../components/layout/action-bar';
-import { useTask } from '../../store/api/use-task';
-import { confirmTap } from '../../store/device/haptics';
+import { useDates } from '../../components/wording/dates';
+import type { Task } from '../../store/api/use-task';
 import { usePageShown } from '../../store/navigation/page-shown';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
-import { forgetUnsentOf } from '../../store/new-mandate/unsent';
-import { ask, showToast } from '../overlays';
-import { actOnMandate, type MandateAction } from '../../store/records/mandates';
+import { sendDraft } from '../../store/new-mandate/send-new-mandate';
+import { useConfig } from '../../store/records/config';
+import { useConfirmDuplicate } from '../new-mandate/use-confirm-duplicate';
+import { showToast } from '../overlays';
+import { actOnMandate } from '../../store/records/mandates';
 import { useSharing } from '../sharing';
 import { CollectSheet } from './collect-sheet';
 
-type Action = Exclude<MandateAction, 'resend'>;
+const ICONS = { send: sendOutline, pause: pauseOutline, resume: playOutline };
+const OPPOSITE = { pause: 'resume', resume: 'pause' } as const;
 
-const ICONS = {
-  send: sendOutline,
-  pause: pauseOutline,
-  resume: playOutline,
-  cancel: closeCircleOutline,
-};
+type Action = keyof typeof ICONS;
 
 function useAct(mandate: Mandate): (action: Action) => Promise<void> {
   const { t } = useTranslation();
-
-  function confirmCancel(): Promise<boolean> {
-    const sentences = [
-      t('mandate.cancel.text', { name: mandate.customerName }),
-      mandate.processingDebits > 0 && t('mandate.processingNote'),
-    ];
-    return ask({
-      title: t('mandate.cancel.title'),
-      message: sentences.filter(Boolean).join('\n\n'),
-      yes: t('mandate.cancel.yes'),
-      no: t('mandate.cancel.no'),
-      destructive: true,
-    });
-  }
+  const confirmDuplicate = useConfirmDuplicate();
+  const { id, customerName: name } = mandate;
 
   return async (action) => {
-    if (action === 'cancel' && !(await confirmCancel())) return;
-    if (action === 'cancel' || action === 'send') confirmTap();
-    await actOnMandate(mandate.id, action);
-    await forgetUnsentOf(mandate.id);
-    if (action !== 'send') showToast(t(`mandate.done.${action}`));
+    if (action === 'send') return sendDraft(mandate, confirmDuplicate);
+    await actOnMandate(id, action);
+    showToast(t(`mandate.done.${action}`, { name }), () => actOnMandate(id, OPPOSITE[action]));
   };
 }
 
-/** The lifecycle table decides which of these show. */
-export function MandateActions({ mandate }: { mandate: Mandate }): ReactNode {
+/** A draft whose first debit could no longer have its notice. */
+function useIsStale(mandate: Mandate): boolean {
+  const config = useConfig().data;
+  if (mandate.status !== 'draft' || !config) return false;
+  return mandate.startDate < earliestStart(mandate, config.today, config.noticeLeadHours);
+}
+
+/** The lifecycle table decides which of these show. What is final is in the header's menu. */
+export function MandateActions({ mandate, task }: { mandate: Mandate; task: Task }): ReactNode {
   const { t } = useTranslation();
+  const dates = useDates();
   const { open } = useNavigation();
-  const task = useTask();
   const act = useAct(mandate);
+  const isStale = useIsStale(mandate);
   const shown = usePageShown();
   const [collecting, setCollecting] = useState(false);
   const { shareLink } = useSharing();
@@ -71,10 +65,9 @@ export function MandateActions({ mandate }: { mandate: Mandate }): ReactNode {
   const canShare = mandateAllows(status, 'resend') && !mandate.awaitingBank;
   const isVariable = mandate.amountType === 'variable_max';
   const canCollect = isVariable && mandateAllows(status, 'collect');
-  const canCancel = mandateAllows(status, 'revoke');
 
-  const button = (action: Action, look: 'main' | 'tonal' | 'danger'): ReactNode =>
-    mandateAllows(status, action === 'cancel' ? 'revoke' : action) && (
+  const button = (action: Action, look: 'main' | 'tonal'): ReactNode =>
+    mandateAllows(status, action) && (
       <Button
         look={look}
         icon={ICONS[action]}
@@ -88,24 +81,34 @@ export function MandateActions({ mandate }: { mandate: Mandate }): ReactNode {
 
   return (
     <>
-      <ActionBar problem={task.problem} writes={canCancel || canSendAgain}>
+      <ActionBar
+        problem={task.problem}
+        detail={task.detail}
+        writes={!hasEnded(status) || canSendAgain}
+      >
         {canCollect && (
           <Button icon={cashOutline} writes onClick={() => setCollecting(true)}>
             {t('collect.title')}
           </Button>
         )}
-        {canCancel && (
-          <div className="pair">
-            {button('cancel', 'danger')}
-            {button('pause', 'tonal')}
-            {button('resume', 'main')}
-            {button('send', 'main')}
-            {canShare && (
-              <Button icon={shareSocialOutline} onClick={() => shareLink(mandate)}>
-                {t('approval.share')}
-              </Button>
-            )}
-          </div>
+        {button('pause', 'tonal')}
+        {button('resume', 'main')}
+        {isStale ? (
+          <>
+            <Notice tone="waiting">
+              {t('mandate.draft.stale', { date: dates.day(mandate.startDate) })}
+            </Notice>
+            <Button icon={createOutline} writes onClick={() => open(paths.editDraft(id))}>
+              {t('mandate.draft.edit')}
+            </Button>
+          </>
+        ) : (
+          button('send', 'main')
+        )}
+        {canShare && (
+          <Button icon={shareSocialOutline} onClick={() => shareLink(mandate)}>
+            {t('approval.share')}
+          </Button>
         )}
         {canSendAgain && (
           <Button icon={sendOutline} writes onClick={() => open(paths.sendAgain(id))}>

@@ -7,9 +7,10 @@ import { optionsOf } from '../../components/controls/fields';
 import { Screen } from '../../components/layout/screen';
 import { WaitingScreen } from '../../components/layout/waiting-screen';
 import { byId, LongList } from '../../components/lists/long-list';
-import { MandateNotices } from '../../components/mandates/mandate-notices';
+import { EarlierMandate, MandateNotices } from '../../components/mandates/mandate-notices';
 import { MandateSummary, MandateTerms } from '../../components/mandates/mandate-summary';
 import { TimelineRow } from '../../components/mandates/timeline-row';
+import { useTask } from '../../store/api/use-task';
 import { refreshShown } from '../../store/cache/query-client';
 import { confirmTap } from '../../store/device/haptics';
 import { paths } from '../../store/navigation/paths';
@@ -20,6 +21,7 @@ import { useMandate, useTimeline } from '../../store/records/mandates';
 import { DebitList } from '../debits/debit-list';
 import { ApprovalCard } from './approval-card';
 import { MandateActions } from './mandate-actions';
+import { MandateMenu } from './mandate-menu';
 
 const VIEWS = ['schedule', 'timeline', 'terms'] as const;
 
@@ -67,6 +69,7 @@ export function MandatePage({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const { open, back } = useNavigation(paths.mandates);
   const loaded = useMandate(id);
+  const task = useTask();
   const [view, setView] = useState<(typeof VIEWS)[number]>('schedule');
   const mandate = loaded.data;
   usePayerAnswer(mandate?.status);
@@ -77,15 +80,17 @@ export function MandatePage({ id }: { id: string }): ReactNode {
     <Screen
       title={t('mandate.title')}
       onBack={back}
+      headerEnd={<MandateMenu mandate={mandate} task={task} />}
       scrollKey={mandate.status}
       onRefresh={refreshShown}
-      footer={<MandateActions mandate={mandate} />}
+      footer={<MandateActions mandate={mandate} task={task} />}
     >
       <MandateNotices mandate={mandate} onOpenMandate={(other) => open(paths.mandate(other))} />
       <MandateSummary
         mandate={mandate}
         onOpenCustomer={() => open(paths.customer(mandate.customerId))}
       />
+      <EarlierMandate mandate={mandate} onOpenMandate={(other) => open(paths.mandate(other))} />
       {awaitsPayer && mandate.authUrl && <ApprovalCard mandate={mandate} link={mandate.authUrl} />}
       <Choice
         look="segments"

@@ -10,11 +10,12 @@ import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import type { KeptForm, MandateForm } from '../../store/new-mandate/mandate-form';
 import { useMandateForm } from '../../store/new-mandate/use-mandate-form';
-import { ask, showToast } from '../overlays';
+import { showToast } from '../overlays';
 import { CustomerStep } from './customer-step';
 import { RailStep } from './rail-step';
 import { SendBar } from './send-bar';
 import { AmountStep, DatesStep, FrequencyStep, PurposeStep } from './terms-steps';
+import { useConfirmDuplicate } from './use-confirm-duplicate';
 
 interface Props {
   title: string;
@@ -23,6 +24,8 @@ interface Props {
   blank: MandateForm;
   unsent: KeptForm | undefined;
   ended: Mandate | undefined;
+  /** The draft that the form edits. */
+  draftId: string | undefined;
 }
 
 /** Keeps the first two steps in sight once the page has scrolled to the amount. */
@@ -40,24 +43,17 @@ function ForWhom(): ReactNode {
 
 export function MandateFormScreen({ title, config, ended, ...start }: Props): ReactNode {
   const { t } = useTranslation();
-  const { replace, back } = useNavigation();
+  const { replace, back } = useNavigation(start.draftId && paths.mandate(start.draftId));
   const formId = useId();
-  const { form, submit, busy, problem, discardDraft } = useMandateForm({
+  const { form, submit, discardDraft, ...sending } = useMandateForm({
     ...start,
     calendar: config,
-    confirmDuplicate: ({ customerName: name, amountPaise, purpose }) =>
-      ask({
-        title: t('newMandate.duplicate.title'),
-        message: t('newMandate.duplicate.text', {
-          name,
-          amount: formatRupees(amountPaise),
-          purpose: t(`purpose.${purpose}`),
-        }),
-        yes: t('newMandate.duplicate.yes'),
-      }),
+    confirmDuplicate: useConfirmDuplicate(),
     onSent({ mandate, earlier }) {
       if (earlier) showToast(t('newMandate.sentEarlier'));
-      replace(paths.mandate(mandate.id));
+      // An edited draft's own page lies under this one.
+      if (mandate.id === start.draftId) back();
+      else replace(paths.mandate(mandate.id));
     },
   });
 
@@ -67,13 +63,13 @@ export function MandateFormScreen({ title, config, ended, ...start }: Props): Re
         title={title}
         onBack={back}
         headerEnd={<ForWhom />}
-        footer={<SendBar formId={formId} config={config} busy={busy} problem={problem} />}
+        footer={<SendBar formId={formId} config={config} {...sending} />}
       >
         <Form buttonOnly id={formId} onSubmit={submit} onDiscardDraft={discardDraft}>
           {ended && ended.owedPaise > 0 && (
             <Notice>{t('newMandate.owed', { amount: formatRupees(ended.owedPaise) })}</Notice>
           )}
-          <CustomerStep formId={formId} fixed={ended !== undefined} />
+          <CustomerStep formId={formId} fixed={start.blank.replacesMandateId !== ''} />
           <PurposeStep />
           <AmountStep />
           <FrequencyStep />

@@ -8,7 +8,14 @@ import { Screen } from '../../components/layout/screen';
 import { WaitingScreen } from '../../components/layout/waiting-screen';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
-import { blankForm, sendAgainForm } from '../../store/new-mandate/mandate-form';
+import {
+  blankForm,
+  type Calendar,
+  draftForm,
+  type MandateForm,
+  type Presets,
+  sendAgainForm,
+} from '../../store/new-mandate/mandate-form';
 import { type FormStart, readFormStart } from '../../store/new-mandate/unsent';
 import { useOwnBusiness } from '../../store/records/business';
 import { useConfig } from '../../store/records/config';
@@ -16,7 +23,13 @@ import { useCustomer } from '../../store/records/customers';
 import { useMandate } from '../../store/records/mandates';
 import { MandateFormScreen } from './mandate-form-screen';
 
-function Start({ customer, ended }: { customer?: Customer; ended?: Mandate }): ReactNode {
+/** The mandate that the form starts from, if any. */
+interface Source {
+  ended?: Mandate;
+  draft?: Mandate;
+}
+
+function Start({ customer, ended, draft }: Source & { customer?: Customer }): ReactNode {
   const { t } = useTranslation();
   const { open, back } = useNavigation();
   const business = useOwnBusiness();
@@ -28,7 +41,13 @@ function Start({ customer, ended }: { customer?: Customer; ended?: Mandate }): R
     void readFormStart(path, category).then((read) => startTransition(() => setStart(read)));
   }, [path, category]);
 
-  const title = ended ? t('attention.action.send_again') : t('newMandate.title');
+  function startingForm(calendar: Calendar, presets: Presets): MandateForm {
+    if (customer && draft) return draftForm(draft, customer, calendar);
+    return customer && ended ? sendAgainForm(ended, customer) : blankForm(presets, customer);
+  }
+
+  const newTitle = ended ? t('attention.action.send_again') : t('newMandate.title');
+  const title = draft ? t('mandate.draft.edit') : newTitle;
   if (business.status !== 'active') {
     return (
       <Screen title={title} onBack={back}>
@@ -44,15 +63,14 @@ function Start({ customer, ended }: { customer?: Customer; ended?: Mandate }): R
       path={path}
       config={config.data}
       ended={ended}
-      blank={
-        ended && customer ? sendAgainForm(ended, customer) : blankForm(start.presets, customer)
-      }
+      draftId={draft?.id}
+      blank={startingForm(config.data, start.presets)}
       unsent={start.unsent}
     />
   );
 }
 
-function ForCustomer({ id, ended }: { id: string; ended?: Mandate }): ReactNode {
+function ForCustomer({ id, ...source }: Source & { id: string }): ReactNode {
   const { t } = useTranslation();
   const { back } = useNavigation();
   const customer = useCustomer(id, { fresh: true });
@@ -63,7 +81,7 @@ function ForCustomer({ id, ended }: { id: string; ended?: Mandate }): ReactNode 
       </Screen>
     );
   }
-  if (customer.data) return <Start customer={customer.data} ended={ended} />;
+  if (customer.data) return <Start customer={customer.data} {...source} />;
   return <WaitingScreen title={t('newMandate.title')} onBack={back} awaited={customer} />;
 }
 
@@ -75,13 +93,23 @@ function SendAgain({ id }: { id: string }): ReactNode {
   return <WaitingScreen title={t('attention.action.send_again')} onBack={back} awaited={ended} />;
 }
 
+function EditDraft({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const { back } = useNavigation(paths.mandate(id));
+  const draft = useMandate(id, { fresh: true });
+  if (draft.data) return <ForCustomer id={draft.data.customerId} draft={draft.data} />;
+  return <WaitingScreen title={t('mandate.draft.edit')} onBack={back} awaited={draft} />;
+}
+
 interface NewMandateProps {
+  draftId?: string;
   customerId?: string;
   /** The ended mandate whose dues this one takes over. */
   replacesId?: string;
 }
 
-export function NewMandatePage({ customerId, replacesId }: NewMandateProps): ReactNode {
+export function NewMandatePage({ customerId, replacesId, draftId }: NewMandateProps): ReactNode {
+  if (draftId) return <EditDraft id={draftId} />;
   if (replacesId) return <SendAgain id={replacesId} />;
   return customerId ? <ForCustomer id={customerId} /> : <Start />;
 }

@@ -54,9 +54,10 @@ interface SendBarProps {
   config: Config;
   busy: boolean;
   problem: string | null;
+  detail: string | undefined;
 }
 
-export function SendBar({ formId, config, busy, problem }: SendBarProps): ReactNode {
+export function SendBar({ formId, config, busy, problem, detail }: SendBarProps): ReactNode {
   const { t } = useTranslation();
   const { open } = useNavigation();
   const { enachStatus } = useOwnBusiness();
@@ -66,7 +67,7 @@ export function SendBar({ formId, config, busy, problem }: SendBarProps): ReactN
   const awaitsEnach = rail === 'enach' && config.rails.enach && enachStatus !== 'active';
 
   return (
-    <ActionBar problem={problem}>
+    <ActionBar problem={problem} detail={detail}>
       <div className="send-line">
         <p className="grow">
           {terms ? (

@@ -6,8 +6,5 @@ export function problemText(error: unknown): string {
   if (error instanceof Unconfirmed) return t('connection.unconfirmed');
   if (error instanceof NoAnswer) return t('connection.needed');
   if (!(error instanceof ApiError)) return t('problems.internal_error');
-  const problem = t(`problems.${error.code}`);
-  return error.providerReason
-    ? t('common.withReason', { problem, reason: error.providerReason })
-    : problem;
+  return t(`problems.${error.code}`);
 }

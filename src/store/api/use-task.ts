@@ -13,6 +13,8 @@ export interface Task {
   /** The name of the work under way, where several buttons share the task. */
   running: string | null;
   problem: string | null;
+  /** The provider's own words about the problem. */
+  detail: string | undefined;
 }
 
 const EXPECTED_ERRORS = [ApiError, NoAnswer, Unconfirmed];
@@ -57,5 +59,11 @@ export function useTask(onError?: (error: unknown) => boolean): Task {
     setRunning(null);
   }
 
-  return { run, busy: running !== null, running, problem: useFailureText(failure, setFailure) };
+  return {
+    run,
+    busy: running !== null,
+    running,
+    problem: useFailureText(failure, setFailure),
+    detail: failure instanceof ApiError ? failure.providerReason : undefined,
+  };
 }

@@ -82,3 +82,12 @@ export async function write<Answer>(
     throw error;
   }
 }
+
+export async function deleteRecord(path: string): Promise<void> {
+  try {
+    await write(path, { method: 'DELETE' });
+  } catch (error) {
+    // The repeat of a delete whose answer was lost finds the record gone.
+    if (!isRefusal(error, 'not_found')) throw error;
+  }
+}

@@ -38,6 +38,7 @@ export interface ApiForm<Typed extends FieldValues, Body> {
   submit: (event?: BaseSyntheticEvent) => void;
   busy: boolean;
   problem: string | null;
+  detail: string | undefined;
   /** Set while the form shows what was typed on an earlier visit. */
   discardDraft: (() => void) | undefined;
   /** For typing that has been given up, and must not come back on the next visit. */
@@ -105,6 +106,7 @@ export function useApiForm<Typed extends FieldValues, Body>({
     problem: disputed
       ? t('common.changedElsewhere', { value: get(initial, disputed) })
       : task.problem,
+    detail: task.detail,
     discardDraft: kept.isRestored ? discardDraft : undefined,
     forgetDraft: kept.forget,
   };

@@ -14,6 +14,7 @@ export const paths = {
   newMandate: '/new-mandate',
   newMandateFor: (customerId: string): string => `/customers/${customerId}/new-mandate`,
   mandate: (id: string): string => `/mandates/${id}`,
+  editDraft: (id: string): string => `/mandates/${id}/edit`,
   sendAgain: (id: string): string => `/mandates/${id}/send-again`,
   debit: (id: string): string => `/debits/${id}`,
   profile: '/profile',

@@ -6,7 +6,7 @@ import * as rule from '../../../domain/schemas/fields';
 import type { Config, Customer, Mandate } from '../../../domain/schemas/records';
 import { type MandateRequest, mandateRequest } from '../../../domain/schemas/requests';
 import { successorTerms } from '../../../domain/send-again';
-import { defaultStart, termsProblem } from '../../../domain/terms';
+import { defaultStart, earliestStart, termsProblem } from '../../../domain/terms';
 import type { AmountType, Frequency, Purpose, RailName } from '../../../domain/vocabulary';
 import { typedAmount } from '../forms/typed-amount';
 
@@ -75,12 +75,33 @@ export function blankForm(presets: Presets, customer?: Customer): MandateForm {
   };
 }
 
+function typedRupees(paise: number): string {
+  return decimalRupees(paise).replace(/\.00$/, '');
+}
+
+/** A start date that has become too early gives way to the default. */
+export function draftForm(draft: Mandate, customer: Customer, calendar: Calendar): MandateForm {
+  const { purpose, frequency, amountType, rail, startDate, endDate } = draft;
+  const earliest = earliestStart(draft, calendar.today, calendar.noticeLeadHours);
+  return {
+    ...blankForm({ purpose, frequency, totalDebits: String(draft.periodCount) }, customer),
+    label: draft.label ?? '',
+    amountPaise: typedRupees(draft.amountPaise),
+    amountType,
+    rail,
+    startDate: startDate < earliest ? '' : startDate,
+    endsBy: endDate ? 'date' : 'count',
+    endDate: endDate ?? '',
+    replacesMandateId: draft.replacesMandateId ?? '',
+  };
+}
+
 export function sendAgainForm(ended: Mandate, customer: Customer): MandateForm {
   const { amountPaise, amountType, frequency, rail, totalDebits } = successorTerms(ended);
   return {
     ...blankForm({ purpose: ended.purpose, frequency, totalDebits: String(totalDebits) }, customer),
     label: ended.label ?? '',
-    amountPaise: decimalRupees(amountPaise).replace(/\.00$/, ''),
+    amountPaise: typedRupees(amountPaise),
     amountType,
     rail,
     replacesMandateId: ended.id,

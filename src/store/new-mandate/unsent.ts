@@ -1,4 +1,3 @@
-import type { MandateRequest } from '../../../domain/schemas/requests';
 import { usualPurpose } from '../../../domain/usual-purpose';
 import type { BusinessCategory } from '../../../domain/vocabulary';
 import { type Saved, saved, savedKeys } from '../saved';
@@ -6,7 +5,6 @@ import type { KeptForm, MandateForm, Presets } from './mandate-form';
 
 export interface UnsentDraft {
   id: string;
-  request: MandateRequest;
 }
 
 /** Each address has its own, so that starting a mandate for one customer keeps another's. */
@@ -63,7 +61,7 @@ export async function forgetUnsent(path: string): Promise<void> {
   await unsentAt(path).draft.remove();
 }
 
-/** A draft that was sent or cancelled on its own page leaves the form nothing to finish. */
+/** A draft that was sent or deleted on its own page leaves the form nothing to finish. */
 export async function forgetUnsentOf(mandateId: string): Promise<void> {
   await moveSingleForm();
   for (const key of (await savedKeys()).filter((each) => each.startsWith(DRAFT_KEY))) {

@@ -1,6 +1,6 @@
 import { type BaseSyntheticEvent, useEffect, useState } from 'react';
 import { type FieldErrors, useForm, type UseFormReturn } from 'react-hook-form';
-import type { Customer, Mandate } from '../../../domain/schemas/records';
+import type { Customer } from '../../../domain/schemas/records';
 import { ApiError } from '../api/errors';
 import { useTask } from '../api/use-task';
 import { confirmTap } from '../device/haptics';
@@ -12,8 +12,8 @@ import {
   type MandateForm,
   resumeForm,
 } from './mandate-form';
-import { sendNewMandate, type Sent } from './send-new-mandate';
-import { forgetUnsent, lastPresets, unsentAt } from './unsent';
+import { type ConfirmDuplicate, sendNewMandate, type Sent } from './send-new-mandate';
+import { forgetUnsent, forgetUnsentOf, lastPresets, unsentAt } from './unsent';
 
 export type MandateFormMethods = UseFormReturn<MandateForm, Calendar, CheckedForm>;
 
@@ -22,7 +22,8 @@ interface Options {
   calendar: Calendar;
   blank: MandateForm;
   unsent: KeptForm | undefined;
-  confirmDuplicate: (existing: Mandate) => Promise<boolean>;
+  draftId: string | undefined;
+  confirmDuplicate: ConfirmDuplicate;
   onSent: (sent: Sent) => void;
 }
 
@@ -31,6 +32,7 @@ interface MandateFormState {
   submit: (event?: BaseSyntheticEvent) => void;
   busy: boolean;
   problem: string | null;
+  detail: string | undefined;
   discardDraft: (() => void) | undefined;
 }
 
@@ -38,7 +40,7 @@ interface MandateFormState {
 const SHOWN_FIELDS = ['amountPaise', 'startDate', 'label', 'email'] as const;
 
 export function useMandateForm(options: Options): MandateFormState {
-  const { path, calendar, blank, unsent, confirmDuplicate, onSent } = options;
+  const { path, calendar, blank, unsent, draftId, confirmDuplicate, onSent } = options;
   const [restored, setRestored] = useState(unsent !== undefined);
   const form = useForm<MandateForm, Calendar, CheckedForm>({
     defaultValues: unsent ? resumeForm(unsent, blank) : blank,
@@ -95,12 +97,14 @@ export function useMandateForm(options: Options): MandateFormState {
     const sent = await sendNewMandate(checked, {
       keepCustomer,
       confirmDuplicate,
+      draftId,
       draft: unsentAt(path).draft,
     });
     if (!sent) return;
     const { purpose, frequency, totalDebits, replacesMandateId } = form.getValues();
     if (!replacesMandateId) await lastPresets.write({ purpose, frequency, totalDebits });
     await forgetUnsent(path);
+    await forgetUnsentOf(sent.mandate.id);
     onSent(sent);
   }
 
@@ -116,6 +120,7 @@ export function useMandateForm(options: Options): MandateFormState {
     submit: (event) => form.handleSubmit((checked) => task.run(() => send(checked)))(event),
     busy: task.busy,
     problem: task.problem,
+    detail: task.detail,
     discardDraft: restored && !task.busy ? discardDraft : undefined,
   };
 }

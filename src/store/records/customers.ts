@@ -3,8 +3,7 @@ import type { CustomerEdit } from '../../../domain/schemas/edits';
 import type { Balance, Customer } from '../../../domain/schemas/records';
 import type { CustomerRequest } from '../../../domain/schemas/requests';
 import { matchesSearch } from '../../../domain/search/search';
-import { isRefusal } from '../api/errors';
-import { write } from '../api/write';
+import { deleteRecord, write } from '../api/write';
 import { cachedRows, keepRecord, queryClient, recordKey } from '../cache/query-client';
 import { type List, useList } from '../cache/use-list';
 import { type Freshness, type LoadedRecord, useRecord } from '../cache/use-record';
@@ -61,11 +60,6 @@ export async function changeCustomer(id: string, body: CustomerEdit): Promise<vo
   keepRecord(path, { ...queryClient.getQueryData<KnownCustomer>(recordKey(path)), ...changed });
 }
 
-export async function deleteCustomer(id: string): Promise<void> {
-  try {
-    await write(`/customers/${id}`, { method: 'DELETE' });
-  } catch (error) {
-    // The repeat of a delete whose answer was lost finds the customer gone.
-    if (!isRefusal(error, 'not_found')) throw error;
-  }
+export function deleteCustomer(id: string): Promise<void> {
+  return deleteRecord(`/customers/${id}`);
 }

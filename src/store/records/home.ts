@@ -28,8 +28,11 @@ export function useAttention(): List<AttentionRow> {
   return useList('/attention');
 }
 
-export function dismissAttention({ kind, mandateId, debitId }: AttentionRow): Promise<Mandate> {
-  return write('/attention/dismiss', { body: { kind, mandateId, debitId } });
+export function actOnAttention(
+  { kind, mandateId, debitId }: AttentionRow,
+  action: 'dismiss' | 'restore',
+): Promise<Mandate> {
+  return write(`/attention/${action}`, { body: { kind, mandateId, debitId } });
 }
 
 /** So that the other tabs and New Mandate open at once, and offline. */

@@ -9,13 +9,13 @@ import type {
 } from '../../../domain/schemas/records';
 import { matchesSearch } from '../../../domain/search/search';
 import type { MandateStatus, Purpose } from '../../../domain/vocabulary';
-import { write } from '../api/write';
+import { deleteRecord, write } from '../api/write';
 import { cachedRows, keepRecord } from '../cache/query-client';
 import { type List, useList } from '../cache/use-list';
 import { type Freshness, type Loaded, useRecord } from '../cache/use-record';
 import { firstOfEach } from './search';
 
-export type MandateAction = 'send' | 'resend' | 'pause' | 'resume' | 'cancel';
+export type MandateAction = 'send' | 'pause' | 'resume' | 'cancel';
 
 export type MandateFilters = {
   status?: MandateStatus | '';
@@ -73,6 +73,10 @@ export function keepMandate(mandate: Mandate): Mandate {
 
 export async function actOnMandate(id: string, action: MandateAction): Promise<Mandate> {
   return keepMandate(await write<Mandate>(`/mandates/${id}/${action}`));
+}
+
+export function deleteDraft(id: string): Promise<void> {
+  return deleteRecord(`/mandates/${id}`);
 }
 
 export function collectNow(id: string, amountPaise: number): Promise<Debit> {

@@ -108,6 +108,15 @@ export class App {
     for (const [label, value] of Object.entries(values)) await this.field(label).fill(value);
   }
 
+  /** Picks an item of the header's menu. */
+  async choose(item: string, nextScreen?: string) {
+    await this.tap('Menu');
+    const menu = this.page.locator('ion-modal').filter({ has: this.page.getByText(item) });
+    await this.button(item, menu).tap();
+    await expect(menu).toBeHidden();
+    if (nextScreen) await this.expectScreen(nextScreen);
+  }
+
   /** Answers the question that is on screen. */
   async answer(button: string) {
     const question = this.page.getByRole('alertdialog');

@@ -37,10 +37,10 @@ export const WRITES = {
   },
   async deleteCustomer({ app, shop }) {
     await app.start(shop, `/customers/${(await shop.addCustomer()).id}`);
-    await app.tap('Delete');
+    await app.choose('Delete');
     await app.answer('Delete customer');
   },
-  async sendNewMandate({ app, shop }) {
+  async saveDraft({ app, shop }) {
     await beginMandate(app, shop);
     await app.fill({ Amount: '2500' });
     await app.tap('Send');
@@ -48,6 +48,11 @@ export const WRITES = {
   async actOnMandate({ app, shop }) {
     await openMandate(app, shop, await shop.activeMandate());
     await app.tap('Pause');
+  },
+  async deleteDraft({ app, shop }) {
+    await openMandate(app, shop, await shop.draftMandate());
+    await app.choose('Delete draft');
+    await app.answer('Delete draft');
   },
   async collectNow({ app, shop }) {
     await openMandate(app, shop, await shop.activeMandate({ amountType: 'variable_max' }));
@@ -63,8 +68,9 @@ export const WRITES = {
     await failedMandates(books, ['Asha Verma']);
     await app.start(books.shop);
     await app.tap('Retry');
+    await app.answer('Retry debit');
   },
-  async dismissAttention({ app, ...books }) {
+  async actOnAttention({ app, ...books }) {
     await failedMandates(books, ['Asha Verma']);
     await app.start(books.shop);
     await app.tap(/^Dismiss/);

@@ -1,0 +1,288 @@
+// Two quick taps on anything do what one tap does. A new action is one more line in SCREENS.
+import { newMobile } from '../support/samples';
+import { type App, HOME } from './support/app';
+import { expect, test } from './support/fixtures';
+import { failedMandates } from './support/steps';
+
+const BETWEEN_TAPS_MS = 250;
+
+type Name = string | RegExp;
+
+interface Action {
+  /** The button, tab or switch to tap twice. */
+  tap: Name;
+  /** Buttons to tap and fields to fill first. */
+  after?: (Name | Record<string, string>)[];
+  /** The screen that it leads to, where that is another. */
+  opens?: string;
+  /** The question or sheet that it leaves open, by some of its words. */
+  asks?: Name;
+  /** Every request that changes something, those of `after` too, with ids left out. */
+  writes?: string[];
+}
+
+/** Each gives the screen's address. It is opened afresh for each action, in this order. */
+const SCREENS: Record<string, [(world) => Promise<string> | string, Action[]]> = {
+  Home: [
+    (world) => withFailures(world, '/'),
+    [
+      { tap: /^Failed this month/, opens: 'Failed this month' },
+      { tap: /^See all/, opens: 'Needs attention' },
+      { tap: /^Tenant/, opens: 'Debit 1' },
+      { tap: 'New mandate', opens: 'New mandate' },
+      { tap: 'Customers', opens: 'Customers' },
+      { tap: /Controls$/, asks: 'Sandbox controls' },
+      { tap: 'Close', after: [/Controls$/] },
+      ...attentionActions(),
+    ],
+  ],
+  'Needs attention': [(world) => withFailures(world, '/attention'), attentionActions()],
+  'Failed this month': [
+    (world) => withFailures(world, '/failed-debits'),
+    [
+      { tap: /^Tenant/, opens: 'Debit 1' },
+      { tap: /^back$/i, after: [/^Tenant/] },
+    ],
+  ],
+  'A failed debit': [
+    async (world) => {
+      const [{ id }] = await failedMandates(world, ['Asha Verma']);
+      return `/debits/${(await world.shop.debitsOf(id))[0].id}`;
+    },
+    [
+      { tap: /^Asha Verma/, opens: 'Customer' },
+      { tap: /^Mandate/, opens: 'Mandate' },
+      { tap: 'Retry', asks: /Asha Verma.*₹2,500.*5\sJan/ },
+      { tap: 'Retry debit', after: ['Retry'], writes: ['POST /debits/retry'] },
+      { tap: 'Paid outside', asks: /Asha Verma.*₹2,500.*5\sJan/ },
+      { tap: 'Mark as paid', after: ['Paid outside'], writes: ['POST /debits/paid-outside'] },
+    ],
+  ],
+  'A debit to come': [
+    async ({ shop }) => `/debits/${(await shop.debitsOf((await shop.activeMandate()).id))[0].id}`,
+    [
+      { tap: 'Skip', asks: /₹2,500.*5\sJan.*Asha Verma/ },
+      { tap: 'Skip debit', after: ['Skip'], writes: ['POST /debits/skip'] },
+    ],
+  ],
+  'An active mandate': [
+    async ({ shop }) => `/mandates/${(await shop.activeMandate()).id}`,
+    [
+      { tap: 'Pause', writes: ['POST /mandates/pause'] },
+      { tap: 'Resume', writes: ['POST /mandates/resume'] },
+      { tap: 'Undo', after: ['Pause'], writes: ['POST /mandates/pause', 'POST /mandates/resume'] },
+      { tap: 'Menu', asks: 'Cancel mandate' },
+      { tap: 'Cancel mandate', after: ['Menu'], asks: /Asha Verma: ₹2,500 monthly, from 5\sJan/ },
+      { tap: 'Keep it', after: ['Menu', 'Cancel mandate'] },
+      {
+        tap: 'Cancel mandate',
+        after: ['Menu', 'Cancel mandate'],
+        writes: ['POST /mandates/cancel'],
+      },
+      { tap: 'Send again', opens: 'Send again' },
+    ],
+  ],
+  'A variable mandate': [
+    async ({ shop }) =>
+      `/mandates/${(await shop.activeMandate({ amountType: 'variable_max' })).id}`,
+    [
+      { tap: 'Collect now', asks: 'At most ₹2,500' },
+      {
+        tap: 'Collect',
+        after: ['Collect now', { Amount: '90' }],
+        writes: ['POST /mandates/collect'],
+      },
+    ],
+  ],
+  'A draft that is sent': [
+    async ({ shop }) => `/mandates/${(await shop.draftMandate()).id}`,
+    [
+      { tap: 'Edit draft', after: ['Menu'], opens: 'Edit draft' },
+      { tap: 'Send', writes: ['POST /mandates/send'] },
+      { tap: 'Share link' },
+      { tap: 'Copy link' },
+    ],
+  ],
+  'A draft that is deleted': [
+    async ({ shop }) => `/mandates/${(await shop.draftMandate()).id}`,
+    [
+      { tap: 'Delete draft', after: ['Menu'], asks: /Asha Verma: ₹2,500 monthly, from 5\sJan/ },
+      {
+        tap: 'Delete draft',
+        after: ['Menu', 'Delete draft'],
+        opens: 'Mandates',
+        writes: ['DELETE /mandates'],
+      },
+    ],
+  ],
+  'Mandates and New mandate': [
+    ({ shop }) => shop.activeMandate().then(() => '/tabs/mandates'),
+    [
+      { tap: /^Asha Verma/, opens: 'Mandate' },
+      { tap: 'New mandate', opens: 'New mandate' },
+      { tap: /^Asha Verma \d/, after: ['New mandate'], opens: 'New mandate' },
+      {
+        tap: 'Send',
+        after: ['New mandate', /^Asha Verma \d/, { Amount: '700' }],
+        opens: 'Mandate',
+        writes: ['POST /mandates', 'POST /mandates/send'],
+      },
+    ],
+  ],
+  Customers: [
+    ({ shop }) => shop.addCustomer().then(() => '/tabs/customers'),
+    [
+      { tap: /^Asha Verma/, opens: 'Customer' },
+      { tap: 'Add customer', opens: 'Add customer' },
+      {
+        tap: 'Save',
+        after: ['Add customer', { Name: 'Bina Shah', 'Mobile number': newMobile() }],
+        writes: ['POST /customers'],
+      },
+    ],
+  ],
+  'A customer': [
+    async ({ shop }) => `/customers/${(await shop.addCustomer()).id}`,
+    [
+      { tap: 'New mandate', opens: 'New mandate' },
+      { tap: 'Edit', after: ['Menu'], opens: 'Edit customer' },
+      { tap: 'Save', after: ['Menu', 'Edit', { Name: 'Asha Rao' }], writes: ['PUT /customers'] },
+      { tap: 'Delete', after: ['Menu'], asks: 'Asha Rao will leave your list' },
+      {
+        tap: 'Delete customer',
+        after: ['Menu', 'Delete'],
+        opens: 'Customers',
+        writes: ['DELETE /customers'],
+      },
+    ],
+  ],
+  Settings: [
+    () => '/tabs/settings',
+    [
+      { tap: /^Automatic retry/, writes: ['PUT /business'] },
+      { tap: new RegExp(`^${HOME}`), opens: 'Business profile' },
+      { tap: /^eNACH/, opens: 'Turn on eNACH' },
+      { tap: /^Monthly statement/, opens: 'Monthly statement' },
+      {
+        tap: 'Send feedback',
+        after: [/^Feedback/, { 'Your message': 'It works well.' }],
+        writes: ['POST /feedback'],
+      },
+      { tap: 'Sign out', asks: 'Sign out of this phone?' },
+      {
+        tap: 'Yes, sign out',
+        after: ['Sign out'],
+        opens: 'Sign in',
+        writes: ['POST /auth/sign-out'],
+      },
+    ],
+  ],
+};
+
+async function withFailures(world, path: string) {
+  await failedMandates(world, ['Tenant A', 'Tenant B', 'Tenant C', 'Tenant D', 'Tenant E']);
+  return path;
+}
+
+function attentionActions(): Action[] {
+  return [
+    { tap: 'Dismiss', writes: ['POST /attention/dismiss'] },
+    {
+      tap: 'Undo',
+      after: ['Dismiss'],
+      writes: ['POST /attention/dismiss', 'POST /attention/restore'],
+    },
+    { tap: 'Retry', asks: /Tenant.*₹2,500.*5\sJan/ },
+    { tap: 'Not now', after: ['Retry'] },
+    { tap: 'Retry debit', after: ['Retry'], writes: ['POST /debits/retry'] },
+  ];
+}
+
+function control({ page }: App, name: Name) {
+  const named = (role) => page.getByRole(role, { name, exact: true });
+  return named('button').or(named('tab')).or(named('switch')).first();
+}
+
+const overlays = ({ page }: App) => page.locator('ion-alert, ion-modal').filter({ visible: true });
+
+/** Waits until a tap on the same spot would count again. */
+const calm = ({ page }: App) => expect(page.locator('#tap-shield')).toBeHidden();
+
+/** The second tap goes to the same spot, whatever is there by then. */
+async function tapTwice(app: App, name: Name) {
+  const target = control(app, name);
+  await target.tap({ trial: true });
+  const { x, y, width, height } = await target.boundingBox();
+  const tap = () => app.page.touchscreen.tap(x + width / 2, y + height / 2);
+  await Promise.all([tap(), new Promise((due) => setTimeout(due, BETWEEN_TAPS_MS)).then(tap)]);
+}
+
+async function tryAction(app: App, path: string, { tap, after = [], opens, asks }: Action) {
+  await app.visit(path);
+  await control(app, (after[0] as Name) ?? tap).waitFor();
+  const title = await app.title.innerText();
+  for (const step of after) {
+    if (typeof step === 'string' || step instanceof RegExp) await control(app, step).tap();
+    else await app.fill(step);
+    await calm(app);
+  }
+  await tapTwice(app, tap);
+  await calm(app);
+  await app.expectScreen(opens ?? title);
+  if (asks) await expect(overlays(app)).toContainText([asks]);
+  await expect(overlays(app)).toHaveCount(asks ? 1 : 0);
+  // A second tap on a form's Save, before anything is typed, would show its errors.
+  await expect(app.page.locator('.field-problem')).toHaveCount(0);
+}
+
+function watchWrites({ page }: App) {
+  const writes: string[] = [];
+  page.on('requestfinished', (request) => {
+    const path = new URL(request.url()).pathname.replace(/\/\w{16,}/, '');
+    if (request.method() !== 'GET') writes.push(`${request.method()} ${path}`);
+  });
+  return writes;
+}
+
+test.describe.configure({ mode: 'parallel', timeout: 240_000 });
+
+for (const [screen, [prepare, actions]] of Object.entries(SCREENS)) {
+  test(screen, async ({ app, shop, server, calendar }) => {
+    const path = await prepare({ shop, server, calendar });
+    await app.start(shop, path);
+    const writes = watchWrites(app);
+    const expected: string[] = [];
+    for (const action of actions) {
+      await test.step(String(action.tap), async () => {
+        await tryAction(app, path, action);
+        expected.push(...(action.writes ?? []));
+        await expect.poll(() => writes).toEqual(expected);
+      });
+    }
+  });
+}
+
+test('Sign in', async ({ app }) => {
+  const writes = watchWrites(app);
+  await app.visit();
+  await app.fill({ 'Mobile number': newMobile() });
+  for (const button of ['Get code', 'Fill in', 'Sign in']) await tapTwice(app, button);
+  await app.expectScreen('Set up your business');
+  await expect(app.page.locator('.field-problem')).toHaveCount(0);
+  expect(writes).toEqual(['POST /auth/otp', 'POST /auth/verify']);
+});
+
+test.describe('on a slow connection', () => {
+  test.use({ latencyMs: 2500 });
+
+  test('a tap just after Pause has become Resume does not resume', async ({ app, shop }) => {
+    await app.start(shop, `/mandates/${(await shop.activeMandate()).id}`);
+    const { x, y, width, height } = await app.button('Pause').boundingBox();
+    await app.tap('Pause');
+    await app.page.waitForFunction(() => document.body.innerText.includes('Resume'));
+    await app.page.touchscreen.tap(x + width / 2, y + height / 2);
+    await calm(app);
+    expect(await app.button('Resume').getAttribute('aria-disabled')).toBeNull();
+    await expect(app.status).toHaveText('Paused');
+  });
+});
