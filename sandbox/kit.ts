@@ -3,5 +3,6 @@ export { sandboxClock } from './clock';
 export { remoteControl } from './control';
 export { listenSandbox } from './listen';
 export { simulateNetwork } from './network';
+export { sampleEnach } from './sample-enach';
 export { sandboxSettings } from './settings';
 export { testRoutes } from './test-routes';

@@ -1,5 +1,6 @@
 // Each input's rule, once for form and server. An issue's message is a problem code.
 import * as z from 'zod/mini';
+import { isPossiblePan } from '../business';
 import { MAX_DEBIT_PAISE, MIN_DEBIT_PAISE } from '../money';
 import {
   normaliseAddress,
@@ -42,7 +43,9 @@ function formatted(normalise: (typed: string) => string, format: RegExp, code: P
 
 export const mobile = formatted(normaliseMobile, /^[6-9]\d{9}$/, 'invalid_mobile');
 export const signInCode = formatted(normaliseCode, /^\d{6}$/, 'invalid_code');
-export const pan = formatted(normaliseCode, /^[A-Z]{5}\d{4}[A-Z]$/, 'invalid_pan');
+export const pan = formatted(normaliseCode, /^[A-Z]{5}\d{4}[A-Z]$/, 'invalid_pan').check(
+  z.refine(isPossiblePan, 'impossible_pan'),
+);
 export const personalPan = formatted(
   normaliseCode,
   /^[A-Z]{3}P[A-Z]\d{4}[A-Z]$/,

@@ -101,7 +101,7 @@ export interface AccountTables {
   knownPhones: { mobile: string; tokenHash: string; expiresAt: Date };
   sessions: { tokenHash: string; ownerUid: string; expiresAt: Date };
   tryCounts: { name: string; tries: number; expiresAt: Date };
-  leases: { name: string; holder: string; expiresAt: Date };
+  locks: { name: string; holder: string; expiresAt: Date };
   idempotencyKeys: {
     ownerUid: string;
     key: string;

@@ -11,6 +11,7 @@ import * as z from 'zod/mini';
 import * as field from '../../domain/schemas/fields';
 import { type Config, errorBody } from '../../domain/schemas/records';
 import type { AccountContext } from '../actions/accounts/account-context';
+import type { EnachRequestFor } from '../actions/accounts/turn-on-enach';
 
 export type Api = FastifyInstance<
   RawServerDefault,
@@ -42,6 +43,8 @@ export interface HttpOptions {
   onAnswered(request: AnsweredRequest): void;
   /** The sandbox's /test routes. */
   testRoutes: FastifyPluginAsync | undefined;
+  /** The sandbox's made-up application for eNACH. */
+  sampleEnach?: EnachRequestFor;
 }
 
 export const byId = z.object({ id: field.id });

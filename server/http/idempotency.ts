@@ -1,5 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod/mini';
+import { isDefinite } from '../../domain/definite-answer';
 import { Refusal } from '../../domain/problems';
 import { claimKey, type KeyClaim } from '../actions/accounts/idempotency-keys';
 import type { Context } from '../actions/context';
@@ -17,12 +18,6 @@ const keyHeader = z.looseObject({ 'idempotency-key': z.optional(z.string().check
 
 export function isWrite(method: unknown): boolean {
   return method === 'POST' || method === 'PUT' || method === 'DELETE';
-}
-
-/** After any other answer the work may or may not be done, so a repeat must run again. */
-function isDefinite(status: number, body: string): boolean {
-  if (status === 409) return JSON.parse(body).code !== 'request_in_progress';
-  return status === 502 || (status < 500 && status !== 429);
 }
 
 function withSortedKeys(_key: string, value: unknown): unknown {
@@ -58,7 +53,10 @@ export function honourIdempotencyKeys(scope: Api, { context }: HttpOptions): voi
   });
 
   scope.addHook('onSend', async (request, { statusCode: status }, body) => {
-    const definite = request.keyClaim && typeof body === 'string' && isDefinite(status, body);
-    await request.keyClaim?.finish(definite ? { status, body } : null);
+    const { keyClaim } = request;
+    if (!keyClaim) return;
+    if (typeof body !== 'string') return keyClaim.finish(null);
+    const code: string | undefined = status === 409 ? JSON.parse(body).code : undefined;
+    await keyClaim.finish(isDefinite({ status, code }) ? { status, body } : null);
   });
 }

@@ -1,6 +1,7 @@
 // The sandbox as start-up sees it. The entry file hands it in, and live mode never loads it.
 import { join } from 'node:path';
 import type { FastifyPluginAsync } from 'fastify';
+import type { EnachRequestFor } from '../actions/accounts/turn-on-enach';
 import type { Clock } from '../actions/context';
 import { lockDirectory } from '../db/directory-lock';
 import type { Transport } from '../providers/transport';
@@ -27,12 +28,14 @@ export interface SimulatorKit<Control = unknown> {
   sandboxSettings(url: string): Record<string, string>;
   simulateNetwork(transport: Transport): Transport;
   sandboxClock(control: Control): Clock;
+  sampleEnach: EnachRequestFor;
   testRoutes(sides: { control: Control; work: Work }): FastifyPluginAsync;
 }
 
 export interface Simulator {
   env: Record<string, string>;
   clock: Clock;
+  sampleEnach: EnachRequestFor;
   simulateNetwork(transport: Transport): Transport;
   testRoutes(work: Work): FastifyPluginAsync;
 }
@@ -74,6 +77,7 @@ export async function openSimulator(
   return {
     env: kit.sandboxSettings(url),
     clock,
+    sampleEnach: kit.sampleEnach,
     simulateNetwork: kit.simulateNetwork,
     testRoutes: (work) => kit.testRoutes({ control, work }),
   };

@@ -40,6 +40,7 @@ export function startServer(
       context,
       wake: () => collector?.wake(),
       onAnswered: (request) => metrics?.onAnswered(request),
+      sampleEnach: simulator?.sampleEnach,
       testRoutes: simulator?.testRoutes({
         drain: collector && (() => collector.drain()),
         backlog: () => measureBacklog(context),

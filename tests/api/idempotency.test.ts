@@ -85,7 +85,7 @@ test("a repeat waits out a dead server's hold on the key, and takes over", async
   const merchant = await server.merchant();
   const name = `key ${merchant.business.ownerUid} held`;
   const expiresAt = new Date(Date.now() + 500);
-  await db.insertInto('leases').values({ name, holder: 'dead', expiresAt }).execute();
+  await db.insertInto('locks').values({ name, holder: 'dead', expiresAt }).execute();
   await merchant.post('/customers', CUSTOMER, { key: 'held' });
   expect(Date.now()).toBeGreaterThanOrEqual(expiresAt.getTime());
 });

@@ -17,4 +17,4 @@ export async function dumpDatabase(db: Database, except: string[] = []) {
 }
 
 /** What a request may touch without changing anyone's records. */
-export const BOOKKEEPING = ['idempotency_keys', 'leases', 'try_counts'];
+export const BOOKKEEPING = ['idempotency_keys', 'locks', 'try_counts'];

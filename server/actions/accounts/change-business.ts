@@ -1,52 +1,90 @@
+import { sql } from 'kysely';
+import { mayChangeBankDetails, mayMendPan } from '../../../domain/business';
 import { editedFields } from '../../../domain/edits';
 import { Refusal } from '../../../domain/problems';
 import type { BusinessEdit } from '../../../domain/schemas/edits';
 import { dropAutomaticRetries } from '../debits/drop-automatic-retries';
 import type { AccountContext } from './account-context';
-import { findBusiness } from './find-business';
+import { findBusiness, type OwnedBusiness } from './find-business';
 import { accountTraces, inOwnersTurn, onboard } from './onboarding';
 
-/** After a rejection, sending the PAN or a bank field submits the business for review again. */
-export async function changeBusiness(
+/** The business as it is stored, and as its owner wants it. */
+interface Change {
+  before: OwnedBusiness;
+  after: OwnedBusiness;
+}
+
+function movesBank({ before, after }: Change): boolean {
+  return after.bankAccountHash !== before.bankAccountHash || after.bankIfsc !== before.bankIfsc;
+}
+
+function profileOf({ id, ownerMobile, name, category, pan }: OwnedBusiness) {
+  return { businessId: id, mobile: ownerMobile, name, category, pan };
+}
+
+async function submitAgain(
   context: AccountContext,
-  ownerUid: string,
-  { seen, ...change }: BusinessEdit,
+  change: Change,
+  bankAccount: string | undefined,
 ): Promise<void> {
-  const { db } = context;
-  await inOwnersTurn(context, ownerUid, async () => {
-    const business = await findBusiness(db, ownerUid);
-    const { name, category, language, autoRetry, pan, bankIfsc } = {
-      ...business,
-      ...editedFields(business, change, seen),
-    };
-    const { bankAccount } = change;
-    const traces = bankAccount ? accountTraces(context, ownerUid, bankAccount) : undefined;
-    const update = db.updateTable('businesses').where('id', '=', business.id);
-    const profile = { name, category, language, autoRetry };
+  // The provider needs the number again, and we have not kept it.
+  if (!bankAccount) throw new Refusal('required', 'bankAccount');
+  const { before, after } = change;
+  const { ownerUid, pan, bankIfsc, bankAccountHash, bankAccountMasked } = after;
+  const merchant = { ...profileOf(after), bankIfsc, bankAccount };
+  const account = await onboard(context, { ownerUid, rail: 'upi' }, merchant);
 
-    const resubmits = business.status === 'rejected' && (change.pan || change.bankIfsc || traces);
-    if (!resubmits) {
-      const sameAccount = !traces || traces.bankAccountHash === business.bankAccountHash;
-      if (pan !== business.pan || bankIfsc !== business.bankIfsc || !sameAccount) {
-        throw new Refusal('bank_details_locked');
-      }
-      await update.set(profile).execute();
-      return;
-    }
-
-    // The provider needs the number again, and we have not kept it.
-    if (!bankAccount) throw new Refusal('required', 'bankAccount');
-    const { id: businessId, ownerMobile: mobile } = business;
-    const merchant = { businessId, mobile, name, category, pan, bankIfsc, bankAccount };
-    const account = await onboard(context, { ownerUid, rail: 'upi' }, merchant);
-    const providerMerchantId = account ?? business.providerMerchantId;
-    await update.set({ ...profile, pan, bankIfsc, ...traces, providerMerchantId }).execute();
+  await context.db.transaction().execute(async (tx) => {
+    const update = tx.updateTable('businesses').where('id', '=', before.id);
+    const providerMerchantId = account ?? before.providerMerchantId;
+    await update
+      .set({ pan, bankIfsc, bankAccountHash, bankAccountMasked, providerMerchantId })
+      .set({ bankUnlocked: false })
+      .execute();
     // A verdict that came during the call is about this submission, and stands.
     await update
       .set({ status: 'kyc_pending', rejectionReason: null })
-      .where('verdictAt', 'is not distinct from', business.verdictAt)
+      .where('verdictAt', 'is not distinct from', before.verdictAt)
+      .execute();
+    if (!movesBank(change)) return;
+    // Razorpay would go on paying out to the old account.
+    await update
+      .set({ enachAwaitsBank: true })
+      .set({ enachStatus: sql`replace(enach_status, 'active', 'pending')` })
+      .where('enachMerchantId', 'is not', null)
       .execute();
   });
-  if (change.autoRetry === false)
+}
+
+export async function changeBusiness(
+  context: AccountContext,
+  ownerUid: string,
+  { seen, ...edit }: BusinessEdit,
+): Promise<void> {
+  const { db } = context;
+  await inOwnersTurn(context, ownerUid, async () => {
+    const before = await findBusiness(db, ownerUid);
+    const { bankAccount } = edit;
+    const traces = bankAccount ? accountTraces(context, ownerUid, bankAccount) : undefined;
+    const after = { ...before, ...editedFields(before, edit, seen), ...traces };
+    const change = { before, after };
+
+    const changesPan = after.pan !== before.pan;
+    const onlyMendsPan = !movesBank(change) && mayMendPan(before) && before.status !== 'rejected';
+    const changesBankDetails = movesBank(change) || (changesPan && !onlyMendsPan);
+    // After a rejection, the same details may be sent for a second look.
+    const appeals = before.status === 'rejected' && (edit.pan || edit.bankIfsc || bankAccount);
+    const submits = changesBankDetails || appeals;
+    if (submits && !mayChangeBankDetails(before)) throw new Refusal('bank_details_locked');
+    if (submits) await submitAgain(context, change, bankAccount);
+
+    const { name, category, pan, language, autoRetry } = after;
+    await db
+      .updateTable('businesses')
+      .set({ name, category, pan, language, autoRetry })
+      .where('id', '=', before.id)
+      .execute();
+  });
+  if (edit.autoRetry === false)
     await dropAutomaticRetries(context, (await findBusiness(db, ownerUid)).id);
 }

@@ -2,7 +2,7 @@ import { HOUR_MS } from '../../../domain/calendar';
 import { Refusal } from '../../../domain/problems';
 import { type AccountContext, keyedHash } from './account-context';
 import { derivedId } from './ids';
-import { takeLease } from './exclusive';
+import { takeLock } from './exclusive';
 
 /** Outlasts a phone that is off for a weekend. */
 const KEY_LIFE_MS = 72 * HOUR_MS;
@@ -30,7 +30,7 @@ export async function claimKey(
   const { db, log } = context;
   // Keyed, since the body may hold an account number.
   const requestHash = keyedHash(context, 'request', request);
-  const release = await takeLease(context, `key ${ownerUid} ${key}`);
+  const release = await takeLock(context, `key ${ownerUid} ${key}`);
 
   async function finish(answer: Answer | null): Promise<void> {
     if (answer) {

@@ -1,10 +1,10 @@
 import type { RailDetails } from '../../../domain/rail-events';
 import type { RailName } from '../../../domain/vocabulary';
 import type { BusinessRow } from '../../db/account-tables';
-import type { Merchant } from '../../providers/rail';
+import type { Merchant, OnboardingProgress } from '../../providers/rail';
 import { valueOrFailure } from '../provider-failure';
 import { type AccountContext, keyedHash } from './account-context';
-import { takeLease } from './exclusive';
+import { takeLock } from './exclusive';
 
 /** All that is kept of an account number. */
 export function accountTraces(
@@ -24,7 +24,7 @@ export async function inOwnersTurn(
   ownerUid: string,
   submit: () => Promise<void>,
 ): Promise<void> {
-  const release = await takeLease(context, `onboarding ${ownerUid}`);
+  const release = await takeLock(context, `onboarding ${ownerUid}`);
   try {
     await submit();
   } finally {
@@ -32,15 +32,15 @@ export async function inOwnersTurn(
   }
 }
 
-/** Returns the merchant's account at the provider, or null where the operator links one by hand. */
-export async function onboard(
-  { db, providers }: AccountContext,
-  { ownerUid, rail }: { ownerUid: string; rail: RailName },
-  merchant: Merchant,
-): Promise<string | null> {
-  const provider = providers.rails[rail];
-  if (!provider?.onboard) return null;
+interface Application {
+  ownerUid: string;
+  rail: RailName;
+}
 
+async function progressOf(
+  { db }: AccountContext,
+  { ownerUid, rail }: Application,
+): Promise<OnboardingProgress> {
   const earlier = await db
     .selectFrom('onboardings')
     .select('progress')
@@ -58,5 +58,16 @@ export async function onboard(
       .execute();
   }
 
-  return valueOrFailure(await provider.onboard(merchant, { saved, save }));
+  return { saved, save };
+}
+
+/** Returns the merchant's account at the provider, or null where the operator links one by hand. */
+export async function onboard(
+  context: AccountContext,
+  application: Application,
+  merchant: Merchant,
+): Promise<string | null> {
+  const provider = context.providers.rails[application.rail];
+  if (!provider?.onboard) return null;
+  return valueOrFailure(await provider.onboard(merchant, await progressOf(context, application)));
 }

@@ -5,7 +5,7 @@ const EXPIRING = [
   'sessions',
   'knownPhones',
   'tryCounts',
-  'leases',
+  'locks',
   'idempotencyKeys',
 ] as const;
 

@@ -12,7 +12,7 @@ export async function applyVerdict(
   const columns = VERDICT_COLUMNS[rail];
   const business = await trx
     .selectFrom('businesses')
-    .select(['id', `${columns.at} as newestAt`])
+    .select(['id', 'enachAwaitsBank', `${columns.at} as newestAt`])
     .where(columns.account, '=', event.account)
     .forNoKeyUpdate()
     .executeTakeFirst();
@@ -21,6 +21,8 @@ export async function applyVerdict(
   const at = new Date(event.at);
   if (business.newestAt && business.newestAt > at) return true;
   const approved = event.verdict === 'approved';
+  // That approval is of the old bank account.
+  if (approved && rail === 'enach' && business.enachAwaitsBank) return true;
   await trx
     .updateTable('businesses')
     .set(columns.status, approved ? 'active' : 'rejected')

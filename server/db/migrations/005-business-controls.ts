@@ -5,6 +5,8 @@ export const businessControls: string[] = [
     add enach_awaits_bank boolean not null default false,
     add enach_application jsonb`,
 
+  `alter table leases rename to locks`,
+
   `create table known_phones (
     mobile text not null,
     token_hash text collate "C" not null,

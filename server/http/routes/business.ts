@@ -5,7 +5,7 @@ import { businessRequest, enachRequest } from '../../../domain/schemas/requests'
 import { changeBusiness } from '../../actions/accounts/change-business';
 import { createBusiness } from '../../actions/accounts/create-business';
 import { findBusiness } from '../../actions/accounts/find-business';
-import { turnOnEnach } from '../../actions/accounts/turn-on-enach';
+import { applyForEnach, type Submitter, turnOnEnach } from '../../actions/accounts/turn-on-enach';
 import type { Context } from '../../actions/context';
 import { answers, type Api, type HttpOptions } from '../api';
 
@@ -16,7 +16,7 @@ async function ownBusiness({ db }: Context, { session }: FastifyRequest): Promis
   return { ...row, createdAt: row.createdAt.toISOString() };
 }
 
-function submitter(request: FastifyRequest): { ownerUid: string; isRepeat: boolean; ip: string } {
+function submitter(request: FastifyRequest): Submitter {
   const { session, keyClaim, ip } = request;
   return { ownerUid: session.ownerUid, isRepeat: keyClaim?.isRepeat ?? false, ip };
 }
@@ -45,7 +45,7 @@ export function businessRoutes(api: Api, { context }: HttpOptions): void {
   );
 }
 
-export function enachRoutes(api: Api, { context, mode }: HttpOptions): void {
+export function enachRoutes(api: Api, { context, sampleEnach }: HttpOptions): void {
   api.post(
     '/business/enach',
     { schema: { summary: 'Turn on eNACH', body: enachRequest, response } },
@@ -55,12 +55,12 @@ export function enachRoutes(api: Api, { context, mode }: HttpOptions): void {
     },
   );
 
-  if (mode === 'live') return;
+  if (!sampleEnach) return;
   api.post(
     '/test/enach',
     { schema: { summary: 'Apply for eNACH with sample details', response } },
     async (request) => {
-      await turnOnEnach(context, submitter(request), 'sample');
+      await applyForEnach(context, submitter(request), sampleEnach);
       return ownBusiness(context, request);
     },
   );
