@@ -2,7 +2,7 @@ import { Preferences } from '@capacitor/preferences';
 import { useToken } from './session/token';
 
 /** These belong to the phone. Everything else that is saved belongs to the merchant. */
-const PHONE_KEYS = ['language', 'sign-outs'];
+const PHONE_KEYS = ['language', 'phone-token', 'sign-outs'];
 
 /** One value that outlives a restart of the app. */
 export interface Saved<Value> {

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { businessRequest } from '../../../domain/schemas/requests';
 import type { BusinessCategory } from '../../../domain/vocabulary';
 import { Button } from '../../components/controls/button';
 import { FormScreen } from '../../components/layout/form-screen';
@@ -8,13 +7,20 @@ import { useApiForm } from '../../store/forms/use-api-form';
 import { currentLanguage } from '../../store/language/language';
 import { createBusiness } from '../../store/records/business';
 import { signOut } from '../../store/session/session';
-import { BankFields, IdentityFields } from './business-fields';
+import { BankFields, businessForm, IdentityFields } from './business-fields';
 
 export function BusinessSetupPage(): ReactNode {
   const { t } = useTranslation();
   const form = useApiForm({
-    schema: businessRequest,
-    initial: { name: '', category: '' as BusinessCategory, pan: '', bankIfsc: '', bankAccount: '' },
+    schema: businessForm,
+    initial: {
+      name: '',
+      category: '' as BusinessCategory,
+      pan: '',
+      bankIfsc: '',
+      bankAccount: '',
+      bankAccountAgain: '',
+    },
     save: (body) => createBusiness({ ...body, language: currentLanguage() }),
   });
   return (

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { extend } from 'zod/mini';
+import { isPersonalPan, isPossiblePan } from '../../../domain/business';
 import { personalPan } from '../../../domain/schemas/fields';
 import type { Business } from '../../../domain/schemas/records';
 import { enachRequest } from '../../../domain/schemas/requests';
 import { BUSINESS_TYPES } from '../../../domain/vocabulary';
 import { KycBanner } from '../../components/business/kyc-banner';
+import { Button } from '../../components/controls/button';
 import { FieldProblem, optionsOf, SelectField, TextField } from '../../components/controls/fields';
 import {
   AccountField,
@@ -21,12 +23,8 @@ import { useApiForm } from '../../store/forms/use-api-form';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { showToast } from '../overlays';
-import {
-  accountTypedEarlier,
-  hasPersonalPan,
-  turnOnEnach,
-  useOwnBusiness,
-} from '../../store/records/business';
+import { SupportWays } from '../support';
+import { accountTypedEarlier, turnOnEnach, useOwnBusiness } from '../../store/records/business';
 
 const RAZORPAY_TERMS = 'https://razorpay.com/terms/';
 const withOwnerPan = extend(enachRequest, {
@@ -35,15 +33,16 @@ const withOwnerPan = extend(enachRequest, {
 
 function EnachForm({ business, onBack }: { business: Business; onBack: () => void }): ReactNode {
   const { t } = useTranslation();
-  const asksOwnerPan = !hasPersonalPan(business);
+  const asksOwnerPan = !isPersonalPan(business.pan);
   const form = useApiForm({
     schema: asksOwnerPan ? withOwnerPan : enachRequest,
     initial: {
       email: '',
       ownerName: '',
-      ownerPan: '',
       businessType: 'proprietorship',
       address: { street: '', city: '', state: '', postalCode: '' },
+      ...business.enachApplication,
+      ownerPan: business.enachApplication?.ownerPan ?? '',
       bankAccount: accountTypedEarlier() ?? '',
     },
     draftName: 'enach',
@@ -124,15 +123,32 @@ function EnachForm({ business, onBack }: { business: Business; onBack: () => voi
 export function EnachPage(): ReactNode {
   const { t } = useTranslation();
   const business = useOwnBusiness();
-  const { back } = useNavigation(paths.settings);
-  const { status, enachStatus } = business;
-  if (status === 'active' && (enachStatus === 'not_started' || enachStatus === 'rejected')) {
+  const { back, open } = useNavigation(paths.settings);
+  const { status, enachStatus, enachAwaitsBank } = business;
+  const mayApply =
+    status === 'active' && (enachStatus === 'not_started' || enachStatus === 'rejected');
+  if (mayApply && isPossiblePan(business.pan))
     return <EnachForm business={business} onBack={back} />;
-  }
   return (
     <Screen title={t('rail.enach')} onBack={back}>
       <KycBanner business={business} />
-      {enachStatus === 'pending' && <Notice tone="waiting">{t('enach.pendingNote')}</Notice>}
+      {mayApply && (
+        <>
+          <Notice tone="waiting">{t('business.panIsImpossible')}</Notice>
+          <Button onClick={() => open(paths.profile)}>{t('kyc.correct')}</Button>
+        </>
+      )}
+      {enachAwaitsBank && (
+        <>
+          <Notice tone="waiting" title={t('enach.stopped')}>
+            {t('enach.stoppedNote')}
+          </Notice>
+          <SupportWays />
+        </>
+      )}
+      {enachStatus === 'pending' && !enachAwaitsBank && (
+        <Notice tone="waiting">{t('enach.pendingNote')}</Notice>
+      )}
       {enachStatus === 'active' && <Notice tone="good">{t('enach.activeNote')}</Notice>}
     </Screen>
   );

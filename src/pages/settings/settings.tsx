@@ -9,7 +9,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/button';
 import { Icon } from '../../components/controls/icon';
-import { LanguageSwitch } from '../../components/controls/language-switch';
 import { Screen } from '../../components/layout/screen';
 import { Section } from '../../components/layout/section';
 import { Avatar, Row } from '../../components/lists/row';
@@ -17,13 +16,14 @@ import { dotted } from '../../components/wording/phrases';
 import { useOffline } from '../../store/api/connection';
 import { useTask } from '../../store/api/use-task';
 import { refreshShown } from '../../store/cache/query-client';
-import { chooseLanguage } from '../../store/language/language';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { ask, toastProblem } from '../overlays';
 import { changeBusiness, useOwnBusiness } from '../../store/records/business';
 import { useConfig } from '../../store/records/config';
 import { signOut } from '../../store/session/session';
+import { SupportLinks } from '../support';
+import { LanguageSection } from './language-section';
 
 function AutoRetry({ saved }: { saved: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -76,9 +76,7 @@ export function SettingsPage(): ReactNode {
           onOpen={() => open(paths.profile)}
         />
       </div>
-      <Section title={t('settings.language')}>
-        <LanguageSwitch onChange={chooseLanguage} />
-      </Section>
+      <LanguageSection ofBusiness={business.language} />
       <Section title={t('settings.collecting')}>
         <div className="card rows">
           <div className="row">
@@ -92,7 +90,11 @@ export function SettingsPage(): ReactNode {
             <Row
               start={<Icon icon={businessOutline} className="row-icon" />}
               title={t('rail.enach')}
-              note={t(`enachStatus.${business.enachStatus}`)}
+              note={
+                business.enachAwaitsBank
+                  ? t('enach.stopped')
+                  : t(`enachStatus.${business.enachStatus}`)
+              }
               onOpen={() => open(paths.enach)}
             />
           )}
@@ -112,6 +114,7 @@ export function SettingsPage(): ReactNode {
           onOpen={() => open(paths.feedback)}
         />
       </div>
+      <SupportLinks />
       <Button look="danger" icon={logOutOutline} onClick={confirmSignOut}>
         {t('settings.signOut')}
       </Button>

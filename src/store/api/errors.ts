@@ -7,6 +7,7 @@ export class ApiError extends Error {
   readonly code: ProblemCode;
   readonly field: string | undefined;
   readonly providerReason: string | undefined;
+  readonly retryAfterSeconds: number | undefined;
 
   constructor(status: number, body: ErrorBody) {
     super(body.code);
@@ -14,6 +15,7 @@ export class ApiError extends Error {
     this.code = isProblemCode(body.code) ? body.code : 'internal_error';
     this.field = body.field;
     this.providerReason = body.providerReason;
+    this.retryAfterSeconds = body.retryAfterSeconds;
   }
 }
 

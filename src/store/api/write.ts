@@ -1,3 +1,4 @@
+import { isDefinite } from '../../../domain/definite-answer';
 import { currentSignIn, type SignIn } from '../session/token';
 import { useConnection } from './connection';
 import { ApiError, isRefusal, NoAnswer, SignedOut, Unconfirmed } from './errors';
@@ -13,10 +14,6 @@ interface WriteOptions<Answer> extends Pick<RequestOptions, 'method' | 'body' | 
 
 const isInDoubt = (error: unknown): boolean =>
   error instanceof NoAnswer || isRefusal(error, 'request_in_progress');
-
-/** The server stores these answers under the key, so the next try needs a new one. */
-const isDefinite = (error: unknown): boolean =>
-  error instanceof ApiError && error.status !== 429 && (error.status < 500 || error.status === 502);
 
 function countInDoubt(change: number): void {
   useConnection.setState(({ writesInDoubt }) => ({ writesInDoubt: writesInDoubt + change }));
@@ -76,7 +73,7 @@ export async function write<Answer>(
     if (signIn.ended.aborted) throw new SignedOut();
     return answer;
   } catch (error) {
-    if (isDefinite(error)) await closeKey(path, idempotencyKey);
+    if (error instanceof ApiError && isDefinite(error)) await closeKey(path, idempotencyKey);
     // The key was left by an unanswered write with another body: this one is a new request.
     if (isRefusal(error, 'idempotency_key_reused')) return write(path, { ...options, signIn });
     throw error;

@@ -13,8 +13,7 @@ declare module 'i18next' {
   }
 }
 
-export const LANGUAGE_KEY = 'language';
-const chosenLanguage = saved<Language>(LANGUAGE_KEY);
+const chosenLanguage = saved<Language>('language');
 
 async function loadTexts(language: Language): Promise<ResourceKey> {
   return language === 'hi' ? (await import('./hi')).default : ENGLISH;
@@ -49,8 +48,7 @@ export async function chooseLanguage(language: Language): Promise<void> {
 }
 
 /** A phone on which no language was ever chosen takes the business's. */
-export async function agreeLanguage(ofBusiness: Language): Promise<Language> {
+export async function followLanguage(ofBusiness: Language): Promise<void> {
   const chosen = await chosenLanguage.read();
   if (chosen === null && ofBusiness !== currentLanguage()) await showLanguage(ofBusiness);
-  return chosen ?? ofBusiness;
 }

@@ -71,8 +71,3 @@ export async function turnOnEnach(body: EnachRequest): Promise<Business> {
 export function sendFeedback(body: FeedbackRequest): Promise<Feedback> {
   return write('/feedback', { body });
 }
-
-/** The fourth letter of a PAN says who holds it, and P is a person. */
-export function hasPersonalPan({ pan }: Business): boolean {
-  return pan[3] === 'P';
-}

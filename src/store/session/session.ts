@@ -3,6 +3,7 @@ import { isOffline, useConnection } from '../api/connection';
 import { request } from '../api/request';
 import { forgetCache } from '../cache/offline-cache';
 import { forgetOwner, forgetOwnerUnless, keepOwner } from './owner';
+import { phoneToken } from './phone-token';
 import { dropToken, followOtherTabs, keepToken, onSignOut, restoreToken, useToken } from './token';
 import { endToken, endUnendedTokens } from './unended-tokens';
 
@@ -23,16 +24,21 @@ export async function restoreSession(): Promise<void> {
   repeatLostSignOuts();
 }
 
-export function requestCode(mobile: string): Promise<CodeSent> {
-  return request('/auth/otp', { method: 'POST', body: { mobile } });
+export async function requestCode(mobile: string): Promise<CodeSent> {
+  const body = { mobile, phoneToken: await phoneToken.read() };
+  return request('/auth/otp', { method: 'POST', body });
 }
 
 export async function signIn(body: { mobile: string; code: string }): Promise<void> {
-  const { token } = await request<SignedIn>('/auth/verify', { method: 'POST', body });
+  const signedIn = await request<SignedIn>('/auth/verify', {
+    method: 'POST',
+    body: { ...body, phoneToken: await phoneToken.read() },
+  });
+  await phoneToken.write(signedIn.phoneToken);
   // The app may have been closed before the last sign-out had emptied the phone.
   await forgetCache();
   await forgetOwnerUnless(body.mobile);
-  await keepToken(token);
+  await keepToken(signedIn.token);
   await keepOwner(body.mobile);
 }
 

@@ -32,6 +32,7 @@ export async function fillBusiness(app: App) {
   await app.fill({
     'Business name': BUSINESS.name,
     'Account number': BUSINESS.bankAccount,
+    'Account number again': BUSINESS.bankAccount,
     IFSC: BUSINESS.bankIfsc,
     PAN: BUSINESS.pan,
   });
