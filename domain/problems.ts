@@ -71,6 +71,8 @@ export const PROBLEMS = {
     'This customer has a mandate that is pending, active or paused. Cancel it first.',
   customer_has_debit: 'A debit of this customer is with the bank. Wait for its result.',
   wrong_mandate_status: "The mandate's status does not allow this.",
+  not_a_draft: 'This mandate is no longer a draft, so it cannot be edited or deleted.',
+  draft_changed: 'This draft was edited while it was being sent. Check it and send it again.',
   wrong_debit_status: "The debit's status does not allow this.",
   debit_processing: 'A debit is with the bank and cannot be recalled. Wait for its result.',
   mandate_not_active: 'The mandate is not active.',

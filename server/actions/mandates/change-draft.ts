@@ -14,7 +14,7 @@ async function lockDraft(trx: Database, businessId: string, id: string): Promise
     .forUpdate()
     .executeTakeFirst();
   if (!mandate) throw new Refusal('not_found');
-  if (mandate.status !== 'draft') throw new Refusal('wrong_mandate_status');
+  if (mandate.status !== 'draft') throw new Refusal('not_a_draft');
 }
 
 export function editDraft(

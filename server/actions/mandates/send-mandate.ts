@@ -46,7 +46,7 @@ export async function sendMandate(
     // No lock was held during the call, so everything is checked again.
     await changeMandate(context, businessId, mandateId, async (book, trx, predecessor) => {
       moveMandate(book, 'send', 'sent');
-      if (wasEdited(draft, book.mandate)) throw new Refusal('wrong_mandate_status');
+      if (wasEdited(draft, book.mandate)) throw new Refusal('draft_changed');
       const { succession } = await checkMandate(context, trx, book.mandate);
       // Dues that are already owed on the old mandate must not be owed on this one too.
       const keepDues = book.mandate.keepDues && succession.takesOverPaise === 0;

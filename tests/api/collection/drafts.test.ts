@@ -40,7 +40,7 @@ describe('a draft', () => {
     const sent = await at.shop.pendingMandate();
     const body = method === 'PUT' ? await at.shop.terms({ amountPaise: 5_00 }) : undefined;
     const answer = await at.shop.call(method, `/mandates/${sent.id}`, body);
-    expect(answer).toMatchObject({ status: 409, body: { code: 'wrong_mandate_status' } });
+    expect(answer).toMatchObject({ status: 409, body: { code: 'not_a_draft' } });
     expect(await at.shop.mandate(sent.id)).toEqual(sent);
   });
 
@@ -54,7 +54,7 @@ describe('a draft', () => {
     });
     onTestFinished(() => spy.mockRestore());
 
-    expect(await at.refusal(`/mandates/${id}/send`)).toBe('409 wrong_mandate_status');
+    expect(await at.refusal(`/mandates/${id}/send`)).toBe('409 draft_changed');
     expect(await at.shop.delete(`/mandates/${id}`)).toMatchObject({ status: 'draft' });
   });
 });
