@@ -18,8 +18,8 @@ export type MandateEvent = MandateNames &
     | { kind: 'approved'; token: string; details?: RailDetails }
     /** The payer has done their part, and the bank is deciding. */
     | { kind: 'payer_finished'; mandateRef: string; token: string; details?: RailDetails }
-    /** The payer or their bank said no. A request that merely timed out is `ignored`. */
-    | { kind: 'declined'; detail: string }
+    /** A final no. A try that failed or timed out is `ignored`, as the payer can try again. */
+    | { kind: 'declined'; detail: string; byBank?: boolean }
     | { kind: 'revoked'; token: string }
     /** The payer has not had the set-up charge back. */
     | { kind: 'refund_failed'; detail: string }

@@ -98,7 +98,7 @@ function applyEvent(world: World, event: TestEvent): Webhook[] | undefined {
     case 'enach_approved':
       return decideAccount(world, providerRef, null, at);
     case 'enach_rejected':
-      return decideAccount(world, providerRef, rejection, at);
+      return decideAccount(world, providerRef, rejection, at, event.fields);
   }
 }
 

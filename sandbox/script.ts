@@ -73,6 +73,12 @@ export const testEventSchema = z
       .optional(),
     /** Of a chargeback, which is otherwise for the whole payment. */
     amountPaise: z.int().positive().optional(),
+    /** With `enach_rejected`: the only fields that Razorpay will then take, such as `kyc.pan`. */
+    fields: z
+      .array(z.string().regex(/^[a-z0-9_.]{1,100}$/))
+      .min(1)
+      .max(20)
+      .optional(),
     at: instantSchema
       .refine((text) => !(readInstant(text) < 0), 'Give a time from 1970 on.')
       .optional(),

@@ -11,6 +11,8 @@ export class World {
   readonly books: Books;
   readonly agenda: Agenda;
   readonly publicUrl: string;
+  /** By Razorpay account. Kept out of the books, so that no account number reaches the disk. */
+  readonly settlements = new Map<string, object>();
   readonly #realNow: () => number;
   readonly #random: () => number;
 

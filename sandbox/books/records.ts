@@ -108,6 +108,8 @@ export interface RazorpayAccount {
   stakeholderId: string | null;
   productId: string | null;
   status: 'needs_clarification' | 'activated' | 'rejected';
+  /** The fields that a reviewer has asked about. Then no other may be sent. */
+  queried?: string[];
   verdictAt: number;
 }
 

@@ -7,6 +7,13 @@ import { email, NO_SUCH_ID } from './fields';
 
 const text = z.string().min(1);
 
+const tradeSchema = z
+  .object({ category: text, subcategory: text.optional() })
+  .refine(
+    ({ category, subcategory }) => (category === 'others') === (subcategory === undefined),
+    'every category but others needs a subcategory, and others has none',
+  );
+
 const accountSchema = z.object({
   email,
   phone: z.coerce.string().regex(/^\d{10}$/, 'must be ten digits'),
@@ -14,9 +21,7 @@ const accountSchema = z.object({
   customer_facing_business_name: text.optional(),
   business_type: z.string().regex(/^[a-z_]+$/),
   contact_name: z.string().min(4).max(255),
-  profile: z.object({
-    category: text,
-    subcategory: text,
+  profile: tradeSchema.safeExtend({
     addresses: z.object({
       registered: z.object({
         street1: text,
@@ -59,6 +64,38 @@ const settlementSchema = z.object({
   }),
 });
 
+function pathsOf(value: unknown, path = ''): string[] {
+  if (typeof value !== 'object' || value === null) return [path];
+  return Object.entries(value).flatMap(([name, inner]) =>
+    pathsOf(inner, path ? `${path}.${name}` : name),
+  );
+}
+
+function readCorrection<Body>(
+  call: Call,
+  account: RazorpayAccount,
+  schema: z.ZodType<Body>,
+): Partial<Body> {
+  const { status, queried } = account;
+  enforce(status !== 'activated', 'account_locked', 'An activated account is locked.');
+  if (!queried) return readBody(call, schema);
+  const body = readBody(call, z.looseObject({}));
+  const unasked = pathsOf(body).filter((path) => !queried.includes(path));
+  enforce(
+    unasked.length === 0,
+    'field_not_asked',
+    `Only fields requested for needs clarification are allowed for update, not ${unasked.join(', ')}.`,
+  );
+  return body as Partial<Body>;
+}
+
+const requirementsFor = (fields: string[], description?: string): object[] =>
+  fields.map((field_reference) => ({
+    field_reference,
+    reason_code: 'needs_clarification',
+    description,
+  }));
+
 function findAccount(world: World, id: string): RazorpayAccount {
   const account = world.books.razorpayAccounts.get(id);
   enforce(account, 'unknown_id', NO_SUCH_ID);
@@ -69,7 +106,7 @@ function accountReply({ id, name }: RazorpayAccount): Answer {
   return reply({ id, type: 'standard', status: 'created', customer_facing_business_name: name });
 }
 
-function productReply({ id, productId, status }: RazorpayAccount): Answer {
+function productReply(world: World, { id, productId, status, queried }: RazorpayAccount): Answer {
   const missing = {
     field_reference: 'individual_proof_of_address',
     reason_code: 'document_missing',
@@ -79,7 +116,8 @@ function productReply({ id, productId, status }: RazorpayAccount): Answer {
     account_id: id,
     product_name: 'payment_gateway',
     activation_status: status,
-    requirements: status === 'activated' ? [] : [missing],
+    requirements: status === 'activated' ? [] : queried ? requirementsFor(queried) : [missing],
+    active_configuration: { settlements: world.settlements.get(id) ?? {} },
   });
 }
 
@@ -100,7 +138,11 @@ function createAccount(world: World, call: Call): Answer {
 
 function correctAccount(world: World, call: Call, id: string): Answer {
   const account = findAccount(world, id);
-  const body = readBody(call, accountSchema.partial());
+  const body = readCorrection(
+    call,
+    account,
+    accountSchema.extend({ profile: tradeSchema }).partial(),
+  );
   const name = body.customer_facing_business_name ?? body.legal_business_name ?? account.name;
   return accountReply(world.books.razorpayAccounts.update(id, { name }));
 }
@@ -113,26 +155,44 @@ function addStakeholder(world: World, call: Call, id: string): Answer {
 }
 
 function correctStakeholder(world: World, call: Call, id: string, stakeholderId: string): Answer {
-  enforce(findAccount(world, id).stakeholderId === stakeholderId, 'unknown_id', NO_SUCH_ID);
-  const { name } = readBody(call, stakeholderSchema.partial());
+  const account = findAccount(world, id);
+  enforce(account.stakeholderId === stakeholderId, 'unknown_id', NO_SUCH_ID);
+  const { name } = readCorrection(call, account, stakeholderSchema.partial());
   return reply({ id: stakeholderId, entity: 'stakeholder', name });
 }
 
 function requestProduct(world: World, call: Call, id: string): Answer {
   const productId = findAccount(world, id).productId ?? world.newId('acc_prd');
   readBody(call, productSchema);
-  return productReply(world.books.razorpayAccounts.update(id, { productId }));
+  return productReply(world, world.books.razorpayAccounts.update(id, { productId }));
+}
+
+function findProduct(world: World, id: string, productId: string): RazorpayAccount {
+  const account = findAccount(world, id);
+  enforce(account.productId === productId, 'unknown_id', NO_SUCH_ID);
+  return account;
 }
 
 function setSettlement(world: World, call: Call, id: string, productId: string): Answer {
-  const account = findAccount(world, id);
-  enforce(account.productId === productId, 'unknown_id', NO_SUCH_ID);
-  readBody(call, settlementSchema);
-  enforce(account.status !== 'activated', 'account_locked', 'An activated account is locked.');
-  return productReply(world.books.razorpayAccounts.update(id, { status: 'needs_clarification' }));
+  const { settlements } = readCorrection(call, findProduct(world, id, productId), settlementSchema);
+  world.settlements.set(id, { ...world.settlements.get(id), ...settlements });
+  return productReply(
+    world,
+    world.books.razorpayAccounts.update(id, { status: 'needs_clarification' }),
+  );
 }
 
+const TERMS = {
+  terms: 'https://razorpay.com/terms',
+  privacy: 'https://razorpay.com/privacy',
+  agreement: 'https://razorpay.com/agreement',
+};
+
 export const onboardingRoutes: Record<string, Handler> = {
+  'GET /v2/products/payments/tnc': () =>
+    reply({ entity: 'tnc_map', product_name: 'payments', tnc: TERMS }),
+  'GET /v2/accounts/:id/products/:product': (world, _call, id, productId) =>
+    productReply(world, findProduct(world, id, productId)),
   'POST /v2/accounts': createAccount,
   'PATCH /v2/accounts/:id': correctAccount,
   'POST /v2/accounts/:id/stakeholders': addStakeholder,
@@ -147,16 +207,17 @@ export function decideAccount(
   id: string,
   rejection: string | null,
   at: number,
+  queried?: string[],
 ): Webhook[] | undefined {
   const { razorpayAccounts } = world.books;
   const account = razorpayAccounts.get(id);
   if (!account) return undefined;
-  const status = rejection ? 'rejected' : 'activated';
-  if (at >= account.verdictAt) razorpayAccounts.update(id, { status, verdictAt: at });
-  const requirement = { reason_code: 'needs_clarification', description: rejection };
+  const refusal = queried ? 'needs_clarification' : 'rejected';
+  const status = rejection ? refusal : 'activated';
+  if (at >= account.verdictAt) razorpayAccounts.update(id, { status, queried, verdictAt: at });
   const product = {
     entity: { id: account.productId, merchant_id: id, activation_status: status },
-    data: rejection ? { requirements: [requirement] } : [],
+    data: rejection ? { requirements: requirementsFor(queried ?? [''], rejection) } : [],
   };
   const event = `product.payment_gateway.${status}`;
   return [webhook(world, id, event, { merchant_product: product }, at)];

@@ -185,7 +185,7 @@ describe('Razorpay', () => {
       attempts: 1,
       status: 'attempted',
     });
-    const { enach, transport } = answering([found, answer(200, { type: 'success' })]);
+    const { enach, transport } = answering([payments(), found, answer(200, { type: 'success' })]);
     const businessName = 'https://pay．example.com/x\n##code## and a long tail';
     const notice = {
       businessName,

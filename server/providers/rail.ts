@@ -50,6 +50,16 @@ export interface Merchant {
   };
 }
 
+/** What can be corrected without the bank account being typed again. */
+export type MerchantProfile = Omit<Merchant, 'bankIfsc' | 'bankAccount' | 'enach'>;
+
+/** Links to the pages that a merchant must be shown before accepting them. */
+export interface ProviderTerms {
+  terms: string;
+  privacy: string;
+  agreement: string;
+}
+
 /** Onboarding takes several calls. Each id is saved as it arrives, so that a later try resumes. */
 export interface OnboardingProgress {
   saved: RailDetails;
@@ -124,6 +134,9 @@ export interface NoticeCall extends DebitCall {
   mobiles?: string[];
 }
 
+/** `revoked`: the payer has ended the mandate, though no webhook may have said so. */
+export type NoticeOutcome = Outcome<string> | { kind: 'refused'; detail: string; revoked: true };
+
 export interface ChargeCall extends DebitCall {
   noticeRef: string;
   returnUrl: string;
@@ -161,10 +174,13 @@ export interface Rail {
   readonly name: RailName;
   readonly webhookEndpoints: readonly string[];
   /**
-   * Opens the merchant's account, or corrects the one in `progress`, and returns its id. Absent
-   * where accounts are made by hand and linked by the operator.
+   * Opens the merchant's account, or corrects the one in `progress`, and returns its id. It is
+   * `ok` only if the provider now holds this bank account. Absent where the operator links accounts.
    */
   onboard?(merchant: Merchant, progress: OnboardingProgress): Promise<Outcome<string>>;
+  /** Does nothing where `progress` holds no account. */
+  correctProfile?(profile: MerchantProfile, progress: OnboardingProgress): Promise<Outcome<null>>;
+  terms?(): Promise<Outcome<ProviderTerms>>;
   register(proposal: MandateProposal): Promise<Outcome<Registration>>;
   /** Present where the payer approves through short-lived requests. */
   requestApproval?(
@@ -174,7 +190,7 @@ export interface Rail {
   /** Present where webhooks about approval are not promised: what they would have said so far. */
   pollApproval?(mandate: RegisteredMandate): Promise<Outcome<RailEvent[]>>;
   /** Tells the payer, and returns the `noticeRef` that the charge must carry. */
-  notify(call: NoticeCall): Promise<Outcome<string>>;
+  notify(call: NoticeCall): Promise<NoticeOutcome>;
   /** `refused` means that no payment was made; a payment that the bank declined is `failed`. */
   charge(call: ChargeCall): Promise<PaymentState | Setback>;
   /**

@@ -19,3 +19,13 @@ export function eventTime(time: string | number | undefined, now: () => Date): s
   const year = stated.getUTCFullYear();
   return (year >= 1970 && year <= 9999 ? stated : now()).toISOString();
 }
+
+const PAYER = '(?:customer|payer|user|shopper)';
+const SAID_NO = '(?:declined|rejected|cancell?ed|stopped)';
+const PAYERS_REFUSAL = new RegExp(
+  `${SAID_NO} by (?:the )?${PAYER}|${PAYER} (?:has )?${SAID_NO}`,
+  'i',
+);
+
+/** For a bank's free text, where there is no code to go by. */
+export const saysPayerRefused = (text: string): boolean => PAYERS_REFUSAL.test(text);

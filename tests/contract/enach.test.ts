@@ -124,3 +124,20 @@ test('no notice goes for another amount once the first order turns out paid', as
   const rest = debitCall(mandate, rig.now(), { ...retryOf(first), amountPaise: 1_000_00 });
   expect((await rig.rail.notify(rest)).detail).toContain('already paid');
 });
+
+test('a revocation that no webhook told of stops the notice', async () => {
+  const mandate = await rig.approved();
+  await rig.control.setBehaviour({ tokenWebhooks: 'withhold' });
+  expect(await rig.send('revoked', mandate.mandateRef)).toEqual([]);
+  const outcome = await rig.rail.notify(debitCall(mandate, rig.now()));
+  expect(outcome).toMatchObject({ kind: 'refused', revoked: true });
+  expect((await rig.control.ledger()).messages).toEqual([]);
+});
+
+test.each([
+  ['payer_declined', false],
+  ['account_closed', true],
+])("a registration that ends in %s is the bank's doing: %s", async (reason, byBank) => {
+  const { mandateRef } = await rig.registered();
+  expect((await rig.send('declined', mandateRef, { reason })).at(-1)).toMatchObject({ byBank });
+});

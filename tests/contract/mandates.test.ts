@@ -41,6 +41,16 @@ describe.each(RAILS)('%s', (name) => {
     expect(await violations()).toEqual([]);
   });
 
+  test("a new name reaches the provider's account, if there is one", async () => {
+    const kept = progress();
+    const renamed = merchant({ name: 'Verma Traders' });
+    valueOf(await rig.rail.correctProfile(renamed, kept));
+    expect(rig.exchanges).toEqual([]);
+    valueOf(await rig.rail.onboard(merchant(), kept));
+    valueOf(await rig.rail.correctProfile(renamed, kept));
+    expect(rig.exchanges.map(({ request }) => request.body).join()).toContain('Verma Traders');
+  });
+
   test('onboarding resumes after a crash at each saved id, making nothing twice', async () => {
     const kept = progress();
     const crashing = () => ({

@@ -80,9 +80,7 @@ export function createAdyenRail(settings: AdyenSettings, gateway: Gateway, now: 
   return {
     name: 'upi',
     ...createWebhookReader(settings, now),
-    ...(settings.onboarding && {
-      onboard: createOnboarding(settings.onboarding, settings.apiKey, gateway),
-    }),
+    ...(settings.onboarding && createOnboarding(settings.onboarding, settings.apiKey, gateway)),
     requestApproval,
 
     // Adyen keeps nothing until the payer approves. A first request shows that it takes the terms.

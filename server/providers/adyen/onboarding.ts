@@ -5,10 +5,10 @@ import type { AccountMerchantLevelApi } from '@adyen/api-library/lib/src/service
 import type { PayoutSettingsMerchantLevelApi } from '@adyen/api-library/lib/src/services/management/payoutSettingsMerchantLevelApi';
 import type * as Kyc from '@adyen/api-library/lib/src/typings/legalEntityManagement/models';
 import type { BusinessCategory } from '../../../domain/vocabulary';
-import type { Gateway } from '../gateway';
+import { type Gateway, ok } from '../gateway';
 import { plainName } from '../names';
 import { resumeFrom } from '../onboarding-steps';
-import type { Merchant, Rail } from '../rail';
+import type { Merchant, MerchantProfile, Outcome, Rail } from '../rail';
 import type { AdyenOnboardingSettings } from '../settings';
 import { connect, type Api } from './library';
 
@@ -32,7 +32,9 @@ const INDUSTRY_CODES: Record<BusinessCategory, string> = {
 const SALES_CHANNELS = ['eCommerce'];
 const MAX_NAME_LENGTH = 200;
 
-function legalEntityOf(merchant: Merchant): Kyc.LegalEntityInfoRequiredType & Kyc.LegalEntityInfo {
+function legalEntityOf(
+  merchant: MerchantProfile,
+): Kyc.LegalEntityInfoRequiredType & Kyc.LegalEntityInfo {
   return {
     type: 'organization',
     reference: merchant.businessId,
@@ -45,7 +47,7 @@ function legalEntityOf(merchant: Merchant): Kyc.LegalEntityInfoRequiredType & Ky
   } as never;
 }
 
-function tradeOf(merchant: Merchant): Kyc.BusinessLineInfoUpdate {
+function tradeOf(merchant: MerchantProfile): Kyc.BusinessLineInfoUpdate {
   return {
     industryCode: INDUSTRY_CODES[merchant.category],
     salesChannels: SALES_CHANNELS,
@@ -73,7 +75,7 @@ export function createOnboarding(
   settings: AdyenOnboardingSettings,
   apiKey: string,
   gateway: Gateway,
-): NonNullable<Rail['onboard']> {
+): Required<Pick<Rail, 'onboard' | 'correctProfile'>> {
   const kyc = { gateway, url: settings.legalEntityUrl, apiKey: settings.legalEntityApiKey };
   const kycApi = <Service>(file: string, name: string): Api<Service> =>
     connect(kyc, `legalEntityManagement/${file}`, name);
@@ -92,7 +94,19 @@ export function createOnboarding(
     'PayoutSettingsMerchantLevelApi',
   );
 
-  return async (merchant, progress) => {
+  const correctProfile: Rail['correctProfile'] = async (profile, { saved }) => {
+    const { legalEntityId, businessLineId } = saved;
+    if (!legalEntityId) return ok(null);
+    let sent: Outcome<unknown> = await entities((api) =>
+      api.updateLegalEntity(legalEntityId, legalEntityOf(profile)),
+    );
+    if (sent.kind === 'ok' && businessLineId) {
+      sent = await lines((api) => api.updateBusinessLine(businessLineId, tradeOf(profile)));
+    }
+    return sent.kind === 'ok' ? ok(null) : sent;
+  };
+
+  const onboard: Rail['onboard'] = async (merchant, progress) => {
     const step = resumeFrom(progress);
     const entity = await step({
       name: 'legalEntityId',
@@ -143,4 +157,5 @@ export function createOnboarding(
     const asked = await merchants((api) => api.requestToActivateMerchantAccount(account.value));
     return asked.kind === 'ok' ? account : asked;
   };
+  return { onboard, correctProfile };
 }

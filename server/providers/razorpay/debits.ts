@@ -5,6 +5,7 @@ import type { SendNotice } from '../msg91/sms';
 import type { ChargeCall, NoticeCall, Outcome, PaymentState, Rail, Setback } from '../rail';
 import type { Api } from './api';
 import { failureReason, listOf, Order, Payment, stateOf } from './entities';
+import { findToken } from './mandates';
 
 // Razorpay has no idempotency key. A debit keeps to one order for each amount, which can be paid
 // only once, and a notice records how many payments that order had seen: any more are its attempt's.
@@ -148,6 +149,12 @@ export function createDebits(
 ): Pick<Rail, 'notify' | 'charge' | 'lookUp'> {
   return {
     async notify(call) {
+      // A partner may get no token webhooks, and a debit on a dead mandate is returned with a fee.
+      const token = await findToken(api, call.mandate, call.mandate.token);
+      if (token.kind !== 'ok') return token;
+      if (token.value?.recurring_details?.status === 'cancelled') {
+        return { kind: 'refused', detail: 'The mandate has been cancelled', revoked: true };
+      }
       const order = await orderFor(api, call);
       if (order.kind !== 'ok') return order;
       if (order.value.status === 'paid') {

@@ -4,7 +4,7 @@ import { DAY_MS } from '../../../domain/calendar';
 import { optionalId, optionalText, providerId } from '../json';
 import type { PaymentState } from '../rail';
 import { scrub } from '../redact';
-import { IGNORED, type Meaning } from '../webhook-parts';
+import { IGNORED, type Meaning, saysPayerRefused } from '../webhook-parts';
 
 export const seconds = (instant: Date): number => Math.floor(instant.getTime() / 1000);
 
@@ -123,5 +123,5 @@ export function readToken(
   if (status === 'cancelled') return { kind: 'revoked', ...names };
   if (status !== 'rejected') return IGNORED;
   const detail = scrub(token.recurring_details?.failure_reason ?? 'The bank rejected the mandate');
-  return { kind: 'declined', ...names, detail };
+  return { kind: 'declined', ...names, detail, byBank: !saysPayerRefused(detail) };
 }

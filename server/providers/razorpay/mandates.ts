@@ -76,6 +76,17 @@ async function readLink(
 const tokensPath = ({ details }: RegisteredMandate): string =>
   `/v1/customers/${details.customerId}/tokens`;
 
+/** Razorpay's list leaves out expired and unused tokens, so a missing one tells nothing. */
+export async function findToken(
+  api: Api,
+  mandate: RegisteredMandate,
+  token: string,
+): Promise<Outcome<Token | undefined>> {
+  const { account } = mandate;
+  const listed = await api({ method: 'GET', path: tokensPath(mandate), account, reply: Tokens });
+  return listed.kind === 'ok' ? ok(listed.value.items.find(({ id }) => id === token)) : listed;
+}
+
 async function poll(
   api: Api,
   mandate: RegisteredMandate,
@@ -87,10 +98,10 @@ async function poll(
   const { token } = link.value;
   if (!token) return ok([]);
 
-  const listed = await api({ method: 'GET', path: tokensPath(mandate), account, reply: Tokens });
-  if (listed.kind !== 'ok') return listed;
+  const found = await findToken(api, mandate, token);
+  if (found.kind !== 'ok') return found;
   const meanings: Meaning[] = [{ kind: 'payer_finished', mandateRef, token }];
-  const held = listed.value.items.find(({ id }) => id === token);
+  const held = found.value;
   if (held) meanings.push(readToken(held, held.recurring_details?.status, { mandateRef, at }));
   return ok(
     meanings.filter(({ kind }) => kind !== 'ignored').map((one) => ({ account, at, ...one })),

@@ -1,13 +1,23 @@
+import * as z from 'zod/mini';
 import type { BusinessCategory } from '../../../domain/vocabulary';
+import { ok } from '../gateway';
 import { plainName } from '../names';
 import { resumeFrom, type Step } from '../onboarding-steps';
-import type { Merchant, OnboardingProgress, Outcome } from '../rail';
+import type {
+  Merchant,
+  MerchantProfile,
+  OnboardingProgress,
+  Outcome,
+  ProviderTerms,
+  Setback,
+} from '../rail';
 import type { Api } from './api';
 import { Created } from './entities';
+import { isOpen, openPart, readReview, type Review } from './review';
 
 type Enach = NonNullable<Merchant['enach']>;
 
-const TRADES: Record<BusinessCategory, [category: string, subcategory: string]> = {
+const TRADES: Record<BusinessCategory, [category: string, subcategory?: string]> = {
   fmcg: ['ecommerce', 'wholesale'],
   electronics: ['ecommerce', 'electronics_and_furniture'],
   mobiles: ['ecommerce', 'electronics_and_furniture'],
@@ -21,7 +31,8 @@ const TRADES: Record<BusinessCategory, [category: string, subcategory: string]> 
   tuition: ['education', 'coaching'],
   landlord: ['housing', 'space_rental'],
   housing_society: ['housing', 'rwa'],
-  other: ['others', 'others'],
+  // This category alone has no subcategories.
+  other: ['others'],
 };
 
 const MAX_ADDRESS_LINE = 100;
@@ -31,8 +42,16 @@ const nameOf = (name: string): string => (plainName(name, 120) || 'Merchant').pa
 
 const isPersonal = (pan: string): boolean => pan[3] === 'P';
 
+function tradeOf(profile: MerchantProfile): object {
+  const [category, subcategory] = TRADES[profile.category];
+  return { category, subcategory };
+}
+
+function namesOf({ name }: MerchantProfile): object {
+  return { legal_business_name: nameOf(name), customer_facing_business_name: nameOf(name) };
+}
+
 function accountOf(merchant: Merchant, { ownerName, businessType, address }: Enach): object {
-  const [category, subcategory] = TRADES[merchant.category];
   const street = plainName(address.street, 2 * MAX_ADDRESS_LINE);
   const street1 = plainName(street, MAX_ADDRESS_LINE);
   const city = plainName(address.city, MAX_ADDRESS_LINE);
@@ -47,14 +66,37 @@ function accountOf(merchant: Merchant, { ownerName, businessType, address }: Ena
   };
   return {
     phone: merchant.mobile,
-    legal_business_name: nameOf(merchant.name),
-    customer_facing_business_name: nameOf(merchant.name),
+    ...namesOf(merchant),
     business_type: businessType,
     contact_name: nameOf(ownerName),
-    profile: { category, subcategory, addresses: { registered } },
+    profile: { ...tradeOf(merchant), addresses: { registered } },
     // A person's PAN belongs to the stakeholder.
     legal_info: isPersonal(merchant.pan) ? undefined : { pan: merchant.pan },
   };
+}
+
+const lockedOut = (what: string, { status }: Review): Setback => ({
+  kind: 'refused',
+  detail: `Only Razorpay's support can change the ${what} now. The account's status is ${status}`,
+});
+
+/** Sends the fields that Razorpay will take, since one more would have the whole request refused. */
+async function correct(
+  api: Api,
+  review: Review,
+  path: string,
+  body: object,
+): Promise<Outcome<unknown>> {
+  const open = openPart(review, body);
+  return open ? api({ method: 'PATCH', path, body: open, reply: Created }) : ok(null);
+}
+
+function canSettleTo({ bankAccount, bankIfsc }: Merchant, review: Review): boolean {
+  const { account_number, ifsc_code } = review.settlements;
+  return (
+    (account_number === bankAccount || isOpen(review, 'settlements.account_number')) &&
+    (ifsc_code === bankIfsc || isOpen(review, 'settlements.ifsc_code'))
+  );
 }
 
 export async function onboard(
@@ -64,11 +106,16 @@ export async function onboard(
 ): Promise<Outcome<string>> {
   const { enach } = merchant;
   if (!enach) return { kind: 'refused', detail: "eNACH needs the owner's details and address" };
+  const reviewed = await readReview(api, progress.saved);
+  if (reviewed.kind !== 'ok') return reviewed;
+  const review = reviewed.value;
+  if (!canSettleTo(merchant, review)) return lockedOut('bank account', review);
+
   const step = resumeFrom(progress);
   const resource = (name: string, path: string, body: object, onlyAtFirst = {}): Step => ({
     name,
     create: () => api({ method: 'POST', path, body: { ...body, ...onlyAtFirst }, reply: Created }),
-    correct: (id) => api({ method: 'PATCH', path: `${path}/${id}`, body, reply: Created }),
+    correct: (id) => correct(api, review, `${path}/${id}`, body),
   });
 
   const identity = { email: enach.email, reference_id: merchant.businessId };
@@ -95,6 +142,28 @@ export async function onboard(
     beneficiary_name: nameOf(enach.businessType === 'individual' ? enach.ownerName : merchant.name),
   };
   const path = `${accountPath}/products/${product.value}`;
-  const set = await api({ method: 'PATCH', path, body: { settlements, ...terms }, reply: Created });
+  const set = await correct(api, review, path, { settlements, ...terms });
   return set.kind === 'ok' ? account : set;
+}
+
+export async function correctProfile(
+  api: Api,
+  profile: MerchantProfile,
+  { saved }: OnboardingProgress,
+): Promise<Outcome<null>> {
+  if (!saved.accountId) return ok(null);
+  const review = await readReview(api, saved);
+  if (review.kind !== 'ok') return review;
+  const body = { ...namesOf(profile), profile: tradeOf(profile) };
+  if (!openPart(review.value, body)) return lockedOut('name or category', review.value);
+  const sent = await correct(api, review.value, `/v2/accounts/${saved.accountId}`, body);
+  return sent.kind === 'ok' ? ok(null) : sent;
+}
+
+const link = z.string().check(z.regex(/^https?:\/\/\S+$/));
+const Terms = z.object({ tnc: z.object({ terms: link, privacy: link, agreement: link }) });
+
+export async function fetchTerms(api: Api): Promise<Outcome<ProviderTerms>> {
+  const found = await api({ method: 'GET', path: '/v2/products/payments/tnc', reply: Terms });
+  return found.kind === 'ok' ? ok(found.value.tnc) : found;
 }

@@ -6,7 +6,7 @@ import { createApi } from './api';
 import { createDebits } from './debits';
 import { listPayments } from './listing';
 import { createMandates } from './mandates';
-import { onboard } from './onboarding';
+import { correctProfile, fetchTerms, onboard } from './onboarding';
 import { refund } from './refunds';
 import { readWebhook } from './webhooks';
 
@@ -21,6 +21,8 @@ export function createRazorpayRail(
     name: 'enach',
     webhookEndpoints: ['razorpay'],
     onboard: (merchant, progress) => onboard(api, merchant, progress),
+    correctProfile: (profile, progress) => correctProfile(api, profile, progress),
+    terms: () => fetchTerms(api),
     ...createMandates(api, now),
     ...createDebits(api, sendNotice, now),
     refund: (call) => refund(api, call),

@@ -1,22 +1,17 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import * as z from 'zod/mini';
-import { optionalId, optionalText, parseJson, providerId } from '../json';
+import { optionalId, parseJson, providerId } from '../json';
 import type { Rail, Webhook } from '../rail';
 import { redact, scrub } from '../redact';
 import { digest, eventTime, IGNORED, type Meaning } from '../webhook-parts';
 import { Created, Payment, readToken, stateOf, Token, tokenOf } from './entities';
 import { readRefund, Refund } from './refunds';
+import { Requirement } from './review';
 
 const part = <Entity>(
   entity: z.ZodMiniType<Entity>,
 ): z.ZodMiniType<{ entity: Entity } | undefined> =>
   z.catch(z.optional(z.object({ entity })), undefined);
-
-const Requirement = z.object({
-  field_reference: optionalText,
-  reason_code: optionalText,
-  description: optionalText,
-});
 
 const Body = z.object({
   event: providerId,
