@@ -37,7 +37,6 @@ export const PROBLEMS = {
   too_many_debits: 'A mandate can have at most 730 debits.',
   too_many_years: 'A mandate must end within 30 years.',
   email_needed: "eNACH needs the customer's email address.",
-  exceeds_owed: 'This adds up to more than the customer still owes on the old mandate.',
   exceeds_outstanding: 'This is more than is outstanding.',
   amount_not_positive: 'Enter an amount above zero.',
   date_in_future: 'Enter today or an earlier day.',

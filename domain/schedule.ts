@@ -19,22 +19,31 @@ export function addMonths(day: Day, months: number): Day {
   return Temporal.PlainDate.from(day).add({ months }).toString();
 }
 
+/** A one-time mandate has a single period, whose length only sets how long it stays valid. */
+const PERIOD_LENGTH: Record<Frequency, { days: number } | { months: number }> = {
+  one_time: { days: 1 },
+  daily: { days: 1 },
+  weekly: { days: 7 },
+  monthly: { months: 1 },
+};
+
 /** Counted from the start date, never from the period before: 31 Jan, 28 Feb, 31 Mar. */
 export function periodStart({ frequency, startDate }: Schedule, period: number): Day {
-  if (frequency === 'monthly') return addMonths(startDate, period);
-  return addDays(startDate, frequency === 'weekly' ? period * 7 : period);
+  const length = PERIOD_LENGTH[frequency];
+  if ('days' in length) return addDays(startDate, period * length.days);
+  return addMonths(startDate, period * length.months);
 }
 
 /** The period, counted from 0, that holds a day on or after the start date. */
 export function periodOf(schedule: Schedule, day: Day): number {
   const { frequency, startDate } = schedule;
   if (frequency === 'one_time') return 0;
-  if (frequency !== 'monthly') {
-    return Math.floor(daysBetween(startDate, day) / (frequency === 'weekly' ? 7 : 1));
-  }
+  const length = PERIOD_LENGTH[frequency];
+  if ('days' in length) return Math.floor(daysBetween(startDate, day) / length.days);
   const [start, end] = [Temporal.PlainDate.from(startDate), Temporal.PlainDate.from(day)];
   const months = (end.year - start.year) * 12 + end.month - start.month;
-  return periodStart(schedule, months) <= day ? months : months - 1;
+  const period = Math.floor(months / length.months);
+  return periodStart(schedule, period) <= day ? period : period - 1;
 }
 
 /** The number of debits, or for a variable mandate the most that it allows. */

@@ -2,7 +2,7 @@
 import { formatRupees, sumPaise } from '../money';
 import type { Book, DebitState, PaymentRow } from './book';
 import { holdsDues, restate } from './dues';
-import { rowsOf, SUM_OF } from './ledger';
+import { isFromProvider, rowsOf, SUM_OF } from './ledger';
 import { isUnderWay } from './refunds';
 
 const STORED = [
@@ -64,10 +64,10 @@ export function auditBook(book: Book): Fault[] {
   if (gapPaise > 0) {
     faults.push({ mandateId, detail: `Mandate ${mandateId} is out by ${formatRupees(gapPaise)}.` });
   }
-  const booked = new Set(book.payments.map((row) => row.attemptId));
-  for (const { id, state } of book.attempts) {
-    if (state !== 'succeeded' || booked.has(id)) continue;
-    faults.push({ mandateId, detail: `Attempt ${id} succeeded, but has no payment row.` });
+  const collected = new Set(book.payments.filter(isFromProvider).map((row) => row.debitId));
+  for (const { id, debitId, state } of book.attempts) {
+    if (state !== 'succeeded' || collected.has(debitId)) continue;
+    faults.push({ mandateId, detail: `Attempt ${id} succeeded, but its debit has no payment.` });
   }
   return faults;
 }

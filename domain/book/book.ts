@@ -41,7 +41,7 @@ export interface MandateState {
   periodCount: number;
   validUntil: Day;
   replacesMandateId: string | null;
-  /** How much of its predecessor's dues its terms stand for. Fixed at Send. */
+  /** How much of its predecessor's dues its terms stand for. */
   takesOverPaise: number;
   /** Its debits are owed even if it is never approved. */
   keepDues: boolean;

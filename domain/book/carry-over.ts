@@ -1,12 +1,22 @@
 // Send again: a successor takes its predecessor's dues over when the payer approves it.
 import { allocate } from '../allocation';
 import { sumPaise } from '../money';
-import type { Book } from './book';
+import type { Book, MandateState } from './book';
 import { skipDebit } from './debits';
 import { outstanding } from './dues';
 import { followOutstanding } from './follow-outstanding';
 import { addRow } from './ledger';
 import { openDues } from './open-dues';
+
+export type Succession = Pick<MandateState, 'replacesMandateId' | 'takesOverPaise'>;
+
+/** At Send. The terms still stand for what was owed when they were drafted, even if less is now. */
+export function fixSuccession(mandate: MandateState, atSend: Succession): void {
+  mandate.replacesMandateId = atSend.replacesMandateId;
+  mandate.takesOverPaise = Math.max(mandate.takesOverPaise, atSend.takesOverPaise);
+  // Dues that are still owed on the old mandate must not be owed on this one too.
+  if (mandate.takesOverPaise > 0) mandate.keepDues = false;
+}
 
 /** Both books hold all their dues. */
 export function carryOver(successor: Book, predecessor: Book): void {

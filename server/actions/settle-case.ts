@@ -1,5 +1,6 @@
 import type { CaseKind } from '../../domain/book/book';
 import { settleByOperator } from '../../domain/book/payments';
+import { applyRefundResult, isUnderWay } from '../../domain/book/refunds';
 import { Refusal } from '../../domain/problems';
 import type { Database } from '../db/database';
 import { changeBooks } from './change-books';
@@ -38,6 +39,19 @@ export async function settleCase(
     if (!closed) throw new Error(`Case ${caseId} is already settled.`);
   };
 
+  if (raised.kind === 'unresolved_refund' && mandateId && debitId) {
+    return changeBooks(context, [{ mandateId, debitId }], async (open, trx) => {
+      const { book, debit } = open.debit(mandateId, debitId);
+      const refund = book.refunds.find(({ id }) => id === raised.subject);
+      if (refund && isUnderWay(refund)) {
+        if (!result)
+          throw new Error(`Case ${caseId} needs a result: its refund is still undecided.`);
+        const kind = result === 'succeeded' ? 'refunded' : 'not_refunded';
+        applyRefundResult(book, debit, refund, { kind, detail: note });
+      }
+      await close(trx);
+    });
+  }
   if (!UNDECIDED.includes(raised.kind) || !mandateId || !debitId) {
     if (result) throw new Error(`Case ${caseId} (${raised.kind}) takes a note, but no result.`);
     return close(context.db);

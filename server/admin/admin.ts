@@ -12,6 +12,7 @@ import {
   unlockingSignIn,
   unsuspending,
 } from './business-jobs';
+import { checkBooks } from './check-books';
 import { given, type Job } from './job';
 import { listBusinesses, listCases, listFeedback } from './listings';
 
@@ -30,6 +31,8 @@ const HELP = `Usage: upi-autopay admin <job>
   cases [--all]                        The open cases
   settle <case> --note TEXT [--result succeeded|failed]
                                        Close a case; --result also decides its unresolved debit
+  check [--repair]                     Check that money is conserved and that totals equal their rows;
+                                       --repair works the totals out again
   feedback                             What merchants have sent
 
 <business> is its id or its owner's mobile. R is upi (default) or enach.
@@ -42,6 +45,7 @@ const OPTIONS = {
   reason: { type: 'string' },
   note: { type: 'string' },
   result: { type: 'string' },
+  repair: { type: 'boolean', default: false },
   help: { type: 'boolean', short: 'h' },
 } as const;
 
@@ -104,6 +108,8 @@ function chooseJob([name, subject, target]: string[], values: Values): Job {
       return transferring(subject, target);
     case 'unlock-sign-in':
       return unlockingSignIn(subject);
+    case 'check':
+      return (context) => checkBooks(context, values);
     case 'settle':
       return settling(subject, values);
     default:

@@ -25,10 +25,14 @@ export function editDraft(
 ): Promise<void> {
   return context.db.transaction().execute(async (trx) => {
     await lockDraft(trx, businessId, id);
-    await checkMandate(context, trx, { ...request, businessId });
+    const { succession } = await checkMandate(context, trx, { ...request, businessId });
     await trx
       .updateTable('mandates')
-      .set({ ...draftColumns(request), updatedAt: context.clock.now() })
+      .set({
+        ...draftColumns(request),
+        takesOverPaise: succession.takesOverPaise,
+        updatedAt: context.clock.now(),
+      })
       .where('id', '=', id)
       .execute();
   });

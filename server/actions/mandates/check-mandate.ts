@@ -1,4 +1,5 @@
 import type { MandateState } from '../../../domain/book/book';
+import type { Succession } from '../../../domain/book/carry-over';
 import { dayOf } from '../../../domain/calendar';
 import { Refusal } from '../../../domain/problems';
 import { duesTakenOver } from '../../../domain/send-again';
@@ -10,8 +11,6 @@ import { availableRail } from '../provider-failure';
 import { findPredecessor } from './find-predecessor';
 
 type Proposal = Terms & Pick<MandateState, 'businessId' | 'customerId' | 'replacesMandateId'>;
-type Succession = Pick<MandateState, 'replacesMandateId' | 'takesOverPaise'>;
-
 /** What must hold when a mandate is drafted, and again when it is sent. */
 export async function checkMandate(
   context: Context,

@@ -29,7 +29,7 @@ export async function createMandate(
   await context.db.transaction().execute(async (trx) => {
     if (await trx.selectFrom('mandates').select('id').where('id', '=', id).executeTakeFirst())
       return;
-    await checkMandate(context, trx, { ...request, businessId });
+    const { succession } = await checkMandate(context, trx, { ...request, businessId });
 
     const now = context.clock.now();
     await trx
@@ -41,7 +41,7 @@ export async function createMandate(
         status: 'draft',
         providerDetails: {},
         awaitingBank: false,
-        takesOverPaise: 0,
+        takesOverPaise: succession.takesOverPaise,
         noticesSent: 0,
         lastDebitPaid: false,
         dismissed: false,

@@ -1,5 +1,6 @@
 import { APPROVAL_WINDOW_MS, watchApproval } from '../../../domain/book/approval-deadline';
 import type { Book, MandateState } from '../../../domain/book/book';
+import { fixSuccession } from '../../../domain/book/carry-over';
 import { addDebit } from '../../../domain/book/debits';
 import { moveMandate, statusAfter } from '../../../domain/book/moves';
 import { later } from '../../../domain/calendar';
@@ -48,9 +49,7 @@ export async function sendMandate(
       moveMandate(book, 'send', 'sent');
       if (wasEdited(draft, book.mandate)) throw new Refusal('draft_changed');
       const { succession } = await checkMandate(context, trx, book.mandate);
-      // Dues that are already owed on the old mandate must not be owed on this one too.
-      const keepDues = book.mandate.keepDues && succession.takesOverPaise === 0;
-      Object.assign(book.mandate, succession, { keepDues });
+      fixSuccession(book.mandate, succession);
       keepRegistration(context, book, sent, registration);
       // Should this one come to nothing, the dues need attention again.
       if (predecessor) predecessor.mandate.dismissed = false;

@@ -130,17 +130,19 @@ test('a second approval is cancelled, and the mandate lives on', async () => {
   expect((await at.debit(mandate)).status).toBe('succeeded');
 });
 
-test('an approval too late for the notice misses the first debit, which can be retried', async () => {
+test('a first debit whose date is lost to a late approval runs on the first lawful day', async () => {
   const mandate = await at.shop.pendingMandate({ startDate: at.day(1) });
   await at.moveTo(1, '07:00');
   await at.server.event('authorised', mandate.providerMandateRef);
   expect(await at.debit(mandate)).toMatchObject({
-    status: 'failed',
-    failureReason: 'missed',
-    attempts: 0,
-    canRetry: true,
+    status: 'notified',
+    scheduledDate: at.day(1),
+    runDate: at.day(2),
   });
-  expect(await at.notices(mandate)).toEqual([]);
+  await at.moveTo(2);
+  expect(await at.statuses(mandate)).toEqual(['succeeded', 'scheduled', 'scheduled']);
+  const timeline = await at.shop.list(`/mandates/${mandate.id}/timeline`);
+  expect(timeline.filter(({ to }) => to === 'failed')).toEqual([]);
 });
 
 describe('an eNACH bank', () => {

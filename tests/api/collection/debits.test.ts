@@ -185,11 +185,13 @@ describe.each(['upi', 'enach'])('on %s', (rail) => {
       'chargeback',
     ]);
     expect(await at.debit(mandate)).toMatchObject({
-      status: 'succeeded',
+      status: 'failed',
+      failureReason: 'charged_back',
       attempts: 2,
       providerPaymentRef,
     });
-    expect((await at.shop.mandate(mandate.id)).balance.paidPaise).toBe(2500_00);
+    // One payment was refunded, and the payer's bank took back the other.
+    expect((await at.shop.mandate(mandate.id)).balance.paidPaise).toBe(0);
   });
 
   test('a closed account revokes the mandate, here and at the provider', async () => {
