@@ -1,10 +1,11 @@
 // Scripted events and delayed tasks, passed to the provider whose record they name.
 import { decideDebit } from './adyen/debits';
+import { decideLinkPayment } from './adyen/link-payments';
 import { approveRequest, declineRequest, openRequest, revokeMandate } from './adyen/mandates';
 import { decideMerchant } from './adyen/onboarding';
 import { chargeBack, decideAdyenRefund } from './adyen/refunds';
 import type { Task, Webhook } from './books/records';
-import { type Failure, FAILURES, isFailureName } from './failures';
+import { type Failure, type FailureName, FAILURES, isFailureName } from './failures';
 import { decidePayment } from './razorpay/debits';
 import { decideAccount } from './razorpay/onboarding';
 import { decideRazorpayRefund, dispute } from './razorpay/refunds';
@@ -13,6 +14,7 @@ import {
   confirmToken,
   declineLink,
   expireLink,
+  failTry,
   revokeLink,
 } from './razorpay/registration';
 import { bookChargeback } from './refund-rules';
@@ -29,19 +31,26 @@ function declineFor(reason = 'payer_declined'): Failure {
   return { adyen, upi: `ZA : ${reason}`, razorpay: { ...razorpay, description: reason } };
 }
 
+const failureOf = ({ reason }: TestEvent, otherwise: FailureName): FailureName =>
+  isFailureName(reason) ? reason : otherwise;
+
 function mandateEvent(world: World, event: TestEvent, at: number): Webhook[] | undefined {
   const { type, providerRef, reason } = event;
   const invoice = world.books.invoices.get(providerRef);
   if (invoice) {
     if (type === 'authorised') return approveLink(world, invoice, at);
     if (type === 'revoked') return revokeLink(world, invoice, at);
+    if (type === 'approval_failed')
+      return failTry(world, invoice, failureOf(event, 'wrong_pin'), at);
     return declineLink(world, invoice, declineFor(reason).razorpay.description, at);
   }
   const request = openRequest(world, providerRef);
   if (!request) return undefined;
   if (type === 'authorised') return approveRequest(world, request, at);
   if (type === 'revoked') return revokeMandate(world, request, at);
-  return declineRequest(request, declineFor(reason), at);
+  const failure =
+    type === 'declined' ? declineFor(reason) : FAILURES[failureOf(event, 'wrong_pin')];
+  return declineRequest(world, request, failure, at);
 }
 
 const isEnach = (world: World, paymentRef: string): boolean =>
@@ -49,7 +58,7 @@ const isEnach = (world: World, paymentRef: string): boolean =>
 
 function chargebackEvent(world: World, event: TestEvent, at: number): Webhook[] | undefined {
   const { providerRef, reason = DEFAULT_DISPUTE } = event;
-  const taken = world.books.charges.get(providerRef);
+  const taken = world.books.charges.get(providerRef) ?? world.books.linkPayments.get(providerRef);
   if (!taken) return undefined;
   const claim = { amountPaise: bookChargeback(world, taken, event.amountPaise), reason };
   return (isEnach(world, providerRef) ? dispute : chargeBack)(world, providerRef, claim, at);
@@ -67,11 +76,10 @@ function refundEvent(
 }
 
 function paymentEvent(world: World, event: TestEvent, at: number): Webhook[] | undefined {
-  const { type, providerRef, reason } = event;
+  const { type, providerRef } = event;
   const charge = world.books.charges.get(providerRef);
   if (!charge) return undefined;
-  const failure = isFailureName(reason) ? reason : 'insufficient_funds';
-  const result = type === 'debit_succeeded' ? 'succeeded' : failure;
+  const result = type === 'debit_succeeded' ? 'succeeded' : failureOf(event, 'insufficient_funds');
   return (isEnach(world, providerRef) ? decidePayment : decideDebit)(world, charge, result, at);
 }
 
@@ -81,11 +89,16 @@ function applyEvent(world: World, event: TestEvent): Webhook[] | undefined {
   switch (event.type) {
     case 'authorised':
     case 'declined':
+    case 'approval_failed':
     case 'revoked':
       return mandateEvent(world, event, at);
     case 'debit_succeeded':
     case 'debit_failed':
       return paymentEvent(world, event, at);
+    case 'paid_by_link':
+      return decideLinkPayment(world, providerRef, 'succeeded', at);
+    case 'link_failed':
+      return decideLinkPayment(world, providerRef, failureOf(event, 'wrong_pin'), at);
     case 'chargeback':
       return chargebackEvent(world, event, at);
     case 'refund_succeeded':

@@ -45,6 +45,20 @@ export const FAILURES = {
     upi: 'VA : Mandate has been revoked',
     razorpay: { reason: 'mandate_not_active', description: 'The mandate is no longer active.' },
   },
+  wrong_pin: {
+    adyen: { code: '17', reason: 'Invalid Pin' },
+    upi: 'ZM : Invalid MPIN',
+    razorpay: {
+      reason: 'authentication_failed',
+      description: 'The bank could not sign the account holder in.',
+    },
+  },
+  // An acquirer's own code, which does not say whether money moved.
+  timed_out: {
+    adyen: { code: '4', reason: 'Acquirer Error' },
+    upi: 'MD299:No response from NPCI',
+    razorpay: { reason: 'payment_timed_out', description: 'The bank did not answer in time.' },
+  },
   // Neither provider has a code of its own for the next two, so only the text tells them apart.
   notice_refused: {
     adyen: { code: '2', reason: 'Refused' },

@@ -8,6 +8,7 @@ type Dated<Row> = Omit<Row, 'at'> & { at: string };
 export interface Ledger {
   notices: Dated<Pick<Notice, 'mandateRef' | 'amountPaise' | 'billingDate'>>[];
   charges: Dated<Omit<Charge, 'token' | 'noticeId' | 'failure'>>[];
+  linkPayments: Dated<Taken>[];
   refunds: Dated<Taken>[];
   chargebacks: Dated<Chargeback>[];
   /** Every SMS but sign-in codes. */
@@ -33,6 +34,7 @@ export function readLedger(books: Books): Ledger {
       at: iso(at),
     })),
     charges: charges.all().map((charge) => ({ ...moneyRow(charge), reference: charge.reference })),
+    linkPayments: books.linkPayments.all().map(moneyRow),
     refunds: refunds.all().map(moneyRow),
     chargebacks: chargebacks.all().map(dated),
     messages: messages.all().map(dated),

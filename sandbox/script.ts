@@ -11,6 +11,7 @@ const behaviourSchema = z.strictObject({
   refunds: z.enum(['succeed', 'fail', 'hold', 'refuse', 'drop_reply', 'unreachable']),
   mandates: callBehaviour,
   notices: callBehaviour,
+  linkPayments: callBehaviour,
   messages: z.enum([...callBehaviour.options, 'drop_reply']),
   failureReason: z.enum(FAILURE_NAMES),
   bankDelayHours: z.number().min(0).max(MAX_BANK_DELAY_HOURS),
@@ -28,6 +29,7 @@ export const DEFAULT_BEHAVIOUR: Behaviour = {
   refunds: 'succeed',
   mandates: 'accept',
   notices: 'accept',
+  linkPayments: 'accept',
   messages: 'accept',
   failureReason: 'insufficient_funds',
   bankDelayHours: 0,
@@ -47,11 +49,16 @@ export function readInstant(text: string): number {
   return Date.parse(text.includes('T') ? text : `${text}T00:00:00+05:30`);
 }
 
+const WITH_FAILURE_NAME = ['debit_failed', 'approval_failed', 'link_failed'];
+
 export const testEventSchema = z
   .object({
     type: z.enum([
       'authorised',
       'declined',
+      'approval_failed',
+      'paid_by_link',
+      'link_failed',
       'revoked',
       'debit_succeeded',
       'debit_failed',
@@ -83,10 +90,13 @@ export const testEventSchema = z
       .refine((text) => !(readInstant(text) < 0), 'Give a time from 1970 on.')
       .optional(),
   })
-  .refine(({ type, reason }) => type !== 'debit_failed' || !reason || isFailureName(reason), {
-    path: ['reason'],
-    error: `Use one of ${FAILURE_NAMES.join(', ')}.`,
-  });
+  .refine(
+    ({ type, reason }) => !WITH_FAILURE_NAME.includes(type) || !reason || isFailureName(reason),
+    {
+      path: ['reason'],
+      error: `Use one of ${FAILURE_NAMES.join(', ')}.`,
+    },
+  );
 
 export type TestEvent = z.infer<typeof testEventSchema>;
 

@@ -162,7 +162,12 @@ export const mandate = z.object({
 export type Mandate = z.output<typeof mandate>;
 
 /** `POST /mandates/{id}/upi-request`: a fresh `upi://` request, for scanning inside a UPI app. */
-export const upiRequest = z.object({ uri: text, expiresAt: instant });
+export const upiRequest = z.object({
+  uri: maybeText,
+  /** A `data:` address, in place of `uri` where the provider draws the code itself. */
+  qrImage: maybeText,
+  expiresAt: instant,
+});
 export type UpiRequest = z.output<typeof upiRequest>;
 
 /** `GET /mandates/{id}/timeline`, newest first. A row with `debitId` is about that debit. */

@@ -16,6 +16,7 @@ import { CREDENTIALS } from '../settings';
 import { DAY_MS } from '../time';
 import type { World } from '../world';
 import { debit, notifyShopper } from './debits';
+import { requestPayment } from './link-payments';
 import { deleteToken, requestMandate } from './mandates';
 import { onboardingRoutes } from './onboarding';
 import { refundPayment } from './refunds';
@@ -24,7 +25,10 @@ const MAX_KEY_LENGTH = 64;
 /** The least that Adyen promises. */
 const KEY_LIFE_MS = 7 * DAY_MS;
 
-const interactionSchema = z.object({ shopperInteraction: z.enum(['Ecommerce', 'ContAuth']) });
+const interactionSchema = z.object({
+  shopperInteraction: z.enum(['Ecommerce', 'ContAuth']),
+  mandate: z.unknown().optional(),
+});
 
 const purposeSchema = z.object({
   reference: z.string(),
@@ -68,9 +72,12 @@ function once(world: World, call: Call, handler: Handler, cutsReply = false): An
 }
 
 function pay(world: World, call: Call): Answer {
-  const { debits, mandates } = world.behaviour;
-  if (readBody(call, interactionSchema).shopperInteraction === 'Ecommerce') {
-    return mandates === 'unreachable' ? mandates : once(world, call, requestMandate);
+  const { debits, mandates, linkPayments } = world.behaviour;
+  const { shopperInteraction, mandate } = readBody(call, interactionSchema);
+  if (shopperInteraction === 'Ecommerce') {
+    const scripted = mandate ? mandates : linkPayments;
+    if (scripted === 'unreachable') return scripted;
+    return once(world, call, mandate ? requestMandate : requestPayment);
   }
   return debits === 'unreachable' ? debits : once(world, call, debit, debits === 'drop_reply');
 }

@@ -2,22 +2,21 @@ import { z } from 'zod';
 import type { SetupRequest, Token, Webhook } from '../books/records';
 import { isLive } from '../debit-rules';
 import type { Failure } from '../failures';
-import { type Answer, type Call, enforce, readBody, Refusal, reply } from '../protocol';
-import { DAY_MS, indianDay, iso, MINUTE_MS, startOfIndianDay } from '../time';
+import { type Answer, type Call, enforce, readBody, Refusal } from '../protocol';
+import { DAY_MS, indianDay, startOfIndianDay } from '../time';
 import { approveToken, inScriptedOrder, revokeToken, type TokenTerms } from '../tokens';
 import type { World } from '../world';
-import { amountFrom, CONTRACT_NOT_FOUND, paymentFields, upiType } from './fields';
+import { amountFrom, CONTRACT_NOT_FOUND, paymentFields } from './fields';
+import { awaitPayer, MAX_UPI_PAISE, refuseRequest, upiMethod } from './upi-request';
 import { authorisationWebhook, type PaymentItem, tokenWebhook } from './webhooks';
 
-const REQUEST_LIFE_MS = 5 * MINUTE_MS;
 const MIN_REFUNDED_CHECK_PAISE = 200;
-const MAX_CAP_PAISE = 1_00_000_00;
 
 const setupSchema = z.object({
   ...paymentFields,
   amount: amountFrom(0),
   additionalAmount: amountFrom(MIN_REFUNDED_CHECK_PAISE).optional(),
-  paymentMethod: z.object({ type: upiType }),
+  paymentMethod: upiMethod,
   storePaymentMethod: z.literal(true),
   shopperInteraction: z.literal('Ecommerce'),
   mandate: z.object({
@@ -25,7 +24,7 @@ const setupSchema = z.object({
       .string()
       .regex(/^[1-9]\d*$/)
       .transform(Number)
-      .pipe(z.number().max(MAX_CAP_PAISE)),
+      .pipe(z.number().max(MAX_UPI_PAISE)),
     amountRule: z.literal('max', 'only max is simulated'),
     frequency: z.literal('adhoc', 'only adhoc is simulated'),
     endsAt: z.iso.date(),
@@ -35,22 +34,16 @@ const setupSchema = z.object({
 
 type Setup = z.infer<typeof setupSchema>;
 
-function approvalUri({ mandate, reference }: Setup, now: number): string {
+function termsInUri({ mandate }: Setup, now: number): Record<string, string> {
   const compact = (day: string): string => day.split('-').reverse().join('');
-  const query = new URLSearchParams({
-    // No bank has this handle, so a real UPI app can pay nothing to it.
-    pa: 'sandbox@invalid',
+  return {
     pn: mandate.remarks,
-    tr: reference,
-    am: (mandate.amount / 100).toFixed(2),
     amrule: 'MAX',
-    cu: 'INR',
     recur: 'ASPRESENTED',
     validitystart: compact(indianDay(now)),
     validityend: compact(mandate.endsAt),
     txnType: 'CREATE',
-  });
-  return `upi://mandate?${query.toString().replaceAll('+', '%20')}`;
+  };
 }
 
 export function requestMandate(world: World, call: Call): Answer {
@@ -68,10 +61,7 @@ export function requestMandate(world: World, call: Call): Answer {
 
   const pspReference = world.newReference();
   const names = { pspReference, merchantReference: setup.reference };
-  if (world.behaviour.mandates === 'refuse') {
-    const refusal = { refusalReason: 'Transaction Not Permitted', refusalReasonCode: '23' };
-    return reply({ ...names, ...refusal, resultCode: 'Refused' });
-  }
+  if (world.behaviour.mandates === 'refuse') return refuseRequest(names);
 
   world.books.setupRequests.put(pspReference, {
     pspReference,
@@ -84,13 +74,13 @@ export function requestMandate(world: World, call: Call): Answer {
     endsAt,
     approved: false,
   });
-  const uri = approvalUri(setup, now);
-  const form =
-    paymentMethod.type === 'upi_qr'
-      ? { type: 'qrCode', qrCodeData: uri, expiresAt: iso(now + REQUEST_LIFE_MS) }
-      : { type: 'await', url: uri };
-  const action = { ...form, paymentMethodType: paymentMethod.type, paymentData: pspReference };
-  return reply({ ...names, resultCode: 'Pending', action });
+  const terms = termsInUri(setup, now);
+  return awaitPayer(
+    names,
+    paymentMethod,
+    { path: 'mandate', amountPaise: mandate.amount, terms },
+    now,
+  );
 }
 
 export function findToken(world: World, id: string, account: unknown, shopper: unknown): Token {
@@ -154,8 +144,15 @@ export function approveRequest(world: World, request: SetupRequest, at: number):
   );
 }
 
-export function declineRequest(request: SetupRequest, failure: Failure, at: number): Webhook[] {
-  return [authorisationWebhook(setupItem(request), failure, at)];
+/** Each try that fails is a payment of its own. */
+export function declineRequest(
+  world: World,
+  request: SetupRequest,
+  failure: Failure,
+  at: number,
+): Webhook[] {
+  const item = { ...setupItem(request), pspReference: world.newReference() };
+  return [authorisationWebhook(item, failure, at)];
 }
 
 export function revokeMandate(world: World, request: SetupRequest, at: number): Webhook[] {

@@ -11,11 +11,14 @@ import {
 import type { World } from '../world';
 import { debitItem } from './debits';
 import { amountFrom, reference } from './fields';
+import { linkPaymentItem } from './link-payments';
 import { type PaymentItem, standardWebhook } from './webhooks';
 
 const refundSchema = z.object({ merchantAccount: z.string(), reference, amount: amountFrom(1) });
 
 function findPayment(world: World, paymentRef: string): { taken: Taken; item: PaymentItem } {
+  const oneOff = world.books.linkPayments.get(paymentRef);
+  if (oneOff) return { taken: oneOff, item: linkPaymentItem(oneOff) };
   const charge = world.books.charges.get(paymentRef);
   enforce(charge, 'unknown_id', 'Original pspReference required for this operation', {
     code: '167',

@@ -5,6 +5,7 @@ import { CREDENTIALS } from '../settings';
 import { indianTime } from '../time';
 import type { World } from '../world';
 import { debitItem } from './debits';
+import { linkPaymentItem } from './link-payments';
 
 const HEADER = [
   'Company Account',
@@ -29,10 +30,13 @@ function responseOf({ status, failure = 'other' }: Pick<Charge, 'status' | 'fail
 
 /** The Received payment details report for the whole company, with the columns that UPI fills. */
 export function receivedPaymentsReport(world: World): string {
-  const { charges, payments } = world.books;
+  const { charges, payments, linkPayments } = world.books;
   const debits = charges.all().filter(({ paymentRef }) => !payments.get(paymentRef));
-  const rows = debits.map((payment) => {
-    const item = debitItem(world, payment);
+  const received = [
+    ...debits.map((payment) => ({ payment, item: debitItem(world, payment) })),
+    ...linkPayments.all().map((payment) => ({ payment, item: linkPaymentItem(payment) })),
+  ].sort((first, second) => first.payment.at - second.payment.at);
+  const rows = received.map(({ payment, item }) => {
     return [
       CREDENTIALS.ADYEN_COMPANY_ID,
       item.merchantAccountCode,

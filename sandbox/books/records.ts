@@ -46,6 +46,16 @@ export interface Charge {
 /** Money that a provider took, by a debit or by a one-off payment. */
 export type Taken = Pick<Charge, 'paymentRef' | 'mandateRef' | 'amountPaise' | 'status'>;
 
+/** A one-off UPI payment. It stays pending if the payer never answers. */
+export interface LinkPayment extends Taken {
+  reference: string;
+  account: string;
+  shopperReference: string;
+  method: string;
+  failure?: FailureName;
+  at: number;
+}
+
 export interface Refund extends Taken {
   id: string;
   /** The caller's own name for it. */

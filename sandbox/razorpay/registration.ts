@@ -1,6 +1,7 @@
 // What the payer, the bank and the clock do to a registration link.
-import type { Invoice, Token, Webhook } from '../books/records';
+import type { Invoice, RazorpayPayment, Token, Webhook } from '../books/records';
 import { isLive } from '../debit-rules';
+import type { FailureName } from '../failures';
 import { HOUR_MS } from '../time';
 import { approveToken, inScriptedOrder, revokeToken, type TokenTerms } from '../tokens';
 import type { World } from '../world';
@@ -19,27 +20,51 @@ function termsOf(world: World, invoice: Invoice): TokenTerms {
   return { id, mandateRef, account, method: 'emandate', customerId, capPaise, endsAt };
 }
 
-/** The ₹0 payment, which alone ties a token to its link. */
-function payLink(world: World, invoice: Invoice, token: Token, at: number): Webhook[] {
-  const { payments, invoices, orders } = world.books;
+function bookPayment(
+  world: World,
+  invoice: Invoice,
+  { tokenId, failure, at }: Pick<RazorpayPayment, 'tokenId' | 'failure' | 'at'>,
+): RazorpayPayment {
   const { account, orderId, customerId, customer, notes } = invoice;
   const id = world.newId('pay');
-  const payment = payments.put(id, {
+  return world.books.payments.put(id, {
     id,
     account,
     orderId,
     invoiceId: invoice.id,
-    tokenId: token.id,
+    tokenId,
     customerId,
     email: customer.email,
     contact: customer.contact,
     amountPaise: 0,
     notes,
-    status: 'captured',
-    failure: null,
+    status: failure ? 'failed' : 'captured',
+    failure,
     at,
   });
-  const paid = invoices.update(invoice.id, { status: 'paid', paymentId: invoice.paymentId ?? id });
+}
+
+/** One try at the bank's page fails, and the link stays open. */
+export function failTry(
+  world: World,
+  invoice: Invoice,
+  failure: FailureName,
+  at: number,
+): Webhook[] {
+  const payment = bookPayment(world, invoice, { tokenId: world.newId('token'), failure, at });
+  const payload = { payment: { entity: paymentEntity(world, payment) } };
+  return [webhook(world, invoice.account, 'payment.failed', payload, at)];
+}
+
+/** The ₹0 payment, which alone ties a token to its link. */
+function payLink(world: World, invoice: Invoice, token: Token, at: number): Webhook[] {
+  const { invoices, orders } = world.books;
+  const { account, orderId } = invoice;
+  const payment = bookPayment(world, invoice, { tokenId: token.id, failure: null, at });
+  const paid = invoices.update(invoice.id, {
+    status: 'paid',
+    paymentId: invoice.paymentId ?? payment.id,
+  });
   const payload = {
     payment: { entity: paymentEntity(world, payment) },
     order: { entity: orderEntity(world, orders.require(orderId)) },

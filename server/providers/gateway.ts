@@ -15,9 +15,12 @@ export interface Answer {
   json: unknown;
 }
 
+type MayRepeat = (headers: Answer['headers']) => boolean;
+
 /** The paced way to one provider, which settles what HTTP alone can tell. */
 export interface Gateway {
-  send(request: HttpRequest, sendBy?: Date): Promise<Answer | Setback>;
+  /** `mayRepeat` reads from a server error's headers whether the call may be sent again. */
+  send(request: HttpRequest, sendBy?: Date, mayRepeat?: MayRepeat): Promise<Answer | Setback>;
   setback<Kind extends Setback['kind']>(kind: Kind, text: string): { kind: Kind; detail: string };
   unreadable(): Setback;
   /** The provider did not act, and will not until the operator mends our keys. */
@@ -62,7 +65,11 @@ export function createGateway(options: GatewayOptions): Gateway {
     detail: report('keys_rejected', text),
   });
 
-  async function send(request: HttpRequest, sendBy?: Date): Promise<Answer | Setback> {
+  async function send(
+    request: HttpRequest,
+    sendBy?: Date,
+    mayRepeat?: MayRepeat,
+  ): Promise<Answer | Setback> {
     if (!(await pacer.takeTurn(urgency))) {
       return setback('never_sent', `Too many calls are waiting for ${provider}`);
     }
@@ -79,7 +86,10 @@ export function createGateway(options: GatewayOptions): Gateway {
     if (status === 401 || status === 403) {
       return keysRejected(`${provider} rejected our credentials (HTTP ${status}) ${body}`);
     }
-    if (isInDoubt(status)) return setback('unknown', `${provider} answered HTTP ${status} ${body}`);
+    if (isInDoubt(status)) {
+      const doubt = setback('unknown', `${provider} answered HTTP ${status} ${body}`);
+      return status >= 500 && mayRepeat?.(headers) === false ? { ...doubt, final: true } : doubt;
+    }
     return { ...result, accepted: status < 300, json: parseJson(body) };
   }
 

@@ -21,6 +21,8 @@ const answer = (status, body, headers = {}) => ({
   body: typeof body === 'string' ? body : JSON.stringify(body),
 });
 
+const TRANSIENT = { 'transient-error': 'true' };
+
 function answering(answers, env = {}, now = () => NOW) {
   const transport = vi.fn(async () => answers.shift());
   const settings = readProviderSettings({ ...sandboxSettings('http://127.0.0.1:1'), ...env });
@@ -30,8 +32,8 @@ function answering(answers, env = {}, now = () => NOW) {
 
 describe.each(['upi', 'enach'])('a charge on %s', (rail) => {
   test.each([
-    [answer(500, { errorCode: '905', error: { code: 'BAD_REQUEST_ERROR' } }), 'unknown'],
-    [answer(502, '<html>'), 'unknown'],
+    [answer(500, { errorCode: '905', error: { code: 'BAD_REQUEST_ERROR' } }, TRANSIENT), 'unknown'],
+    [answer(502, '<html>', TRANSIENT), 'unknown'],
     [answer(302, ''), 'unknown'],
     [answer(408, ''), 'unknown'],
     [answer(400, '<html>'), 'unknown'],
@@ -60,7 +62,7 @@ describe.each(['upi', 'enach'])('a charge on %s', (rail) => {
   test('whose time passes while it waits its turn is dropped', async () => {
     vi.useFakeTimers({ now: NOW });
     const rates = { ADYEN_RATE: '1', RAZORPAY_RATE: '1' };
-    const providers = answering([answer(500, '')], rates, () => new Date());
+    const providers = answering([answer(500, '', TRANSIENT)], rates, () => new Date());
     const hurried = { ...call, sendBy: new Date(NOW.getTime() + 500) };
     const both = Promise.all([providers[rail].charge(hurried), providers[rail].charge(hurried)]);
     await vi.runAllTimersAsync();
@@ -70,7 +72,9 @@ describe.each(['upi', 'enach'])('a charge on %s', (rail) => {
 
   test('never quotes a key or a personal detail', async () => {
     const key = rail === 'upi' ? CREDENTIALS.ADYEN_API_KEY : CREDENTIALS.RAZORPAY_CLIENT_SECRET;
-    const { detail } = await answering([answer(500, `${key} 9876501234`)])[rail].charge(call);
+    const { detail } = await answering([answer(500, `${key} 9876501234`, TRANSIENT)])[rail].charge(
+      call,
+    );
     expect(detail).toMatch(/500 \[hidden\] \[hidden\]$/);
   });
 });
@@ -91,6 +95,17 @@ describe('Adyen', () => {
     ],
     [refused('Not enough balance', 'U30 : Debit failed'), { reason: 'insufficient_funds' }],
     [refused('Revocation Of Auth', 'QA : Paused'), { reason: 'payer_declined' }],
+    [answer(500, { errorCode: '905' }), { kind: 'pending', paymentRef: null }],
+    [answer(503, '', { 'transient-error': 'false' }), { kind: 'pending' }],
+    [refused('Acquirer Error', 'MD210:Technical failure'), { kind: 'pending' }],
+    [refused('Acquirer Error'), { kind: 'pending' }],
+    [refused('Issuer Unavailable', 'MD211:Request timed out'), { kind: 'pending' }],
+    [
+      refused('Refused', 'MD200:Mandate Execution request is initiated to NPCI'),
+      { kind: 'pending' },
+    ],
+    [refused('Acquirer Error', 'XY : Remitter bank is offline'), { reason: 'bank_unavailable' }],
+    [refused('Not enough balance', 'MD212:Declined'), { reason: 'insufficient_funds' }],
     [refused('Token Revoked'), { reason: 'mandate_inactive' }],
     [refused('Refused', 'YE : Frozen'), { reason: 'other' }],
     [refused('Refused', 'VA NOT A CODE'), { reason: 'other' }],
@@ -108,6 +123,22 @@ describe('Adyen', () => {
       answer(200, { resultCode: 'Pending', action: { type: 'await', url } }),
     ]);
     expect((await upi.requestApproval(proposal('Shop', NOW), 'intent')).kind).toBe(kind);
+  });
+
+  test.each([
+    [
+      { qrCodeData: 'iVBORw0KGgoAAA==' },
+      { uri: null, qrImage: 'data:image/png;base64,iVBORw0KGgoAAA==' },
+    ],
+    [
+      { qrCodeData: 'iVBORw0KGgoAAA==', url: 'upi://pay?tr=1' },
+      { uri: 'upi://pay?tr=1', qrImage: null },
+    ],
+    [{ url: 'upi://mandate?tr=1' }, { uri: 'upi://mandate?tr=1' }],
+  ])('the QR code %j is %j', async (data, value) => {
+    const action = { type: 'qrCode', ...data };
+    const { upi } = answering([answer(200, { resultCode: 'Pending', action })]);
+    expect(await upi.requestApproval(proposal('Shop', NOW), 'qr')).toMatchObject({ value });
   });
 
   test('a notice without its reference is unknown, and a bare 404 is no cancellation', async () => {

@@ -1,5 +1,6 @@
 import type { Day } from '../../domain/calendar';
 import type { PaymentResult, RailEvent, RailDetails, RefundResult } from '../../domain/rail-events';
+import type { UpiForm } from '../../domain/upi';
 import type { BusinessCategory, BusinessType, Language, RailName } from '../../domain/vocabulary';
 
 /** How a call ends when it does not do what was asked. `detail` is the provider's or network's text. */
@@ -9,7 +10,12 @@ export type Setback =
   /** The provider certainly did not act: no connection, a 429, or our credentials were rejected. */
   | { kind: 'never_sent'; detail: string }
   /** It may have acted: a timeout, a cut connection, a 5xx, or an answer that we cannot read. */
-  | { kind: 'unknown'; detail: string };
+  | {
+      kind: 'unknown';
+      detail: string;
+      /** The provider said not to send it again. */
+      final?: true;
+    };
 
 export type Outcome<Value> = { kind: 'ok'; value: Value } | Setback;
 
@@ -87,10 +93,19 @@ export interface MandateProposal {
   returnUrl: string;
 }
 
-/** A short-lived `upi://` request. */
-export interface ApprovalRequest {
-  uri: string;
-  expiresAt: Date;
+/** A short-lived request: a `upi://` address, or a ready QR code as a `data:` address. */
+export type UpiRequest = { expiresAt: Date } & (
+  { uri: string; qrImage: null } | { uri: null; qrImage: string }
+);
+
+export interface PayCall {
+  /** The merchant's account on the rail that takes the payment, whichever holds the mandate. */
+  account: string;
+  mandateRef: string;
+  /** Twenty characters, new for each request, and its idempotency key. */
+  payRequestId: string;
+  amountPaise: number;
+  returnUrl: string;
 }
 
 export interface Registration {
@@ -183,10 +198,9 @@ export interface Rail {
   terms?(): Promise<Outcome<ProviderTerms>>;
   register(proposal: MandateProposal): Promise<Outcome<Registration>>;
   /** Present where the payer approves through short-lived requests. */
-  requestApproval?(
-    proposal: MandateProposal,
-    form: 'qr' | 'intent',
-  ): Promise<Outcome<ApprovalRequest>>;
+  requestApproval?(proposal: MandateProposal, form: UpiForm): Promise<Outcome<UpiRequest>>;
+  /** Present where a payer can pay at once, outside any mandate. The result comes as an event. */
+  requestPayment?(call: PayCall, form: UpiForm): Promise<Outcome<UpiRequest>>;
   /** Present where webhooks about approval are not promised: what they would have said so far. */
   pollApproval?(mandate: RegisteredMandate): Promise<Outcome<RailEvent[]>>;
   /** Tells the payer, and returns the `noticeRef` that the charge must carry. */

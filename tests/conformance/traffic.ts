@@ -14,12 +14,25 @@ export async function recordAdyenTraffic() {
 
     const { terms, mandateRef } = await rig.registered();
     valueOf(await rail.requestApproval({ ...terms, requestId: newId() }, 'intent'));
+    valueOf(await rail.requestApproval({ ...terms, requestId: newId() }, 'gpay'));
+    await rig.send('approval_failed', mandateRef);
     await rig.send('declined', mandateRef);
     const byIntent = (await rig.send('authorised', mandateRef))[0];
 
     const mandate = await rig.approved();
     const { paymentRef } = await rail.charge(await rig.notified(mandate));
     await rig.send('chargeback', paymentRef);
+    const money = { account: mandate.account, amountPaise: 100_00 };
+    await rail.refund({ ...money, paymentRef, refundId: newId() });
+    await rig.send('refund_failed', paymentRef);
+    for (const [form, result] of [
+      ['qr', 'paid_by_link'],
+      ['phonepe', 'link_failed'],
+    ]) {
+      const call = { ...money, mandateRef, payRequestId: newId(), returnUrl: terms.returnUrl };
+      valueOf(await rail.requestPayment(call, form));
+      await rig.send(result, mandateRef);
+    }
     await control.setBehaviour({ debits: 'fail' });
     await rail.charge(await rig.notified(byIntent));
     const last = await rig.notified(byIntent, { noticeNo: 2 });

@@ -100,6 +100,16 @@ describe.each(RAILS)('%s', (name) => {
     expect(await rig.send('revoked', mandateRef)).toMatchObject([{ kind: 'revoked', token }]);
   });
 
+  test.each(['wrong_pin', 'insufficient_funds', 'timed_out', 'bank_unavailable'])(
+    'a try at approving that ends in %s leaves the mandate open',
+    async (reason) => {
+      const { mandateRef } = await rig.registered();
+      expect(await rig.send('approval_failed', mandateRef, { reason })).toEqual([]);
+      expect(rig.webhooks).toHaveLength(1);
+      expect((await rig.send('authorised', mandateRef)).at(-1).kind).toBe('approved');
+    },
+  );
+
   test('a decline can be traced to its mandate', async () => {
     const { mandateRef } = await rig.registered();
     const events = await rig.send('declined', mandateRef, { reason: 'Not me' });

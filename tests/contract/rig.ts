@@ -47,6 +47,7 @@ export async function startRig(railName) {
     createProviders(readProviderSettings({ ...env, ...changes }), { transport, now });
   const providers = providersWith({});
   const rail = providers.rails[railName];
+  const readerOf = ({ endpoint }) => providers.rails[endpoint === 'razorpay' ? 'enach' : 'upi'];
   let read = 0;
 
   const rig = {
@@ -65,7 +66,9 @@ export async function startRig(railName) {
     /** What the adapter makes of the webhooks since the last look, each fact once. */
     async news() {
       await control.settle();
-      const received = webhooks.slice(read).flatMap((webhook) => rail.readWebhook(webhook));
+      const received = webhooks
+        .slice(read)
+        .flatMap((webhook) => readerOf(webhook).readWebhook(webhook));
       read = webhooks.length;
       for (const one of received) assert.equal(typeof one, 'object', one);
       const events = received.map(({ event }) => event).filter(({ kind }) => kind !== 'ignored');

@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, expect, test } from 'vitest';
+import { UPI_APPS } from '../../domain/upi';
 import { debitCall, newId } from './fixtures';
 import { startRig, valueOf } from './rig';
 
@@ -39,10 +40,29 @@ test("one date's notice does not pass for another's", async () => {
   expect(keys()).not.toBe(first);
 });
 
-test.each([1, 998, 999])(
-  'notice number %i has a sequence number that Adyen takes',
-  async (noticeNo) => {
-    const call = await rig.notified(await rig.approved(), { noticeNo });
-    expect((await rig.rail.charge(call)).kind).toBe('pending');
-  },
-);
+test.each([1, 998])('notice number %i has a sequence number that Adyen takes', async (noticeNo) => {
+  const call = await rig.notified(await rig.approved(), { noticeNo });
+  expect((await rig.rail.charge(call)).kind).toBe('pending');
+});
+
+test('sequence numbers never start over', async () => {
+  const call = debitCall(await rig.approved(), rig.now(), { noticeNo: 999 });
+  expect(await rig.rail.notify(call)).toMatchObject({
+    kind: 'refused',
+    detail: expect.stringContaining('998 notices'),
+  });
+  expect(await rig.control.ledger()).toMatchObject({ notices: [], violations: [] });
+});
+
+test.each(Object.keys(UPI_APPS))('a request can be for the app %s alone', async (app) => {
+  const { terms } = await rig.registered();
+  const { uri } = valueOf(await rig.rail.requestApproval({ ...terms, requestId: newId() }, app));
+  expect(uri).toContain(`${app}://upi/mandate?`);
+});
+
+test("a timeout under the acquirer's own code is no failure that could be retried", async () => {
+  await rig.control.setBehaviour({ debits: 'fail', failureReason: 'timed_out' });
+  expect((await rig.rail.charge(await rig.notified(await rig.approved()))).kind).toBe('pending');
+  expect(await rig.news()).toEqual([]);
+  expect(rig.webhooks.at(-1).body).toContain('MD299:');
+});

@@ -1,5 +1,6 @@
 import { Refusal } from '../../../domain/problems';
-import type { ApprovalRequest } from '../../providers/rail';
+import type { UpiForm } from '../../../domain/upi';
+import type { UpiRequest } from '../../providers/rail';
 import { changeMandate } from '../change-books';
 import type { Context } from '../context';
 import { availableRail, valueOrFailure } from '../provider-failure';
@@ -10,8 +11,8 @@ export async function requestApproval(
   context: Context,
   businessId: string,
   mandateId: string,
-  form: 'qr' | 'intent',
-): Promise<ApprovalRequest> {
+  form: UpiForm,
+): Promise<UpiRequest> {
   const { rail, proposal } = await changeMandate(context, businessId, mandateId, (book) => {
     const { status, providerAccount: account, payer, approveBy, approvalToken } = book.mandate;
     const open = status === 'pending_authorisation' && approveBy && book.now < approveBy;

@@ -29,7 +29,7 @@ dt{flex:none;color:var(--quiet)}
 dd{font-weight:600;text-align:right}
 .small{color:var(--quiet);font-size:.875rem}
 .centred{display:grid;gap:12px;text-align:center}
-.centred svg{width:min(100%,240px);margin:auto;border-radius:8px}
+.centred svg,.centred img{width:min(100%,240px);margin:auto;border-radius:8px}
 .mark{width:64px;margin:16px auto 0;border-radius:50%;font-size:2rem;line-height:64px}
 .note{padding:12px 16px;font-size:.875rem}
 .note div{display:flex;gap:12px;margin-top:8px}
@@ -38,6 +38,8 @@ dd{font-weight:600;text-align:right}
 .bad{background:var(--bad-tint);color:var(--bad)}
 form{position:sticky;bottom:0;padding:8px 0 16px;background:var(--ground)}
 .card form{position:static;padding:0;background:none}
+.apps{grid-template-columns:1fr 1fr}
+h2{font-size:1rem}
 button,.button{display:block;width:100%;min-height:48px;padding:11px;border:1px solid var(--brand);
 border-radius:12px;background:var(--brand);color:var(--on-brand);font:600 1rem/1.5 system-ui,sans-serif;
 text-decoration:none;cursor:pointer}

@@ -1,24 +1,19 @@
-import { renderSVG } from 'uqr';
 import type { MandateState } from '../../../domain/book/book';
 import { type Day, startOfDay } from '../../../domain/calendar';
 import { formatRupees, SET_UP_CHARGE_PAISE, UPI_PIN_THRESHOLD_PAISE } from '../../../domain/money';
 import { lastPeriodStart } from '../../../domain/schedule';
 import type { Language } from '../../../domain/vocabulary';
-import type { ApprovalRequest } from '../../providers/rail';
 import { framed } from './frame';
-import { Html, markup } from './html';
+import { type Html, markup } from './html';
 import type { Offer } from './offer';
-import { type Hitch, type Notice, TEXTS, type Texts } from './texts';
+import { type Hitch, inIndia, type Notice, TEXTS, type Texts } from './texts';
+import { appPicker, freshRequest, type OpenedRequest } from './upi-request';
 
-export type Tap = { hitch: Hitch } | { request: ApprovalRequest; form: 'qr' | 'intent' };
+export type Tap = { hitch: Hitch } | OpenedRequest;
 
 interface Setting {
   language: Language;
   sandbox: boolean;
-}
-
-function inIndia(instant: Date, language: Language, style: Intl.DateTimeFormatOptions): string {
-  return instant.toLocaleString(`${language}-IN`, { timeZone: 'Asia/Kolkata', ...style });
 }
 
 function terms(mandate: MandateState, language: Language): Html {
@@ -43,23 +38,6 @@ function terms(mandate: MandateState, language: Language): Html {
   return markup`<dl class="card">${lines}</dl>`;
 }
 
-function freshRequest(tap: Extract<Tap, { form: string }>, language: Language): Html {
-  const texts = TEXTS[language];
-  const { uri, expiresAt } = tap.request;
-  const wayIn =
-    tap.form === 'qr'
-      ? markup`<div role="img" aria-label="${texts.qr}">${new Html(renderSVG(uri, { border: 4 }))}</div>
-<p>${texts.scanHint}</p>`
-      : markup`<a class="button" href="${uri}">${texts.openApp}</a><p>${texts.openHint}</p>`;
-  const useQr = markup`<button class="plain" name="form" value="qr">${texts.useQr}</button>`;
-  return markup`<section class="card centred">${wayIn}
-<p class="small">${texts.lasts(inIndia(expiresAt, language, { timeStyle: 'short' }))}</p>
-<form method="post">
-<button class="plain" name="form" value="${tap.form}">${texts.again}</button>
-${tap.form === 'intent' && useQr}
-</form></section>`;
-}
-
 function sandboxButtons(texts: Texts, mandateRef: string): Html {
   const button = (type: string, label: string): Html =>
     markup`<button class="plain" data-type="${type}" data-provider-ref="${mandateRef}">${label}</button>`;
@@ -70,7 +48,7 @@ function sandboxButtons(texts: Texts, mandateRef: string): Html {
 
 export function offerPage(
   { mandate, businessName }: Offer,
-  { language, sandbox, tap }: Setting & { tap?: Tap },
+  { language, sandbox, tap, picksApp }: Setting & { tap?: Tap; picksApp: boolean },
 ): string {
   const texts = TEXTS[language];
   const { amountPaise, amountType, frequency, providerMandateRef } = mandate;
@@ -86,7 +64,8 @@ ${sandbox && sandboxButtons(texts, providerMandateRef ?? '')}
 ${request}
 ${terms(mandate, language)}
 <p class="small">${texts.check(formatRupees(SET_UP_CHARGE_PAISE))} ${texts.rights} ${pinNote}</p>
-${!request && markup`<form method="post"><button>${texts.approve}</button></form>`}`;
+${picksApp && appPicker(texts)}
+${!picksApp && !request && markup`<form method="post"><button>${texts.approve}</button></form>`}`;
   return framed({ language, title: texts.title, content, watching: true });
 }
 

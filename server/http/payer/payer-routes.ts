@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { MINUTE_MS } from '../../../domain/calendar';
 import { Refusal } from '../../../domain/problems';
 import * as field from '../../../domain/schemas/fields';
+import { UPI_FORMS, type UpiForm } from '../../../domain/upi';
 import { type Language, LANGUAGES } from '../../../domain/vocabulary';
 import { countTries, TooManyTries } from '../../actions/accounts/try-limits';
 import type { Context } from '../../actions/context';
@@ -24,17 +25,22 @@ function chosenLanguage({ query }: FastifyRequest): Language | undefined {
   return LANGUAGES.find((language) => language === (query as { lang?: unknown }).lang);
 }
 
-/** A phone can open its own UPI app. Anything else shows a code for a phone to scan. */
-function chosenForm({ body, headers }: FastifyRequest): 'qr' | 'intent' {
+/** An iPhone opens a plain `upi://` link in an app of its own choosing, if at all. */
+const mustPickApp = ({ headers }: FastifyRequest): boolean =>
+  /iPhone|iPad/.test(headers['user-agent'] ?? '');
+
+/** An Android phone offers its own UPI apps. Anything else shows a code for a phone to scan. */
+function chosenForm(request: FastifyRequest): UpiForm {
+  const { body, headers } = request;
   const asked = new URLSearchParams(textOf(body)).get('form');
-  if (asked === 'qr' || asked === 'intent') return asked;
-  return /Android|iPhone|Mobile/.test(headers['user-agent'] ?? '') ? 'intent' : 'qr';
+  const hasChooser = /Android|Mobile/.test(headers['user-agent'] ?? '') && !mustPickApp(request);
+  return UPI_FORMS.find((form) => form === asked) ?? (hasChooser ? 'intent' : 'qr');
 }
 
 async function tap(
   context: Context,
   { mandate }: Offer,
-  form: 'qr' | 'intent',
+  form: UpiForm,
 ): Promise<[status: number, Tap]> {
   try {
     await countTries(context.db, [{ name: `tap on ${mandate.id}`, ...TAPS }]);
@@ -73,7 +79,7 @@ export function payerRoutes(api: Api, { context, mode }: HttpOptions): void {
       const [status, result] =
         request.method === 'POST' ? await tap(context, offer, chosenForm(request)) : [200];
       reply.code(status);
-      return offerPage(offer, { language, sandbox, tap: result });
+      return offerPage(offer, { language, sandbox, tap: result, picksApp: mustPickApp(request) });
     },
   });
 

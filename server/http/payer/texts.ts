@@ -33,6 +33,9 @@ const en = {
   pin: (amount: string) => `Each payment above ${amount} asks for your UPI PIN.`,
   approve: 'Approve with UPI',
   openApp: 'Open UPI app',
+  pickApp: 'Choose your UPI app',
+  openNamed: (app: string) => `Open ${app}`,
+  namedHint: 'Enter your PIN there, then come back to this page.',
   openHint: 'Choose your UPI app and enter your PIN.',
   scanHint: 'Scan this with any UPI app and enter your PIN.',
   qr: 'UPI QR code',
@@ -87,6 +90,9 @@ const hi: Texts = {
   pin: (amount) => `${amount} से ऊपर के हर भुगतान पर आपका UPI पिन माँगा जाएगा।`,
   approve: 'UPI से मंज़ूर करें',
   openApp: 'UPI ऐप खोलें',
+  pickApp: 'अपना UPI ऐप चुनें',
+  openNamed: (app) => `${app} खोलें`,
+  namedHint: 'वहाँ पिन डालें, फिर इस पेज पर लौटें।',
   openHint: 'अपना UPI ऐप चुनें और पिन डालें।',
   scanHint: 'इसे किसी भी UPI ऐप से स्कैन करें और पिन डालें।',
   qr: 'UPI QR कोड',
@@ -113,3 +119,11 @@ const hi: Texts = {
 };
 
 export const TEXTS: Record<Language, Texts> = { en, hi };
+
+export function inIndia(
+  instant: Date,
+  language: Language,
+  style: Intl.DateTimeFormatOptions,
+): string {
+  return instant.toLocaleString(`${language}-IN`, { timeZone: 'Asia/Kolkata', ...style });
+}

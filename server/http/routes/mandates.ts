@@ -106,8 +106,8 @@ export function mandateRoutes(api: Api, { context }: HttpOptions): void {
     '/mandates/:id/upi-request',
     { schema: { summary: 'Get a upi:// request', params: byId, response: answers(upiRequest) } },
     async ({ businessId, params }) => {
-      const { uri, expiresAt } = await requestApproval(context, businessId, params.id, 'qr');
-      return { uri, expiresAt: expiresAt.toISOString() };
+      const request = await requestApproval(context, businessId, params.id, 'qr');
+      return { ...request, expiresAt: request.expiresAt.toISOString() };
     },
   );
 

@@ -2,23 +2,21 @@ import type { ModificationsApi } from '@adyen/api-library/lib/src/services/check
 import type { PaymentsApi } from '@adyen/api-library/lib/src/services/checkout/paymentsApi';
 import type { RecurringApi as TokensApi } from '@adyen/api-library/lib/src/services/checkout/recurringApi';
 import type { RecurringApi } from '@adyen/api-library/lib/src/services/recurring/recurringApi';
+import type { PaymentRequest } from '@adyen/api-library/lib/src/typings/checkout/paymentRequest';
 import type { PaymentResponse } from '@adyen/api-library/lib/src/typings/checkout/paymentResponse';
-import { later, MINUTE_MS } from '../../../domain/calendar';
+import { MAX_UPI_NOTICES } from '../../../domain/upi';
 import { ok, type Gateway } from '../gateway';
 import { optionalId } from '../json';
-import type { ApprovalRequest, MandateProposal, Outcome, PaymentState, Rail } from '../rail';
+import type { Outcome, PaymentState, Rail, UpiRequest } from '../rail';
 import type { AdyenSettings } from '../settings';
 import { connect, type CallOptions } from './library';
 import { createOnboarding } from './onboarding';
-import { shopperReferenceOf } from './references';
+import { shopperReferenceOf, trialRequestId } from './references';
 import { readRefusal } from './refusals';
-import { debitRequest, noticeRequest, refundRequest, setUpRequest } from './requests';
+import { debitRequest, noticeRequest, payRequest, refundRequest, setUpRequest } from './requests';
+import { readUpiRequest } from './upi-request';
 import { createWebhookReader } from './webhooks';
 
-/** What Adyen advises where its answer names no expiry. */
-const APPROVAL_REQUEST_MS = 5 * MINUTE_MS;
-/** It becomes a link on the payer's page, so it must open a UPI app and nothing else. */
-const UPI_URI = /^(?!javascript:|data:|vbscript:|file:|blob:|http:)[a-z][a-z0-9+.-]*:\/\/\S/i;
 /** "Contract not found" and "PaymentDetail not found". */
 const TOKEN_GONE = /^80[03]\b/;
 
@@ -57,40 +55,42 @@ export function createAdyenRail(settings: AdyenSettings, gateway: Gateway, now: 
   );
   const notices = connect<RecurringApi>(recurring, 'recurring/recurringApi', 'RecurringApi');
 
-  async function requestApproval(
-    proposal: MandateProposal,
-    form: 'qr' | 'intent',
-  ): Promise<Outcome<ApprovalRequest>> {
-    const request = setUpRequest(proposal, form);
-    const sent = await payments((api) =>
-      api.payments(request, { idempotencyKey: proposal.requestId }),
-    );
+  async function openRequest(
+    request: PaymentRequest,
+    idempotencyKey: string,
+  ): Promise<Outcome<UpiRequest>> {
+    const sent = await payments((api) => api.payments(request, { idempotencyKey }));
     if (sent.kind !== 'ok') return sent;
     if (['Refused', 'Error', 'Cancelled'].includes(String(sent.value.resultCode))) {
       return gateway.setback('refused', refusalIn(sent.value).detail);
     }
-    const action: { qrCodeData?: string; url?: string; expiresAt?: string } =
-      sent.value.action ?? {};
-    const uri = action.qrCodeData ?? action.url;
-    if (typeof uri !== 'string' || !UPI_URI.test(uri)) return gateway.unreadable();
-    const stated = new Date(action.expiresAt ?? NaN);
-    return ok({ uri, expiresAt: stated > now() ? stated : later(now(), APPROVAL_REQUEST_MS) });
+    const opened = readUpiRequest(sent.value.action ?? {}, now());
+    return opened ? ok(opened) : gateway.unreadable();
   }
 
   return {
     name: 'upi',
     ...createWebhookReader(settings, now),
     ...(settings.onboarding && createOnboarding(settings.onboarding, settings.apiKey, gateway)),
-    requestApproval,
+    requestApproval: (proposal, form) =>
+      openRequest(setUpRequest(proposal, form), proposal.requestId),
+    requestPayment: (call, form) => openRequest(payRequest(call, form), call.payRequestId),
 
     // Adyen keeps nothing until the payer approves. A first request shows that it takes the terms.
     async register(proposal) {
-      const requested = await requestApproval(proposal, 'qr');
+      const trial = { ...proposal, requestId: trialRequestId(proposal.requestId) };
+      const requested = await openRequest(setUpRequest(trial, 'qr'), trial.requestId);
       if (requested.kind !== 'ok') return requested;
       return ok({ mandateRef: shopperReferenceOf(proposal.mandateId), link: null, details: {} });
     },
 
     async notify(call) {
+      if (call.noticeNo > MAX_UPI_NOTICES) {
+        return {
+          kind: 'refused',
+          detail: `A UPI mandate takes ${MAX_UPI_NOTICES} notices at most`,
+        };
+      }
       const request = noticeRequest(call);
       // With the date in the key, the answer for one date can never pass for another's notice.
       const idempotencyKey = `${request.reference}-${call.billingDate}`;
@@ -106,6 +106,8 @@ export function createAdyenRail(settings: AdyenSettings, gateway: Gateway, now: 
     async charge(call) {
       const options: CallOptions = { idempotencyKey: call.attemptRef, sendBy: call.sendBy };
       const sent = await payments((api) => api.payments(debitRequest(call), options));
+      // It may not be sent again, so only a webhook or the operator can tell what became of it.
+      if (sent.kind === 'unknown' && sent.final) return { kind: 'pending', paymentRef: null };
       if (sent.kind !== 'ok') return sent;
       return (
         readPayment(sent.value, call.amountPaise) ??

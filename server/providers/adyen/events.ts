@@ -3,8 +3,15 @@ import type { Chargeback } from '../../../domain/rail-events';
 import { optionalText, providerId } from '../json';
 import { scrub } from '../redact';
 import { IGNORED, type Meaning } from '../webhook-parts';
-import { isAttemptRef, isOurShopper, mandateOfSetUp, refundIdOf } from './references';
-import { readRefusal } from './refusals';
+import {
+  isAttemptRef,
+  isOurShopper,
+  isTrial,
+  mandateOfSetUp,
+  payRequestIdOf,
+  refundIdOf,
+} from './references';
+import { readRefusal, type Refusal } from './refusals';
 
 export const PaymentItem = z.object({
   eventCode: z.string(),
@@ -49,10 +56,27 @@ function readRefund(item: PaymentItem, refundId: string): Meaning {
     : { kind: 'not_refunded', ...names, detail: detailOf(item) };
 }
 
+const refusalOf = (item: PaymentItem): Refusal =>
+  readRefusal(item.reason, item.additionalData.refusalReasonRaw);
+
+function readLinkPayment(item: PaymentItem, payRequestId: string): Meaning {
+  if (CHARGEBACKS.includes(item.eventCode)) {
+    return { kind: 'link_charged_back', payRequestId, ...chargebackOf(item) };
+  }
+  if (item.eventCode !== 'AUTHORISATION') return IGNORED;
+  const names = { payRequestId, paymentRef: item.pspReference };
+  if (item.success === 'true')
+    return { kind: 'link_paid', ...names, amountPaise: item.amount.value };
+  const { reading, detail } = refusalOf(item);
+  return reading === 'undecided' ? IGNORED : { kind: 'link_failed', ...names, detail };
+}
+
 export function readPaymentItem(item: PaymentItem): Meaning {
   const reference = item.merchantReference ?? '';
   const refundId = refundIdOf(reference);
   if (refundId && REFUNDS.includes(item.eventCode)) return readRefund(item, refundId);
+  const payRequestId = payRequestIdOf(reference);
+  if (payRequestId) return readLinkPayment(item, payRequestId);
 
   const attemptRef = isAttemptRef(reference) ? reference : null;
   const mandateRef = mandateOfSetUp(reference);
@@ -72,10 +96,10 @@ export function readPaymentItem(item: PaymentItem): Meaning {
   }
   if (item.success !== 'false') return IGNORED;
 
-  const refusal = readRefusal(item.reason, item.additionalData.refusalReasonRaw);
-  const { reading, detail } = refusal;
-  if (mandateRef && !refusal.unanswered)
-    return { kind: 'declined', mandateRef, token: null, detail };
+  const { reading, detail, payersNo } = refusalOf(item);
+  // Adyen may word a request that ran out as the shopper's doing, and the trial always runs out.
+  const isDeclined = payersNo === 'stated' || (payersNo === 'implied' && !isTrial(reference));
+  if (mandateRef && isDeclined) return { kind: 'declined', mandateRef, token: null, detail };
   if (!attemptRef || reading === 'undecided') return IGNORED;
   return { kind: 'failed', ...names, reason: reading, detail };
 }

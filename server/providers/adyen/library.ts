@@ -47,6 +47,8 @@ class SetbackError extends Error {
   }
 }
 
+const isTransient = (headers: Answer['headers']): boolean => headers['transient-error'] === 'true';
+
 function readError({ json, headers }: Answer, gateway: Gateway): Setback {
   const error = ServiceError.safeParse(json).data;
   const problem = Problem.safeParse(json).data;
@@ -56,7 +58,7 @@ function readError({ json, headers }: Answer, gateway: Gateway): Setback {
     error?.message ?? problem?.detail ?? problem?.title,
     ...(problem?.invalidFields ?? []).map(({ name, message }) => `(${name}: ${message})`),
   ];
-  const inDoubt = error?.errorCode === IN_PROGRESS || headers['transient-error'] === 'true';
+  const inDoubt = error?.errorCode === IN_PROGRESS || isTransient(headers);
   return gateway.setback(inDoubt ? 'unknown' : 'refused', text.filter(Boolean).join(' '));
 }
 
@@ -72,6 +74,7 @@ function createClient({ gateway, url, apiKey }: Endpoint): Client {
     const answer = await gateway.send(
       { method, url: url + path + query, headers, body: json || undefined },
       options.sendBy,
+      isTransient,
     );
     if (answer.kind !== 'answered') throw new SetbackError(answer);
     if (!answer.accepted) throw new SetbackError(readError(answer, gateway));

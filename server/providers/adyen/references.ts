@@ -8,6 +8,11 @@ export const isOurShopper = (reference: string): boolean => /^M[A-Za-z0-9]+$/.te
 export const setUpReference = (mandateId: string, requestId: string): string =>
   `S${mandateId}${requestId}`;
 
+/** The request that Send makes only to try the terms. No payer ever sees it. */
+export const trialRequestId = (requestId: string): string => `${requestId}Trial`;
+
+export const isTrial = (reference: string): boolean => reference.endsWith('Trial');
+
 /** The shopper reference of the mandate that a set-up was for. */
 export function mandateOfSetUp(reference: string): string | null {
   const mandateId = /^S([A-Za-z0-9]{20})/.exec(reference)?.[1];
@@ -29,5 +34,5 @@ export const refundIdOf = (reference: string): string | undefined =>
 
 export const noticeReference = (attemptRef: string): string => `N${attemptRef}`;
 
-/** Adyen takes 2 to 999. A daily mandate with retries can use them up, and then starts over. */
-export const sequenceNumber = (noticeNo: number): string => String(2 + ((noticeNo - 1) % 998));
+/** Adyen takes 2 to 999, each once. */
+export const sequenceNumber = (noticeNo: number): string => String(noticeNo + 1);

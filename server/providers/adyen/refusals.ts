@@ -1,5 +1,6 @@
 import type { FailureReason } from '../../../domain/vocabulary';
 import { scrub } from '../redact';
+import { saysPayerRefused } from '../webhook-parts';
 
 /** `undecided`: money may have moved all the same, so the debit must not become retryable. */
 type Reading = FailureReason | 'undecided';
@@ -22,11 +23,11 @@ const BY_UPI_CODE = new Map(
   UPI_CODES.flatMap(([reading, codes]) => codes.map((code) => [code, reading] as const)),
 );
 
-/** Adyen's own words, for when the bank's code is missing or is the catch-all U30. */
+/** Adyen's own words, for when the bank's code is missing, unknown or the catch-all U30. */
 const BY_REASON = new Map<string, Reading>([
   ['not enough balance', 'insufficient_funds'],
   ['issuer unavailable', 'bank_unavailable'],
-  ['acquirer error', 'bank_unavailable'],
+  ['acquirer error', 'undecided'],
   ['withdrawal amount exceeded', 'limit_exceeded'],
   ['withdrawal count exceeded', 'limit_exceeded'],
   ['shopper cancelled', 'payer_declined'],
@@ -36,24 +37,36 @@ const BY_REASON = new Map<string, Reading>([
   ['token revoked', 'mandate_inactive'],
 ]);
 
+/** The request reached somebody who gave no answer, or it is still on its way. */
+const NO_ANSWER = /timed? ?out|deemed|pending|initiated|in progress|no response/i;
+
 export interface Refusal {
   reading: Reading;
   detail: string;
-  /** Nobody said no: the request ran out, or the bank did not answer. */
-  unanswered: boolean;
+  /** `stated`: the bank says that the payer said no. `implied`: only Adyen's own wording does. */
+  payersNo: 'stated' | 'implied' | null;
+}
+
+function payersNoIn(code: string, adyenText: string, bankText: string): Refusal['payersNo'] {
+  if (code === 'ZA' || saysPayerRefused(bankText)) return 'stated';
+  const hasOtherCause =
+    BY_UPI_CODE.has(code) ||
+    NO_ANSWER.test(bankText) ||
+    /expir|pin\b|balance|funds/i.test(bankText);
+  return saysPayerRefused(adyenText) && !hasOtherCause ? 'implied' : null;
 }
 
 export function readRefusal(reason: unknown, raw: unknown): Refusal {
   const [adyenText = '', bankText = ''] = [reason, raw].map((text) =>
     typeof text === 'string' && text !== 'null' ? text.trim() : '',
   );
-  const code = /^[A-Z0-9]{2,3}(?=\s*(:|-|$))/.exec(bankText)?.[0] ?? '';
-  const reading = BY_UPI_CODE.get(code) ?? BY_REASON.get(adyenText.toLowerCase()) ?? 'other';
-  const detail = scrub([adyenText, bankText].filter(Boolean).join(': ') || 'Refused');
-  const unanswered =
-    code === 'U69' ||
-    reading === 'undecided' ||
-    reading === 'bank_unavailable' ||
-    /expired|timed? ?out/i.test(detail);
-  return { reading, detail, unanswered };
+  const said = [adyenText, bankText].filter(Boolean).join(': ');
+  // Autopay's codes can also be the acquirer's own, such as MD200, of which no list is published.
+  const code = /^[A-Z0-9]{2,5}(?=\s*(:|-|$))/.exec(bankText)?.[0] ?? '';
+  const byWords = NO_ANSWER.test(said) ? 'undecided' : BY_REASON.get(adyenText.toLowerCase());
+  return {
+    reading: BY_UPI_CODE.get(code) ?? byWords ?? 'other',
+    detail: scrub(said || 'Refused'),
+    payersNo: payersNoIn(code, adyenText, bankText),
+  };
 }

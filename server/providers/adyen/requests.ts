@@ -2,10 +2,12 @@ import type { PaymentRefundRequest } from '@adyen/api-library/lib/src/typings/ch
 import type { PaymentRequest } from '@adyen/api-library/lib/src/typings/checkout/paymentRequest';
 import type { NotifyShopperRequest } from '@adyen/api-library/lib/src/typings/recurring/notifyShopperRequest';
 import { SET_UP_CHARGE_PAISE } from '../../../domain/money';
+import type { UpiForm } from '../../../domain/upi';
 import { asciiName } from '../names';
-import type { ChargeCall, MandateProposal, NoticeCall, RefundCall } from '../rail';
+import type { ChargeCall, MandateProposal, NoticeCall, PayCall, RefundCall } from '../rail';
 import {
   noticeReference,
+  payReference,
   refundReference,
   sequenceNumber,
   setUpReference,
@@ -18,7 +20,13 @@ const MAX_REMARKS_LENGTH = 20;
 
 const inRupees = (value: number): PaymentRequest['amount'] => ({ currency: 'INR', value });
 
-export function setUpRequest(proposal: MandateProposal, form: 'qr' | 'intent'): PaymentRequest {
+function upiMethod(form: UpiForm): object {
+  return form === 'qr' || form === 'intent'
+    ? { type: `upi_${form}` }
+    : { type: 'upi_intent', appId: form };
+}
+
+export function setUpRequest(proposal: MandateProposal, form: UpiForm): PaymentRequest {
   return {
     merchantAccount: proposal.account,
     reference: setUpReference(proposal.mandateId, proposal.requestId),
@@ -27,7 +35,7 @@ export function setUpRequest(proposal: MandateProposal, form: 'qr' | 'intent'): 
     returnUrl: proposal.returnUrl,
     amount: inRupees(0),
     additionalAmount: inRupees(SET_UP_CHARGE_PAISE),
-    paymentMethod: { type: `upi_${form}` },
+    paymentMethod: upiMethod(form),
     storePaymentMethod: true,
     shopperInteraction: 'Ecommerce',
     recurringProcessingModel: 'UnscheduledCardOnFile',
@@ -70,6 +78,20 @@ export function debitRequest(call: ChargeCall): PaymentRequest {
     },
     shopperInteraction: 'ContAuth',
     recurringProcessingModel: 'UnscheduledCardOnFile',
+  } as PaymentRequest;
+}
+
+export function payRequest(call: PayCall, form: UpiForm): PaymentRequest {
+  return {
+    merchantAccount: call.account,
+    reference: payReference(call.payRequestId),
+    // Names the mandate in Adyen's reports, in the only characters that its acquirer takes.
+    shopperReference: call.mandateRef.replace(/[^A-Za-z0-9]/g, ''),
+    countryCode: 'IN',
+    returnUrl: call.returnUrl,
+    amount: inRupees(call.amountPaise),
+    paymentMethod: upiMethod(form),
+    shopperInteraction: 'Ecommerce',
   } as PaymentRequest;
 }
 

@@ -29,7 +29,9 @@ function UpiQr({ mandateId }: { mandateId: string }): ReactNode {
     );
   }
   if (!data) return <IonSpinner name="crescent" aria-label={t('common.loading')} />;
-  return <QrCode value={data.uri} label={t('approval.upiQr')} />;
+  const label = t('approval.upiQr');
+  if (data.uri) return <QrCode value={data.uri} label={label} />;
+  return <img className="qr" src={data.qrImage ?? undefined} alt={label} />;
 }
 
 export function ApprovalCard({ mandate, link }: { mandate: Mandate; link: string }): ReactNode {
