@@ -7,7 +7,7 @@ const outdir = process.argv[2] ?? 'dist';
 // Only the chunks: the app's build lives in the same folder.
 await rm(join(outdir, 'server'), { recursive: true, force: true });
 await build({
-  entryPoints: ['server/cli.ts'],
+  entryPoints: { cli: 'server/cli.ts', 'server/sheet-reader': 'server/sheets/sheet-reader.ts' },
   outdir,
   chunkNames: 'server/[name]-[hash]',
   bundle: true,

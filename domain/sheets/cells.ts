@@ -40,7 +40,7 @@ const ADVANCE = /^\(-\)|^\((.*)\)$|(?<![a-z])cr\.?$|^cr\b\.?|(?<=^\D{0,5})[-âˆ’â
 /** Paise, negative for an advance, or null when the cell is no amount. */
 export function readAmount(cell: string): number | null {
   const bare = cell.replace(/(?<![a-z])dr\.?$|^dr\b\.?/i, '');
-  const paise = parseRupees(bare.replace(ADVANCE, '$1').replace(/(\.\d\d)0+$/, '$1'));
+  const paise = parseRupees(bare.replace(ADVANCE, '$1').replace(/(\.\d\d)00+$/, '$1'));
   return paise && ADVANCE.test(bare) ? -paise : paise;
 }
 

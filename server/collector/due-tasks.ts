@@ -2,6 +2,7 @@ import type { Selectable } from 'kysely';
 import type { MandateState, Refund } from '../../domain/book/book';
 import { batched } from '../actions/batching';
 import type { Context } from '../actions/context';
+import type { StoredRow } from '../db/batches/tables';
 import { leaseDueRows, type Queue, type Turn } from '../db/books/due-work';
 import type { CancellationRow, ProviderEventRow } from '../db/tables';
 import { cancelAtProvider } from './cancel-at-provider';
@@ -11,6 +12,7 @@ import { leaseEnd } from './lease';
 import { recordReports } from './record-reports';
 import { replayEvents } from './replay-events';
 import { type MandateNews, pollMandate, reviewMandates } from './review-mandates';
+import { createRowRunner } from './run-batch-rows';
 import { sendRefund } from './send-refund';
 
 /** Runs a provider call when one of the worker's slots is free. */
@@ -22,6 +24,7 @@ export type Claimer = (limit: number) => Promise<Promise<void>[] | null>;
 export function createClaimers(context: Context, inSlot: InSlot): Record<Queue, Claimer> {
   const record = batched<DebitReport>((reports) => recordReports(context, reports));
   const review = batched<MandateNews>((news) => reviewMandates(context, news));
+  const runRows = createRowRunner(context);
   let turn: Turn | null = null;
 
   function leasing<Row>(
@@ -58,6 +61,8 @@ export function createClaimers(context: Context, inSlot: InSlot): Record<Queue, 
     refunds: leasing<Refund>('refunds', (rows) =>
       rows.map((refund) => inSlot(() => sendRefund(context, refund))),
     ),
+    // These take none of the slots, which are left for notices and debits.
+    batchRows: leasing<StoredRow>('batchRows', (rows) => rows.map(runRows)),
     cancellations: leasing<Selectable<CancellationRow>>('cancellations', (rows) =>
       rows.map((row) => inSlot(() => cancelAtProvider(context, row))),
     ),

@@ -9,6 +9,7 @@ const STATUSES: Partial<Record<ProblemCode, number>> = {
   not_found: 404,
   changed_elsewhere: 409,
   too_large: 413,
+  file_too_large: 413,
   too_many_requests: 429,
   code_spent: 429,
   internal_error: 500,

@@ -3,6 +3,7 @@ import { honourIdempotencyKeys, isWrite } from './idempotency';
 import { payerRoutes } from './payer/payer-routes';
 import { addressOf, limitRate, SESSIONS_PER_ADDRESS } from './request-rate';
 import { requireBusiness, requireSignIn } from './require-sign-in';
+import { batchFileRoutes, batchRoutes, importRoute } from './routes/batches';
 import { businessRoutes, enachRoutes } from './routes/business';
 import { customerRoutes } from './routes/customers';
 import { debitRoutes } from './routes/debits';
@@ -50,6 +51,7 @@ export function routeTree(root: Api, options: HttpOptions): void {
     requireBusiness(scope);
     add(scope, enachRoutes, customerRoutes, mandateRoutes, debitRoutes);
     add(scope, overviewRoutes, feedbackRoute);
+    add(scope, batchRoutes, batchFileRoutes, importRoute);
   }
 
   root.addHook('onRequest', (_request, reply, done) => {

@@ -2,12 +2,15 @@
 import type { Client } from './client';
 import { BUSINESS, enachDetails, newMobile } from './samples';
 import type { SandboxClient } from './sandbox-client';
+import { preview } from './sheets';
 
 export interface RouteRequest {
-  /** Fills the path's one parameter. */
+  /** Fills the path's first parameter. A row's `{line}` is 2. */
   id?: string;
   query?: Record<string, string>;
   body?: unknown;
+  /** A file, in place of a JSON body. */
+  raw?: string;
 }
 
 export async function listRoutes(server: Client) {
@@ -22,9 +25,12 @@ export async function listRoutes(server: Client) {
         needsSignIn: security !== undefined,
         queryFields: parameters.filter((p) => p.in === 'query').map((p) => p.name) as string[],
         bodyFields: Object.keys(requestBody?.content['application/json'].schema.properties ?? {}),
-        send(client: Client, { id = '', query, body }: RouteRequest, options = {}) {
-          const url = path.replace(/\{\w+\}/, () => encodeURIComponent(id));
-          return client.call(method, `${url}?${new URLSearchParams(query)}`, body, options);
+        send(client: Client, { id = '', query, body, raw }: RouteRequest, options = {}) {
+          const url = path.replace(/\{\w+\}/, () => encodeURIComponent(id)).replace('{line}', '2');
+          return client.call(method, `${url}?${new URLSearchParams(query)}`, body, {
+            raw,
+            ...options,
+          });
         },
       };
     }),
@@ -56,6 +62,9 @@ export async function furnishMerchant(server: SandboxClient, name = 'Asha Verma'
     merchant.post(`/mandates/${(await merchant.activeMandate(own)).id}/cancel`);
   const [toRestore] = await merchant.debitsOf((await merchant.activeMandate(own)).id);
   await merchant.post(`/debits/${toRestore.id}/skip`);
+  const sheet = `Name,Mobile,Amount\n${name},${newMobile()},2500`;
+  const batch = { id: (await preview(merchant, sheet)).id };
+  const pauseMany = { action: 'pause', mandateIds: [paused.id] };
   const page = { query: { limit: '1' } };
 
   const requests: Record<string, RouteRequest> = {
@@ -103,6 +112,18 @@ export async function furnishMerchant(server: SandboxClient, name = 'Asha Verma'
       body: { kind: 'debit_failed', mandateId: toRetry.mandateId, debitId: toRetry.id },
     },
     'GET /statement.csv': { query: { from: '2040-01-01', to: '2040-12-31' } },
+    'GET /batches': page,
+    'POST /batches': { body: pauseMany },
+    'POST /batches/import': { query: { kind: 'mandates' }, raw: sheet },
+    'GET /batches/sample.xlsx': { query: { kind: 'bills' } },
+    'GET /batches/{id}': batch,
+    'PUT /batches/{id}': { ...batch, body: { defaults: { totalDebits: 6 } } },
+    'GET /batches/{id}/cells': batch,
+    'GET /batches/{id}/rows': { ...batch, ...page },
+    'PUT /batches/{id}/rows/{line}': { ...batch, body: { amountPaise: 900_00 } },
+    'POST /batches/{id}/start': { id: (await merchant.post('/batches', pauseMany)).id },
+    'POST /batches/{id}/send-again': batch,
+    'GET /batches/{id}/result.csv': batch,
     'POST /feedback': { body: { category: 'issue', text: `Something ${name} noticed` } },
   };
   /** These cannot succeed for this merchant in any order: they repeat a step, or end the session. */

@@ -7,6 +7,7 @@ const EXPIRING = [
   'tryCounts',
   'locks',
   'idempotencyKeys',
+  'batches',
 ] as const;
 
 export async function purgeExpired(db: Database): Promise<void> {

@@ -2,7 +2,14 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database';
 
-export const QUEUES = ['providerEvents', 'mandates', 'debits', 'cancellations', 'refunds'] as const;
+export const QUEUES = [
+  'providerEvents',
+  'mandates',
+  'debits',
+  'cancellations',
+  'refunds',
+  'batchRows',
+] as const;
 export type Queue = (typeof QUEUES)[number];
 
 /** A debit that a worker holds is next due when the lease ends, whatever its book says meanwhile. */

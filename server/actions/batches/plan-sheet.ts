@@ -1,0 +1,120 @@
+import type { ImportKind } from '../../../domain/batch-words';
+import { earliestRunDate } from '../../../domain/book/timing';
+import { dayOf } from '../../../domain/calendar';
+import { Refusal } from '../../../domain/problems';
+import type { Defaults, SheetFacts } from '../../../domain/schemas/batches';
+import { planBillRows } from '../../../domain/sheets/bill-rows';
+import { type Entry, readEntries } from '../../../domain/sheets/entries';
+import { markExisting } from '../../../domain/sheets/find-existing';
+import { findLayout } from '../../../domain/sheets/layout';
+import { checkMandateRows, type MandateRules } from '../../../domain/sheets/mandate-rows';
+import type { PlannedRow } from '../../../domain/sheets/planned-row';
+import { MAX_ROWS, type Sheet } from '../../../domain/sheets/sheet';
+import { defaultStart } from '../../../domain/terms';
+import { usualPurpose } from '../../../domain/usual-purpose';
+import { billsMade, knownPeople, liveParties } from '../../db/batches/known-records';
+import type { SheetChoices } from '../../db/batches/tables';
+import { found } from '../../db/reads/paging';
+import type { View } from '../../db/reads/view';
+import type { Context } from '../context';
+
+export interface OpenSheets {
+  kind: ImportKind;
+  sheets: Sheet[];
+  choices: SheetChoices;
+}
+
+const USUAL_DEBITS = 12;
+
+export async function markWhatExists(view: View, rows: PlannedRow[]): Promise<void> {
+  const ready = rows.filter((row) => row.status === 'ready');
+  markExisting(
+    rows,
+    await knownPeople(
+      view,
+      ready.map((row) => String(row.values.mobile)),
+    ),
+  );
+}
+
+type Planner = (
+  context: Context,
+  view: View,
+  entries: Entry[],
+  choices: SheetChoices,
+) => Promise<{ rows: PlannedRow[]; defaults: Defaults }>;
+
+const planMandates: Planner = async ({ providers }, view, entries, choices) => {
+  const { db, businessId, now, noticeLeadHours } = view;
+  const business = await db
+    .selectFrom('businesses')
+    .select(['category', 'enachStatus'])
+    .where('id', '=', businessId)
+    .executeTakeFirstOrThrow();
+  const railProblems: MandateRules['railProblems'] = {};
+  if (business.enachStatus !== 'active') railProblems.enach = 'enach_not_active';
+  if (!providers.rails.enach) railProblems.enach = 'rail_unavailable';
+  if (!providers.rails.upi) railProblems.upi = 'rail_unavailable';
+
+  const today = dayOf(now);
+  const terms = {
+    purpose: usualPurpose(business.category),
+    amountType: 'fixed',
+    frequency: 'monthly',
+    rail: 'upi',
+    totalDebits: choices.defaults.endDate ? null : USUAL_DEBITS,
+    ...choices.defaults,
+  } satisfies Defaults;
+  const defaults = { startDate: defaultStart(terms, today, noticeLeadHours), ...terms };
+  const { addCustomers } = choices;
+  const rows = checkMandateRows(entries, {
+    defaults,
+    addCustomers,
+    today,
+    noticeLeadHours,
+    railProblems,
+  });
+  await markWhatExists(view, rows);
+  return { rows, defaults };
+};
+
+const planBills: Planner = async (_context, view, entries, { defaults: { date } }) => {
+  const soonest = earliestRunDate({ ...view, rail: 'upi', lastFailedAt: null });
+  const [parties, billed] = [await liveParties(view), await billsMade(view)];
+  const rows = planBillRows(entries, { parties, billed, defaultDate: date, soonest });
+  return { rows, defaults: { date: date ?? soonest } };
+};
+
+const PLANNERS: Record<ImportKind, Planner> = { mandates: planMandates, bills: planBills };
+
+/** The preview that these cells and choices give today. It changes nothing. */
+export async function planSheet(
+  context: Context,
+  view: View,
+  { kind, sheets, choices }: OpenSheets,
+): Promise<{ rows: PlannedRow[]; facts: SheetFacts }> {
+  const sheet = found(sheets.slice(choices.sheet));
+  const layout = findLayout(kind, sheet, choices.columns);
+  const entries = readEntries(sheet, { kind, layout, ...choices });
+  if (sheet.cutShort || entries.filter((entry) => !entry.leftOut).length > MAX_ROWS) {
+    throw new Refusal('too_many_rows', 'file');
+  }
+
+  // An empty cell in a column of amounts is a flat that pays nothing, not one that pays the default.
+  const { amountPaise: _, ...butAmount } = choices.defaults;
+  const given = layout.columns.amountPaise == null ? choices.defaults : butAmount;
+  const { rows, defaults } = await PLANNERS[kind](context, view, entries, {
+    ...choices,
+    defaults: given,
+  });
+  const total = entries.findLast((entry) => entry.leftOut === 'total')?.fields.amountPaise;
+  const facts = {
+    ...layout,
+    sheet: sheet.name,
+    sheets: sheets.map(({ name }) => name),
+    defaults,
+    addCustomers: choices.addCustomers,
+    sheetTotalPaise: typeof total === 'number' ? total : null,
+  };
+  return { rows, facts };
+}

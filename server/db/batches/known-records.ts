@@ -1,0 +1,64 @@
+// What a business has already, for a sheet's rows to be matched against.
+import { sql } from 'kysely';
+import { dayOf } from '../../../domain/calendar';
+import { LIVE_STATUSES } from '../../../domain/mandate-lifecycle';
+import type { Bill, Party } from '../../../domain/sheets/bill-rows';
+import type { Known } from '../../../domain/sheets/find-existing';
+import type { View } from '../reads/view';
+import { IS_TO_RUN } from './rows';
+
+/**
+ * A mandate that the payer ended or never approved still counts, since the way on from it is Send
+ * again, which carries its dues over. So does a row that a running import has yet to make.
+ */
+export async function knownPeople(view: View, mobiles: string[]): Promise<Known[]> {
+  const { db, businessId, now } = view;
+  const { rows } = await sql<Known>`
+    select customers.id as customer_id, name, mobile, email, mandates.id as mandate_id, label,
+      amount_paise
+    from customers left join mandates on mandates.customer_id = customers.id and (
+      mandates.status = any(${[...LIVE_STATUSES]})
+      or (valid_until >= ${dayOf(now)} and end_reason not in ('cancelled_by_merchant', 'completed')
+        and not exists (select from mandates as successor
+          where successor.replaces_mandate_id = mandates.id and successor.status <> 'draft')))
+    where customers.business_id = ${businessId} and deleted_at is null
+      and mobile in (select json_array_elements_text(${JSON.stringify(mobiles)}::json))
+    union
+    select customer_id, fields->>'name', fields->>'mobile', fields->>'email',
+      case when amount_paise is not null then batch_rows.id end, fields->>'label', amount_paise
+    from batches join batch_rows on batch_id = batches.id
+    where business_id = ${businessId} and kind = 'mandates' and ${IS_TO_RUN}
+    order by 1, 5`.execute(db);
+  return rows.filter(
+    (row, index) => !row.mandateId || row.mandateId !== rows[index - 1]?.mandateId,
+  );
+}
+
+export function liveParties({ db, businessId }: View): Promise<Party[]> {
+  return db
+    .selectFrom('mandates')
+    .innerJoin('customers', 'customers.id', 'mandates.customerId')
+    .select(['mandates.id as mandateId', 'name', 'mobile', 'label', 'status', 'amountType'])
+    .select(['amountPaise', 'startDate', 'validUntil'])
+    .where('mandates.businessId', '=', businessId)
+    .where('status', 'in', LIVE_STATUSES)
+    .execute();
+}
+
+/** The debits still to come on variable mandates, which a bill with no number may be a repeat of. */
+export function billsMade({ db, businessId, now }: View): Promise<Bill[]> {
+  return db
+    .selectFrom('debits')
+    .innerJoin('mandates', 'mandates.id', 'debits.mandateId')
+    .select([
+      'mandateId',
+      'debits.amountPaise',
+      'scheduledDate as date',
+      sql<null>`null`.as('label'),
+    ])
+    .where('debits.businessId', '=', businessId)
+    .where('debits.status', 'in', ['scheduled', 'notified', 'processing'])
+    .where('scheduledDate', '>=', dayOf(now))
+    .where('amountType', '=', 'variable_max')
+    .execute();
+}
