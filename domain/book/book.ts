@@ -61,6 +61,8 @@ export interface MandateState {
   awaitingBank: boolean;
   approvedAt: Date | null;
   noticesSent: number;
+  /** Where the last notice went, once that is no longer the mobile in `payer`. */
+  noticedMobile?: string | null;
   /** The earliest `runDate` among its debits. */
   nextDebitDate: Day | null;
   lastDebitPaid: boolean;
@@ -241,6 +243,8 @@ export interface Book {
   readonly today: Day;
   readonly noticeLeadHours: number;
   readonly business: { name: string; language: Language; active: boolean; autoRetry: boolean };
+  /** As it is now, which is where messages go. `mandate.payer` is what the provider was told. */
+  readonly customerMobile: string;
   readonly mandate: MandateState;
   /**
    * Not the whole schedule, which may hold 730 debits, but enough to decide anything: those asked

@@ -4,6 +4,7 @@ import { followUp, startAttempt } from '../../domain/book/charges';
 import { outstanding } from '../../domain/book/dues';
 import { mayResend } from '../../domain/book/guard';
 import { numberNotice } from '../../domain/book/notices';
+import { noticeMobiles } from '../../domain/book/payer-mobiles';
 import { planDebit, postponeDebit } from '../../domain/book/plan';
 import type { Context } from '../actions/context';
 import type { StoredDebit } from '../db/tables';
@@ -65,6 +66,7 @@ function noticeJob(context: Context, book: Book, debit: StoredDebit): DebitJob |
     billingDate: debit.runDate,
     businessName: book.business.name,
     language: book.business.language,
+    mobiles: noticeMobiles(book),
     earlierNoticeRef: debit.noticeRef,
     paymentsBooked: attemptsOf(book, debit).filter(({ state }) => state === 'succeeded').length,
   };

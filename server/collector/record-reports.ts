@@ -3,6 +3,7 @@ import type { Book, DebitState } from '../../domain/book/book';
 import { followUp, unsendAttempt } from '../../domain/book/charges';
 import { failDebit } from '../../domain/book/debits';
 import { acceptNotice, awaitsNotice } from '../../domain/book/notices';
+import { keepNoticedMobile } from '../../domain/book/payer-mobiles';
 import { applyResult, keepPaymentRef } from '../../domain/book/payments';
 import { planDebit, postponeDebit } from '../../domain/book/plan';
 import { isolating } from '../actions/batching';
@@ -39,6 +40,7 @@ function recordNotice(
   const { call, outcome } = report;
   const awaited = awaitsNotice(debit, call.noticeNo);
   if (awaited && outcome.kind === 'ok') {
+    keepNoticedMobile(book, call.mobiles);
     acceptNotice(book, debit, {
       ref: outcome.value,
       billingDate: call.billingDate,

@@ -14,7 +14,11 @@ test('rejected KYC shows its reason, and is corrected and sent again', async ({ 
   await expect(app.text('The PAN does not match')).toBeVisible();
 
   await app.tap('Correct details', 'Correct details');
-  await app.fill({ PAN: 'abcpe9999z', 'Account number': BUSINESS.bankAccount });
+  await app.fill({
+    PAN: 'abcpe9999z',
+    'Account number': BUSINESS.bankAccount,
+    'Account number again': BUSINESS.bankAccount,
+  });
   await app.tap('Send for review', HOME);
   await expect(app.text('Your KYC is under review')).toBeVisible();
   expect(await owner.get('/business')).toMatchObject({ pan: 'ABCPE9999Z', status: 'kyc_pending' });

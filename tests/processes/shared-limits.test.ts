@@ -28,7 +28,7 @@ describe('sign-in, across two servers', () => {
   const askForCode = async (mobile: string) =>
     (await cluster.visitor().post('/auth/otp', { mobile })).sandboxCode;
 
-  test('a number gets five codes an hour', async () => {
+  test('a number gets five codes an hour from one address', async () => {
     const mobile = newMobile();
     let texts = 0;
     cluster.onProviderCall = (_call, pass) => {

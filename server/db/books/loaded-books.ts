@@ -17,6 +17,7 @@ import { Tally } from './save-totals';
 import { TrackedRows } from './tracked-rows';
 
 interface LoadedMandate extends MandateState {
+  customerMobile: string;
   /** Name, language, whether it is active on the mandate's rail, and whether it retries by itself. */
   business: [string, Language, boolean, boolean];
 }
@@ -47,6 +48,7 @@ export class LoadedBooks {
     if (mandateIds.length === 0) return;
     const mandates = await sql<LoadedMandate>`
       select m.*,
+        (select mobile from customers c where c.id = m.customer_id) as customer_mobile,
         (select json_build_array(b.name, b.language,
             b.status = 'active' and (m.rail = 'upi' or b.enach_status = 'active'), b.auto_retry)
           from businesses b where b.id = m.business_id) as business
@@ -61,6 +63,7 @@ export class LoadedBooks {
         today,
         noticeLeadHours,
         business: { name, language, active, autoRetry },
+        customerMobile: mandate.customerMobile,
         mandate: this.mandates.track(mandate),
         loadedDebits: [],
         attempts: [],

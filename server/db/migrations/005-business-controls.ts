@@ -5,6 +5,7 @@ export const businessControls: string[] = [
     add enach_awaits_bank boolean not null default false,
     add enach_application jsonb`,
 
+  `alter table mandates add noticed_mobile text`,
   `alter table leases rename to locks`,
 
   `create table known_phones (

@@ -15,7 +15,5 @@ export function problemText(error: unknown): string {
   if (error instanceof NoAnswer) return t('connection.needed');
   if (!(error instanceof ApiError)) return t('problems.internal_error');
   if (error.retryAfterSeconds) return waitText(error.retryAfterSeconds);
-  // The SMS service's own words are for the operator, and help no merchant.
-  if (error.code.startsWith('sms_')) return t(`problems.${error.code}`);
   return t(`problems.${error.code}`);
 }
