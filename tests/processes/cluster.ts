@@ -7,7 +7,7 @@ import { remoteControl, type SandboxControl } from '../../sandbox/control';
 import { countWork } from '../../server/db/books/due-work';
 import type { Database } from '../../server/db/database';
 import { openPostgres } from '../../server/db/postgres';
-import { startCommand } from '../support/command';
+import { runCommand, startCommand } from '../support/command';
 import { Merchant } from '../support/merchant';
 import { createDatabase } from '../support/postgres';
 import { START } from '../support/samples';
@@ -87,6 +87,10 @@ export class Cluster {
       if (group.includes(process)) group.splice(group.indexOf(process), 1);
     }
     return process.stop(signal);
+  }
+
+  admin(...args: string[]) {
+    return runCommand(['admin', ...args], { ...this.#env, SANDBOX_URL: this.#sandboxUrl });
   }
 
   visitor(server = 0) {

@@ -70,6 +70,7 @@ export async function furnishMerchant(server: SandboxClient, name = 'Asha Verma'
   const requests: Record<string, RouteRequest> = {
     'GET /business': {},
     'PUT /business': { body: { name: `${name} Stores`, autoRetry: false } },
+    'GET /business/enach/terms': {},
     'POST /business/enach': { body: enachDetails(merchant.mobile) },
     'GET /customers': page,
     'POST /customers': { body: { name, mobile: newMobile() } },

@@ -3,10 +3,12 @@ import { mayChangeBankDetails, mayMendPan } from '../../../domain/business';
 import { editedFields } from '../../../domain/edits';
 import { Refusal } from '../../../domain/problems';
 import type { BusinessEdit } from '../../../domain/schemas/edits';
+import type { RailName } from '../../../domain/vocabulary';
+import type { MerchantProfile } from '../../providers/rail';
 import { dropAutomaticRetries } from '../debits/drop-automatic-retries';
 import type { AccountContext } from './account-context';
 import { findBusiness, type OwnedBusiness } from './find-business';
-import { accountTraces, inOwnersTurn, onboard } from './onboarding';
+import { accountTraces, correctProfile, inOwnersTurn, onboard } from './onboarding';
 
 /** The business as it is stored, and as its owner wants it. */
 interface Change {
@@ -18,8 +20,17 @@ function movesBank({ before, after }: Change): boolean {
   return after.bankAccountHash !== before.bankAccountHash || after.bankIfsc !== before.bankIfsc;
 }
 
-function profileOf({ id, ownerMobile, name, category, pan }: OwnedBusiness) {
+function profileOf({ id, ownerMobile, name, category, pan }: OwnedBusiness): MerchantProfile {
   return { businessId: id, mobile: ownerMobile, name, category, pan };
+}
+
+/** A provider that is still reviewing the business must review it as it now is. */
+function railsToTell({ before, after }: Change, submitsAgain: boolean): RailName[] {
+  const renames = after.name !== before.name || after.category !== before.category;
+  const upiNeedsIt = after.pan !== before.pan || (renames && before.status === 'kyc_pending');
+  const rails: RailName[] = upiNeedsIt && !submitsAgain ? ['upi'] : [];
+  if (renames && before.enachStatus === 'pending' && !before.enachAwaitsBank) rails.push('enach');
+  return rails;
 }
 
 async function submitAgain(
@@ -74,8 +85,11 @@ export async function changeBusiness(
     const changesBankDetails = movesBank(change) || (changesPan && !onlyMendsPan);
     // After a rejection, the same details may be sent for a second look.
     const appeals = before.status === 'rejected' && (edit.pan || edit.bankIfsc || bankAccount);
-    const submits = changesBankDetails || appeals;
+    const submits = changesBankDetails || Boolean(appeals);
     if (submits && !mayChangeBankDetails(before)) throw new Refusal('bank_details_locked');
+    for (const rail of railsToTell(change, submits)) {
+      await correctProfile(context, { ownerUid, rail }, profileOf(after));
+    }
     if (submits) await submitAgain(context, change, bankAccount);
 
     const { name, category, pan, language, autoRetry } = after;

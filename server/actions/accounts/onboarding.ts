@@ -1,7 +1,7 @@
 import type { RailDetails } from '../../../domain/rail-events';
 import type { RailName } from '../../../domain/vocabulary';
 import type { BusinessRow } from '../../db/account-tables';
-import type { Merchant, OnboardingProgress } from '../../providers/rail';
+import type { Merchant, MerchantProfile, OnboardingProgress } from '../../providers/rail';
 import { valueOrFailure } from '../provider-failure';
 import { type AccountContext, keyedHash } from './account-context';
 import { takeLock } from './exclusive';
@@ -70,4 +70,14 @@ export async function onboard(
   const provider = context.providers.rails[application.rail];
   if (!provider?.onboard) return null;
   return valueOrFailure(await provider.onboard(merchant, await progressOf(context, application)));
+}
+
+export async function correctProfile(
+  context: AccountContext,
+  application: Application,
+  profile: MerchantProfile,
+): Promise<void> {
+  const provider = context.providers.rails[application.rail];
+  if (!provider?.correctProfile) return;
+  valueOrFailure(await provider.correctProfile(profile, await progressOf(context, application)));
 }

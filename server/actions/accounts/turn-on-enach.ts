@@ -1,8 +1,9 @@
 import { isPersonalPan, isPossiblePan } from '../../../domain/business';
 import { Refusal } from '../../../domain/problems';
+import type { EnachTerms } from '../../../domain/schemas/records';
 import type { EnachRequest } from '../../../domain/schemas/requests';
 import { wakeWaitingEvents } from '../events/wake-waiting-events';
-import { availableRail } from '../provider-failure';
+import { availableRail, valueOrFailure } from '../provider-failure';
 import type { AccountContext } from './account-context';
 import { findBusiness, type OwnedBusiness } from './find-business';
 import { accountTraces, inOwnersTurn, onboard } from './onboarding';
@@ -14,6 +15,13 @@ export interface Submitter {
 }
 
 export type EnachRequestFor = (business: OwnedBusiness) => EnachRequest;
+
+/** Razorpay has its partners show these pages, as it lists them now, before an owner applies. */
+export async function readEnachTerms(context: AccountContext): Promise<EnachTerms> {
+  const terms = await availableRail(context, 'enach').terms?.();
+  if (!terms) throw new Refusal('rail_unavailable');
+  return valueOrFailure(terms);
+}
 
 export function applyForEnach(
   context: AccountContext,

@@ -1,11 +1,16 @@
 import type { FastifyRequest } from 'fastify';
 import { businessEdit } from '../../../domain/schemas/edits';
-import { type Business, business } from '../../../domain/schemas/records';
+import { type Business, business, enachTerms } from '../../../domain/schemas/records';
 import { businessRequest, enachRequest } from '../../../domain/schemas/requests';
 import { changeBusiness } from '../../actions/accounts/change-business';
 import { createBusiness } from '../../actions/accounts/create-business';
 import { findBusiness } from '../../actions/accounts/find-business';
-import { applyForEnach, type Submitter, turnOnEnach } from '../../actions/accounts/turn-on-enach';
+import {
+  applyForEnach,
+  readEnachTerms,
+  type Submitter,
+  turnOnEnach,
+} from '../../actions/accounts/turn-on-enach';
 import type { Context } from '../../actions/context';
 import { answers, type Api, type HttpOptions } from '../api';
 
@@ -46,6 +51,12 @@ export function businessRoutes(api: Api, { context }: HttpOptions): void {
 }
 
 export function enachRoutes(api: Api, { context, sampleEnach }: HttpOptions): void {
+  api.get(
+    '/business/enach/terms',
+    { schema: { summary: 'The pages to accept for eNACH', response: answers(enachTerms) } },
+    () => readEnachTerms(context),
+  );
+
   api.post(
     '/business/enach',
     { schema: { summary: 'Turn on eNACH', body: enachRequest, response } },

@@ -8,7 +8,7 @@ import { enachRequest } from '../../../domain/schemas/requests';
 import { BUSINESS_TYPES } from '../../../domain/vocabulary';
 import { KycBanner } from '../../components/business/kyc-banner';
 import { Button } from '../../components/controls/button';
-import { FieldProblem, optionsOf, SelectField, TextField } from '../../components/controls/fields';
+import { optionsOf, SelectField, TextField } from '../../components/controls/fields';
 import {
   AccountField,
   CodeField,
@@ -24,9 +24,9 @@ import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { showToast } from '../overlays';
 import { SupportWays } from '../support';
+import { AcceptTerms } from './accept-terms';
 import { accountTypedEarlier, turnOnEnach, useOwnBusiness } from '../../store/records/business';
 
-const RAZORPAY_TERMS = 'https://razorpay.com/terms/';
 const withOwnerPan = extend(enachRequest, {
   ownerPan: personalPan,
 }) as unknown as typeof enachRequest;
@@ -53,7 +53,6 @@ function EnachForm({ business, onBack }: { business: Business; onBack: () => voi
     },
   });
   const { field } = form;
-  const { problem: termsProblem, ...acceptTerms } = field('acceptTerms');
   const states = Object.entries(t('states', { returnObjects: true }));
 
   return (
@@ -106,16 +105,7 @@ function EnachForm({ business, onBack }: { business: Business; onBack: () => voi
           />
         </div>
       </Section>
-      <div className="card padded">
-        <a href={RAZORPAY_TERMS} target="_blank" rel="noreferrer" className="button tonal">
-          {t('enach.readTerms')}
-        </a>
-        <label className="agree">
-          <input type="checkbox" {...acceptTerms} />
-          {t('enach.acceptTerms')}
-        </label>
-        {termsProblem && <FieldProblem code={termsProblem} />}
-      </div>
+      <AcceptTerms {...field('acceptTerms')} />
     </FormScreen>
   );
 }

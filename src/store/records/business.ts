@@ -1,6 +1,7 @@
 import { useState } from 'react';
+import { HOUR_MS } from '../../../domain/calendar';
 import type { BusinessEdit } from '../../../domain/schemas/edits';
-import type { Business, Feedback } from '../../../domain/schemas/records';
+import type { Business, EnachTerms, Feedback } from '../../../domain/schemas/records';
 import type {
   BusinessRequest,
   EnachRequest,
@@ -62,6 +63,11 @@ export async function createBusiness(body: BusinessRequest): Promise<Business> {
 export async function changeBusiness(body: BusinessEdit): Promise<Business> {
   typedAccount = body.bankAccount ?? typedAccount;
   return keepRecord(PATH, await write<Business>(PATH, { method: 'PUT', body }));
+}
+
+/** Each read is a call to Razorpay, and the pages seldom move. */
+export function useEnachTerms(): Loaded<EnachTerms> {
+  return useRecord<EnachTerms>(`${PATH}/enach/terms`, { pollMs: (terms) => !!terms && HOUR_MS });
 }
 
 export async function turnOnEnach(body: EnachRequest): Promise<Business> {
