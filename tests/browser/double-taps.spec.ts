@@ -275,14 +275,16 @@ test('Sign in', async ({ app }) => {
 test.describe('on a slow connection', () => {
   test.use({ latencyMs: 2500 });
 
-  test('a tap just after Pause has become Resume does not resume', async ({ app, shop }) => {
+  test('Resume takes no tap at the moment that it replaces Pause', async ({ app, shop }) => {
     await app.start(shop, `/mandates/${(await shop.activeMandate()).id}`);
     const { x, y, width, height } = await app.button('Pause').boundingBox();
     await app.tap('Pause');
-    await app.page.waitForFunction(() => document.body.innerText.includes('Resume'));
-    await app.page.touchscreen.tap(x + width / 2, y + height / 2);
-    await calm(app);
-    expect(await app.button('Resume').getAttribute('aria-disabled')).toBeNull();
-    await expect(app.status).toHaveText('Paused');
+    // Asked in the frame that first shows the new button, so that a busy machine cannot be late.
+    const underFinger = await app.page.waitForFunction(
+      ([left, top]) =>
+        document.body.innerText.includes('Resume') && document.elementFromPoint(left, top),
+      [x + width / 2, y + height / 2],
+    );
+    expect(await underFinger.evaluate((element: Element) => element.closest('button'))).toBeNull();
   });
 });

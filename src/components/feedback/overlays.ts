@@ -21,6 +21,11 @@ defineToast();
 
 let lastToast: HTMLIonToastElement | undefined;
 
+// A toast lies above these, where its Undo would cover their buttons or pass for one of them.
+for (const opening of ['ionAlertWillPresent', 'ionModalWillPresent']) {
+  document.addEventListener(opening, () => void lastToast?.dismiss());
+}
+
 export async function presentToast(message: string, onUndo?: () => void): Promise<void> {
   const toast = await toastController.create({
     message,
