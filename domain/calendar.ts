@@ -1,6 +1,9 @@
 /** A calendar date in India, as YYYY-MM-DD. Such strings compare in date order. */
 export type Day = string;
 
+/** Both days are part of it. */
+export type Period = Record<'from' | 'to', Day>;
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
@@ -35,7 +38,7 @@ export function daysBetween(from: Day, to: Day): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
-export function monthOf(day: Day): { from: Day; to: Day } {
+export function monthOf(day: Day): Period {
   const from = `${day.slice(0, 7)}-01`;
   const nextMonth = `${addDays(from, 31).slice(0, 7)}-01`;
   return { from, to: addDays(nextMonth, -1) };

@@ -94,8 +94,9 @@ export const DEBIT_STATUSES = [
   'skipped',
 ] as const;
 export type DebitStatus = (typeof DEBIT_STATUSES)[number];
-/** A debit that an ending removed stays in the books, as money left uncollected, but is never shown. */
-export type StoredDebitStatus = DebitStatus | 'removed';
+/** A debit that an ending removed leaves its mandate's schedule, but is still owed. */
+export const STORED_DEBIT_STATUSES = [...DEBIT_STATUSES, 'removed'] as const;
+export type StoredDebitStatus = (typeof STORED_DEBIT_STATUSES)[number];
 
 export const FAILURE_REASONS = [
   'insufficient_funds',
@@ -154,8 +155,18 @@ export type NoRetryReason = (typeof NO_RETRY_REASONS)[number];
 /** `disputed`: the provider reports a success for another amount, and an operator must decide. */
 export type AttemptState = 'sending' | 'unknown' | 'pending' | 'disputed' | 'succeeded' | 'failed';
 
-export const ATTENTION_KINDS = [
+const DEBIT_ATTENTION_KINDS = [
+  'overpaid',
+  'charged_twice',
+  'charged_back',
   'debit_failed',
+] as const;
+export type DebitAttentionKind = (typeof DEBIT_ATTENTION_KINDS)[number];
+export const isAboutDebit = (kind: string): kind is DebitAttentionKind =>
+  DEBIT_ATTENTION_KINDS.some((each) => each === kind);
+
+export const ATTENTION_KINDS = [
+  ...DEBIT_ATTENTION_KINDS,
   'mandate_revoked',
   'approval_lapsed',
   'approval_declined',
@@ -163,7 +174,7 @@ export const ATTENTION_KINDS = [
 ] as const;
 export type AttentionKind = (typeof ATTENTION_KINDS)[number];
 
-export const ATTENTION_ACTIONS = ['retry', 'send_again', 'share', 'call'] as const;
+export const ATTENTION_ACTIONS = ['retry', 'send_again', 'share', 'call', 'refund'] as const;
 export type AttentionAction = (typeof ATTENTION_ACTIONS)[number];
 
 export const FEEDBACK_CATEGORIES = ['issue', 'suggestion'] as const;

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { DEBIT_STATUSES, MANDATE_STATUSES, PURPOSES } from '../vocabulary';
+import { DEBIT_STATUSES, LANGUAGES, MANDATE_STATUSES, PURPOSES } from '../vocabulary';
 import * as field from './fields';
 
 export const DEFAULT_PAGE_SIZE = 50;
@@ -19,8 +19,8 @@ const search = field.orBlank(field.line(field.MAX_NAME_LENGTH));
 export const customerQuery = z.extend(pageQuery, {
   /** Words of the name, the mobile and one mandate's label, in any order. */
   q: search,
-  /** By name, or with `recent` the customers last added or given a mandate first. */
-  sort: field.orBlank(field.oneOf(['name', 'recent'])),
+  /** By name. `recent` puts first those last added or given a mandate, `overdue` who owes most. */
+  sort: field.orBlank(field.oneOf(['name', 'recent', 'overdue'])),
 });
 export type CustomerQuery = z.output<typeof customerQuery>;
 
@@ -30,6 +30,8 @@ export const mandateQuery = z.extend(pageQuery, {
   customerId: field.orBlank(field.id),
   /** Words of the label and the customer's name and mobile, in any order. */
   q: search,
+  /** `show` adds the mandates that were never approved and have been sent again since. */
+  replaced: field.orBlank(field.oneOf(['hide', 'show'])),
 });
 export type MandateQuery = z.output<typeof mandateQuery>;
 
@@ -41,8 +43,32 @@ export const debitQuery = z.extend(pageQuery, {
 });
 export type DebitQuery = z.output<typeof debitQuery>;
 
+export const figureQuery = z.extend(debitQuery, {
+  /** The debits behind one of Home's figures. `expected` is today's, and takes no other filter. */
+  figure: field.orBlank(field.oneOf(['failed', 'expected'])),
+});
+export type FigureQuery = z.output<typeof figureQuery>;
+
+/** `from` and `to` are inclusive, and go by `receivedOn`. */
+export const paymentQuery = z.extend(pageQuery, {
+  source: field.orBlank(field.oneOf(['collected', 'paid_outside'])),
+  from: field.orBlank(field.day),
+  to: field.orBlank(field.day),
+});
+export type PaymentQuery = z.output<typeof paymentQuery>;
+
+export const dashboardQuery = z.object({
+  /** YYYY-MM. This month by default. */
+  month: field.orBlank(
+    field.line(7).check(z.regex(/^2[01]\d\d-(?:0[1-9]|1[0-2])$/, 'invalid_date')),
+  ),
+});
+
 /** Inclusive. Each end defaults to that of the current month. */
 export const statementQuery = z.object({
   from: field.orBlank(field.day),
   to: field.orBlank(field.day),
+  /** The business's language by default. */
+  lang: field.orBlank(field.oneOf(LANGUAGES)),
 });
+export type StatementQuery = z.output<typeof statementQuery>;

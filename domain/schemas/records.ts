@@ -1,12 +1,7 @@
 // What the API answers. The app imports only the types, which keeps zod off its first screen.
 import * as z from 'zod/mini';
 import * as words from '../vocabulary';
-
-const text = z.string();
-const maybeText = z.nullable(text);
-const day = z.string().check(z.meta({ format: 'date' }));
-const instant = z.string().check(z.meta({ format: 'date-time' }));
-const paise = z.int();
+import { day, instant, maybeText, paise, text } from './record-parts';
 
 export interface Page<Item> {
   items: Item[];
@@ -98,21 +93,28 @@ export const customer = z.object({
   email: maybeText,
   notes: maybeText,
   activeMandates: z.int(),
+  /** Of their newest live mandate that has one, or else their newest. */
+  label: maybeText,
+  overduePaise: paise,
+  overdueSince: z.nullable(day),
   createdAt: instant,
   updatedAt: instant,
 });
 export type Customer = z.output<typeof customer>;
 
-/** Each debit counts in at most one of these. A customer's balance is the sum of their mandates'. */
+/** A customer's balance is the sum of their mandates'. */
 export const balance = z.object({
-  /** Succeeded, or paid outside. */
+  /** By autopay, pay link or outside, less what was reversed. */
   paidPaise: paise,
-  /** Failed, unless an approved successor took the dues over. */
+  /** Outstanding on debits that have failed, or whose date has passed. */
   overduePaise: paise,
-  /** Processing, or still to run on an active or paused mandate. */
+  /** The rest of what a live mandate will collect. */
   toComePaise: paise,
-  /** Removed when an approved mandate ended, unless an approved successor took the dues over. */
+  /** Outstanding and not yet due, which no mandate will collect. */
   uncollectedPaise: paise,
+  waivedPaise: paise,
+  /** The part of `paidPaise` that was more than was owed. */
+  overpaidPaise: paise,
 });
 export type Balance = z.output<typeof balance>;
 
@@ -128,6 +130,10 @@ export const mandate = z.object({
   purpose: z.enum(words.PURPOSES),
   label: maybeText,
   amountPaise: paise,
+  /** What the payer approves. */
+  maxAmountPaise: paise,
+  /** Its debits are owed even if it is never approved. */
+  keepDues: z.boolean(),
   amountType: z.enum(words.AMOUNT_TYPES),
   frequency: z.enum(words.FREQUENCIES),
   rail: z.enum(words.RAILS),
@@ -148,7 +154,7 @@ export const mandate = z.object({
   paidDebits: z.int(),
   processingDebits: z.int(),
   balance,
-  /** What Send again would carry into a new mandate. */
+  /** What is still owed on it once it has ended, which Send again would cover. */
   owedPaise: paise,
   canSendAgain: z.boolean(),
   replacesMandateId: maybeText,
@@ -197,8 +203,16 @@ export const debit = z.object({
   /** The date on which it will run or is running: later than `scheduledDate` for a retry. */
   runDate: z.nullable(day),
   amountPaise: paise,
+  outstandingPaise: paise,
+  paidPaise: paise,
+  waivedPaise: paise,
+  overpaidPaise: paise,
+  /** Where its outstanding counts in a balance. Null when nobody owes anything on it. */
+  standing: z.nullable(z.enum(['overdue', 'to_come', 'uncollected'])),
+  overdueSince: z.nullable(day),
   noticeSentAt: z.nullable(instant),
-  status: z.enum(words.DEBIT_STATUSES),
+  /** `removed` is met only by id and among a customer's dues. */
+  status: z.enum(words.STORED_DEBIT_STATUSES),
   attempts: z.int(),
   failureReason: z.nullable(z.enum(words.FAILURE_REASONS)),
   failureDetail: maybeText,
@@ -213,6 +227,7 @@ export const debit = z.object({
   retryBar: z.nullable(z.enum(words.NO_RETRY_REASONS)),
   canSkip: z.boolean(),
   canMarkPaid: z.boolean(),
+  canRestore: z.boolean(),
   /** Its dues moved to a successor that was approved. */
   carriedOver: z.boolean(),
 });
@@ -222,12 +237,21 @@ export const dashboard = z.object({
   today: day,
   todayExpectedPaise: paise,
   todayReceivedPaise: paise,
+  /** YYYY-MM: the month that the figures for "this month" are of. */
+  month: text,
+  /** What falls due in it, less what was waived or carried over. */
+  dueThisMonthPaise: paise,
+  outstandingThisMonthPaise: paise,
   collectedThisMonthPaise: paise,
+  paidOutsideThisMonthPaise: paise,
   failedThisMonthPaise: paise,
+  overduePaise: paise,
+  withBankPaise: paise,
+  withBankDebits: z.int(),
   activeMandates: z.int(),
   /** False until the first mandate is made. */
   hasMandates: z.boolean(),
-  /** Today and the seven days after it, each with all that is still to run. */
+  /** Today and the six days after it, each with all that is still to run. */
   upcomingDays: z.array(z.object({ date: day, amountPaise: paise, debits: z.int() })),
   /** The first page of those debits, by `runDate`. `GET /debits/upcoming` has the rest. */
   upcoming: z.array(debit),
@@ -241,8 +265,14 @@ export const attentionRow = z.object({
   debitId: z.optional(text),
   customerName: text,
   customerMobile: text,
+  label: maybeText,
+  /** The provider's payment that it is about, which `refund` sends back. */
+  paymentId: z.optional(text),
   amountPaise: paise,
+  /** How many debits a `debit_failed` row stands for. `debit` is the last of them to fail. */
+  failedDebits: z.int(),
   action: z.enum(words.ATTENTION_ACTIONS),
+  canDismiss: z.boolean(),
   mandate,
   debit: z.optional(debit),
 });

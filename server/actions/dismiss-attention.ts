@@ -1,5 +1,6 @@
 import { Refusal } from '../../domain/problems';
 import type { DismissRequest } from '../../domain/schemas/requests';
+import { isAboutDebit } from '../../domain/vocabulary';
 import { changeDebit, changeMandate } from './change-books';
 import type { Context } from './context';
 
@@ -10,7 +11,7 @@ export async function setDismissed(
   { kind, mandateId, debitId }: DismissRequest,
   dismissed: boolean,
 ): Promise<void> {
-  if (kind !== 'debit_failed') {
+  if (!isAboutDebit(kind)) {
     return changeMandate(context, businessId, mandateId, ({ mandate }) => {
       // A row about the link, dismissed from a stale screen, must not hide a later ending.
       const isAboutLink = kind === 'link_expiring';

@@ -10,8 +10,10 @@ import { debitRoutes } from './routes/debits';
 import { feedbackRoute } from './routes/feedback';
 import { mandateRoutes } from './routes/mandates';
 import { overviewRoutes } from './routes/overview';
+import { paymentRoutes } from './routes/payments';
 import { healthRoute, serviceRoutes } from './routes/service';
 import { signInRoutes, signOutRoute } from './routes/sign-in';
+import { statementRoutes } from './routes/statement';
 import { webhookRoutes } from './routes/webhooks';
 
 type Branch = (scope: Api, options: HttpOptions) => void;
@@ -50,7 +52,7 @@ export function routeTree(root: Api, options: HttpOptions): void {
   function withBusiness(scope: Api): void {
     requireBusiness(scope);
     add(scope, enachRoutes, customerRoutes, mandateRoutes, debitRoutes);
-    add(scope, overviewRoutes, feedbackRoute);
+    add(scope, overviewRoutes, paymentRoutes, statementRoutes, feedbackRoute);
     add(scope, batchRoutes, batchFileRoutes, importRoute);
   }
 

@@ -104,6 +104,12 @@ export async function furnishMerchant(server: SandboxClient, name = 'Asha Verma'
     'POST /debits/{id}/retry': { id: toRetry.id },
     'POST /debits/{id}/skip': { id: toSkip.id },
     'POST /debits/{id}/paid-outside': { id: toMarkPaid.id },
+    'GET /customers/{id}/dues': { id: customer.id, ...page },
+    'GET /customers/{id}/payments': { id: customer.id, ...page },
+    'GET /payments': page,
+    'GET /payments/{id}': { id: (await merchant.get('/payments')).items[0].id },
+    'GET /statement': {},
+    'GET /statement.xlsx': {},
     'GET /dashboard': {},
     'GET /attention': page,
     'POST /attention/dismiss': {

@@ -6,6 +6,7 @@ import { openDues } from '../../../domain/book/open-dues';
 import { Refusal } from '../../../domain/problems';
 import { type Predecessor, whyNoSendAgain } from '../../../domain/send-again';
 import type { Database } from '../../db/database';
+import { successorFacts } from '../../db/reads/successors';
 import type { Context } from '../context';
 import { readBooks } from '../read-books';
 
@@ -13,16 +14,12 @@ export async function successorsOf(
   db: Database,
   mandateId: string,
 ): Promise<Pick<Predecessor, 'hasPendingSuccessor' | 'wasReplaced'>> {
-  const successors = await db
+  const { facts } = await db
     .selectFrom('mandates')
-    .select(['status', 'approvedAt', 'keepDues'])
-    .where('replacesMandateId', '=', mandateId)
-    .where('providerMandateRef', 'is not', null)
-    .execute();
-  return {
-    hasPendingSuccessor: successors.some(({ status }) => status === 'pending_authorisation'),
-    wasReplaced: successors.some(holdsDues),
-  };
+    .select(successorFacts.as('facts'))
+    .where('id', '=', mandateId)
+    .executeTakeFirstOrThrow();
+  return facts;
 }
 
 /**

@@ -1,85 +1,98 @@
+import { sql } from 'kysely';
 import type { PageQuery } from '../../../domain/schemas/queries';
 import type { AttentionRow, Debit, Mandate, Page } from '../../../domain/schemas/records';
-import type { AttentionAction, AttentionKind } from '../../../domain/vocabulary';
-import { attentionSections, type Section } from './attention-sections';
+import {
+  type AttentionKind,
+  type DebitAttentionKind,
+  isAboutDebit,
+} from '../../../domain/vocabulary';
+import { attentionSections, AWAITS_RETRY } from './attention-sections';
 import { loadDebits } from './debit-records';
+import { sumOf } from './dues';
 import { loadMandates } from './mandates';
-import { badCursor, byId, decodeCursor, type Place, readPlaces, toPage } from './paging';
+import { byId, readSections } from './paging';
 import type { View } from './view';
 
-interface SectionPlace extends Place {
-  section: Section['name'];
+interface Trouble {
+  id: string;
+  /** Of its whole mandate. */
+  failedDebits: number;
+  failedPaise: number;
+  /** The last payment that a provider took on it. */
+  payment: { id: string; amountPaise: number } | null;
 }
 
-/** Reads section after section until the page is full. A cursor starts with its section's name. */
-async function readSections(view: View, query: PageQuery): Promise<Page<SectionPlace>> {
-  const sections = attentionSections(view);
-  const cursor = decodeCursor(query.cursor);
-  const first = cursor ? sections.findIndex(({ name }) => name === cursor[0]) : 0;
-  if (first < 0) throw badCursor();
-
-  const places: SectionPlace[] = [];
-  for (const section of sections.slice(first)) {
-    const count = query.limit + 1 - places.length;
-    if (count === 0) break;
-    const after = cursor && section === sections[first] ? cursor.slice(1) : null;
-    for (const { id, keys } of await readPlaces(view.db, section, { after, count })) {
-      places.push({ id, section: section.name, keys: [section.name, ...keys] });
-    }
-  }
-  return toPage(places, query.limit);
+async function readTroubles({ db }: View, debitIds: string[]): Promise<Trouble[]> {
+  if (debitIds.length === 0) return [];
+  const { rows } = await sql<Trouble>`
+    select id, failures.*, (
+        select json_build_object('id', payment_id, 'amountPaise', amount_paise) from payments
+        where debit_id = troubled.id and kind in ('autopay', 'pay_link') order by seq desc limit 1
+      ) as payment
+    from debits as troubled cross join lateral (
+      select count(*) as failed_debits, ${sumOf('outstandingPaise')} as failed_paise
+      from debits where mandate_id = troubled.mandate_id and ${AWAITS_RETRY}) as failures
+    where id = any(${debitIds})`.execute(db);
+  return rows;
 }
 
-function actionFor(kind: AttentionKind, mandate: Mandate, debit?: Debit): AttentionAction {
-  if (kind === 'link_expiring') return 'share';
-  if (debit?.canRetry) return 'retry';
-  return mandate.canSendAgain ? 'send_again' : 'call';
-}
-
-function toRow(kind: AttentionKind, mandate: Mandate, debit?: Debit): AttentionRow {
+function mandateRow(kind: AttentionKind, mandate: Mandate): AttentionRow {
+  const isLink = kind === 'link_expiring';
+  const otherwise = mandate.canSendAgain ? 'send_again' : 'call';
   return {
     kind,
     mandateId: mandate.id,
     customerName: mandate.customerName,
     customerMobile: mandate.customerMobile,
+    label: mandate.label,
     // A mandate that was never approved is known by its instalment, and any other by its dues.
-    amountPaise:
-      debit?.amountPaise ??
-      (kind === 'link_expiring' || mandate.status === 'failed'
-        ? mandate.amountPaise
-        : mandate.owedPaise),
-    action: actionFor(kind, mandate, debit),
+    amountPaise: isLink || mandate.status === 'failed' ? mandate.amountPaise : mandate.owedPaise,
+    failedDebits: 0,
+    action: isLink ? 'share' : otherwise,
+    canDismiss: true,
     mandate,
-    ...(debit && { debitId: debit.id, debit }),
   };
 }
 
-export async function listAttention(view: View, query: PageQuery): Promise<Page<AttentionRow>> {
-  const { items: places, nextCursor } = await readSections(view, query);
-  const idsIn = (...sections: Section['name'][]): string[] =>
-    places.filter(({ section }) => sections.includes(section)).map(({ id }) => id);
+function debitRow(
+  kind: DebitAttentionKind,
+  mandate: Mandate,
+  debit: Debit,
+  trouble: Trouble,
+): AttentionRow {
+  const row = { ...mandateRow(kind, mandate), debitId: debit.id, debit };
+  const { payment, failedDebits, failedPaise } = trouble;
+  if (kind === 'debit_failed') {
+    const action = debit.canRetry ? 'retry' : row.action;
+    return { ...row, action, failedDebits, amountPaise: failedPaise };
+  }
+  const paid = { ...row, paymentId: payment?.id, action: 'call' as const };
+  if (kind === 'charged_back') return { ...paid, amountPaise: debit.outstandingPaise };
+  if (kind === 'charged_twice') return { ...paid, amountPaise: payment?.amountPaise ?? 0 };
+  return { ...paid, amountPaise: debit.overpaidPaise, action: 'refund', canDismiss: false };
+}
 
-  const debits = byId(await loadDebits(view, idsIn('debits')));
-  const mandates = byId(
-    await loadMandates(view, [
-      ...idsIn('links', 'revoked', 'unapproved'),
-      ...[...debits.values()].map(({ mandateId }) => mandateId),
-    ]),
-  );
-  const predecessorIds = idsIn('unapproved').flatMap(
-    (id) => mandates.get(id)?.replacesMandateId ?? [],
+export async function listAttention(view: View, query: PageQuery): Promise<Page<AttentionRow>> {
+  const { items: places, nextCursor } = await readSections(view.db, attentionSections(view), query);
+  const debitIds = places.flatMap(({ section, id }) => (isAboutDebit(section) ? id : []));
+  const debits = byId(await loadDebits(view, debitIds));
+  const troubles = byId(await readTroubles(view, debitIds));
+  const mandateIds = places.map(({ id }) => debits.get(id)?.mandateId ?? id);
+  const mandates = byId(await loadMandates(view, mandateIds));
+  const predecessorIds = places.flatMap(({ section, id }) =>
+    section === 'unapproved' ? (mandates.get(id)?.replacesMandateId ?? []) : [],
   );
   const predecessors = byId(await loadMandates(view, predecessorIds));
 
   const items = places.flatMap(({ section, id }) => {
-    const debit = debits.get(id);
+    const [debit, trouble] = [debits.get(id), troubles.get(id)];
     const mandate = mandates.get(debit?.mandateId ?? id);
     if (!mandate) return [];
-    if (section === 'links') return toRow('link_expiring', mandate);
-    if (section === 'debits') return toRow('debit_failed', mandate, debit);
-    if (section === 'revoked') return toRow('mandate_revoked', mandate);
+    if (isAboutDebit(section))
+      return debit && trouble ? debitRow(section, mandate, debit, trouble) : [];
+    if (section !== 'unapproved') return mandateRow(section, mandate);
     const kind = mandate.endReason === 'approval_lapsed' ? 'approval_lapsed' : 'approval_declined';
-    return toRow(kind, predecessors.get(mandate.replacesMandateId ?? id) ?? mandate);
+    return mandateRow(kind, predecessors.get(mandate.replacesMandateId ?? id) ?? mandate);
   });
   return { items, nextCursor };
 }

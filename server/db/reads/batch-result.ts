@@ -5,7 +5,7 @@ import type { BatchRow } from '../../../domain/schemas/batches';
 import type { Page } from '../../../domain/schemas/records';
 import type { Language } from '../../../domain/vocabulary';
 import { listBatchRows } from './batches';
-import { HEADINGS } from './statement-words';
+import { HEADINGS } from '../../statement/words';
 import type { View } from './view';
 
 const CHUNK_ROWS = 500;

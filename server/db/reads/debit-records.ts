@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
+import { standingOf } from '../../../domain/book/dues';
 import { whyNoRetry } from '../../../domain/book/retries';
-import { whyNotSettled } from '../../../domain/book/skips';
+import { canRestore, whyNotSettled } from '../../../domain/book/skips';
+import { dayOf } from '../../../domain/calendar';
 import { debitAllows } from '../../../domain/debit-lifecycle';
 import type { Debit } from '../../../domain/schemas/records';
-import type { DebitStatus } from '../../../domain/vocabulary';
-import { carriedOver } from './dues';
 import { ownedBy, type View } from './view';
 
 const COLUMNS = [
@@ -20,16 +20,23 @@ const COLUMNS = [
   'validUntil',
   'mandates.status as mandateStatus',
   'approvedAt',
+  'takesOverPaise',
   'sequenceNo',
   'scheduledDate',
   'runDate',
   'debits.amountPaise',
+  'outstandingPaise',
+  'paidPaise',
+  'waivedPaise',
+  'carriedPaise',
+  'overpaidPaise',
+  'holdsDues',
+  'overdueFrom',
+  'failedOn',
   'noticeSentAt',
   'debits.status',
   'attempts',
   'lastFailedAt',
-  'outstandingPaise',
-  'takesOverPaise',
   'failureReason',
   'failureDetail',
   'providerPaymentRef',
@@ -45,11 +52,8 @@ function selectRows(view: View, ids: string[]) {
     .innerJoin('mandates', 'mandates.id', 'debits.mandateId')
     .innerJoin('customers', 'customers.id', 'mandates.customerId')
     .select(COLUMNS)
-    .select(carriedOver.as('carriedOver'))
     .where(ownedBy(view, 'debits'))
-    .where('debits.status', '<>', 'removed')
     .where(sql<boolean>`debits.id = any(${ids})`)
-    .$narrowType<{ status: DebitStatus }>()
     .execute();
 }
 
@@ -59,25 +63,30 @@ export async function readDebitRows(view: View, ids: string[]): Promise<DebitRow
   return ids.length > 0 ? selectRows(view, ids) : [];
 }
 
+export const isCarriedOver = (debit: DebitRow): boolean =>
+  debit.carriedPaise > 0 && debit.outstandingPaise === 0 && debit.status !== 'succeeded';
+
+/** The route's schema drops the columns that are not part of the record. */
 function toDebit(row: DebitRow, { now, noticeLeadHours }: View): Debit {
-  const { mandateStatus, approvedAt, takesOverPaise, validUntil, lastFailedAt: _, ...debit } = row;
-  const failed = debit.status === 'failed';
-  const { rail } = debit;
-  const bar = failed
-    ? whyNoRetry({ mandateStatus, validUntil, rail, debit: row, now, noticeLeadHours })
-    : null;
-  const canChange = debit.outstandingPaise > 0 && !whyNotSettled({ approvedAt, takesOverPaise });
+  const { status } = row;
+  const failed = status === 'failed';
+  const retryBar = failed ? whyNoRetry({ ...row, debit: row, now, noticeLeadHours }) : null;
+  const isOpen = row.outstandingPaise > 0 && !whyNotSettled(row);
+  const standing = standingOf(row, dayOf(now));
 
   return {
-    ...debit,
-    noticeSentAt: debit.noticeSentAt?.toISOString() ?? null,
-    settledAt: debit.settledAt?.toISOString() ?? null,
-    nextAttemptAt: debit.nextAttemptAt?.toISOString() ?? null,
-    canRetry: failed && bar === null,
-    retryBar: bar,
-    canSkip: canChange && debitAllows(debit.status, 'skip'),
-    canMarkPaid: canChange && debitAllows(debit.status, 'pay_outside'),
-    carriedOver: failed && debit.carriedOver === true,
+    ...row,
+    noticeSentAt: row.noticeSentAt?.toISOString() ?? null,
+    settledAt: row.settledAt?.toISOString() ?? null,
+    nextAttemptAt: row.nextAttemptAt?.toISOString() ?? null,
+    standing,
+    overdueSince: standing === 'overdue' ? row.overdueFrom : null,
+    canRetry: failed && retryBar === null,
+    retryBar,
+    canSkip: isOpen && debitAllows(status, 'skip'),
+    canMarkPaid: isOpen && debitAllows(status, 'pay_outside'),
+    canRestore: canRestore(row),
+    carriedOver: isCarriedOver(row),
   };
 }
 

@@ -1,15 +1,20 @@
 import { sql } from 'kysely';
 import { addDays, dayOf } from '../../../domain/calendar';
-import type { DebitQuery, PageQuery } from '../../../domain/schemas/queries';
+import type { DebitQuery, FigureQuery, PageQuery } from '../../../domain/schemas/queries';
 import type { Debit, Page } from '../../../domain/schemas/records';
 import { DEBIT_STATUSES } from '../../../domain/vocabulary';
+import { requireCustomer } from './customers';
 import { loadDebits } from './debit-records';
+import { IS_OWED } from './dues';
 import { requireMandate } from './mandates';
 import { allOf, BY_ID, found, type Listing, readPage, type Sql } from './paging';
 import type { View } from './view';
 
-/** How far past today Home looks. */
+/** How many days Home looks ahead, counting today. */
 export const UPCOMING_DAYS = 7;
+
+const BY_DUE_DATE: Listing['keys'] = [[sql`scheduled_date`, 'date'], BY_ID];
+const IS_UPCOMING = sql`mandate_active and status <> 'processing'`;
 
 type DebitFilter = Partial<Omit<DebitQuery, keyof PageQuery>>;
 
@@ -29,7 +34,7 @@ export function byScheduledDate(view: View, filter: DebitFilter): Listing {
     sources: statuses.map((status) =>
       shownAmong(sql`business_id = ${view.businessId}`, { ...filter, status }),
     ),
-    keys: [[sql`scheduled_date`, 'date'], BY_ID],
+    keys: BY_DUE_DATE,
   };
 }
 
@@ -41,8 +46,46 @@ export async function findDebit(view: View, id: string): Promise<Debit> {
   return found(await loadDebits(view, [id]));
 }
 
-export function listDebits(view: View, query: DebitQuery): Promise<Page<Debit>> {
-  return pageOfDebits(view, { ...byScheduledDate(view, query), descending: true }, query);
+/** The debits that count in Failed, as `countDebit` has it. */
+function failedAndOwed({ businessId }: View, filter: DebitFilter): Listing {
+  const failed = sql`business_id = ${businessId} and failed_on is not null and ${IS_OWED}`;
+  return { sources: [shownAmong(failed, filter)], keys: BY_DUE_DATE };
+}
+
+/** The debits that count in Expected today: tried today, missed today, or still to run. */
+function expectedToday({ businessId, now }: View): Listing {
+  const [today, own] = [dayOf(now), sql`business_id = ${businessId}`];
+  const triedOn = sql`(attempted_at at time zone interval '05:30')::date`;
+  const ranOrMissed = sql`(${triedOn} = ${today}
+    or (failed_on = ${today} and failure_reason = 'missed' and outstanding_paise > 0))`;
+  const sources = [
+    ...DEBIT_STATUSES.map((status) =>
+      shownAmong(allOf(own, ranOrMissed), { status, from: today, to: today }),
+    ),
+    sql`debits where ${own} and ${triedOn} = ${today} and ${triedOn} <> scheduled_date`,
+    sql`debits where ${own} and ${IS_UPCOMING} and run_date = ${today}
+      and ${ranOrMissed} is not true`,
+  ];
+  return { sources, keys: [BY_ID] };
+}
+
+const FIGURE_LISTS = { failed: failedAndOwed, expected: expectedToday };
+
+export function listDebits(view: View, query: FigureQuery): Promise<Page<Debit>> {
+  const listing = (query.figure ? FIGURE_LISTS[query.figure] : byScheduledDate)(view, query);
+  return pageOfDebits(view, { ...listing, descending: true }, query);
+}
+
+/** Oldest first, with those that a mandate's ending removed from its schedule. */
+export async function listCustomerDues(
+  view: View,
+  customerId: string,
+  query: PageQuery,
+): Promise<Page<Debit>> {
+  await requireCustomer(view, customerId);
+  const source = sql`debits where ${IS_OWED}
+    and mandate_id = any(array(select id from mandates where customer_id = ${customerId}))`;
+  return pageOfDebits(view, { sources: [source], keys: BY_DUE_DATE }, query);
 }
 
 export async function listMandateDebits(
@@ -58,7 +101,7 @@ export async function listMandateDebits(
 export function listUpcoming(view: View, query: PageQuery): Promise<Page<Debit>> {
   const today = dayOf(view.now);
   const source = sql`debits where business_id = ${view.businessId}
-    and mandate_active and status <> 'processing'
-    and run_date between ${today} and ${addDays(today, UPCOMING_DAYS)}`;
+    and ${IS_UPCOMING}
+    and run_date between ${today} and ${addDays(today, UPCOMING_DAYS - 1)}`;
   return pageOfDebits(view, { sources: [source], keys: [[sql`run_date`, 'date'], BY_ID] }, query);
 }

@@ -1,10 +1,14 @@
 import { sql } from 'kysely';
+import { holdsDues } from '../../../domain/book/dues';
+import { dayOf } from '../../../domain/calendar';
 import { hasEnded } from '../../../domain/mandate-lifecycle';
 import type { MandateQuery } from '../../../domain/schemas/queries';
 import type { Mandate, Page } from '../../../domain/schemas/records';
-import { balanceOf, carriedOver, debitSums, owedOn, successorOf } from './dues';
-import { allOf, BY_ID, found, type Listing, readPage, readPlaces, type Sql } from './paging';
+import { whyNoSendAgain } from '../../../domain/send-again';
+import { debitSums } from './dues';
+import { allOf, BY_ID, byId, found, type Listing, readPage, readPlaces } from './paging';
 import { mandateSearch } from './search';
+import { successorFacts, successorId, wasTriedAgain } from './successors';
 import { ownedBy, type View } from './view';
 
 const COLUMNS = [
@@ -17,6 +21,8 @@ const COLUMNS = [
   'purpose',
   'label',
   'amountPaise',
+  'maxAmountPaise',
+  'keepDues',
   'amountType',
   'frequency',
   'rail',
@@ -40,19 +46,16 @@ const COLUMNS = [
   'mandates.updatedAt',
 ] as const;
 
-function readRows(view: View, which: Sql) {
+function readRows(view: View, ids: string[]) {
   return view.db
     .selectFrom('mandates')
     .innerJoin('customers', 'customers.id', 'mandates.customerId')
-    .crossJoinLateral(debitSums)
+    .crossJoinLateral(debitSums(dayOf(view.now)))
     .select(COLUMNS)
     .selectAll('sums')
-    .select([
-      carriedOver.as('carriedOver'),
-      successorOf('mandates.id', sql<string>`successor.id`).as('replacedByMandateId'),
-    ])
+    .select([successorId.as('replacedByMandateId'), successorFacts.as('successors')])
     .where(ownedBy(view, 'mandates'))
-    .where(which.$castTo<boolean>())
+    .where(sql<boolean>`mandates.id = any(${ids})`)
     .execute();
 }
 
@@ -61,14 +64,23 @@ type MandateRow = Awaited<ReturnType<typeof readRows>>[number];
 const wasSent = (row: MandateRow): boolean =>
   row.status !== 'draft' && row.providerMandateRef !== null;
 
+const owedOn = (row: MandateRow): number =>
+  hasEnded(row.status) && holdsDues(row) ? row.unsettledPaise : 0;
+
+/** A successor that came to nothing is sent again in its predecessor's name. */
+const standsFor = (row: MandateRow): string | null =>
+  wasSent(row) && hasEnded(row.status) && !holdsDues(row) ? row.replacesMandateId : null;
+
 function canSendAgain(row: MandateRow): boolean {
-  const isFree = !row.customerDeletedAt && row.processingDebits === 0 && !row.replacedByMandateId;
-  const ceilingNotApproved =
-    row.amountType === 'variable_max' && row.status === 'failed' && !row.replacesMandateId;
-  return hasEnded(row.status) && wasSent(row) && isFree && (owedOn(row) > 0 || ceilingNotApproved);
+  const facts = { wasSent: wasSent(row), holdsDues: holdsDues(row), owedPaise: owedOn(row) };
+  return !row.customerDeletedAt && !whyNoSendAgain({ ...row, ...row.successors, ...facts });
 }
 
-function toMandate(row: MandateRow, publicUrl: string): Mandate {
+function toMandate(
+  row: MandateRow,
+  predecessor: MandateRow | undefined,
+  publicUrl: string,
+): Mandate {
   return {
     id: row.id,
     businessId: row.businessId,
@@ -78,6 +90,8 @@ function toMandate(row: MandateRow, publicUrl: string): Mandate {
     purpose: row.purpose,
     label: row.label,
     amountPaise: row.amountPaise,
+    maxAmountPaise: row.maxAmountPaise,
+    keepDues: row.keepDues,
     amountType: row.amountType,
     frequency: row.frequency,
     rail: row.rail,
@@ -95,9 +109,9 @@ function toMandate(row: MandateRow, publicUrl: string): Mandate {
     nextDebitDate: row.nextDebitDate,
     paidDebits: row.paidDebits,
     processingDebits: row.processingDebits,
-    balance: balanceOf(row),
+    balance: row.balance,
     owedPaise: owedOn(row),
-    canSendAgain: canSendAgain(row),
+    canSendAgain: canSendAgain(predecessor ?? row),
     replacesMandateId: row.replacesMandateId,
     replacedByMandateId: row.replacedByMandateId,
     endedAt: row.endedAt?.toISOString() ?? null,
@@ -107,16 +121,11 @@ function toMandate(row: MandateRow, publicUrl: string): Mandate {
   };
 }
 
-async function mandatesWhere(view: View, which: Sql): Promise<Mandate[]> {
-  return (await readRows(view, which)).map((row) => toMandate(row, view.publicUrl));
-}
-
 export async function loadMandates(view: View, ids: string[]): Promise<Mandate[]> {
-  return ids.length > 0 ? mandatesWhere(view, sql`mandates.id = any(${ids})`) : [];
-}
-
-export function loadMandatesOf(view: View, customerId: string): Promise<Mandate[]> {
-  return mandatesWhere(view, sql`mandates.customer_id = ${customerId}`);
+  const rows = ids.length > 0 ? await readRows(view, ids) : [];
+  const earlierIds = rows.flatMap((row) => standsFor(row) ?? []);
+  const earlier = byId(earlierIds.length > 0 ? await readRows(view, earlierIds) : []);
+  return rows.map((row) => toMandate(row, earlier.get(standsFor(row) ?? ''), view.publicUrl));
 }
 
 export async function findMandate(view: View, id: string): Promise<Mandate> {
@@ -146,12 +155,13 @@ export async function hasMandates({ db, businessId }: View): Promise<boolean> {
 }
 
 export async function listMandates(view: View, query: MandateQuery): Promise<Page<Mandate>> {
-  const { status, purpose, customerId, q } = query;
+  const { status, purpose, customerId, q, replaced } = query;
   const source = allOf(
     sql`mandates where ${await mandateSearch(view, q)}`,
     status && sql`status = ${status}`,
     purpose && sql`purpose = ${purpose}`,
     customerId && sql`customer_id = ${customerId}`,
+    replaced !== 'show' && sql`not ${wasTriedAgain}`,
   );
   const listing = { sources: [source], keys: SOONEST_THEN_NEWEST };
   return readPage(view.db, listing, query, (ids) => loadMandates(view, ids));

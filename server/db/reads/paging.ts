@@ -28,6 +28,13 @@ export interface Listing {
   descending?: boolean;
 }
 
+export type Order = Omit<Listing, 'sources'>;
+
+/** One part of a list whose parts each have an order of their own. */
+export interface Section<Name extends string = string> extends Listing {
+  name: Name;
+}
+
 /** A row's id and sort keys. */
 export interface Place<Id = string> {
   id: Id;
@@ -36,14 +43,14 @@ export interface Place<Id = string> {
 
 export const BY_ID: Listing['keys'][number] = [sql`id`, 'text'];
 
-export const badCursor = (): Refusal => new Refusal('invalid_cursor', 'cursor');
+const badCursor = (): Refusal => new Refusal('invalid_cursor', 'cursor');
 
 /** Joins the conditions that apply. */
 export function allOf(...conditions: (Sql | '' | false | null)[]): Sql {
   return sql.join(conditions.filter(Boolean), sql` and `);
 }
 
-export function decodeCursor(cursor: string | null): unknown[] | null {
+function decodeCursor(cursor: string | null): unknown[] | null {
   if (!cursor) return null;
   try {
     return z.array(z.unknown()).parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
@@ -81,7 +88,7 @@ export async function readPlaces<Id = string>(
 }
 
 /** From up to `limit + 1` places: the last one only tells that there are more. */
-export function toPage<Item extends Place<unknown>>(places: Item[], limit: number): Page<Item> {
+function toPage<Item extends Place<unknown>>(places: Item[], limit: number): Page<Item> {
   const last = places.length > limit ? places[limit - 1] : undefined;
   return {
     items: places.slice(0, limit),
@@ -93,6 +100,15 @@ export function byId<Item extends { id: unknown }>(items: Item[]): Map<Item['id'
   return new Map(items.map((item) => [item.id, item]));
 }
 
+export async function loadPage<Item extends { id: unknown }>(
+  { items, nextCursor }: Page<Place<Item['id']>>,
+  load: (ids: Item['id'][]) => Promise<Item[]>,
+): Promise<Page<Item>> {
+  const ids = items.map(({ id }) => id);
+  const loaded = byId(ids.length > 0 ? await load(ids) : []);
+  return { items: ids.flatMap((id) => loaded.get(id) ?? []), nextCursor };
+}
+
 export async function readPage<Item extends { id: unknown }>(
   db: Database,
   listing: Listing,
@@ -101,10 +117,45 @@ export async function readPage<Item extends { id: unknown }>(
 ): Promise<Page<Item>> {
   const after = decodeCursor(cursor);
   const places = await readPlaces<Item['id']>(db, listing, { after, count: limit + 1 });
-  const { items, nextCursor } = toPage(places, limit);
-  const ids = items.map(({ id }) => id);
-  const loaded = byId(ids.length > 0 ? await load(ids) : []);
-  return { items: ids.flatMap((id) => loaded.get(id) ?? []), nextCursor };
+  return loadPage(toPage(places, limit), load);
+}
+
+/** Reads section after section until the page is full. A cursor starts with its section's name. */
+export async function readSections<Name extends string>(
+  db: Database,
+  sections: Section<Name>[],
+  query: PageQuery,
+): Promise<Page<Place & { section: Name }>> {
+  const cursor = decodeCursor(query.cursor);
+  const first = cursor ? sections.findIndex(({ name }) => name === cursor[0]) : 0;
+  if (first < 0) throw badCursor();
+
+  const places: (Place & { section: Name })[] = [];
+  for (const section of sections.slice(first)) {
+    const count = query.limit + 1 - places.length;
+    if (count === 0) break;
+    const after = cursor && section === sections[first] ? cursor.slice(1) : null;
+    for (const { id, keys } of await readPlaces(db, section, { after, count })) {
+      places.push({ id, section: section.name, keys: [section.name, ...keys] });
+    }
+  }
+  return toPage(places, query.limit);
+}
+
+const CHUNK_ROWS = 500;
+
+/** A whole list, a page at a time. */
+export async function* readChunks<Item extends { id: string }>(
+  db: Database,
+  listing: Listing,
+  load: (ids: string[]) => Promise<Item[]>,
+): AsyncGenerator<Item[]> {
+  let cursor: string | null = null;
+  do {
+    const page: Page<Item> = await readPage(db, listing, { limit: CHUNK_ROWS, cursor }, load);
+    yield page.items;
+    cursor = page.nextCursor;
+  } while (cursor);
 }
 
 export function found<Item>([item]: Item[]): Item {

@@ -16,7 +16,7 @@ export interface View {
  */
 export function ownedBy(
   { businessId }: View,
-  table: 'customers' | 'mandates' | 'debits',
+  table: 'customers' | 'mandates' | 'debits' | 'payments',
 ): RawBuilder<boolean> {
   return sql`${sql.table(table)}.business_id || '' = ${businessId}`;
 }

@@ -1,4 +1,4 @@
-import { debitQuery, pageQuery } from '../../../domain/schemas/queries';
+import { debitQuery, figureQuery, pageQuery } from '../../../domain/schemas/queries';
 import { debit, pageOf } from '../../../domain/schemas/records';
 import { collectRequest } from '../../../domain/schemas/requests';
 import { markPaidOutside } from '../../actions/debits/mark-paid-outside';
@@ -22,8 +22,10 @@ export function debitRoutes(api: Api, { context }: HttpOptions): void {
   const list = { querystring: debitQuery, response: answers(pageOf(debit)) };
   const one = { params: byId, response: answers(debit) };
 
-  api.get('/debits', { schema: { summary: 'List debits', ...list } }, (request) =>
-    listDebits(viewOf(context, request), request.query),
+  api.get(
+    '/debits',
+    { schema: { summary: 'List debits', ...list, querystring: figureQuery } },
+    (request) => listDebits(viewOf(context, request), request.query),
   );
 
   api.get(

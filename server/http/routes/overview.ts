@@ -1,14 +1,10 @@
-import { dayOf, monthOf } from '../../../domain/calendar';
-import { Refusal } from '../../../domain/problems';
-import { pageQuery, statementQuery } from '../../../domain/schemas/queries';
+import { dashboardQuery, pageQuery } from '../../../domain/schemas/queries';
 import { attentionRow, dashboard, mandate, pageOf } from '../../../domain/schemas/records';
 import { dismissRequest } from '../../../domain/schemas/requests';
-import { findBusiness } from '../../actions/accounts/find-business';
 import { setDismissed } from '../../actions/dismiss-attention';
 import { listAttention } from '../../db/reads/attention';
 import { readDashboard } from '../../db/reads/dashboard';
 import { findMandate } from '../../db/reads/mandates';
-import { streamStatement } from '../../db/reads/statement';
 import { answers, type Api, type HttpOptions } from '../api';
 import { viewOf } from './view-of';
 
@@ -20,8 +16,14 @@ const ROW_STEPS = [
 export function overviewRoutes(api: Api, { context }: HttpOptions): void {
   api.get(
     '/dashboard',
-    { schema: { summary: "Home's figures", response: answers(dashboard) } },
-    (request) => readDashboard(viewOf(context, request)),
+    {
+      schema: {
+        summary: "Home's figures",
+        querystring: dashboardQuery,
+        response: answers(dashboard),
+      },
+    },
+    (request) => readDashboard(viewOf(context, request), request.query.month),
   );
 
   const rows = { querystring: pageQuery, response: answers(pageOf(attentionRow)) };
@@ -39,21 +41,4 @@ export function overviewRoutes(api: Api, { context }: HttpOptions): void {
       },
     );
   }
-
-  api.get(
-    '/statement.csv',
-    { schema: { summary: 'Download debits as CSV', querystring: statementQuery } },
-    async (request, reply) => {
-      const view = viewOf(context, request);
-      const month = monthOf(dayOf(view.now));
-      const from = request.query.from ?? month.from;
-      const to = request.query.to ?? month.to;
-      if (to < from) throw new Refusal('end_before_start', 'to');
-      const { language } = await findBusiness(context.db, request.session.ownerUid);
-      return reply
-        .type('text/csv; charset=utf-8')
-        .header('content-disposition', `attachment; filename="statement-${from}-to-${to}.csv"`)
-        .send(streamStatement(view, { from, to }, language));
-    },
-  );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Debit, Mandate } from '../../../domain/schemas/records';
-import type { DebitStatus, MandateStatus } from '../../../domain/vocabulary';
+import type { MandateStatus, StoredDebitStatus } from '../../../domain/vocabulary';
 import type { Tone } from './notice';
 
 const MANDATE_TONES: Record<MandateStatus, Tone> = {
@@ -15,13 +15,14 @@ const MANDATE_TONES: Record<MandateStatus, Tone> = {
   failed: 'bad',
 };
 
-const DEBIT_TONES: Record<DebitStatus, Tone> = {
+const DEBIT_TONES: Record<StoredDebitStatus, Tone> = {
   scheduled: 'neutral',
   notified: 'waiting',
   processing: 'waiting',
   succeeded: 'good',
   failed: 'bad',
   skipped: 'neutral',
+  removed: 'neutral',
 };
 
 export function Pill({ tone, children }: { tone: Tone; children: ReactNode }): ReactNode {

@@ -9,6 +9,7 @@ import { useDates } from '../wording/dates';
 
 function causeOf(t: TFunction, { kind, debit, mandate }: AttentionRow): string {
   if (kind === 'link_expiring') return t('attention.linkExpiring');
+  if (kind === 'overpaid' || kind === 'charged_twice') return t(`attention.money.${kind}`);
   if (kind === 'debit_failed') return t(`cause.${debit?.failureReason ?? 'other'}`);
   if (kind === 'approval_declined' && mandate.endReason === 'approval_rejected') {
     return t('cause.approval_rejected');

@@ -65,7 +65,7 @@ test.each([
   ['frequency', words.FREQUENCIES],
   ['rail', words.RAILS],
   ['mandateStatus', words.MANDATE_STATUSES],
-  ['debitStatus', words.DEBIT_STATUSES],
+  ['debitStatus', words.STORED_DEBIT_STATUSES],
   ['cause', words.HISTORY_CAUSES],
 ])('%s words exactly the codes that the server sends', (group, codes) => {
   expect(Object.keys(en[group]).sort()).toEqual([...new Set(codes)].sort());

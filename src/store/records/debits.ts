@@ -36,7 +36,7 @@ export function useSchedule(mandateId: string): List<Debit> {
 }
 
 export function failedInMonthOf(day: Day): Query {
-  return { status: 'failed', ...monthOf(day) };
+  return { figure: 'failed', ...monthOf(day) };
 }
 
 export function useFailedDebits(dayInMonth: Day): List<Debit> {

@@ -1,0 +1,125 @@
+// A payment is the rows that share a `payment_id`: one for each debit that it touched.
+import { sql } from 'kysely';
+import { isByMerchant, isFromProvider } from '../../../domain/book/ledger';
+import { sumPaise } from '../../../domain/money';
+import type { Cover, Payment } from '../../../domain/schemas/payments';
+import type { PageQuery, PaymentQuery } from '../../../domain/schemas/queries';
+import type { Page } from '../../../domain/schemas/records';
+import { requireCustomer } from './customers';
+import { IS_OWED, sumOf } from './dues';
+import { allOf, found, type Listing, readPage, type Sql } from './paging';
+import { ownedBy, type View } from './view';
+
+export const SOURCES = {
+  collected: sql`source in ('autopay', 'pay_link')`,
+  paid_outside: sql`source = 'paid_outside'`,
+};
+
+type Entry = Omit<Payment, 'recordedAt' | 'covers' | 'reversed' | 'canUndo' | 'canRefund'>;
+
+interface Share extends Entry, Cover {
+  recordedAt: Date;
+  /** What its reversals have left of it. */
+  standingPaise: number;
+  isOverpaid: boolean;
+}
+
+/** One row for each payment and mandate. */
+async function readShares(view: View, ids: string[]): Promise<Share[]> {
+  const { rows } = await sql<Share>`
+    select shares.*, label, purpose, name as customer_name, mobile as customer_mobile,
+      (select ${sumOf('outstandingPaise')} from debits
+        where mandate_id = mandates.id and ${IS_OWED}) as left_paise
+    from (
+      select payment_id as id, payments.mandate_id, customer_id, kind, source, received_on, method,
+        note, reason, reverses_id, max(recorded_at) as recorded_at, min(provider_ref) as reference,
+        sum(payments.amount_paise)::bigint as amount_paise, count(*) as debits,
+        (array_agg(debit_id order by sequence_no))[1] as first_debit_id,
+        min(sequence_no) as first_sequence_no, max(sequence_no) as last_sequence_no,
+        min(scheduled_date) as first_date, max(scheduled_date) as last_date,
+        bool_or(overpaid_paise > refunding_paise) as is_overpaid,
+        sum(payments.amount_paise + (
+          select ${sumOf('amountPaise')} from payments as reversal
+          where debit_id = payments.debit_id and reverses_id = payments.payment_id
+        ))::bigint as standing_paise
+      from payments join debits on debits.id = debit_id
+      where payment_id = any(${ids}) and ${ownedBy(view, 'payments')}
+      group by 1, 2, 3, 4, 5, 6, 7, 8, 9, 10
+    ) as shares
+    join mandates on mandates.id = mandate_id
+    join customers on customers.id = shares.customer_id
+    order by first_date, mandate_id`.execute(view.db);
+  return rows;
+}
+
+/** The route's schema drops the columns that are not part of the record. */
+function toPayment(shares: Share[]): Payment {
+  const first = found(shares);
+  const standing = first.reversesId === null ? shares.filter((each) => each.standingPaise > 0) : [];
+  return {
+    ...first,
+    amountPaise: sumPaise(shares),
+    recordedAt: first.recordedAt.toISOString(),
+    reversed: first.reversesId === null && standing.length === 0,
+    canUndo: isByMerchant(first) && standing.length > 0,
+    canRefund: isFromProvider(first) && standing.some(({ isOverpaid }) => isOverpaid),
+    covers: shares,
+    leftPaise: shares.reduce((sum, { leftPaise }) => sum + leftPaise, 0),
+  };
+}
+
+export async function loadPayments(view: View, ids: string[]): Promise<Payment[]> {
+  const sharesOf = new Map<string, Share[]>();
+  for (const share of await readShares(view, ids)) {
+    sharesOf.set(share.id, [...(sharesOf.get(share.id) ?? []), share]);
+  }
+  return [...sharesOf.values()].map(toPayment);
+}
+
+export async function findPayment(view: View, id: string): Promise<Payment> {
+  return found(await loadPayments(view, [id]));
+}
+
+export const BY_DAY_RECEIVED: Listing['keys'] = [
+  [sql`received_on`, 'date'],
+  [sql`seq`, 'bigint'],
+];
+
+/** Oldest first, each payment at the place of its first row. */
+export function paymentsWhere(...conditions: Parameters<typeof allOf>): Listing {
+  const isFirstRow = sql`(
+    select true from payments as earlier
+    where payment_id = payments.payment_id and seq < payments.seq limit 1) is null`;
+  const source = sql`(
+    select payment_id as id, received_on, seq from payments
+    where ${allOf(...conditions, isFirstRow)}) as entries where true`;
+  return { sources: [source], keys: BY_DAY_RECEIVED };
+}
+
+function newestFirst(view: View, listing: Listing, query: PageQuery): Promise<Page<Payment>> {
+  const load = (ids: string[]): Promise<Payment[]> => loadPayments(view, ids);
+  return readPage(view.db, { ...listing, descending: true }, query, load);
+}
+
+export function receivedBetween({ businessId }: View, from: string | null, to: string | null): Sql {
+  return allOf(
+    sql`business_id = ${businessId}`,
+    from && sql`received_on >= ${from}`,
+    to && sql`received_on <= ${to}`,
+  );
+}
+
+export function listPayments(view: View, query: PaymentQuery): Promise<Page<Payment>> {
+  const { from, to, source } = query;
+  const listing = paymentsWhere(receivedBetween(view, from, to), source && SOURCES[source]);
+  return newestFirst(view, listing, query);
+}
+
+export async function listCustomerPayments(
+  view: View,
+  customerId: string,
+  query: PageQuery,
+): Promise<Page<Payment>> {
+  await requireCustomer(view, customerId);
+  return newestFirst(view, paymentsWhere(sql`customer_id = ${customerId}`), query);
+}

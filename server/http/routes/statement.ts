@@ -1,0 +1,68 @@
+import { Readable } from 'node:stream';
+import type { FastifyReply } from 'fastify';
+import { dayOf, monthOf, type Period } from '../../../domain/calendar';
+import { Refusal } from '../../../domain/problems';
+import { type StatementQuery, statementQuery } from '../../../domain/schemas/queries';
+import { statementTotals } from '../../../domain/schemas/statement';
+import { findBusiness } from '../../actions/accounts/find-business';
+import { readStatementTotals } from '../../db/reads/statement';
+import type { View } from '../../db/reads/view';
+import { csvStatement } from '../../statement/csv';
+import { answers, type Api, type HttpOptions } from '../api';
+import { viewOf } from './view-of';
+
+function periodOf({ now }: View, query: StatementQuery): Period {
+  const month = monthOf(dayOf(now));
+  const [from, to] = [query.from ?? month.from, query.to ?? month.to];
+  if (to < from) throw new Refusal('end_before_start', 'to');
+  return { from, to };
+}
+
+const TYPES = {
+  csv: 'text/csv; charset=utf-8',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+};
+
+function sendFile(
+  reply: FastifyReply,
+  { from, to }: Period,
+  format: keyof typeof TYPES,
+  chunks: AsyncIterable<string | Uint8Array>,
+): FastifyReply {
+  return reply
+    .type(TYPES[format])
+    .header('content-disposition', `attachment; filename="statement-${from}-to-${to}.${format}"`)
+    .send(Readable.from(chunks, { objectMode: false }));
+}
+
+const DOWNLOADS = [
+  ['csv', 'Download debits as CSV'],
+  ['xlsx', 'Download a summary, payments and dues as a workbook'],
+] as const;
+
+export function statementRoutes(api: Api, { context }: HttpOptions): void {
+  const totals = { querystring: statementQuery, response: answers(statementTotals) };
+  api.get('/statement', { schema: { summary: "A period's totals", ...totals } }, (request) => {
+    const view = viewOf(context, request);
+    return readStatementTotals(view, periodOf(view, request.query));
+  });
+
+  for (const [format, summary] of DOWNLOADS) {
+    const schema = { summary, querystring: statementQuery };
+    api.get(`/statement.${format}`, { schema }, async (request, reply) => {
+      const view = viewOf(context, request);
+      const period = periodOf(view, request.query);
+      const business = await findBusiness(context.db, request.session.ownerUid);
+      const language = request.query.lang ?? business.language;
+      if (format === 'csv')
+        return sendFile(reply, period, format, csvStatement(view, period, language));
+      const { xlsxStatement } = await import('../../statement/xlsx');
+      return sendFile(
+        reply,
+        period,
+        format,
+        xlsxStatement(view, period, { ...business, language }),
+      );
+    });
+  }
+}
