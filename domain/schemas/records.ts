@@ -294,6 +294,8 @@ export const errorBody = z.object({
   field: z.optional(text),
   reason: z.optional(text),
   providerReason: z.optional(text),
+  /** With `exceeds_outstanding`: the most that can be paid. */
+  outstandingPaise: z.optional(paise),
   /** On a 429, where waiting helps. */
   retryAfterSeconds: z.optional(z.int()),
 });

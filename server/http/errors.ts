@@ -1,4 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ExceedsOutstanding } from '../../domain/book/recorded-payments';
 import { isProblemCode, type ProblemCode, Refusal } from '../../domain/problems';
 import type { ErrorBody } from '../../domain/schemas/records';
 import { TooManyTries } from '../actions/accounts/try-limits';
@@ -78,6 +79,7 @@ export function describeError(error: FastifyError, reply: FastifyReply): ErrorBo
     reason: status === 409 ? message : undefined,
     providerReason: refusal instanceof ProviderFailure ? refusal.providerReason : undefined,
     retryAfterSeconds,
+    outstandingPaise: refusal instanceof ExceedsOutstanding ? refusal.outstandingPaise : undefined,
   };
 }
 

@@ -10,6 +10,7 @@ import { debitRoutes } from './routes/debits';
 import { feedbackRoute } from './routes/feedback';
 import { mandateRoutes } from './routes/mandates';
 import { overviewRoutes } from './routes/overview';
+import { paymentWriteRoutes } from './routes/payment-writes';
 import { paymentRoutes } from './routes/payments';
 import { healthRoute, serviceRoutes } from './routes/service';
 import { signInRoutes, signOutRoute } from './routes/sign-in';
@@ -51,6 +52,7 @@ export function routeTree(root: Api, options: HttpOptions): void {
 
   function withBusiness(scope: Api): void {
     requireBusiness(scope);
+    add(scope, paymentWriteRoutes);
     add(scope, enachRoutes, customerRoutes, mandateRoutes, debitRoutes);
     add(scope, overviewRoutes, paymentRoutes, statementRoutes, feedbackRoute);
     add(scope, batchRoutes, batchFileRoutes, importRoute);

@@ -49,6 +49,7 @@ export async function furnishMerchant(server: SandboxClient, name = 'Asha Verma'
   const customer = await merchant.addCustomer({ name });
   const own = { customerId: customer.id };
   const bouncing = [await merchant.activeMandate(own), await merchant.activeMandate(own)];
+  const paidTwice = await merchant.activeMandate(own);
   await server.behave({ debits: 'fail', failureReason: 'payer_declined' });
   await server.moveTo(bouncing[0].startDate, '09:00');
   await server.behave({ debits: 'succeed' });
@@ -65,6 +66,13 @@ export async function furnishMerchant(server: SandboxClient, name = 'Asha Verma'
   const sheet = `Name,Mobile,Amount\n${name},${newMobile()},2500`;
   const batch = { id: (await preview(merchant, sheet)).id };
   const pauseMany = { action: 'pause', mandateIds: [paused.id] };
+  const [overpaid] = await merchant.debitsOf(paidTwice.id);
+  const payments = `/customers/${customer.id}/payments`;
+  const cash = { amountPaise: 100_00, method: 'cash' };
+  await merchant.post(payments, { ...cash, debitId: overpaid.id });
+  await server.event('debit_succeeded', overpaid.providerPaymentRef);
+  const toRefund = (await merchant.list(payments)).find(({ kind }) => kind === 'autopay');
+  const toUndo = await merchant.post(payments, { ...cash, mandateId: pending.id });
   const page = { query: { limit: '1' } };
 
   const requests: Record<string, RouteRequest> = {
@@ -98,6 +106,10 @@ export async function furnishMerchant(server: SandboxClient, name = 'Asha Verma'
     'POST /mandates/{id}/keep-dues': { id: (await merchant.pendingMandate(own)).id },
     'GET /mandates/{id}/send-again': { id: (await ended()).id },
     'POST /debits/{id}/restore': { id: toRestore.id },
+    'GET /customers/{id}/payments/preview': { id: customer.id, query: { amountPaise: '100' } },
+    'POST /customers/{id}/payments': { id: customer.id, body: { ...cash, mandateId: pending.id } },
+    'POST /payments/{id}/undo': { id: toUndo.id },
+    'POST /payments/{id}/refund': { id: toRefund.id },
     'GET /debits': page,
     'GET /debits/upcoming': page,
     'GET /debits/{id}': { id: toRetry.id },
