@@ -31,8 +31,9 @@ export function isRounded(cell: string): boolean {
   return /^\d(?:[.,]\d+)?e\+?\d+$/i.test(cell);
 }
 
+/** Without the commas and decimals that a column formatted as numbers adds. */
 export function mobileText(cell: string): string {
-  return cell.replace(/^(\d{10,})[.,]0+$/, '$1');
+  return cell.replace(/^([\d,]{10,})\.0+$/, '$1').replace(/,(?=\d{2,3}\b)/g, '');
 }
 
 const ADVANCE = /^\(-\)|^\((.*)\)$|(?<![a-z])cr\.?$|^cr\b\.?|(?<=^\D{0,5})[-−–]|(?<=\d)-$/i;

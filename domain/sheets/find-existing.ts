@@ -80,10 +80,12 @@ export function markExisting(rows: PlannedRow[], known: Known[]): void {
   const ready = rows.filter((row) => row.status === 'ready').map((row) => keyed(row, row.values));
   const records = known.map((record) => keyed(record, { ...record }));
   const customers = new Map(records.map(({ person, item }) => [person, item]));
+  // Start looks again, and what the preview found for one row stands for no other.
+  const claimed = new Set(rows.map((row) => row.mandateId));
   const withAmount = ready.filter((row) => row.amountPaise !== undefined);
   markMandatesMade(
     withAmount,
-    records.filter(({ item }) => item.mandateId),
+    records.filter(({ item }) => item.mandateId && !claimed.has(item.mandateId)),
   );
 
   const seenTerms = new Set<string>();
@@ -95,7 +97,7 @@ export function markExisting(rows: PlannedRow[], known: Known[]): void {
     const { item, person } = row;
     const customer = customers.get(person);
     item.customerId = customer?.customerId;
-    item.values.email = (customer ? customer.email : emails.get(person)) ?? null;
+    item.values.email = customer?.email ?? emails.get(person) ?? null;
     if (row.amountPaise === undefined) {
       if (customer || seenPeople.has(person)) item.status = 'exists';
     } else if (item.status === 'ready' && seenTerms.has(sameTerms(row))) {

@@ -15,7 +15,11 @@ function read(kind, text: string, { merges = [], dateOrder = undefined } = {}) {
 const ASHA = { name: 'Asha', mobile: '9876543210' };
 
 test.each([
-  ['Wing|Unit|Name|Contact No.|Maintenance', 'A|101|Asha|9876543210|2500', { label: 'A-101' }],
+  [
+    'Wing|Unit|Name|Contact No.|Maintenance',
+    'A|101|Asha|9,87,65,43,210.00|2500',
+    { label: 'A-101' },
+  ],
   ['ownerName|flatNo|ownerMobileNo|maintenanceAmount', 'Asha|7|9876543210.0|2500', { label: '7' }],
   ['क्र.|फ़्लैट नं|मालिक का नाम|मोबाइल नंबर|मासिक शुल्क', '1|7|Asha|9876543210|2500', { label: '7' }],
   [

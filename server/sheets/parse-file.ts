@@ -24,6 +24,8 @@ const SIGNIFICANT_DIGITS = 15;
 const ZIPPED = ['xlsx', 'xlsm', 'xltx', 'ods', 'zip'];
 /** chardet's confidence in UTF-8 that has no wrong byte. Its guesses at code pages can score more. */
 const WELL_FORMED = 80;
+/** Left to itself, the library takes the commonest separator, and amounts have more commas. */
+const PASTED_CELLS = /^[^\n\t]*\t/;
 
 interface Cell {
   v?: string | number | boolean | Date;
@@ -71,24 +73,25 @@ async function refuseHugeArchive(bytes: Buffer): Promise<void> {
   }
 }
 
-/** The library garbles text in any encoding but UTF-8 with a byte order mark. */
-function asMarkedUtf8(bytes: Buffer): Buffer {
+function decode(bytes: Buffer): string {
   const unicode = analyse(bytes).find(
     ({ name, confidence }) => name.startsWith('UTF') && confidence >= WELL_FORMED,
   );
   const text = iconv.decode(bytes, unicode?.name ?? 'windows-1252');
   if (text.includes('\0')) throw new Refusal('not_a_spreadsheet', 'file');
-  return Buffer.from(`\uFEFF${text}`);
+  return text;
 }
 
 async function readSheets(bytes: Buffer): Promise<Sheet[]> {
   const type = (await fileTypeFromBuffer(bytes))?.ext ?? '';
   if (type === 'pdf' || type === 'docx') throw new Refusal('not_a_spreadsheet', 'file');
   if (ZIPPED.includes(type)) await refuseHugeArchive(bytes);
-  const isWorkbook = ZIPPED.includes(type) || type === 'cfb';
+  const text = ZIPPED.includes(type) || type === 'cfb' ? null : decode(bytes);
 
   const stored: SheetJSWorkSheet[] = [];
-  const tabs = parse(isWorkbook ? bytes : asMarkedUtf8(bytes), {
+  // The library garbles text in any encoding but UTF-8 with a byte order mark.
+  const tabs = parse(text === null ? bytes : Buffer.from(`\uFEFF${text}`), {
+    FS: PASTED_CELLS.test(text ?? '') ? '\t' : undefined,
     dense: true,
     nodim: true,
     cellDates: true,

@@ -54,6 +54,15 @@ test('a workbook gives what is stored, and the side that only its format shows',
   ]);
 });
 
+test('the commas in pasted amounts do not split them', async () => {
+  const cells = [
+    ['Party', 'Amount'],
+    ['Gupta', '2,36,000.00'],
+    ['Balaji', '1,10,000.00'],
+  ];
+  expect(await cellsOf(Buffer.from(textOf(cells, '\t')))).toEqual(cells);
+});
+
 test('rows keep their lines past empty ones', async () => {
   const [sheet] = await readFile(Buffer.from('\n\na,b\n,\n\nc,d'));
   expect(sheet.rows.map((row) => row.line)).toEqual([3, 6]);

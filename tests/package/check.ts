@@ -11,6 +11,7 @@ import manifest from '../../package.json' with { type: 'json' };
 import { Client } from '../support/client';
 import { START } from '../support/samples';
 import { SandboxClient } from '../support/sandbox-client';
+import { preview, society, xlsx } from '../support/sheets';
 
 const SHIPPED = [
   /^(package\.json|README\.md|CHANGELOG\.md|docs\/[\w-]+\.md)$/,
@@ -107,6 +108,7 @@ async function checkInstall(name: string, source: string) {
     server.stdout.pipe(process.stdout);
     await checkApp(client);
     await checkCollection(client);
+    assert.equal((await preview(await client.merchant(), xlsx(society(3)))).counts.ready, 3);
   } finally {
     server.kill('SIGTERM');
     await exited;

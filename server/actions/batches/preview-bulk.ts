@@ -1,13 +1,10 @@
 import type { BulkAction } from '../../../domain/batch-words';
-import { dayOf } from '../../../domain/calendar';
 import { mandateAllows, type MandateStep } from '../../../domain/mandate-lifecycle';
 import { type ProblemCode, Refusal } from '../../../domain/problems';
 import type { BulkRequest } from '../../../domain/schemas/batches';
 import type { Mandate, Page } from '../../../domain/schemas/records';
-import { successorTerms } from '../../../domain/send-again';
 import { groupBy, type PlannedRow } from '../../../domain/sheets/planned-row';
 import { MAX_ROWS } from '../../../domain/sheets/sheet';
-import { defaultStart } from '../../../domain/terms';
 import type { MandateStatus } from '../../../domain/vocabulary';
 import { replaceRows } from '../../db/batches/rows';
 import { listAttention } from '../../db/reads/attention';
@@ -16,13 +13,19 @@ import { listMandates, loadMandates } from '../../db/reads/mandates';
 import { byId } from '../../db/reads/paging';
 import type { View } from '../../db/reads/view';
 import type { Context } from '../context';
+import { proposeSuccessor } from '../mandates/propose-successor';
 import { addPreview, viewIn } from './previews';
 
 const CHUNK_MANDATES = 500;
 
 type Row = Omit<PlannedRow, 'line'>;
 /** The rows for some mandates, in their order. */
-type Planner = (view: View, mandates: Mandate[], request: BulkRequest) => Promise<Row[]> | Row[];
+type Planner = (
+  context: Context,
+  view: View,
+  mandates: Mandate[],
+  request: BulkRequest,
+) => Promise<Row[]> | Row[];
 
 function rowFor(mandate: Mandate, values: Row['values'] = {}): Row {
   const { id: mandateId, customerId, customerName: name, customerMobile: mobile } = mandate;
@@ -42,7 +45,7 @@ const refused = (row: Row, code: ProblemCode): Row => ({
 });
 
 function planMove(step: MandateStep, to: MandateStatus): Planner {
-  return (_view, mandates) =>
+  return (_context, _view, mandates) =>
     mandates.map((mandate): Row => {
       const row = rowFor(mandate);
       if (mandate.status === to) return { ...row, status: 'exists' };
@@ -51,7 +54,7 @@ function planMove(step: MandateStep, to: MandateStatus): Planner {
 }
 
 /** A row for each failed debit that can be retried, or else one that says why none can. */
-const planRetries: Planner = async (view, mandates) => {
+const planRetries: Planner = async (_context, view, mandates) => {
   const failed = await view.db
     .selectFrom('debits')
     .select('id')
@@ -89,16 +92,29 @@ const planRetries: Planner = async (view, mandates) => {
   });
 };
 
-const planSendAgain: Planner = ({ now, noticeLeadHours }, mandates) =>
-  mandates.map((mandate): Row => {
-    const isOut = mandate.status === 'pending_authorisation' || mandate.replacedByMandateId;
-    if (isOut) return { ...rowFor(mandate), status: 'exists' };
-    if (!mandate.endedAt) return refused(rowFor(mandate), 'wrong_mandate_status');
-    if (!mandate.canSendAgain) return refused(rowFor(mandate), 'nothing_owed');
-    const terms = successorTerms(mandate);
-    const startDate = defaultStart(terms, dayOf(now), noticeLeadHours);
-    return rowFor(mandate, { ...terms, purpose: mandate.purpose, startDate });
-  });
+async function successorRow(context: Context, mandate: Mandate): Promise<Row> {
+  const isOut = { ...rowFor(mandate), status: 'exists' } as const;
+  if (mandate.status === 'pending_authorisation') return isOut;
+  try {
+    return rowFor(mandate, await proposeSuccessor(context, mandate.businessId, mandate.id));
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return error.code === 'already_replaced' ? isOut : refused(rowFor(mandate), error.code);
+  }
+}
+
+const planSendAgain: Planner = async (context, _view, mandates) => {
+  const rows: Row[] = [];
+  const replaced = new Set<unknown>();
+  for (const mandate of mandates) {
+    const row = await successorRow(context, mandate);
+    // A mandate and its successor that came to nothing stand for the same dues.
+    if (row.status === 'ready' && replaced.has(row.values.replacesMandateId)) row.status = 'exists';
+    replaced.add(row.values.replacesMandateId);
+    rows.push(row);
+  }
+  return rows;
+};
 
 const PLANNERS: Record<BulkAction, Planner> = {
   retry: planRetries,
@@ -138,7 +154,7 @@ export async function previewBulk(
     const loaded = byId(await loadMandates(view, chunk));
     if (loaded.size < chunk.length) throw new Refusal('not_found');
     const mandates = chunk.flatMap((mandateId) => loaded.get(mandateId) ?? []);
-    rows.push(...(await PLANNERS[request.action](view, mandates, request)));
+    rows.push(...(await PLANNERS[request.action](context, view, mandates, request)));
   }
   await context.db.transaction().execute(async (trx) => {
     if (!(await addPreview({ ...view, db: trx }, id, request.action))) return;

@@ -43,6 +43,19 @@ async function sendDraft(context: Context, businessId: string, mandateId: string
     await sendMandate(context, businessId, mandateId);
 }
 
+/** eNACH needs one. Nothing else of a customer who exists already is changed by an import. */
+async function addMissingEmail(
+  { db, clock }: Context,
+  id: string,
+  email: string | null,
+): Promise<void> {
+  await db
+    .updateTable('customers')
+    .set({ email, updatedAt: clock.now() })
+    .where((where) => where.and({ id, email: null }))
+    .execute();
+}
+
 function moveTo(status: MandateStatus, move: typeof resumeMandate): RowWork {
   return {
     async save(context, { businessId, mandateId }) {
@@ -56,7 +69,9 @@ function moveTo(status: MandateStatus, move: typeof resumeMandate): RowWork {
 export const ROW_WORK: Partial<Record<BatchKind, RowWork>> = {
   mandates: {
     async save(context, { businessId, id, values, customerId }) {
-      await createCustomer(context, businessId, customerRequest.parse(values), customerId);
+      const customer = customerRequest.parse(values);
+      await createCustomer(context, businessId, customer, customerId);
+      if (values.rail === 'enach') await addMissingEmail(context, customerId, customer.email);
       if (values.amountPaise === undefined) return null;
       await createMandate(context, businessId, mandateRequest.parse({ ...values, customerId }), id);
       return id;
@@ -65,9 +80,8 @@ export const ROW_WORK: Partial<Record<BatchKind, RowWork>> = {
     undo: deleteDraft,
   },
   send_again: {
-    async save(context, { businessId, id, values, customerId, mandateId }) {
-      const request = mandateRequest.parse({ ...values, customerId, replacesMandateId: mandateId });
-      await createMandate(context, businessId, request, id);
+    async save(context, { businessId, id, values }) {
+      await createMandate(context, businessId, mandateRequest.parse(values), id);
       return id;
     },
     call: sendDraft,

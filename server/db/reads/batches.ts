@@ -14,7 +14,10 @@ export async function findStoredBatch({ db, businessId }: View, id: string): Pro
   return found(await own.where('id', '=', id).execute());
 }
 
-/** Each row's mandate, or the one that was last sent again in its place. */
+/**
+ * Each row's mandate, or the one that was last sent again in its place. What follows a successor
+ * that came to nothing replaces that one's predecessor.
+ */
 function latestMandates(batchId: string, whichRows: Sql = sql`true`): Sql {
   return sql`(
     with recursive chain as (
@@ -22,8 +25,12 @@ function latestMandates(batchId: string, whichRows: Sql = sql`true`): Sql {
       where batch_id = ${batchId} and mandate_id is not null and ${whichRows}
       union all
       select line, successor.id, depth + 1 from chain, lateral (
-        select id from mandates where replaces_mandate_id = chain.id and status <> 'draft'
-        order by created_at desc limit 1) as successor)
+        select later.id from mandates as earlier join mandates as later
+          on later.replaces_mandate_id in (earlier.id, earlier.replaces_mandate_id)
+        where earlier.id = chain.id and later.status <> 'draft' and (
+          later.replaces_mandate_id = earlier.id
+          or (earlier.approved_at is null and later.created_at > earlier.ended_at))
+        order by later.created_at desc limit 1) as successor)
     select line, latest.* from (
       select distinct on (line) line, id from chain order by line, depth desc) as last,
       lateral (select id, status, approved_at from mandates where id = last.id offset 0) as latest

@@ -165,6 +165,15 @@ test('the result shows who approved, keeps text as text, and sends again to the 
     ended: 0,
   });
   expect(await merchant.list('/batches')).toHaveLength(2);
+
+  await server.event('declined', successor.providerMandateRef);
+  await runBatch(merchant, await merchant.post(`/batches/${again.id}/send-again`));
+  for (const { id } of [batch, again]) {
+    expect((await merchant.get(`/batches/${id}`)).approvals).toMatchObject({
+      waiting: 2,
+      ended: 0,
+    });
+  }
 });
 
 test('a row waits out a provider that is down, and fails at once when it refuses', async () => {
@@ -212,4 +221,30 @@ test('a repeated upload is one preview, and its key serves no other file', async
   const first = await send(1);
   expect((await send(1)).id).toBe(first.id);
   expect((await send(2)).code).toBe('idempotency_key_reused');
+});
+
+test('dues that are kept are owed though nobody approves', async () => {
+  const merchant = await server.merchant();
+  const owedAfterDecline = async (defaults, flat) => {
+    const batch = await preview(merchant, pasted([HEADER, ['Asha', '9811111111', flat, 2500]]));
+    await merchant.put(`/batches/${batch.id}`, { defaults });
+    await merchant.put(`/batches/${batch.id}`, { defaults: { totalDebits: 2 } });
+    const [{ mandateId }] = await rowsOf(merchant, await runBatch(merchant, batch));
+    await server.event('declined', (await merchant.mandate(mandateId)).providerMandateRef);
+    return (await merchant.mandate(mandateId)).owedPaise;
+  };
+  expect(await owedAfterDecline({ keepDues: true }, 'A-1')).toBe(5000_00);
+  expect(await owedAfterDecline({}, 'A-2')).toBe(0);
+});
+
+test("a mandate made by hand stands for one of its owner's flats, also at Start", async () => {
+  const merchant = await server.merchant({ enach: true });
+  const asha = await merchant.addCustomer({ name: 'Asha', mobile: '9811111111', email: null });
+  await merchant.pendingMandate({ customerId: asha.id });
+  const flats = ['A-1', 'A-2'].map((flat) => ['Asha', asha.mobile, flat, 2500, 'asha@example.com']);
+  const batch = await preview(merchant, pasted([[...HEADER, 'Email'], ...flats]));
+  await merchant.put(`/batches/${batch.id}`, { defaults: { rail: 'enach' } });
+  await runBatch(merchant, batch);
+  expect(await statuses(merchant, batch)).toEqual(['exists', 'done']);
+  expect(await merchant.list('/customers')).toMatchObject([{ email: 'asha@example.com' }]);
 });
