@@ -113,7 +113,12 @@ export const FAILURE_REASONS = [
 ] as const;
 export type FailureReason = (typeof FAILURE_REASONS)[number];
 
-export const WAIVER_REASONS = ['paused', 'skipped_by_merchant', 'written_off'] as const;
+export const WAIVER_REASONS = [
+  'paused',
+  'suspended',
+  'skipped_by_merchant',
+  'written_off',
+] as const;
 export type WaiverReason = (typeof WAIVER_REASONS)[number];
 
 /** `settled_earlier`: paid or written off on the old mandate while this one awaited approval. */

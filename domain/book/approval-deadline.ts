@@ -2,6 +2,7 @@ import { DAY_MS, earliest, HOUR_MS, later } from '../calendar';
 import type { Book } from './book';
 import { endMandate } from './endings';
 import { raiseCase } from './moves';
+import { ENDING_RECHECK_MS } from './timing';
 
 export const APPROVAL_WINDOW_MS = DAY_MS;
 const POLL_EVERY_MS = HOUR_MS;
@@ -15,7 +16,8 @@ export function watchApproval(book: Book, { polled }: { polled: boolean }): void
   if (mandate.status !== 'pending_authorisation' || !approveBy) return;
 
   if (mandate.awaitingBank ? book.today > mandate.validUntil : now >= approveBy) {
-    endMandate(book, 'approval_lapsed');
+    if (book.endingsWait) mandate.dueAt = later(now, ENDING_RECHECK_MS);
+    else endMandate(book, 'approval_lapsed');
   } else if (!mandate.awaitingBank) {
     mandate.dueAt = polled ? earliest(later(now, POLL_EVERY_MS), approveBy) : approveBy;
   } else if (now < later(approveBy, BANK_PATIENCE_MS)) {

@@ -1,8 +1,14 @@
 import type { Attempt, Book, DebitState } from './book';
 
-/** A notice serves one attempt at most, so its number names that attempt too. */
-export function attemptRef({ id, noticeNo }: DebitState): string {
-  return `D${id}N${noticeNo}`;
+/** It follows from the debit alone, so an attempt that a restore forgot repeats under its old key. */
+export function attemptRef({ id }: DebitState, attemptNo: number): string {
+  return `D${id}A${attemptNo}`;
+}
+
+/** Release 1.0.0's keys end in the number of the notice instead, which names no attempt. */
+export function readAttemptRef(ref: string): { debitId: string; attemptNo: number | null } | null {
+  const [, debitId, letter, number] = /^D(\w+)([AN])(\d+)$/.exec(ref) ?? [];
+  return debitId ? { debitId, attemptNo: letter === 'A' ? Number(number) : null } : null;
 }
 
 export function attemptsOf(book: Book, debit: DebitState): Attempt[] {

@@ -89,6 +89,8 @@ export interface DebitState {
   runDate: Day | null;
   /** A copy of the mandate's being active, so that Home's figures need no join. */
   mandateActive: boolean;
+  /** A copy too, so that each rail's due debits are found apart. */
+  mandateRail: RailName;
 
   // How many payment rows it has, and their sums.
   paymentRows: number;
@@ -132,11 +134,15 @@ export interface DebitState {
   /** When the collector next has work on it. */
   dueAt: Date | null;
   /** Calls in a row that settled nothing. Each lengthens the wait before the next. */
-  setbacks: number;
+  waits: number;
+  /** What last put off the next step of this run, which decides what a lost date means. */
+  stalledBy: 'provider' | 'suspension' | null;
+  /** How often it was booked again after a provider had lost it its date. */
+  rebookings: number;
 }
 
 export interface Attempt {
-  /** `attemptRef` of the notice that it used, and so its idempotency key. */
+  /** Also its idempotency key. */
   id: string;
   debitId: string;
   attemptNo: number;
@@ -242,7 +248,20 @@ export interface Book {
   readonly now: Date;
   readonly today: Day;
   readonly noticeLeadHours: number;
-  readonly business: { name: string; language: Language; active: boolean; autoRetry: boolean };
+  readonly business: {
+    name: string;
+    language: Language;
+    active: boolean;
+    /** It is not active only until the provider has accepted its new details. */
+    underReview: boolean;
+    autoRetry: boolean;
+  };
+  /** No notice or debit goes: the database was restored, or the business is suspended. */
+  readonly hold: 'restore' | 'suspension' | null;
+  /** When the last restore's hold was lifted. */
+  readonly resumedAt: Date | null;
+  /** The time, or what has happened by now, is in doubt, so time ends no mandate. */
+  readonly endingsWait: boolean;
   /** As it is now, which is where messages go. `mandate.payer` is what the provider was told. */
   readonly customerMobile: string;
   readonly mandate: MandateState;

@@ -28,7 +28,7 @@ export function startAttempt(book: Book, debit: DebitState): Attempt | string {
   debit.providerPaymentRef = null;
   debit.nextAttemptAt = null;
   const attempt: Attempt = {
-    id: attemptRef(debit),
+    id: attemptRef(debit, debit.attempts),
     debitId: debit.id,
     attemptNo: debit.attempts,
     amountPaise: outstanding(debit),
@@ -46,8 +46,8 @@ export function startAttempt(book: Book, debit: DebitState): Attempt | string {
 export function unsendAttempt({ book, debit, attempt }: Payment): void {
   book.attempts = book.attempts.filter((other) => other !== attempt);
   const earlier = attemptsOf(book, debit);
-  const previous = earlier.find(({ attemptNo }) => attemptNo === attempt.attemptNo - 1);
-  debit.attempts -= 1;
+  debit.attempts = Math.max(0, ...earlier.map(({ attemptNo }) => attemptNo));
+  const previous = earlier.find(({ attemptNo }) => attemptNo === debit.attempts);
   debit.attemptedAt = previous?.startedAt ?? null;
   debit.providerPaymentRef = previous?.paymentRef ?? null;
   debit.dueAt = null;
@@ -79,8 +79,8 @@ export function followUp(
     const waitMs = mayNeedResend ? LOOK_UP_UNKNOWN_AFTER_MS : LOOK_UP_PENDING_EVERY_MS;
     debit.dueAt = earliest(later(now, waitMs), raiseAt);
   } else if (mayNeedResend) {
-    debit.setbacks += 1;
-    debit.dueAt = backOff(now, debit.setbacks);
+    debit.waits += 1;
+    debit.dueAt = backOff(now, debit.waits);
   } else {
     debit.dueAt = raiseAt;
   }

@@ -1,5 +1,5 @@
 // What follows from any change to a book, done once before it is saved.
-import { type Day, endOfDay } from '../calendar';
+import { type Day, endOfDay, later } from '../calendar';
 import { hasEnded } from '../mandate-lifecycle';
 import type { Book, MandateState } from './book';
 import { carryOver } from './carry-over';
@@ -8,7 +8,7 @@ import { holdsDues, restate } from './dues';
 import { endIfOver, mayComplete } from './endings';
 import { note } from './moves';
 import { planDebit } from './plan';
-import { earliestRunDate, runTime } from './timing';
+import { earliestRunDate, ENDING_RECHECK_MS, runTime } from './timing';
 
 /** The mandate as it was when the book was opened. */
 export type Opening = Pick<MandateState, 'status' | 'approvedAt' | 'keepDues'>;
@@ -59,9 +59,10 @@ function nextRunDate({ loadedDebits }: Book): Day | null {
   return next;
 }
 
-function wakeAtExpiry({ mandate, today }: Book): void {
+function wakeAtExpiry({ mandate, now, today, endingsWait }: Book): void {
   // While approval is pending, `dueAt` follows the deadline and the polls.
   if (mandate.status === 'pending_authorisation' || mandate.status === 'draft') return;
-  const awaitsExpiry = !hasEnded(mandate.status) && today <= mandate.validUntil;
-  mandate.dueAt = awaitsExpiry ? endOfDay(mandate.validUntil) : null;
+  if (hasEnded(mandate.status)) mandate.dueAt = null;
+  else if (today <= mandate.validUntil) mandate.dueAt = endOfDay(mandate.validUntil);
+  else mandate.dueAt = endingsWait ? later(now, ENDING_RECHECK_MS) : null;
 }

@@ -3,6 +3,7 @@ import { Refusal } from '../problems';
 import { periodOf } from '../schedule';
 import type { Book, DebitState } from './book';
 import { addDebit } from './debits';
+import { refuseIfHeld } from './guard';
 import { note } from './moves';
 import { planDebit } from './plan';
 import { earliestRunDate } from './timing';
@@ -20,6 +21,7 @@ export function addDebitNow(
   if (amountPaise > mandate.maxAmountPaise)
     throw new Refusal('amount_above_maximum', 'amountPaise');
   if (!mandateAllows(mandate.status, 'collect')) throw new Refusal('mandate_not_active');
+  refuseIfHeld(book);
   if (!book.business.active) throw new Refusal('kyc_not_approved');
 
   const soonest = earliestRunDate({ ...book, rail: mandate.rail, lastFailedAt: null });

@@ -19,6 +19,7 @@ export function addDebit(book: Book, fields: NewDebit): DebitState {
     attempts: 0,
     runDate: fields.scheduledDate,
     mandateActive: false,
+    mandateRail: book.mandate.rail,
     paymentRows: 0,
     paidPaise: 0,
     waivedPaise: 0,
@@ -46,7 +47,9 @@ export function addDebit(book: Book, fields: NewDebit): DebitState {
     skipReason: null,
     dismissed: false,
     dueAt: null,
-    setbacks: 0,
+    waits: 0,
+    stalledBy: null,
+    rebookings: 0,
   };
   book.loadedDebits.push(debit);
   return debit;
@@ -59,7 +62,8 @@ export function setRunDate(debit: DebitState, runDate: Day | null): void {
   debit.retryKind = null;
   debit.nextAttemptAt = null;
   debit.dueAt = null;
-  debit.setbacks = 0;
+  debit.waits = 0;
+  debit.stalledBy = null;
 }
 
 export function closeRun(

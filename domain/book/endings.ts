@@ -49,6 +49,10 @@ export function mayComplete(book: Book): boolean {
 }
 
 export function endIfOver(book: Book): void {
+  // Only a mandate with nothing failed completes without regard to the time.
+  const isPaidUp =
+    mayComplete(book) && book.loadedDebits.every(({ status }) => status !== 'failed');
+  if (book.endingsWait && !isPaidUp) return;
   if (mayComplete(book)) {
     if (!book.loadedDebits.some((debit) => canBeRetried(book, debit)))
       endMandate(book, 'completed');

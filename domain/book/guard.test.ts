@@ -6,6 +6,7 @@ const india = (time) => new Date(`2027-02-${time}+05:30`);
 function scene({
   now = '05T06:00:00',
   business,
+  hold = null,
   mandate,
   debit,
   attempts = [],
@@ -15,6 +16,7 @@ function scene({
     now: india(now),
     today: `2027-02-${now.slice(0, 2)}`,
     noticeLeadHours,
+    hold,
     business: { active: true, ...business },
     mandate: {
       status: 'active',
@@ -45,8 +47,9 @@ function scene({
 }
 
 const refusal = (changes) => guardRefusal(...scene(changes));
-const failed = (...noticeNos) =>
-  noticeNos.map((noticeNo) => ({ id: `DxN${noticeNo}`, state: 'failed' }));
+/** Attempts that started at 06:00:01 on those days. The notice went at 06:00 on the 4th. */
+const failed = (...days) =>
+  days.map((day) => ({ startedAt: india(`0${day}T06:00:01`), state: 'failed' }));
 const rested = { lastFailedAt: india('04T06:00:00') };
 
 test('lets a debit through that is exactly at every limit', () => {
@@ -66,6 +69,8 @@ test('lets a debit through that is exactly at every limit', () => {
 describe('condition 1: the business and mandate are active and valid', () => {
   test.each([
     { business: { active: false } },
+    { hold: 'restore' },
+    { hold: 'suspension' },
     ...[
       'draft',
       'pending_authorisation',
@@ -123,9 +128,9 @@ describe('condition 5: notified, by an unused notice, with nothing in flight', (
     ...['scheduled', 'processing', 'succeeded', 'failed', 'skipped', 'removed'].map((status) => ({
       debit: { status },
     })),
-    { attempts: failed(7), debit: rested },
+    { attempts: failed(4), debit: rested },
     ...['sending', 'unknown', 'pending', 'disputed'].map((state) => ({
-      attempts: [{ id: 'DxN1', state }],
+      attempts: [{ ...failed(1)[0], state }],
       debit: rested,
     })),
   ])('bars %j', (changes) => expect(refusal(changes)).toBe('freshNoticeNothingInFlight'));

@@ -2,15 +2,17 @@
 // locked rows alone, whether it may.
 import { MIN_DEBIT_PAISE } from '../money';
 import { isSendingTime } from '../sending-hours';
-import { attemptInFlight, attemptRef, attemptsOf, isWithBank } from './attempts';
+import { attemptInFlight, attemptsOf, isWithBank } from './attempts';
+import { Refusal } from '../problems';
 import type { Book, DebitState } from './book';
 import { outstanding } from './dues';
 import { MAX_ATTEMPTS, noticeLeadMs, RETRY_GAP_MS } from './timing';
 
 type Condition = (book: Book, debit: DebitState) => boolean;
 
-const mandateInForce: Condition = ({ business, mandate, today }) =>
+const mandateInForce: Condition = ({ business, hold, mandate, today }) =>
   business.active &&
+  hold === null &&
   mandate.status === 'active' &&
   mandate.startDate <= today &&
   today <= mandate.validUntil;
@@ -38,7 +40,9 @@ const attemptLeftAndRested: Condition = (book, debit) =>
 const freshNoticeNothingInFlight: Condition = (book, debit) =>
   debit.status === 'notified' &&
   !isWithBank(book, debit) &&
-  attemptsOf(book, debit).every(({ id }) => id !== attemptRef(debit));
+  attemptsOf(book, debit).every(
+    ({ startedAt }) => debit.noticeSentAt !== null && startedAt <= debit.noticeSentAt,
+  );
 
 const neverChargedBack: Condition = (_, debit) => debit.failureReason !== 'charged_back';
 
@@ -53,6 +57,11 @@ const CONDITIONS = Object.entries({
 /** The name of the first condition that bars a new attempt, or null when one may start. */
 export function guardRefusal(book: Book, debit: DebitState): string | null {
   return CONDITIONS.find(([, holds]) => !holds(book, debit))?.[0] ?? null;
+}
+
+/** For whatever a person does to start collecting. */
+export function refuseIfHeld({ hold }: Book): void {
+  if (hold) throw new Refusal('collection_held');
 }
 
 /** An attempt in doubt may never have arrived, so sending it again can move money for the first time. */

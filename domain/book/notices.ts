@@ -7,6 +7,10 @@ export function numberNotice({ mandate }: Book, debit: DebitState): void {
   debit.noticeNo ??= ++mandate.noticesSent;
 }
 
+export function noticeKey({ id, noticeNo }: DebitState): string {
+  return `D${id}N${noticeNo}`;
+}
+
 /** False once the debit was skipped, booked anew or told of by another worker. */
 export function awaitsNotice(debit: DebitState, noticeNo: number): boolean {
   return debit.noticeNo === noticeNo && (debit.status === 'scheduled' || debit.status === 'failed');
@@ -23,5 +27,6 @@ export function acceptNotice(
   debit.noticeSentAt = book.now;
   debit.noticeDate = notice.billingDate;
   debit.noticeAmountPaise = notice.amountPaise;
-  debit.setbacks = 0;
+  debit.waits = 0;
+  debit.stalledBy = null;
 }

@@ -26,9 +26,13 @@ export function planDebit(book: Book, debit: DebitState, before = book.mandate.s
   const isResumedTooLate = status === 'active' && !runsAt;
   const swallowedByPause = before === 'paused' && (isResumedTooLate || book.today > runDate);
   const missedWhileActive = !runsAt && (before === 'active' || status === 'active');
+  const isSuspended = book.hold === 'suspension' || debit.stalledBy === 'suspension';
 
   if (isTooSmall) return debit.retryKind ? dropRetry(book, debit) : setRunDate(debit, null);
-  if (swallowedByPause) return skipForPause(book, debit);
+  if (swallowedByPause) return waive(book, debit, 'paused');
+  if (missedWhileActive && isSuspended) {
+    return debit.retryKind ? dropRetry(book, debit) : waive(book, debit, 'suspended');
+  }
   if (missedWhileActive) return failDebit(book, debit, 'missed', null);
   if (hasEnded(status)) return closeRun(book, debit, 'remove', book.mandate.endReason ?? 'expired');
 
@@ -40,16 +44,17 @@ export function planDebit(book: Book, debit: DebitState, before = book.mandate.s
   debit.dueAt = debit.status === 'notified' ? runsAt : noticeTime(book, runDate);
 }
 
-function skipForPause(book: Book, debit: DebitState): void {
-  addRow(book, debit, { source: 'waived', amountPaise: outstanding(debit), reason: 'paused' });
-  skipDebit(book, debit, 'paused');
+/** The payer was not asked for it, so is not overdue. The merchant can undo this. */
+function waive(book: Book, debit: DebitState, reason: 'paused' | 'suspended'): void {
+  addRow(book, debit, { source: 'waived', amountPaise: outstanding(debit), reason });
+  skipDebit(book, debit, reason);
 }
 
 /** After a step that could not be taken: try again later, but learn in time that the date is lost. */
 export function postponeDebit(book: Book, debit: DebitState): void {
-  debit.setbacks += 1;
+  debit.waits += 1;
   planDebit(book, debit);
   if (!debit.dueAt || !debit.runDate) return;
-  const nextTry = nextSendingTime(backOff(book.now, debit.setbacks));
+  const nextTry = nextSendingTime(backOff(book.now, debit.waits));
   debit.dueAt = latest(debit.dueAt, earliest(nextTry, endOfDay(debit.runDate)));
 }

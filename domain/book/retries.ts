@@ -5,12 +5,14 @@ import type { FailureReason, MandateStatus, NoRetryReason, RetryKind } from '../
 import type { Book, DebitState } from './book';
 import { dropRetry, setRunDate } from './debits';
 import { outstanding } from './dues';
+import { refuseIfHeld } from './guard';
 import { note } from './moves';
 import { planDebit } from './plan';
 import { earliestRunDate, MAX_ATTEMPTS, type RunConditions } from './timing';
 
 /** Long enough for a salary or a day's takings to come in. */
 const AUTOMATIC_RETRY_DAYS = 3;
+const MAX_REBOOKINGS = 3;
 const PASSING_FAILURES: readonly FailureReason[] = [
   'insufficient_funds',
   'bank_unavailable',
@@ -82,6 +84,7 @@ function bookRetry(book: Book, debit: DebitState, kind: RetryKind, from: Day): b
 }
 
 export function retryByHand(book: Book, debit: DebitState): void {
+  refuseIfHeld(book);
   // A second tap, or a tap as a retry starts, changes nothing.
   if (debit.retryKind === 'manual' || (debit.retryKind && debit.status !== 'failed')) return;
   if (debit.status !== 'failed') {
@@ -109,4 +112,14 @@ export function retryAutomatically(book: Book, debit: DebitState, reason: Failur
   const wanted = addDays(book.today, AUTOMATIC_RETRY_DAYS);
   const lawful = earliestRetryDate(conditions);
   bookRetry(book, debit, 'automatic', wanted > lawful ? wanted : lawful);
+}
+
+/** On both rails, since no attempt was made and so no fee is due. Never on a daily mandate. */
+export function retryAfterOutage(book: Book, debit: DebitState, wanted: Day): void {
+  const { business, mandate } = book;
+  if (!business.autoRetry || mandate.frequency === 'daily') return;
+  const conditions = conditionsOf(book, debit);
+  if (debit.rebookings >= MAX_REBOOKINGS || whyNoRetry(conditions)) return;
+  const lawful = earliestRetryDate(conditions);
+  if (bookRetry(book, debit, 'automatic', wanted > lawful ? wanted : lawful)) debit.rebookings += 1;
 }

@@ -19,6 +19,9 @@ export const RETRY_GAP_MS: Record<RailName, number> = { upi: DAY_MS, enach: 3 * 
 /** A date is promised only if this much of its sending hours is left, so that a delay won't miss it. */
 const SPARE_MS = HOUR_MS;
 
+/** How soon an ending that had to wait is looked at again. */
+export const ENDING_RECHECK_MS = 10 * MINUTE_MS;
+
 export function noticeLeadMs({ noticeLeadHours }: Pick<Book, 'noticeLeadHours'>): number {
   return noticeLeadHours * HOUR_MS;
 }
@@ -55,7 +58,7 @@ export function earliestRunDate(conditions: RunConditions): Day {
   return addDays(dayOf(time), sendingMsLeftInDay(time) < SPARE_MS ? 1 : 0);
 }
 
-/** One minute after the first setback, doubling with each further one. */
-export function backOff(now: Date, setbacks: number, longestMs = 30 * MINUTE_MS): Date {
-  return later(now, Math.min(MINUTE_MS * 2 ** Math.max(0, setbacks - 1), longestMs));
+/** One minute for the first wait, doubling with each further one. */
+export function backOff(now: Date, waits: number, longestMs = 30 * MINUTE_MS): Date {
+  return later(now, Math.min(MINUTE_MS * 2 ** Math.max(0, waits - 1), longestMs));
 }

@@ -6,6 +6,7 @@ import { LoadedBooks } from '../db/books/loaded-books';
 import type { Database } from '../db/database';
 import type { StoredDebit } from '../db/tables';
 import type { Context } from './context';
+import { refuseWhileClockInDoubt } from './holds/clock-in-doubt';
 
 /** A mandate to open, and one of its debits that the book must hold. */
 export interface BookKey {
@@ -33,6 +34,7 @@ export async function changeLockedBooks<Result>(
   keys: readonly BookKey[],
   change: (open: OpenBooks) => Result | Promise<Result>,
 ): Promise<Result> {
+  refuseWhileClockInDoubt(context);
   const { clock, noticeLeadHours } = context;
   const loaded = new LoadedBooks(trx, { now: clock.now(), noticeLeadHours });
   await loaded.load(

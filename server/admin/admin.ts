@@ -13,6 +13,7 @@ import {
   unsuspending,
 } from './business-jobs';
 import { checkBooks } from './check-books';
+import { holding, reconciling, resuming } from './hold-jobs';
 import { given, type Job } from './job';
 import { listBusinesses, listCases, listFeedback } from './listings';
 
@@ -28,6 +29,9 @@ const HELP = `Usage: upi-autopay admin <job>
   unlock-bank <business>               Let the owner enter a new bank account, for both rails
   transfer <business> <mobile>         Give it to another number, and sign the old one out
   unlock-sign-in <mobile>              Clear that number's limits on codes and tries
+  reconcile [--adyen-report FILE]      After a restore, book what the providers took meanwhile
+  resume                               Lift the hold on everyone, after a restore or a clock's jump
+  hold --since TIME                    Start that hold, for a disk snapshot taken at TIME
   cases [--all]                        The open cases
   settle <case> --note TEXT [--result succeeded|failed]
                                        Close a case; --result also decides its unresolved debit
@@ -46,8 +50,13 @@ const OPTIONS = {
   note: { type: 'string' },
   result: { type: 'string' },
   repair: { type: 'boolean', default: false },
+  'adyen-report': { type: 'string' },
+  since: { type: 'string' },
   help: { type: 'boolean', short: 'h' },
 } as const;
+
+/** They read the simulated providers' books or clock. */
+const JOBS_ON_SANDBOX = ['reconcile', 'hold'];
 
 type Values = ReturnType<typeof parseArgs<{ options: typeof OPTIONS }>>['values'];
 
@@ -110,6 +119,12 @@ function chooseJob([name, subject, target]: string[], values: Values): Job {
       return unlockingSignIn(subject);
     case 'check':
       return (context) => checkBooks(context, values);
+    case 'reconcile':
+      return reconciling(values['adyen-report']);
+    case 'resume':
+      return resuming;
+    case 'hold':
+      return holding(values.since);
     case 'settle':
       return settling(subject, values);
     default:
@@ -125,7 +140,11 @@ export async function runJob(
   const { values, positionals } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
   if (values.help || positionals.length === 0) return [HELP];
   // A word too many means a forgotten option or quote.
-  const extra = positionals[positionals[0] === 'link' || positionals[0] === 'transfer' ? 3 : 2];
+  const takesNoWord = ['reconcile', 'resume', 'hold'].includes(positionals[0] ?? '');
+  const extra =
+    positionals[
+      takesNoWord ? 1 : positionals[0] === 'link' || positionals[0] === 'transfer' ? 3 : 2
+    ];
   if (extra) throw new Error(`"${extra}" was not expected. See upi-autopay admin --help.`);
   return perform(chooseJob(positionals, values));
 }
@@ -133,8 +152,10 @@ export async function runJob(
 export async function admin(prepare: () => Launch, args: string[]): Promise<void> {
   const lines = await runJob(args, async (job) => {
     const launch = prepare();
-    // On PostgreSQL a running server may hold the built-in sandbox's books, and no job needs them.
-    const dataDir = launch.settings.databaseUrl ? undefined : launch.settings.dataDir;
+    // On PostgreSQL a running server may hold the built-in sandbox's books, which few jobs need.
+    const needsSandbox =
+      !launch.settings.databaseUrl || args.some((word) => JOBS_ON_SANDBOX.includes(word));
+    const dataDir = needsSandbox ? launch.settings.dataDir : undefined;
     const settings = { ...launch.settings, dataDir };
     const { context, close } = await openParts((onClose) =>
       openContext({ ...launch, settings }, serverUrl(settings), onClose),

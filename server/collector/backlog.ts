@@ -1,6 +1,7 @@
 import { earliest } from '../../domain/calendar';
 import type { Context } from '../actions/context';
 import { countWork, nextDueTimes } from '../db/books/due-work';
+import { QUEUES, runsUnder } from './queues';
 
 export interface Backlog {
   due: number;
@@ -9,9 +10,11 @@ export interface Backlog {
   nextDueAt: Date | null;
 }
 
-export async function measureBacklog({ db, clock }: Context): Promise<Backlog> {
+export async function measureBacklog({ db, clock, watch }: Context): Promise<Backlog> {
   await clock.sync();
-  const counts = await countWork(db, clock.now());
-  const times = Object.values(await nextDueTimes(db)).filter((time) => time !== null);
+  const standing = await watch.check();
+  const queues = QUEUES.filter((queue) => runsUnder(standing, queue));
+  const counts = await countWork(db, queues, clock.now());
+  const times = (await nextDueTimes(db, queues)).filter((time) => time !== null);
   return { ...counts, nextDueAt: times.length > 0 ? times.reduce(earliest) : null };
 }

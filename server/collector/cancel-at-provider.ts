@@ -7,7 +7,7 @@ import type { CancellationRow } from '../db/tables';
 
 const LONGEST_WAIT_MS = 12 * HOUR_MS;
 /** With the waits doubling from a minute, this is about a day and a half. */
-const RAISE_AT_SETBACKS = 12;
+const RAISE_AT_WAITS = 12;
 const CALL_UNDER_WAY_WAIT_MS = 5000;
 
 async function hasCallUnderWay({ db, clock }: Context, mandateId: string): Promise<boolean> {
@@ -41,11 +41,11 @@ export async function cancelAtProvider(
   }
 
   const now = context.clock.now();
-  const setbacks = row.setbacks + 1;
-  if (setbacks === RAISE_AT_SETBACKS) {
+  const waits = row.waits + 1;
+  if (waits === RAISE_AT_WAITS) {
     const detail = `${row.mandateRef} is not cancelled yet: ${outcome?.detail ?? 'its rail has no keys'}`;
     const about = { subject: String(row.id), mandateId: row.mandateId, debitId: null };
     await saveCases(db, [{ kind: 'cancellation_stuck', ...about, detail, raisedAt: now }]);
   }
-  await thisRow.set({ setbacks, dueAt: backOff(now, setbacks, LONGEST_WAIT_MS) }).execute();
+  await thisRow.set({ waits, dueAt: backOff(now, waits, LONGEST_WAIT_MS) }).execute();
 }

@@ -1,4 +1,5 @@
 import { backOff } from '../../domain/book/timing';
+import type { RailName } from '../../domain/vocabulary';
 import { isolating } from '../actions/batching';
 import { changeBooks, changeLockedBooks, type OpenBooks } from '../actions/change-books';
 import type { Context } from '../actions/context';
@@ -31,17 +32,18 @@ export async function claimDebits(
   context: Context,
   limit: number,
   turn: Turn | null = null,
+  rail?: RailName,
 ): Promise<ClaimedDebits> {
   let due: DueDebit[] = [];
   let jobs: DebitJob[] = [];
   try {
     jobs = await context.db.transaction().execute(async (trx) => {
-      due = await lockDueDebits(trx, context.clock.now(), limit, turn);
+      due = await lockDueDebits(trx, context.clock.now(), limit, turn, rail);
       if (due.length === 0) return [];
       return changeLockedBooks(context, trx, due, (open) => stepDebits(context, open, due));
     });
   } catch (error) {
-    if (due.length === 0) throw error;
+    if (due.length === 0 || !context.watch.trustsClock()) throw error;
     jobs = await claimAroundBrokenDebits(context, due);
   }
   return {

@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import pLimit from 'p-limit';
 import type { Context } from '../actions/context';
-import { nextDueTimes, QUEUES } from '../db/books/due-work';
-import { createClaimers } from './due-tasks';
+import { nextDueTimes } from '../db/books/due-work';
+import { createLane, type Lane, type LaneName } from './lanes';
+import { QUEUES, runsUnder } from './queues';
 
 export interface Collector {
   /** Keeps doing whatever falls due, until `stop`. */
@@ -16,19 +16,20 @@ export interface Collector {
 }
 
 const TICK_MS = 250;
-const MAX_BATCH = 250;
 /** The wait when work is due but another transaction holds all of it. */
 const CONTENDED_WAIT_MS = 10;
 
 /** It keeps no state that matters: any number may run on one database, and any may be killed. */
 export function createCollector(
-  context: Context,
+  { providers, ...rest }: Context,
   { callsInFlight }: { callsInFlight: number },
 ): Collector {
-  const batchSize = Math.min(MAX_BATCH, callsInFlight);
-  const slots = pLimit(callsInFlight);
-  const claimers = createClaimers(context, slots);
-  let unfinished = 0;
+  const context = { ...rest, providers: { ...providers, ...providers.inBackground } };
+  const lanes: Partial<Record<LaneName, Lane>> = {};
+  const served = QUEUES.map((queue) => {
+    const lane = (lanes[queue.lane] ??= createLane(queue.lane, providers, callsInFlight));
+    return { queue, lane, claim: queue.open(context, lane.inSlot) };
+  });
   let ticker: NodeJS.Timeout | undefined;
   let stopping = false;
   let shift: Promise<void> | null = null;
@@ -37,49 +38,50 @@ export function createCollector(
 
   const report = (error: unknown): void =>
     context.log.error({ err: error }, 'The collector hit an error');
+  const isQuiet = (): boolean => served.every(({ lane }) => lane.unfinished === 0);
 
   async function until(condition: () => boolean): Promise<void> {
     while (!condition()) await new Promise<void>((resolve) => (onChange = resolve));
   }
 
-  function finishOne(): void {
-    unfinished -= 1;
-    onChange();
+  function follow(task: Promise<void>, lane: Lane): void {
+    lane.unfinished += 1;
+    void task.catch(report).then(() => {
+      lane.unfinished -= 1;
+      onChange();
+    });
   }
 
-  // Claiming ahead keeps every slot busy, and the bound keeps a slow database from piling up answers.
-  const hasRoom = (): boolean =>
-    slots.pendingCount < batchSize && unfinished <= callsInFlight + 3 * batchSize;
-
-  async function claimDueWork(): Promise<'claimed' | 'contended' | 'idle'> {
+  /** `busy` lanes may have more due. `contended` means that some due rows were all locked. */
+  async function claimDueWork(): Promise<{ busy: Lane[]; contended: boolean }> {
     await context.clock.sync();
     const now = context.clock.now();
-    const dueTimes = await nextDueTimes(context.db);
-    let result: 'claimed' | 'contended' | 'idle' = 'idle';
-    for (const queue of QUEUES) {
-      const dueAt = dueTimes[queue];
-      if (!dueAt || dueAt > now) continue;
-      const tasks = await claimers[queue](batchSize);
-      if (tasks) result = 'claimed';
-      else if (result === 'idle') result = 'contended';
-      for (const task of tasks ?? []) {
-        unfinished += 1;
-        void task.catch(report).then(finishOne);
-      }
+    const [standing, dueTimes] = await Promise.all([
+      context.watch.check(),
+      nextDueTimes(context.db, QUEUES),
+    ]);
+    const found = { busy: [] as Lane[], contended: false };
+    for (const [index, { queue, lane, claim }] of served.entries()) {
+      const dueAt = dueTimes[index];
+      if (!dueAt || dueAt > now || !runsUnder(standing, queue)) continue;
+      const room = lane.room();
+      const tasks = room > 0 ? await claim(room) : [];
+      if (tasks) found.busy.push(lane);
+      else found.contended = true;
+      for (const task of tasks ?? []) follow(task, lane);
     }
-    return result;
+    return found;
   }
 
   async function work(): Promise<void> {
     try {
       while (!stopping) {
         woken = false;
-        const wasQuiet = unfinished === 0;
-        const result = await claimDueWork();
-        if (result === 'claimed') await until(hasRoom);
-        else if (result === 'contended') await sleep(CONTENDED_WAIT_MS);
-        else if (wasQuiet && !woken) return;
-        else await until(() => unfinished === 0 || woken || stopping);
+        const wasQuiet = isQuiet();
+        const { busy, contended } = await claimDueWork();
+        if (busy.length === 0 && contended) await sleep(CONTENDED_WAIT_MS);
+        else if (busy.length === 0 && wasQuiet && !woken) return;
+        else await until(() => woken || stopping || isQuiet() || busy.some((lane) => lane.room()));
       }
     } finally {
       shift = null;
@@ -112,7 +114,7 @@ export function createCollector(
       clearInterval(ticker);
       onChange();
       await shift?.catch(report);
-      await until(() => unfinished === 0);
+      await until(isQuiet);
     },
   };
 }

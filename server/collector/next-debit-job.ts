@@ -1,11 +1,12 @@
-import { attemptInFlight, attemptRef, attemptsOf } from '../../domain/book/attempts';
+import { attemptInFlight, attemptsOf } from '../../domain/book/attempts';
 import type { Attempt, Book } from '../../domain/book/book';
 import { followUp, startAttempt } from '../../domain/book/charges';
 import { outstanding } from '../../domain/book/dues';
 import { mayResend } from '../../domain/book/guard';
-import { numberNotice } from '../../domain/book/notices';
+import { planDueDebit, waitsForBusiness } from '../../domain/book/holds';
+import { noticeKey, numberNotice } from '../../domain/book/notices';
 import { noticeMobiles } from '../../domain/book/payer-mobiles';
-import { planDebit, postponeDebit } from '../../domain/book/plan';
+import { postponeDebit } from '../../domain/book/plan';
 import type { Context } from '../actions/context';
 import type { StoredDebit } from '../db/tables';
 import type { ChargeCall } from '../providers/rail';
@@ -16,14 +17,15 @@ import { leaseEnd, sendingDeadline } from './lease';
 export function nextDebitJob(context: Context, book: Book, debit: StoredDebit): DebitJob | null {
   // Due and still leased means that the lease ran out: its worker died, perhaps in mid-call.
   const abandoned = debit.leasedUntil !== null;
+  const dueAt = debit.leasedUntil ?? debit.dueAt ?? book.now;
   debit.leasedUntil = null;
   debit.dueAt = null;
 
   const inFlight = attemptInFlight(book, debit);
   if (inFlight) return followUpJob(context, book, debit, inFlight, abandoned);
 
-  planDebit(book, debit);
-  if (!isDue(book, debit)) return null;
+  planDueDebit(book, debit, dueAt);
+  if (!isDue(book, debit) || waitsForBusiness(book, debit)) return null;
   if (debit.status !== 'notified') return noticeJob(context, book, debit);
 
   const attempt = startAttempt(book, debit);
@@ -56,13 +58,10 @@ function followUpJob(
 }
 
 function noticeJob(context: Context, book: Book, debit: StoredDebit): DebitJob | null {
-  if (!book.business.active || !debit.runDate) {
-    postponeDebit(book, debit);
-    return null;
-  }
+  if (!debit.runDate) return null;
   numberNotice(book, debit);
   const call = {
-    ...debitCall(context, book, debit, attemptRef(debit), outstanding(debit)),
+    ...debitCall(context, book, debit, noticeKey(debit), outstanding(debit)),
     billingDate: debit.runDate,
     businessName: book.business.name,
     language: book.business.language,

@@ -1,11 +1,11 @@
 import { awaitsResult } from '../../domain/book/attempts';
 import type { Book, DebitState } from '../../domain/book/book';
 import { followUp, unsendAttempt } from '../../domain/book/charges';
-import { failDebit } from '../../domain/book/debits';
+import { refuseNotice, waitForProvider } from '../../domain/book/holds';
 import { acceptNotice, awaitsNotice } from '../../domain/book/notices';
 import { keepNoticedMobile } from '../../domain/book/payer-mobiles';
 import { applyResult, keepPaymentRef } from '../../domain/book/payments';
-import { planDebit, postponeDebit } from '../../domain/book/plan';
+import { planDebit } from '../../domain/book/plan';
 import { isolating } from '../actions/batching';
 import { changeBooks } from '../actions/change-books';
 import type { Context } from '../actions/context';
@@ -52,9 +52,9 @@ function recordNotice(
   } else if (!awaited) {
     planDebit(book, debit);
   } else if (outcome.kind === 'refused') {
-    failDebit(book, debit, 'notice_refused', outcome.detail);
+    refuseNotice(book, debit, outcome.detail);
   } else {
-    postponeDebit(book, debit);
+    waitForProvider(book, debit);
   }
 }
 
@@ -84,7 +84,7 @@ function recordCharge(
     );
   } else if (onlyCall && outcome.kind === 'never_sent') {
     unsendAttempt(payment);
-    return postponeDebit(book, debit);
+    return waitForProvider(book, debit);
   } else if (onlyCall) {
     attempt.state = 'unknown';
   }

@@ -38,7 +38,7 @@ export interface ProviderEventRow {
 export interface CancellationRow extends Cancellation {
   id: Generated<number>;
   dueAt: Date;
-  setbacks: Generated<number>;
+  waits: Generated<number>;
 }
 
 export interface CaseRow extends RaisedCase {

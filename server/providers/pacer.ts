@@ -131,7 +131,11 @@ export function createPacer({ rate, maxWaitMs, now }: PacerOptions): Pacer {
       });
     },
 
-    room: () => backgroundRate - waiting.background.length,
+    // None until the line is down to half a second, so that work is not claimed a row at a time.
+    room() {
+      const room = backgroundRate - waiting.background.length;
+      return room < backgroundRate / 2 ? 0 : room;
+    },
 
     backOff(retryAfter) {
       const at = clock();

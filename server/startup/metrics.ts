@@ -1,6 +1,8 @@
 import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client';
 import { dayOf, later, MINUTE_MS } from '../../domain/calendar';
+import { RAILS } from '../../domain/vocabulary';
 import type { Context } from '../actions/context';
+import { DEBIT_DUE } from '../db/books/due-work';
 import type { AnsweredRequest } from '../http/api';
 import { listen } from './listener';
 import type { OnClose } from './parts';
@@ -31,7 +33,8 @@ function countFromDatabase({ db, clock, watch }: Context, registry: Registry): v
     db
       .selectFrom('debits')
       .select(count)
-      .where('dueAt', '<', later(clock.now(), -OVERDUE_AFTER_MS)),
+      .where('mandateRail', 'in', RAILS)
+      .where(DEBIT_DUE, '<', later(clock.now(), -OVERDUE_AFTER_MS)),
   );
   gauge('unsent_debits', 'Debits that are to run today and have not been sent', () =>
     db

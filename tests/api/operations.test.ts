@@ -32,7 +32,7 @@ test('the gauges follow what an operator must act on', async () => {
   const { startDate } = await merchant.activeMandate();
   expect(await gauges()).toEqual(quiet);
 
-  const charge = vi.spyOn(providers.rails.upi!, 'charge');
+  const charge = vi.spyOn(providers.inBackground.rails.upi!, 'charge');
   charge.mockResolvedValue({ kind: 'unknown', detail: 'Timed out' });
   await server.moveTo(startDate);
   expect(await gauges()).toEqual({ ...quiet, unknown_debits: 1 });

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { later, MINUTE_MS } from '../../domain/calendar';
 import { remoteControl, type SandboxControl } from '../../sandbox/control';
+import { QUEUES } from '../../server/collector/queues';
 import { countWork } from '../../server/db/books/due-work';
 import type { Database } from '../../server/db/database';
 import { openPostgres } from '../../server/db/postgres';
@@ -37,6 +38,7 @@ export class Cluster {
   sandbox!: SandboxControl;
   /** Only for watching: every change goes through the API. */
   db!: Database;
+  databaseUrl = '';
 
   readonly #closers: (() => unknown)[] = [];
   readonly #everyProcess: Process[] = [];
@@ -47,6 +49,7 @@ export class Cluster {
   async start({ servers = 1, workers = 1, env = {}, postgresUrl = process.env.TEST_DATABASE_URL }) {
     if (!postgresUrl) throw new Error('These tests need a PostgreSQL at TEST_DATABASE_URL.');
     const database = await createDatabase(postgresUrl);
+    this.databaseUrl = database.url;
     this.db = openPostgres(database.url, { connections: 2, onError() {} });
     const dataDir = await mkdtemp(join(tmpdir(), 'upi-autopay-cluster-'));
     let turn = 0;
@@ -73,12 +76,12 @@ export class Cluster {
     for (const close of this.#closers.splice(0).toReversed()) await close();
   }
 
-  addServer(args = ['--no-worker']) {
-    return this.#join(this.servers, ['serve', ...args]);
+  addServer(args = ['--no-worker'], env = {}) {
+    return this.#join(this.servers, ['serve', ...args], env);
   }
 
-  addWorker() {
-    return this.#join(this.workers, ['worker']);
+  addWorker(env = {}) {
+    return this.#join(this.workers, ['worker'], env);
   }
 
   /** Takes the process out of service and signals it. Gives its exit code. */
@@ -122,7 +125,7 @@ export class Cluster {
     for (let stillPolls = 0, last = ''; ; await sleep(POLL_MS)) {
       await this.sandbox.retryWebhooks();
       const delivered = await this.sandbox.settle();
-      const { due, claimed } = await countWork(this.db, await this.sandbox.now());
+      const { due, claimed } = await countWork(this.db, QUEUES, await this.sandbox.now());
       const held = claimed + (await cancellations.execute()).length;
       const state = `${delivered} ${held}`;
       stillPolls = state === last && due === 0 && this.#callsUnderWay === 0 ? stillPolls + 1 : 0;
@@ -154,7 +157,7 @@ export class Cluster {
     return process;
   }
 
-  async #join(group: Process[], args: string[]) {
+  async #join(group: Process[], args: string[], env: object) {
     const relay = await startRelay(async (call) => {
       const pass = () => call.forward(this.#sandboxUrl);
       if (call.path.startsWith('/control/')) return pass();
@@ -166,7 +169,7 @@ export class Cluster {
       }
     });
     this.#closers.push(relay.close);
-    const starting = this.#spawn(args, { SANDBOX_URL: relay.url });
+    const starting = this.#spawn(args, { SANDBOX_URL: relay.url, ...env });
     const process = await starting;
     group.push(process);
     return process;

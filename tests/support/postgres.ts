@@ -47,6 +47,7 @@ export async function startPostgres({
 
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    directory,
     /** `immediate` is a crash, with recovery. `whileDown` runs between the stop and the start. */
     async restart(mode: 'fast' | 'immediate' = 'fast', whileDown?: () => Promise<unknown>) {
       await control('stop', '-m', mode);

@@ -1,4 +1,5 @@
 import { applyMandateEvent } from '../../../domain/book/approvals';
+import { bookForgottenAttempt } from '../../../domain/book/forgotten-attempts';
 import { applyResult } from '../../../domain/book/payments';
 import { bookChargeback } from '../../../domain/book/receipts';
 import { applyRefundResult } from '../../../domain/book/refunds';
@@ -74,13 +75,16 @@ function applyToBook(open: OpenBooks, subject: Subject, row: ProviderEventRow): 
     return true;
   }
 
-  const attempt = book.attempts.find(({ id }) => id === subject.attemptId);
-  if (!attempt || !isAboutPayment(event)) return false;
-  const { debit } = open.debit(subject.mandateId, attempt.debitId);
+  const { mandateId, debitId, attemptId } = subject;
+  if (!debitId || !attemptId || !isAboutPayment(event)) return false;
+  const { debit } = open.debit(mandateId, debitId);
   if (event.kind === 'chargeback') {
-    const names = { providerRef: event.paymentRef, attemptId: attempt.id };
+    const names = { providerRef: event.paymentRef, attemptId };
     return bookChargeback(book, debit, names, event);
   }
-  applyResult({ book, debit, attempt }, event, new Date(event.at));
+  const at = new Date(event.at);
+  const attempt = book.attempts.find(({ id }) => id === attemptId);
+  if (attempt) applyResult({ book, debit, attempt }, event, at);
+  else bookForgottenAttempt(book, debit, { id: attemptId, result: event, at });
   return true;
 }

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { readAttemptRef } from '../../../domain/book/attempts';
 import type {
   MandateEvent,
   PaymentEvent,
@@ -40,6 +41,17 @@ async function attemptsBy(
     select ${sql.ref(column)} as ref, id as attempt_id, debit_id,
       (select mandate_id from debits where id = debit_id) as mandate_id
     from attempts where ${sql.ref(column)} = any(${refs})`.execute(db);
+  return rows;
+}
+
+/** An attempt's key also names its debit, which a restore may have kept when it lost the attempt. */
+async function debitsNamedIn(db: Database, attemptRefs: string[]): Promise<Found[]> {
+  if (attemptRefs.length === 0) return [];
+  const debitIds = attemptRefs.map((ref) => readAttemptRef(ref)?.debitId ?? null);
+  const { rows } = await sql<Found>`
+    select ref, ref as attempt_id, debit_id, mandate_id
+    from unnest(${attemptRefs}::text[], ${debitIds}::text[]) as named(ref, debit_id)
+    join debits on debits.id = named.debit_id collate "C"`.execute(db);
   return rows;
 }
 
@@ -93,5 +105,10 @@ export async function findSubjects(
       mandates.flatMap((event) => (event.mandateRef ? [] : (event.token ?? []))),
     )),
   ];
+  const known = new Set(found.map(({ ref }) => ref));
+  const unknown = payments.flatMap(({ attemptRef }) =>
+    attemptRef && !known.has(attemptRef) ? attemptRef : [],
+  );
+  found.push(...(await debitsNamedIn(db, unknown)));
   return new Map(found.map((subject) => [subject.ref, subject]));
 }

@@ -27,6 +27,7 @@ export async function sendMandate(
     mandateId,
     async (book, trx) => {
       statusAfter(book, 'send');
+      if (book.hold === 'suspension') throw new Refusal('collection_held');
       const terms: SentTerms = {
         ...(await checkMandate(context, trx, book.mandate)),
         approveBy: later(book.now, APPROVAL_WINDOW_MS),

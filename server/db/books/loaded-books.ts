@@ -10,7 +10,6 @@ import type {
 } from '../../../domain/book/book';
 import type { Opening } from '../../../domain/book/close-book';
 import { dayOf } from '../../../domain/calendar';
-import type { Language } from '../../../domain/vocabulary';
 import type { Database } from '../database';
 import { insertRows } from './bulk';
 import { Tally } from './save-totals';
@@ -18,8 +17,8 @@ import { TrackedRows } from './tracked-rows';
 
 interface LoadedMandate extends MandateState {
   customerMobile: string;
-  /** Name, language, whether it is active on the mandate's rail, and whether it retries by itself. */
-  business: [string, Language, boolean, boolean];
+  business: Book['business'] & { suspended: boolean };
+  watch: Pick<Book, 'endingsWait'> & { held: boolean; resumedAt: string | null };
 }
 
 export async function saveCases(db: Database, cases: RaisedCase[]): Promise<void> {
@@ -46,23 +45,32 @@ export class LoadedBooks {
   async load(wanted: string[], debitIds: string[] = []): Promise<void> {
     const mandateIds = wanted.filter((id) => !this.books.has(id));
     if (mandateIds.length === 0) return;
+    const { now, noticeLeadHours } = this.time;
     const mandates = await sql<LoadedMandate>`
       select m.*,
         (select mobile from customers c where c.id = m.customer_id) as customer_mobile,
-        (select json_build_array(b.name, b.language,
-            b.status = 'active' and (m.rail = 'upi' or b.enach_status = 'active'), b.auto_retry)
-          from businesses b where b.id = m.business_id) as business
+        (select json_build_object('name', b.name, 'language', b.language, 'autoRetry', b.auto_retry,
+            'active', b.status = 'active' and (m.rail = 'upi' or b.enach_status = 'active'),
+            'underReview', b.status = 'kyc_pending' or (b.status = 'active' and b.enach_awaits_bank),
+            'suspended', b.suspended)
+          from businesses b where b.id = m.business_id) as business,
+        (select json_build_object('held', restored_to is not null and resumed_at is null,
+            'resumedAt', resumed_at, 'endingsWait', coalesce(endings_wait_until > ${now}, false))
+          from watch) as watch
       from mandates m where m.id = any(${mandateIds})`.execute(this.trx);
 
-    const { now, noticeLeadHours } = this.time;
     const today = dayOf(now);
     for (const mandate of mandates.rows) {
-      const [name, language, active, autoRetry] = mandate.business;
+      const { business, watch } = mandate;
+      const suspension = business.suspended ? 'suspension' : null;
       this.books.set(mandate.id, {
         now,
         today,
         noticeLeadHours,
-        business: { name, language, active, autoRetry },
+        business,
+        hold: watch.held ? 'restore' : suspension,
+        resumedAt: watch.resumedAt === null ? null : new Date(watch.resumedAt),
+        endingsWait: watch.held || watch.endingsWait,
         customerMobile: mandate.customerMobile,
         mandate: this.mandates.track(mandate),
         loadedDebits: [],

@@ -6,7 +6,7 @@ import { leaseEnd } from '../../../server/collector/lease';
 import { recordReports } from '../../../server/collector/record-reports';
 import { replayEvents } from '../../../server/collector/replay-events';
 import { pollMandate, reviewMandates } from '../../../server/collector/review-mandates';
-import { leaseDueRows, nextDueTimes, QUEUES } from '../../../server/db/books/due-work';
+import { leaseDueRows, nextDueTimes } from '../../../server/db/books/due-work';
 import { judgeClaim } from '../oracle/guard-checks';
 
 /** The collector's own steps, each as a task of its own, so that anything can fall between two. */
@@ -48,7 +48,7 @@ export function createWorkers(world, servers) {
     }
     const now = context.clock.now();
     const lease = { now, leaseEnd: leaseEnd(context, now), limit };
-    const rows = await leaseDueRows(context.db, queue, lease);
+    const rows = await leaseDueRows(context.db, { table: queue }, lease);
     return queue === 'providerEvents' && rows.length > 0 ? [rows] : rows;
   }
 
@@ -62,10 +62,14 @@ export function createWorkers(world, servers) {
 
   async function look() {
     if (scheduler.now < downUntil) return lookAt(downUntil);
-    const dueTimes = await nextDueTimes(world.database.db);
-    const due = QUEUES.filter((queue) => dueTimes[queue] && dueTimes[queue] <= scheduler.now);
+    const tables = Object.keys(START);
+    const dueTimes = await nextDueTimes(
+      world.database.db,
+      tables.map((table) => ({ table })),
+    );
+    const due = tables.filter((_, index) => dueTimes[index] && dueTimes[index] <= scheduler.now);
     if (due.length > 0) return due.forEach(work);
-    const next = Math.min(...Object.values(dueTimes).map((time) => time?.getTime() ?? Infinity));
+    const next = Math.min(...dueTimes.map((time) => time?.getTime() ?? Infinity));
     // A worker that is behind finds several kinds of work due at once.
     const lagMs = random.chance(0.5) ? 0 : random.between(0, 40 * MINUTE_MS);
     if (next < Infinity) lookAt(next + lagMs);

@@ -1,5 +1,6 @@
 // What must hold once faults have stopped and nothing is left to happen.
 import { DAY_MS, indianDay } from '../../../sandbox/time';
+import { embeddedWatch } from '../../../server/actions/holds/watch';
 import { measureBacklog } from '../../../server/collector/backlog';
 import { ENDED, periodsIn } from './rulebook';
 import { checkHome, checkTotals, sumOf } from './totals';
@@ -84,7 +85,11 @@ export async function checkAtRest(world) {
   const isRaised = (kind, id) => raised.has(kind + id);
 
   const clock = { now: () => new Date(world.scheduler.now), sync: async () => {} };
-  const { nextDueAt } = await measureBacklog({ db: database.db, clock });
+  const { nextDueAt } = await measureBacklog({
+    db: database.db,
+    clock,
+    watch: embeddedWatch(database.db),
+  });
   world.check(nextDueAt === null, 'all work is done', `some is due at ${nextDueAt}`);
   for (const debit of ours.debits.values()) checkDebit(world, debit, isRaised);
   for (const mandate of ours.mandates.values()) {

@@ -32,7 +32,7 @@ export function createBanks(world) {
   const happens = (fault, risk = 1) => random.chance(risk * world.weather[fault]);
   return {
     behaviourFor({ body = '' }) {
-      const debit = world.ours.debits.get(/"D(\w{20})N\d+"/.exec(body)?.[1]);
+      const debit = world.ours.debits.get(/"D(\w{20})[AN]\d+"/.exec(body)?.[1]);
       // Daily debits are the most numerous, and the others have more to show when they fail.
       const risk = debit?.hasFailed || debit?.mandate.terms.frequency !== 'daily' ? 3 : 1;
       isHolding = happens('slowBank');

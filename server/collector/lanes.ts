@@ -1,0 +1,43 @@
+// Work waits in a lane with slots of its own, so that one slow provider holds up no other.
+import pLimit from 'p-limit';
+import type { PacedProviders, ProviderName } from '../providers/providers';
+
+/** The providers that a lane's work calls. */
+const LANES = {
+  upi: ['Adyen'],
+  enach: ['Razorpay', 'MSG91'],
+  batches: [],
+  local: [],
+} satisfies Record<string, ProviderName[]>;
+
+export type LaneName = keyof typeof LANES;
+
+/** Runs a provider call when one of the lane's slots is free. */
+export type InSlot = <Result>(call: () => Promise<Result>) => Promise<Result>;
+
+export interface Lane {
+  inSlot: InSlot;
+  /** Tasks that were claimed and have not saved their results. */
+  unfinished: number;
+  /** How many rows may be claimed now. A claim has a deadline, so none may wait long for its turn. */
+  room(): number;
+}
+
+const MAX_BATCH = 250;
+
+export function createLane(name: LaneName, providers: PacedProviders, callsInFlight: number): Lane {
+  const batchSize = Math.min(MAX_BATCH, callsInFlight);
+  const slots = pLimit(callsInFlight);
+  const lane: Lane = {
+    inSlot: slots,
+    unfinished: 0,
+    room() {
+      // Claiming ahead keeps every slot busy, and the bound keeps a slow database from piling up answers.
+      const isFull =
+        slots.pendingCount >= batchSize || lane.unfinished > callsInFlight + 3 * batchSize;
+      const byRate = LANES[name].map((provider) => providers.room(provider) - slots.pendingCount);
+      return isFull ? 0 : Math.max(0, Math.min(batchSize, ...byRate));
+    },
+  };
+  return lane;
+}

@@ -1,0 +1,113 @@
+// Every kind of work that falls due in rows. The collector serves them in this order.
+import type { Selectable } from 'kysely';
+import type { MandateState, Refund } from '../../domain/book/book';
+import { RAILS, type RailName } from '../../domain/vocabulary';
+import { batched } from '../actions/batching';
+import type { Context, Standing } from '../actions/context';
+import type { StoredRow } from '../db/batches/tables';
+import { type DueRows, leaseDueRows, type Turn } from '../db/books/due-work';
+import type { CancellationRow, ProviderEventRow } from '../db/tables';
+import { cancelAtProvider } from './cancel-at-provider';
+import { claimDebits } from './claim-debits';
+import { type DebitReport, performJob } from './debit-jobs';
+import type { InSlot, LaneName } from './lanes';
+import { leaseEnd } from './lease';
+import { recordReports } from './record-reports';
+import { replayEvents } from './replay-events';
+import { type MandateNews, pollMandate, reviewMandates } from './review-mandates';
+import { createRowRunner } from './run-batch-rows';
+import { sendRefund } from './send-refund';
+
+/** Claims up to `limit` due rows and starts their work. Null when it found none to claim. */
+export type Claimer = (limit: number) => Promise<Promise<void>[] | null>;
+
+export interface Queue extends DueRows {
+  lane: LaneName;
+  /** Its rows stay due, untouched, while a restore holds collection. */
+  waitsOutRestore?: true;
+  /** Called once by each collector. */
+  open(context: Context, inSlot: InSlot): Claimer;
+}
+
+/** A queue whose rows are leased by moving `due_at` on. Their work must clear it or set it anew. */
+function leased<Row>(
+  queue: Omit<Queue, 'open'>,
+  open: (context: Context, inSlot: InSlot) => (rows: Row[]) => Promise<void>[],
+): Queue {
+  return {
+    ...queue,
+    open(context, inSlot) {
+      const start = open(context, inSlot);
+      return async (limit) => {
+        const now = context.clock.now();
+        const lease = { now, leaseEnd: leaseEnd(context, now), limit };
+        const rows = await leaseDueRows<Row>(context.db, queue, lease);
+        return rows.length > 0 ? start(rows) : null;
+      };
+    },
+  };
+}
+
+const storedEvents = leased<ProviderEventRow>(
+  { table: 'providerEvents', lane: 'local' },
+  (context) => (rows) => [replayEvents(context, rows)],
+);
+
+const mandates = (rail: RailName): Queue =>
+  leased<MandateState>({ table: 'mandates', rail, lane: rail }, (context, inSlot) => {
+    const review = batched<MandateNews>((news) => reviewMandates(context, news));
+    return (rows) => rows.map((row) => inSlot(() => pollMandate(context, row)).then(review));
+  });
+
+/** Under a hold they are still stepped, and their books start no notice or attempt. */
+const debits = (rail: RailName): Queue => ({
+  table: 'debits',
+  rail,
+  lane: rail,
+  open(context, inSlot) {
+    const record = batched<DebitReport>((reports) => recordReports(context, reports));
+    let turn: Turn | null = null;
+    return async function claim(limit): ReturnType<Claimer> {
+      const wasMidLap = turn !== null;
+      const { jobs, handled, nextTurn } = await claimDebits(context, limit, turn, rail);
+      turn = nextTurn;
+      if (handled === 0) return wasMidLap ? claim(limit) : null;
+      return jobs.map((job) => inSlot(() => performJob(context, job)).then(record));
+    };
+  },
+});
+
+const cancellations = (rail: RailName): Queue =>
+  leased<Selectable<CancellationRow>>(
+    { table: 'cancellations', rail, lane: rail },
+    (context, inSlot) => (rows) => rows.map((row) => inSlot(() => cancelAtProvider(context, row))),
+  );
+
+const refunds = (rail: RailName): Queue =>
+  leased<Refund>(
+    { table: 'refunds', rail, lane: rail, waitsOutRestore: true },
+    (context, inSlot) => (rows) => rows.map((row) => inSlot(() => sendRefund(context, row))),
+  );
+
+/** A batch keeps only a few of its rows due, so they need no slots. */
+const batchRows = leased<StoredRow>(
+  { table: 'batchRows', lane: 'batches', waitsOutRestore: true },
+  (context) => {
+    const run = createRowRunner(context);
+    return (rows) => rows.map(run);
+  },
+);
+
+export const QUEUES: readonly Queue[] = [
+  storedEvents,
+  ...RAILS.map(mandates),
+  ...RAILS.map(debits),
+  ...RAILS.map(cancellations),
+  ...RAILS.map(refunds),
+  batchRows,
+];
+
+/** With a clock in doubt, nothing is known to be due. */
+export function runsUnder({ hold }: Standing, queue: Queue): boolean {
+  return hold === null || (hold === 'restore' && !queue.waitsOutRestore);
+}
