@@ -28,7 +28,24 @@ test("release 1's unfinished Send is taken up, and makes no second mandate", asy
     customerName: name,
     customerMobile: mobile,
   } = await shop.pendingMandate();
-  const form = { customerId, isNewCustomer: false, name, mobile, email: '', amountPaise: '2500' };
+  const form = {
+    customerId,
+    isNewCustomer: false,
+    name,
+    mobile,
+    email: '',
+    purpose: 'emi_credit',
+    label: '',
+    amountPaise: '2500',
+    amountType: 'fixed',
+    frequency: 'monthly',
+    startDate: '',
+    endsBy: 'count',
+    totalDebits: '3',
+    endDate: '',
+    rail: 'upi',
+    replacesMandateId: '',
+  };
   await app.start(shop);
   await app.page.evaluate((saved) => Object.assign(localStorage, saved) && null, {
     'CapacitorStorage.unsent-form': JSON.stringify({ path: '/new-mandate', form }),

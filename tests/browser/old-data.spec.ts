@@ -2,7 +2,7 @@ import { DAY_MS } from '../../domain/calendar';
 import { newMobile } from '../support/samples';
 import { HOME } from './support/app';
 import { expect, test } from './support/fixtures';
-import { failedMandates, openMandate } from './support/steps';
+import { beginMandate, failedMandates, openMandate } from './support/steps';
 
 const isApi = ({ pathname }) => !pathname.startsWith('/app/');
 const outage = (route) => route.fulfill({ status: 503, json: { code: 'internal_error' } });
@@ -34,9 +34,11 @@ test('figures two days old say so while their read hangs', async ({ app, shop })
   await shop.activeMandate();
   await app.start(shop);
   await expectSaved(app, '/dashboard');
+  // A clock that is installed under a running app passes through 1970.
+  await app.page.goto('about:blank');
   await app.page.clock.install({ time: Date.now() + 2 * DAY_MS });
   await app.page.route(isApi, () => {});
-  await app.page.reload();
+  await app.visit();
   await expect(app.text(/^Updating… Showing data from/)).toBeVisible();
 });
 
@@ -205,4 +207,16 @@ test('the profile opens with the name that another phone gave', async ({ app, sh
   await shop.put('/business', { name: 'Sharma and Sons' });
   await app.page.unrouteAll();
   await expect(app.field('Business name')).toHaveValue('Sharma and Sons');
+});
+
+test("sending an eNACH mandate does not put back the customer's older email", async ({
+  app,
+  shop,
+}) => {
+  await shop.turnOnEnach();
+  const { id, name, mobile } = await beginMandate(app, shop);
+  await app.fill({ Amount: '150000' });
+  await shop.put(`/customers/${id}`, { name, mobile, email: 'new@example.com' });
+  await app.tap('Send', 'Mandate');
+  expect((await shop.get(`/customers/${id}`)).email).toBe('new@example.com');
 });

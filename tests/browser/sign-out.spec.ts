@@ -66,8 +66,12 @@ test('a toast does not wait for the next owner', async ({ app, shop }) => {
   await app.fill({ Name: 'Bina Shah', 'Mobile number': newMobile() });
   await app.tap('Save');
   await app.expectToast('Bina Shah');
-  // So that it cannot simply run out.
-  await app.page.locator('ion-toast').evaluate((toast) => clearTimeout(toast.durationTimeout));
+  // Ionic starts its timer once it has slid in. With that stopped, it cannot simply run out.
+  await app.page.waitForFunction(() => {
+    const { durationTimeout } = document.querySelector('ion-toast');
+    clearTimeout(durationTimeout);
+    return durationTimeout;
+  });
   await signOut(app);
   await expect(app.page.locator('ion-toast')).toHaveCount(0);
 });
