@@ -21,6 +21,7 @@ import { AttentionItem, attentionKey } from './attention-item';
 
 /** The figures show first. The list and its virtualiser follow them. */
 const WeekAhead = lazyPart(async () => (await import('./week-ahead')).WeekAhead);
+const SupportWays = lazyPart(async () => (await import('../support')).SupportWays);
 
 /** The rest are one tap away, so that the week ahead is never pushed far down. */
 const ATTENTION_ROWS_SHOWN = 3;
@@ -56,6 +57,7 @@ export function HomePage(): ReactNode {
   return (
     <Screen title={business.name} onRefresh={dashboard && refreshShown} footer={<NewMandateBar />}>
       <HoldBanner business={business} config={config} />
+      <Suspense>{business.suspended && <SupportWays />}</Suspense>
       <KycBanner business={business} onCorrect={() => open(paths.profile)} />
       {!dashboard && <NotLoaded {...loaded} />}
       {dashboard?.hasMandates === false && <FirstMandate />}

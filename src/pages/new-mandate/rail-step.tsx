@@ -13,7 +13,8 @@ import { useChoice, useRail, useTextField } from './form-fields';
 
 function EnachNeeds(): ReactNode {
   const { t } = useTranslation();
-  const { enachStatus } = useOwnBusiness();
+  const { enachStatus, enachAwaitsBank } = useOwnBusiness();
+  const pendingNote = enachAwaitsBank ? t('enach.stoppedNote') : t('enach.pendingNote');
   return (
     <>
       <EmailField
@@ -23,7 +24,7 @@ function EnachNeeds(): ReactNode {
       />
       {enachStatus !== 'active' && (
         <Notice tone="waiting">
-          {enachStatus === 'pending' ? t('enach.pendingNote') : t('newMandate.enachOff')}
+          {enachStatus === 'pending' ? pendingNote : t('newMandate.enachOff')}
         </Notice>
       )}
     </>
