@@ -89,9 +89,20 @@ function sendFlow(world: World, call: Call): Answer {
   return scripted === 'drop_reply' ? 'cut' : reply(accepted);
 }
 
+function templateVersions(_world: World, call: Call): Answer {
+  const { template_id } = readBody(call, templateSchema);
+  const isKnown = TEMPLATES.has(template_id) || template_id === CREDENTIALS.MSG91_CODE_TEMPLATE;
+  return isKnown
+    ? reply({ status: 'success', hasError: false, data: [{ template_id, active_status: '1' }] })
+    : reply({ status: 'error', hasError: true, errors: 'The template was not found.' });
+}
+
 export const msg91: Provider = {
   name: 'msg91',
-  routes: { 'POST /api/v5/flow': sendFlow },
+  routes: {
+    'POST /api/v5/flow': sendFlow,
+    'POST /api/v5/sms/getTemplateVersions': templateVersions,
+  },
   isAuthorised: (call) => call.headers.authkey === CREDENTIALS.MSG91_AUTH_KEY,
   // MSG91 refuses a message with status 200: only `type` tells.
   wordRefusal: ({ message, wording }) => reply({ type: 'error', message }, wording.status),

@@ -110,6 +110,10 @@ export const adyen: Provider = {
     'POST /checkout/v72/payments/:id/refunds': refund,
     'POST /recurring/v68/notifyShopper': notify,
     'DELETE /checkout/v72/storedPaymentMethods/:id': deleteToken,
+    'POST /checkout/v72/paymentMethods': () =>
+      reply({ paymentMethods: [{ name: 'UPI', type: 'upi' }] }),
+    // Only `doctor` asks, and for a shopper who does not exist.
+    'POST /recurring/v68/listRecurringDetails': () => reply({}),
     ...onboardingRoutes,
   },
   isAuthorised: ({ path, headers }) =>

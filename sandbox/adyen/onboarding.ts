@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import type { AdyenResource, Webhook } from '../books/records';
-import { type Answer, type Call, enforce, type Handler, readBody, reply } from '../protocol';
+import {
+  type Answer,
+  type Call,
+  enforce,
+  type Handler,
+  readBody,
+  Refusal,
+  reply,
+} from '../protocol';
 import { CREDENTIALS } from '../settings';
 import { iso } from '../time';
 import type { World } from '../world';
@@ -93,7 +101,18 @@ function requestActivation(world: World, _call: Call, merchantId: string): Answe
   return reply({ companyId: CREDENTIALS.ADYEN_COMPANY_ID, merchantId });
 }
 
+function answerIf(isKnown: boolean, id: string, fields: object): Answer {
+  if (!isKnown) throw new Refusal(null, `${id} was not found.`);
+  return reply({ ...fields, id });
+}
+
 export const onboardingRoutes: Record<string, Handler> = {
+  'GET /management/v3/companies/:id': (_world, _call, id) =>
+    answerIf(id === CREDENTIALS.ADYEN_COMPANY_ID, id, {}),
+  'GET /lem/v4/legalEntities/:id': (world, _call, id) => {
+    const resource = world.books.adyenResources.get(id);
+    return answerIf(resource?.kind === 'legalEntities', id, { ...resource?.fields });
+  },
   ...legalEntityRoutes('legalEntities', 'LE', legalEntity, legalEntity.partial()),
   ...legalEntityRoutes('businessLines', 'SE', businessLine, businessLine.partial()),
   ...legalEntityRoutes('transferInstruments', 'SE', transferInstrument, transferInstrument),

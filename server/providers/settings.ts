@@ -34,6 +34,8 @@ export interface Msg91Settings {
   codeTemplate: string;
   noticeTemplates: Templates | null;
   messageTemplates: Record<PayerMessage['kind'], Templates> | null;
+  /** Each of the templates above, by its setting's name. */
+  templateSettings: Record<string, string>;
 }
 
 export interface ProviderSettings {
@@ -150,9 +152,11 @@ function readRazorpay(read: Reader): RazorpaySettings | null {
 function readMsg91(read: Reader, enachIsOn: boolean): Msg91Settings | null {
   const isSet = (name: string): boolean =>
     read.anyOf(`MSG91_${name}_TEMPLATE_EN`, `MSG91_${name}_TEMPLATE_HI`);
+  const templateSettings: Record<string, string> = {};
+  const template = (setting: string): string => (templateSettings[setting] = read.key(setting));
   const templates = (name: string): Templates => ({
-    en: read.key(`MSG91_${name}_TEMPLATE_EN`),
-    hi: read.key(`MSG91_${name}_TEMPLATE_HI`),
+    en: template(`MSG91_${name}_TEMPLATE_EN`),
+    hi: template(`MSG91_${name}_TEMPLATE_HI`),
   });
   const notices = enachIsOn || isSet('NOTICE');
   const messages = ['APPROVE', 'FAILED', 'RETRY', 'REMINDER'].some(isSet);
@@ -160,7 +164,8 @@ function readMsg91(read: Reader, enachIsOn: boolean): Msg91Settings | null {
   return {
     url: read.url('MSG91_URL', 'https://control.msg91.com'),
     authKey: read.key('MSG91_AUTH_KEY'),
-    codeTemplate: read.key('MSG91_CODE_TEMPLATE'),
+    templateSettings,
+    codeTemplate: template('MSG91_CODE_TEMPLATE'),
     noticeTemplates: notices ? templates('NOTICE') : null,
     messageTemplates: messages
       ? {

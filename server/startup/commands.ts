@@ -11,6 +11,7 @@ const HELP = `Usage: upi-autopay [command]
   serve [--no-worker]  The app, the API and the collector (the default)
   worker               The collector alone; any number may run
   sandbox              The simulated providers alone, for several processes to share
+  doctor               Checks the settings, database, clock and keys; moves no money
   admin …              The operator's jobs; see upi-autopay admin --help
 
 Settings are environment variables. The main ones:
@@ -81,6 +82,10 @@ export async function runCommand(
   if (name === 'admin') return (await import('../admin/admin')).admin(launch, args);
   if (name === 'help' || args.includes('--help') || args.includes('-h')) return console.log(HELP);
   if (args.includes('--version')) return console.log(manifest.version);
+  if (name === 'doctor') {
+    parseArgs({ args });
+    return (await import('./doctor')).doctor(launch);
+  }
   const command = COMMANDS.get(name);
   if (!command) throw new Error(`There is no command "${name}".\n\n${HELP}`);
   return command(launch(), args);

@@ -5,7 +5,7 @@ import { migrate } from '../db/migrate';
 import type { OnClose } from './parts';
 import type { Settings } from './settings';
 
-async function connect(settings: Settings, log: Logger): Promise<Database> {
+export async function connect(settings: Settings, log: Logger): Promise<Database> {
   if (!settings.databaseUrl) return (await import('../db/embedded')).openEmbedded(settings.dataDir);
   const { openPostgres } = await import('../db/postgres');
   return openPostgres(settings.databaseUrl, {

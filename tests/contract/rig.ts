@@ -55,6 +55,7 @@ export async function startRig(railName) {
     providers,
     providersWith,
     env,
+    transport,
     control,
     now,
     webhooks,

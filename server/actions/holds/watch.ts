@@ -5,7 +5,7 @@ import type { Clock, Standing, Watch } from '../context';
 import { judgeReading, type Witness } from './judge-reading';
 
 /** Clocks under NTP agree within milliseconds. */
-const MAX_SKEW_MS = 5000;
+export const MAX_SKEW_MS = 5000;
 
 type Hold = NonNullable<Standing['hold']>;
 

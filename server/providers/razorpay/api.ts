@@ -34,9 +34,12 @@ function readError(json: unknown, gateway: Gateway): Setback {
   return isOurKey ? gateway.keysRejected(text) : gateway.setback('refused', text);
 }
 
+export function authorizationOf({ clientId, clientSecret }: RazorpaySettings): string {
+  return `Basic ${Buffer.from(`${clientId}:${clientSecret}`).toString('base64')}`;
+}
+
 export function createApi(settings: RazorpaySettings, gateway: Gateway): Api {
-  const credentials = Buffer.from(`${settings.clientId}:${settings.clientSecret}`);
-  const authorization = `Basic ${credentials.toString('base64')}`;
+  const authorization = authorizationOf(settings);
 
   return async ({ method, path, account, body, sendBy, reply, ...call }) => {
     const headers: HttpRequest['headers'] = { ...call.headers, authorization };
