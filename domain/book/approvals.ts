@@ -11,7 +11,7 @@ export function applyMandateEvent(book: Book, event: MandateEvent, at: Date): bo
   const { mandate } = book;
   const pending = mandate.status === 'pending_authorisation';
   if (event.kind === 'declined') {
-    if (pending) endMandate(book, 'approval_declined');
+    if (pending) endMandate(book, event.byBank ? 'approval_rejected' : 'approval_declined');
   } else if (event.kind === 'refund_failed') {
     raiseCase(book, 'refund_failed', mandate, event.detail);
   } else if (event.kind === 'revoked') {

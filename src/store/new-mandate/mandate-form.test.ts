@@ -19,6 +19,7 @@ test('the presets and an amount are a whole mandate', () => {
     totalDebits: 12,
     label: null,
     replacesMandateId: null,
+    keepDues: false,
   });
 });
 
@@ -71,7 +72,9 @@ test('Send again offers the old instalment as often as it is owed', () => {
     amountPaise: 15920,
     frequency: 'weekly',
     rail: 'upi',
+    periodCount: 5,
     owedPaise: 47760,
+    balance: { paidPaise: 31840 },
   };
   expect(checkForm(sendAgainForm(ended, asha), calendar).checked.terms).toMatchObject({
     amountPaise: 15920,

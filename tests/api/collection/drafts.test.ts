@@ -73,3 +73,11 @@ test('dismissed rows can be brought back as they were', async () => {
     { kind: 'approval_declined', mandateId: rows[1].mandateId },
   ]);
 });
+
+test("a bank's rejection is not the payer's refusal, and needs attention", async () => {
+  const { id, providerMandateRef: providerRef } = await at.shop.pendingMandate({ rail: 'enach' });
+  await at.shop.post('/test/events', { type: 'declined', providerRef, reason: 'account_closed' });
+  expect(await at.shop.list('/attention')).toMatchObject([
+    { action: 'send_again', mandate: { id, status: 'failed', endReason: 'approval_rejected' } },
+  ]);
+});
