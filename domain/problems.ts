@@ -40,7 +40,7 @@ export const PROBLEMS = {
   exceeds_outstanding: 'This is more than is outstanding.',
   amount_not_positive: 'Enter an amount above zero.',
   date_in_future: 'Enter today or an earlier day.',
-  not_this_customers: 'This belongs to another customer, or does not exist.',
+  not_this_customers: 'This belongs to another customer.',
   other_customer: 'The old mandate belongs to another customer.',
   file_too_large: 'This file is larger than 10 MB. Split it, or remove its pictures.',
   too_many_rows: 'At most 10,000 rows can be done at once. Split them into parts.',

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { successorTerms } from './send-again';
+import { successorStart, successorTerms } from './send-again';
 
 const ended = {
   amountType: 'fixed',
@@ -38,3 +38,32 @@ test('a variable mandate that was never approved keeps its terms', () => {
     totalDebits: 12,
   });
 });
+
+test('an uneven debt never makes a larger instalment, or asks for more than is owed', () => {
+  expect(successorTerms({ ...ended, owedPaise: 6000_00 })).toMatchObject({
+    amountPaise: 2000_00,
+    totalDebits: 3,
+  });
+});
+
+test('cash paid on a mandate that was never approved is not asked for again', () => {
+  const terms = successorTerms({ ...ended, owedPaise: 0, balance: { paidPaise: 2500_00 } });
+  expect(terms).toMatchObject({ amountPaise: 2500_00, totalDebits: 11 });
+});
+
+test.each([
+  ['monthly', '2040-01-31', '2040-02-10', '2040-02-29'],
+  ['monthly', '2040-01-31', '2040-02-28', '2040-02-29'],
+  ['monthly', '2040-01-31', '2040-02-29', '2040-03-31'],
+  ['monthly', '2040-04-30', '2040-02-10', '2040-04-30'],
+  ['weekly', '2040-01-31', '2040-02-10', '2040-02-14'],
+  ['one_time', '2040-01-31', '2040-02-10', '2040-02-12'],
+])(
+  '%s from 31 January, unpaid since %s, sent on %s, starts on %s',
+  (frequency, oldestDueDate, today, start) => {
+    const agreed = { ...ended, frequency, startDate: '2040-01-31' };
+    expect(successorStart(agreed, ended, { oldestDueDate, today, noticeLeadHours: 24 })).toBe(
+      start,
+    );
+  },
+);

@@ -34,21 +34,33 @@ function mayBeOwed({ mandate }: Book): boolean {
   return holdsDues(mandate) || (!hasEnded(mandate.status) && whyNotSettled(mandate) === null);
 }
 
+function isChosen({ mandate, loadedDebits }: Book, { mandateId, debitId }: Choice): boolean {
+  const hasDebit = !debitId || loadedDebits.some(({ id }) => id === debitId);
+  return hasDebit && (!mandateId || mandate.id === mandateId);
+}
+
 /** The dues that a payment can go to. `books` are all the customer's, and hold all their dues. */
-export function payableDues(books: readonly Book[], { mandateId, debitId }: Choice): OpenDue[] {
+export function payableDues(books: readonly Book[], choice: Choice): OpenDue[] {
+  const { mandateId, debitId } = choice;
   if (!mandateId && !debitId) return openDues(books.filter(mayBeOwed));
+  const chosen = books.filter((book) => isChosen(book, choice) && !whyNotSettled(book.mandate));
+  return openDues(chosen).filter(({ id }) => !debitId || id === debitId);
+}
 
-  const named = books.filter(({ mandate }) => !mandateId || mandate.id === mandateId);
-  if (mandateId && named.length === 0) throw new Refusal('not_this_customers', 'mandateId');
-  const book = named.find((each) => !debitId || each.loadedDebits.some(({ id }) => id === debitId));
+/** Says why the mandate or debit that was chosen takes no payment. */
+function checkChoice(books: readonly Book[], choice: Choice): void {
+  const { mandateId, debitId } = choice;
+  if (!mandateId && !debitId) return;
+  if (mandateId && books.every(({ mandate }) => mandate.id !== mandateId)) {
+    throw new Refusal('not_this_customers', 'mandateId');
+  }
+  const book = books.find((each) => isChosen(each, choice));
   if (!book) throw new Refusal('not_this_customers', 'debitId');
-
   const refusal = whyNotSettled(book.mandate);
   if (refusal) throw new Refusal(refusal);
   if (book.loadedDebits.some((debit) => debit.id === debitId && isWithBank(book, debit))) {
     throw new Refusal('debit_processing');
   }
-  return openDues([book]).filter(({ id }) => !debitId || id === debitId);
 }
 
 export function recordPayment(
@@ -58,13 +70,12 @@ export function recordPayment(
 ): void {
   const receivedOn = payment.receivedOn ?? today;
   if (receivedOn > today) throw new Refusal('date_in_future', 'receivedOn');
+  checkChoice(books, payment);
   const dues = payableDues(books, payment);
   if (payment.amountPaise > sumOutstanding(dues)) {
-    const someIsWithBank = books.some(
-      (book) =>
-        !payment.debitId &&
-        (payment.mandateId ?? book.mandate.id) === book.mandate.id &&
-        book.loadedDebits.some((debit) => isWithBank(book, debit)),
+    const passedOver = payment.debitId ? [] : books.filter((book) => isChosen(book, payment));
+    const someIsWithBank = passedOver.some((book) =>
+      book.loadedDebits.some((debit) => isWithBank(book, debit)),
     );
     throw new ExceedsOutstanding(sumOutstanding(dues), someIsWithBank);
   }

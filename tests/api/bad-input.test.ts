@@ -55,7 +55,9 @@ function expectOrderly({ status, body }, label: string) {
     field: expect.any(String),
     message: expect.any(String),
   };
-  expect(body, label).toEqual(named);
+  const { outstandingPaise, ...rest } = body;
+  expect(rest, label).toEqual(named);
+  expect(outstandingPaise !== undefined, label).toBe(body.code === 'exceeds_outstanding');
 }
 
 test.each(routes)('$name survives bad input', async (route) => {

@@ -1,5 +1,6 @@
 import { afterAll, afterEach, beforeAll, beforeEach, expect } from 'vitest';
 import { addDays } from '../../../domain/calendar';
+import { checkBooks } from '../../../server/admin/check-books';
 import type { Merchant } from '../../support/merchant';
 import { startTestServer, type TestServer } from '../../support/server';
 
@@ -13,7 +14,8 @@ export const inIndia = (instant: string) =>
 
 /**
  * One server for the file. Each test starts at 08:00 on a new day with a new merchant and
- * well-behaved providers, and must end with no provider rule broken.
+ * well-behaved providers, and must end with no provider rule broken. The file must end with
+ * books that pass `admin check`.
  */
 export function settingForFile(options = {}) {
   const setting = {
@@ -55,11 +57,14 @@ export function settingForFile(options = {}) {
   };
 
   beforeAll(async () => void (setting.server = await startTestServer(options)));
-  afterAll(() => setting.server.close());
+  afterAll(() =>
+    checkBooks(setting.server.context, { repair: false }).finally(setting.server.close),
+  );
   beforeEach(async () => {
     const { server } = setting;
     await server.behave({
       debits: 'succeed',
+      refunds: 'succeed',
       mandates: 'accept',
       notices: 'accept',
       bankDelayHours: 0,
