@@ -124,7 +124,7 @@ describe.each(['upi', 'enach'])('on %s', (rail) => {
     await recordReports(context, [await performJob(context, job)]);
     await workAt(`${story.day}T06:01`);
     expect(sandbox.ledger()).toMatchObject({ violations: [], tokens: [{ status: 'cancelled' }] });
-    expect(await debit()).toMatchObject({ status: story.status, claimed: false, dueAt: null });
+    expect(await debit()).toMatchObject({ status: story.status, leasedUntil: null, dueAt: null });
   });
 });
 

@@ -73,7 +73,9 @@ export async function openDatabase(engine = 'embedded') {
   await migrate(db);
   for (const statement of WATCHERS) await sql.raw(statement).execute(db);
   const { rows } = await sql`select tablename from pg_tables
-    where schemaname = 'public' and tablename not like 'kysely%'`.execute(db);
+    where schemaname = 'public' and tablename not like 'kysely%' and tablename <> 'watch'`.execute(
+    db,
+  );
   const tables = sql.join(rows.map(({ tablename }) => sql.table(tablename)));
 
   return {

@@ -48,6 +48,7 @@ export function judgeClaim(world, { kind, debitId, call }) {
   const debit = world.ours.debits.get(debitId);
   if (kind === 'look_up') return;
   judgeStanding(world, debit);
+  debit.wasTried = true;
   if (kind === 'notice') {
     return world.check(!debit.isStopped, 'a skipped debit gets no notice', debitId);
   }

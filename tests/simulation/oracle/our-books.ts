@@ -117,11 +117,12 @@ export class OurBooks {
     } else if (to === 'failed' && FAILURE_REASONS.includes(cause)) {
       debit.hasFailed = true;
       if (from === 'processing') debit.attemptFailedAt = this.#world.scheduler.now;
+      const isPassing = terms.rail === 'upi' && PASSING_FAILURES.includes(cause);
+      // The provider was asked about this run, and did not carry it out.
+      const isProvidersFault = ['missed', 'notice_refused'].includes(cause) && debit.wasTried;
+      debit.wasTried = false;
       debit.mayRetry =
-        business.autoRetry &&
-        terms.rail === 'upi' &&
-        terms.frequency !== 'daily' &&
-        PASSING_FAILURES.includes(cause);
+        business.autoRetry && terms.frequency !== 'daily' && (isPassing || isProvidersFault);
     }
   }
 
