@@ -71,3 +71,8 @@ test.each([
   [105, '₹1.05'],
   [0, '₹0'],
 ])('formats %i paise as %s', (paise, text) => expect(formatRupees(paise)).toBe(text));
+
+test('a reversal keeps its sign, also under a rupee', () => {
+  expect([-1500_50, -5].map((paise) => decimalRupees(paise))).toEqual(['-1500.50', '-0.05']);
+  expect(formatRupees(-1500_50)).toBe('−₹1,500.50');
+});

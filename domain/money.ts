@@ -24,12 +24,14 @@ const grouping = new Intl.NumberFormat('en-IN');
 
 /** "1,50,000.00" with `grouped`, else "150000.00". */
 export function decimalRupees(paise: number, { grouped = false } = {}): string {
+  if (paise < 0) return `-${decimalRupees(-paise, { grouped })}`;
   const whole = Math.trunc(paise / 100);
   return `${grouped ? grouping.format(whole) : whole}.${String(paise % 100).padStart(2, '0')}`;
 }
 
 /** "₹1,00,000", or "₹159.20" where there are paise. */
 export function formatRupees(paise: number): string {
+  if (paise < 0) return `−${formatRupees(-paise)}`;
   return `₹${decimalRupees(paise, { grouped: true }).replace(/\.00$/, '')}`;
 }
 

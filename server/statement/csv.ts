@@ -22,8 +22,6 @@ function keptAsText(text: string | null): string | null {
   return FORMULA.test(text) || NUMBER_OR_DATE.test(text) ? `'${text}` : text;
 }
 
-const signed = (paise: number): string => (paise < 0 ? '-' : '') + decimalRupees(Math.abs(paise));
-
 function stateOf(debit: StatementDebit): keyof typeof STATUS_WORDS {
   if (isCarriedOver(debit)) return 'carried_over';
   const isPaidOff =
@@ -71,10 +69,10 @@ function rowOf(
     purpose: words.purpose[debit.purpose],
     rail: words.rail[debit.rail],
     sequenceNo: debit.sequenceNo,
-    amount: signed(debit.amountPaise),
-    collected: signed(debit.collectedPaise),
-    failed: signed(failedInPeriod ? debit.outstandingPaise : 0),
-    paidOutside: signed(debit.paidOutsidePaise),
+    amount: decimalRupees(debit.amountPaise),
+    collected: decimalRupees(debit.collectedPaise),
+    failed: decimalRupees(failedInPeriod ? debit.outstandingPaise : 0),
+    paidOutside: decimalRupees(debit.paidOutsidePaise),
     status: STATUS_WORDS[stateOf(debit)][language],
     reference: keptAsText(debit.providerPaymentRef),
     reason: reason && words.reason[reason],

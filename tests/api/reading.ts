@@ -1,4 +1,5 @@
 import { parse } from 'csv-parse/sync';
+import { parse as parseWorkbook } from 'node-xlsx';
 
 /** Moves to the mandate's next debit, which fails for `failureReason` if one is given. */
 export async function runNextDebit(server, merchant, mandate, failureReason?: string) {
@@ -27,6 +28,19 @@ export const idsOf = (records) => records.map(({ id }) => id);
 export async function statementOf(merchant, from: string, to: string) {
   const text = await merchant.get(`/statement.csv?from=${from}&to=${to}`);
   return parse<Record<string, string>>(text, { columns: true });
+}
+
+export async function download(merchant, path: string) {
+  const headers = { authorization: `Bearer ${merchant.token}` };
+  return Buffer.from(await (await fetch(merchant.url + path, { headers })).arrayBuffer());
+}
+
+/** Each sheet's rows by its name, as another library reads them. A date is its serial number. */
+export async function workbookOf(merchant, query: string) {
+  const sheets = parseWorkbook(await download(merchant, `/statement.xlsx?${query}`), {
+    defval: null,
+  });
+  return Object.fromEntries(sheets.map(({ name, data }) => [name, data]));
 }
 
 export const COLLECTED = 'Collected in period (₹)';

@@ -1,6 +1,14 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestServer } from '../support/server';
-import { COLLECTED, columnPaise, FAILED, runNextDebit, statementOf } from './reading';
+import {
+  COLLECTED,
+  columnPaise,
+  download,
+  FAILED,
+  runNextDebit,
+  statementOf,
+  workbookOf,
+} from './reading';
 
 let server;
 
@@ -80,11 +88,38 @@ test("it is UTF-8 with a byte order mark and CRLF, in the business's language", 
   const merchant = await server.merchant();
   await merchant.put('/business', { language: 'hi' });
   await merchant.activeMandate({ frequency: 'one_time' });
-  const response = await fetch(`${server.url}/statement.csv`, {
-    headers: { authorization: `Bearer ${merchant.token}` },
-  });
-  const text = Buffer.from(await response.arrayBuffer()).toString();
+  const text = (await download(merchant, '/statement.csv')).toString();
   expect(text).toMatch(/^\uFEFFदेय तारीख,[^\r\n]+\r\n[^\r\n\uFEFF]+,तय है,,\r\n$/);
+});
+
+test("the asker's language comes before the business's", async () => {
+  const merchant = await server.merchant();
+  await merchant.put('/business', { language: 'hi' });
+  expect(await merchant.get('/statement.csv?lang=en')).toMatch(/^Due date,/);
+  expect(Object.keys(await workbookOf(merchant, ''))).toContain('सारांश');
+  expect(Object.keys(await workbookOf(merchant, 'lang=en'))).toEqual([
+    'Summary',
+    'Payments',
+    'Dues by age',
+  ]);
+});
+
+test('a workbook keeps what people typed as text, with no apostrophe', async () => {
+  const merchant = await server.merchant();
+  const typed = ['=1+1', '356938035643809', '007', '3-12', '<b> & "सुनीता"', '_x0041_'];
+  for (const text of typed) {
+    const { id } = await merchant.addCustomer({ name: text });
+    await merchant.activeMandate({ customerId: id, label: text, frequency: 'one_time' });
+    await merchant.post(`/customers/${id}/payments`, {
+      amountPaise: 10_05,
+      method: 'cash',
+      note: text,
+    });
+  }
+  const [, ...rows] = (await workbookOf(merchant, '')).Payments;
+  expect(rows.map((row) => [row[1], row[3], row[7], row[11]])).toEqual(
+    typed.map((text) => [text, text, 10.05, text]),
+  );
 });
 
 test('a statement of many chunks has each debit once, in date order', async () => {

@@ -1,6 +1,7 @@
 import { addDays, type Day, dayOf, MINUTE_MS, monthOf } from '../../../domain/calendar';
 import type { Business } from '../../../domain/schemas/records';
 import { request } from '../api/request';
+import { currentLanguage } from '../language/language';
 
 /** The first day of each month since the business was set up, newest first. */
 export function statementMonths({ createdAt }: Pick<Business, 'createdAt'>, today: Day): Day[] {
@@ -16,7 +17,7 @@ export function statementMonths({ createdAt }: Pick<Business, 'createdAt'>, toda
 
 export async function readStatement(month: Day): Promise<{ name: string; blob: Blob }> {
   const blob = await request<Blob>('/statement.csv', {
-    query: monthOf(month),
+    query: { ...monthOf(month), lang: currentLanguage() },
     as: 'blob',
     timeoutMs: 2 * MINUTE_MS,
   });
