@@ -69,7 +69,7 @@ export interface CustomerRow {
   businessId: string;
   name: string;
   /** That of the name, and written with it. */
-  searchText?: string;
+  searchText: string;
   mobile: string;
   upiId: string | null;
   email: string | null;

@@ -2,6 +2,7 @@ import type { ImportKind } from '../../../domain/batch-words';
 import { earliestRunDate } from '../../../domain/book/timing';
 import { dayOf } from '../../../domain/calendar';
 import { Refusal } from '../../../domain/problems';
+import { whyNotOnRail } from '../../../domain/rail-standing';
 import type { Defaults, SheetFacts } from '../../../domain/schemas/batches';
 import { planBillRows } from '../../../domain/sheets/bill-rows';
 import { type Entry, readEntries } from '../../../domain/sheets/entries';
@@ -48,11 +49,11 @@ const planMandates: Planner = async ({ providers }, view, entries, choices) => {
   const { db, businessId, now, noticeLeadHours } = view;
   const business = await db
     .selectFrom('businesses')
-    .select(['category', 'enachStatus'])
+    .select(['category', 'status', 'enachStatus'])
     .where('id', '=', businessId)
     .executeTakeFirstOrThrow();
   const railProblems: MandateRules['railProblems'] = {};
-  if (business.enachStatus !== 'active') railProblems.enach = 'enach_not_active';
+  if (whyNotOnRail(business, 'enach')) railProblems.enach = 'enach_not_active';
   if (!providers.rails.enach) railProblems.enach = 'rail_unavailable';
   if (!providers.rails.upi) railProblems.upi = 'rail_unavailable';
 

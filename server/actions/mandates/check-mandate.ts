@@ -2,6 +2,7 @@ import type { MandateState } from '../../../domain/book/book';
 import type { Succession } from '../../../domain/book/carry-over';
 import { dayOf } from '../../../domain/calendar';
 import { Refusal } from '../../../domain/problems';
+import { whyNotOnRail } from '../../../domain/rail-standing';
 import { duesTakenOver } from '../../../domain/send-again';
 import { type Terms, termsProblem } from '../../../domain/terms';
 import type { Database } from '../../db/database';
@@ -23,7 +24,8 @@ export async function checkMandate(
     .select(['status', 'providerMerchantId', 'enachStatus', 'enachMerchantId'])
     .where('id', '=', businessId)
     .executeTakeFirstOrThrow();
-  if (business.status !== 'active') throw new Refusal('kyc_not_approved');
+  const inactive = whyNotOnRail(business, rail);
+  if (inactive === 'kyc_not_approved') throw new Refusal(inactive);
 
   // The lock keeps the customer from being deleted until this transaction ends.
   const payer = await trx
@@ -40,7 +42,7 @@ export async function checkMandate(
   if (problem) throw new Refusal(problem.code, problem.field);
 
   availableRail(context, rail);
-  if (rail === 'enach' && business.enachStatus !== 'active') throw new Refusal('enach_not_active');
+  if (inactive) throw new Refusal(inactive);
   if (rail === 'enach' && !payer.email) throw new Refusal('email_needed', 'email');
   const account = rail === 'enach' ? business.enachMerchantId : business.providerMerchantId;
   if (!account) throw new Refusal('rail_unavailable');

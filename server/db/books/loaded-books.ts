@@ -10,6 +10,7 @@ import type {
 } from '../../../domain/book/book';
 import type { Opening } from '../../../domain/book/close-book';
 import { dayOf } from '../../../domain/calendar';
+import { type Verdicts, whyNotOnRail } from '../../../domain/rail-standing';
 import type { Database } from '../database';
 import { insertRows } from './bulk';
 import { Tally } from './save-totals';
@@ -17,7 +18,7 @@ import { TrackedRows } from './tracked-rows';
 
 interface LoadedMandate extends MandateState {
   customerMobile: string;
-  business: Book['business'] & { suspended: boolean };
+  business: Omit<Book['business'], 'active'> & Verdicts & { suspended: boolean };
   watch: Pick<Book, 'endingsWait'> & { held: boolean; resumedAt: string | null };
 }
 
@@ -50,7 +51,7 @@ export class LoadedBooks {
       select m.*,
         (select mobile from customers c where c.id = m.customer_id) as customer_mobile,
         (select json_build_object('name', b.name, 'language', b.language, 'autoRetry', b.auto_retry,
-            'active', b.status = 'active' and (m.rail = 'upi' or b.enach_status = 'active'),
+            'status', b.status, 'enachStatus', b.enach_status,
             'underReview', b.status = 'kyc_pending' or (b.status = 'active' and b.enach_awaits_bank),
             'suspended', b.suspended)
           from businesses b where b.id = m.business_id) as business,
@@ -67,7 +68,7 @@ export class LoadedBooks {
         now,
         today,
         noticeLeadHours,
-        business,
+        business: { ...business, active: !whyNotOnRail(business, mandate.rail) },
         hold: watch.held ? 'restore' : suspension,
         resumedAt: watch.resumedAt === null ? null : new Date(watch.resumedAt),
         endingsWait: watch.held || watch.endingsWait,

@@ -56,6 +56,12 @@ test('the stored data holds every status', () => {
   expect(statusesIn(stored.debits)).toEqual(new Set(DEBIT_STATUSES));
 });
 
+test('stored names and labels are found by the new search', async () => {
+  const { id, customerName } = named('charged back');
+  const q = encodeURIComponent(`back ${customerName} charged`);
+  expect(await shop.list(`/mandates?q=${q}`)).toMatchObject([{ id }]);
+});
+
 test("every mandate, debit and provider's record reads as it did", async () => {
   for (const { balance: _, owedPaise: __, canSendAgain: ___, ...mandate } of stored.mandates) {
     const { id, label, status, amountPaise, nextDebitDate, providerMandateRef, endedAt } = mandate;
