@@ -87,13 +87,14 @@ function nameBillsUnderParties(all: Texts[]): Set<Texts> {
   return parties;
 }
 
+/** Folding every cell would take longer than all the rest, so most are ruled out first. */
+const saysTotal = (cell: string): boolean =>
+  /total|sum|कुल|योग|जो/i.test(cell) && TOTAL.test(fold(cell));
+
 function notARecord({ cells }: SheetRow, texts: Texts, layout: Layout): LeftOutReason | undefined {
-  if (texts.mobile && isMobile(texts.mobile)) return undefined;
-  const filled = cells.filter(Boolean);
-  if (filled.length > 1 && filled.every((cell) => layout.headings.includes(cell))) return 'heading';
-  const saysTotal = (cell: string): boolean =>
-    /total|sum|कुल|योग|जो/i.test(cell) && TOTAL.test(fold(cell));
-  return filled.some(saysTotal) ? 'total' : undefined;
+  const repeatsHeader = cells.every((cell) => !cell || layout.headings.includes(cell));
+  if (repeatsHeader && cells.filter(Boolean).length > 1) return 'heading';
+  return cells.some(saysTotal) && !isMobile(texts.mobile ?? '') ? 'total' : undefined;
 }
 
 /** A column is in one order throughout, so dates that can only be month first put the rest in doubt. */

@@ -1,4 +1,5 @@
 // Customers with amounts: each entry checked by the forms' rules, and then against what exists.
+import * as z from 'zod/mini';
 import type { Day } from '../calendar';
 import type { FieldProblem, ProblemCode } from '../problems';
 import { type Defaults, importedCustomer, importedTerms } from '../schemas/batches';
@@ -26,35 +27,50 @@ function withDefaults(fields: Entry['fields'], rules: MandateRules): Record<stri
   return terms;
 }
 
+const { amountPaise: amountRule, label: labelRule } = importedTerms.shape;
+const ownTerms = z.object({ amountPaise: amountRule, label: labelRule });
+const sharedTerms = z.omit(importedTerms, { amountPaise: true, label: true });
+type SharedTerms = z.output<typeof sharedTerms>;
+
+function checkShared(cells: Entry['fields'], rules: MandateRules): SharedTerms | FieldProblem {
+  const read = sharedTerms.safeParse(withDefaults(cells, rules));
+  if (!read.success) return firstProblem(read.error);
+  const railProblem = rules.railProblems[read.data.rail];
+  if (railProblem) return { field: 'rail', code: railProblem };
+  return scheduleProblem(read.data, rules.today, rules.noticeLeadHours) ?? read.data;
+}
+
 export function checkMandateRows(entries: Entry[], rules: MandateRules): PlannedRow[] {
-  // Month arithmetic is slow, and a sheet has few different schedules.
-  const scheduleProblems = new Map<string, FieldProblem | null>();
-  function problemWith(terms: Terms): FieldProblem | null {
-    const railProblem = rules.railProblems[terms.rail];
-    if (railProblem) return { field: 'rail', code: railProblem };
-    const { amountType, frequency, startDate, endDate, totalDebits } = terms;
-    const key = [amountType, frequency, startDate, endDate, totalDebits].join();
-    if (!scheduleProblems.has(key)) {
-      scheduleProblems.set(key, scheduleProblem(terms, rules.today, rules.noticeLeadHours));
-    }
-    return amountProblem(terms) ?? scheduleProblems.get(key) ?? null;
-  }
+  const { defaults } = rules;
+  // Month arithmetic is slow, and rows seldom differ in more than person, label and amount.
+  const checked = new Map<string, SharedTerms | FieldProblem>();
 
   return entries.map((entry): PlannedRow => {
     const { line, fields } = entry;
-    const hasAmount = (fields.amountPaise ?? rules.defaults.amountPaise) !== undefined;
+    const {
+      name,
+      mobile,
+      email,
+      label = defaults.label,
+      amountPaise = defaults.amountPaise,
+      ...rest
+    } = fields;
     if (entry.leftOut) return leftOutRow(entry, entry.leftOut);
     if (entry.problem) return problemRow(entry, entry.problem);
-    if (!hasAmount && !rules.addCustomers) return leftOutRow(entry, 'no_amount');
+    if (amountPaise === undefined && !rules.addCustomers) return leftOutRow(entry, 'no_amount');
 
-    const customer = importedCustomer.safeParse(fields);
+    const customer = importedCustomer.safeParse({ name, mobile, email });
     if (!customer.success) return problemRow(entry, firstProblem(customer.error));
-    if (!hasAmount) return { line, status: 'ready', values: customer.data };
+    if (amountPaise === undefined) return { line, status: 'ready', values: customer.data };
+    const own = ownTerms.safeParse({ amountPaise, label });
+    if (!own.success) return problemRow(entry, firstProblem(own.error));
 
-    const terms = importedTerms.safeParse(withDefaults(fields, rules));
-    if (!terms.success) return problemRow(entry, firstProblem(terms.error));
-    const problem = problemWith(terms.data);
-    if (problem) return problemRow(entry, problem);
-    return { line, status: 'ready', values: Object.assign(terms.data, customer.data) };
+    const key = JSON.stringify(rest);
+    const shared = checked.get(key) ?? checkShared(rest, rules);
+    checked.set(key, shared);
+    if ('code' in shared) return problemRow(entry, shared);
+    const values = Object.assign(customer.data, own.data, shared);
+    const problem = amountProblem(values);
+    return problem ? problemRow(entry, problem) : { line, status: 'ready', values };
   });
 }

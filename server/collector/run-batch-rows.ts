@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { later } from '../../domain/calendar';
-import { Refusal } from '../../domain/problems';
+import { type ProblemCode, Refusal } from '../../domain/problems';
 import { ROW_WORK } from '../actions/batches/row-work';
 import type { Context } from '../actions/context';
 import { finishRow, type RowResult } from '../db/batches/rows';
@@ -13,6 +13,7 @@ const ROWS_SAVING_AT_ONCE = 2;
 const TURN_MS = 3000;
 /** Someone is watching the progress bar, so a row that keeps failing is given up within minutes. */
 const RETRY_WAITS_MS = [5000, 20_000, 80_000];
+const MAY_PASS: ProblemCode[] = ['provider_unreachable', 'internal_error', 'clock_in_doubt'];
 
 export function createRowRunner(context: Context): (row: StoredRow) => Promise<void> {
   const { db, clock, log } = context;
@@ -42,8 +43,7 @@ export function createRowRunner(context: Context): (row: StoredRow) => Promise<v
         log.error({ err: error, rowId: row.id }, "A batch's row failed");
       const { code, field = 'mandateId' } =
         error instanceof Refusal ? error : new Refusal('internal_error');
-      const mayPass = code === 'provider_unreachable' || code === 'internal_error';
-      if (mayPass && row.tries < RETRY_WAITS_MS.length) return null;
+      if (MAY_PASS.includes(code) && row.tries < RETRY_WAITS_MS.length) return null;
       if (mandateId) await work?.undo?.(context, businessId, mandateId).catch(keepDraft);
       return { status: 'failed', problem: { field, code }, mandateId: row.mandateId };
     }

@@ -1,9 +1,9 @@
 // Runs only in the reader's own process, since a file can take any time and memory to parse.
+import { isUtf8 } from 'node:buffer';
 import { once } from 'node:events';
 import { promisify } from 'node:util';
-import { analyse } from 'chardet';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { fileTypeFromBuffer } from 'file-type';
-import iconv from 'iconv-lite';
 import { parse, type SheetJSWorkSheet } from 'node-xlsx';
 import yauzl, { type Entry, type ZipFile } from 'yauzl';
 import { Refusal } from '../../domain/problems';
@@ -22,8 +22,6 @@ const MAX_CELL_LENGTH = 300;
 const SIGNIFICANT_DIGITS = 15;
 
 const ZIPPED = ['xlsx', 'xlsm', 'xltx', 'ods', 'zip'];
-/** chardet's confidence in UTF-8 that has no wrong byte. Its guesses at code pages can score more. */
-const WELL_FORMED = 80;
 /** Left to itself, the library takes the commonest separator, and amounts have more commas. */
 const PASTED_CELLS = /^[^\n\t]*\t/;
 
@@ -73,11 +71,9 @@ async function refuseHugeArchive(bytes: Buffer): Promise<void> {
   }
 }
 
+/** A byte order mark wins over the encoding that is named here. */
 function decode(bytes: Buffer): string {
-  const unicode = analyse(bytes).find(
-    ({ name, confidence }) => name.startsWith('UTF') && confidence >= WELL_FORMED,
-  );
-  const text = iconv.decode(bytes, unicode?.name ?? 'windows-1252');
+  const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
   if (text.includes('\0')) throw new Refusal('not_a_spreadsheet', 'file');
   return text;
 }

@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import { unzipSync, zipSync } from 'fflate';
-import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
 import { society, xlsx } from '../../tests/support/sheets';
 import { readFile } from './read-file';
@@ -23,8 +22,8 @@ const html = `<html><table>${HINDI.map((row) => `<tr><td>${row.join('</td><td>')
 test.each([
   ['UTF-8', Buffer.from(textOf(HINDI))],
   ['UTF-8 with a mark', Buffer.from(`\uFEFF${textOf(HINDI)}`)],
-  ['UTF-16 with tabs', iconv.encode(textOf(HINDI, '\t'), 'utf-16le', { addBOM: true })],
-  ['big-endian UTF-16', iconv.encode(textOf(HINDI), 'utf-16be', { addBOM: true })],
+  ['UTF-16 with tabs', Buffer.from(`\uFEFF${textOf(HINDI, '\t')}`, 'utf16le')],
+  ['big-endian UTF-16', Buffer.from(`\uFEFF${textOf(HINDI)}`, 'utf16le').swap16()],
   ['semicolons', Buffer.from(textOf(HINDI, ';'))],
   ['HTML', Buffer.from(html)],
   ['xlsx', xlsx(HINDI)],
@@ -33,12 +32,11 @@ test.each([
   expect(await cellsOf(file)).toEqual(HINDI);
 });
 
-test.each(['windows-1252', 'utf8'])('one accent in %s is kept', async (encoding) => {
-  const cells = [
-    ['Name', 'Notes'],
-    ['José D’Souza', 'He is the one that lives in the house at the end of the lane'],
-  ];
-  expect(await cellsOf(iconv.encode(textOf(cells), encoding))).toEqual(cells);
+test.each([
+  ['Windows-1252', Buffer.from('Jos\xe9,D\x92Souza', 'latin1')],
+  ['UTF-8', Buffer.from('José,D’Souza')],
+])('accents in %s are kept', async (_, file) => {
+  expect(await cellsOf(file)).toEqual([['José', 'D’Souza']]);
 });
 
 test('a workbook gives what is stored, and the side that only its format shows', async () => {
