@@ -1,4 +1,5 @@
 // Two quick taps on anything do what one tap does. A new action is one more line in SCREENS.
+import type { Request } from '@playwright/test';
 import { newMobile } from '../support/samples';
 import { type App, HOME } from './support/app';
 import { expect, test } from './support/fixtures';
@@ -235,13 +236,18 @@ async function tryAction(app: App, path: string, { tap, after = [], opens, asks 
   await expect(app.page.locator('.field-problem')).toHaveCount(0);
 }
 
+/** Gives a way to list the writes so far, once each has been answered. */
 function watchWrites({ page }: App) {
-  const writes: string[] = [];
-  page.on('requestfinished', (request) => {
-    const path = new URL(request.url()).pathname.replace(/\/\w{16,}/, '');
-    if (request.method() !== 'GET') writes.push(`${request.method()} ${path}`);
-  });
-  return writes;
+  const writes: Request[] = [];
+  page.on('request', (request) => request.method() !== 'GET' && writes.push(request));
+  const nameOf = (request: Request) =>
+    `${request.method()} ${new URL(request.url()).pathname.replace(/\/\w{16,}/, '')}`;
+  return async () => {
+    // Whatever a second tap set off has left by the time that a later call is back.
+    await page.evaluate(() => fetch('/config').then(({ status }) => status));
+    await Promise.all(writes.map((request) => request.response()));
+    return writes.map(nameOf);
+  };
 }
 
 test.describe.configure({ mode: 'parallel', timeout: 240_000 });
@@ -256,7 +262,7 @@ for (const [screen, [prepare, actions]] of Object.entries(SCREENS)) {
       await test.step(String(action.tap), async () => {
         await tryAction(app, path, action);
         expected.push(...(action.writes ?? []));
-        await expect.poll(() => writes).toEqual(expected);
+        await expect.poll(writes).toEqual(expected);
       });
     }
   });
@@ -269,7 +275,7 @@ test('Sign in', async ({ app }) => {
   for (const button of ['Get code', 'Fill in', 'Sign in']) await tapTwice(app, button);
   await app.expectScreen('Set up your business');
   await expect(app.page.locator('.field-problem')).toHaveCount(0);
-  expect(writes).toEqual(['POST /auth/otp', 'POST /auth/verify']);
+  expect(await writes()).toEqual(['POST /auth/otp', 'POST /auth/verify']);
 });
 
 test.describe('on a slow connection', () => {

@@ -78,10 +78,14 @@ async function saveDraft(
   if (earlier?.status !== 'draft') {
     return write<Mandate>('/mandates', { body, keep: ({ id }) => steps.draft.write({ id }) });
   }
-  const isUnchanged = Object.entries(body).every(
+  // The form does not show this choice, so an edit leaves it alone.
+  const edited = { ...body, keepDues: earlier.keepDues };
+  const isUnchanged = Object.entries(edited).every(
     ([name, value]) => earlier[name as keyof Mandate] === value,
   );
-  return isUnchanged ? earlier : write<Mandate>(`/mandates/${earlier.id}`, { method: 'PUT', body });
+  return isUnchanged
+    ? earlier
+    : write<Mandate>(`/mandates/${earlier.id}`, { method: 'PUT', body: edited });
 }
 
 /** From the draft's own page. */
