@@ -58,6 +58,31 @@ test('once the attempts are used up, the action is Call', async ({
   await expect(app.text('Call Asha Verma and ask for the ₹2,500')).toBeVisible();
 });
 
+test('an overpayment shows its label, and is refunded after a question', async ({
+  app,
+  shop,
+  server,
+  calendar,
+}) => {
+  const mandate = await shop.activeMandate({ label: 'Flat B-179' });
+  await server.behave({ debits: 'fail', failureReason: 'payer_declined' });
+  await calendar.moveTo('01-06');
+  const [debit] = await shop.debitsOf(mandate.id);
+  await shop.post(`/debits/${debit.id}/paid-outside`);
+  await server.event('debit_succeeded', debit.providerPaymentRef);
+  await app.start(shop);
+
+  const card = cardOf(app, 'Asha Verma');
+  await expect(card).toContainText('₹2,500Flat B-179Paid more than was owed');
+  await expect(app.button('Dismiss', card)).toBeHidden();
+  await app.button('Refund', card).tap();
+  await app.answer('Yes, refund');
+  await expect(card).toBeHidden();
+  await expect
+    .poll(async () => (await shop.mandate(mandate.id)).balance)
+    .toMatchObject({ paidPaise: 2500_00, overpaidPaise: 0 });
+});
+
 test('each of 20 failures is two taps from Home, and they add up', async ({
   app,
   shop,

@@ -29,7 +29,7 @@ export function DebitRow({ debit, inSchedule, onOpen }: DebitRowProps): ReactNod
   return (
     <MoneyRow
       title={inSchedule ? dates.day(scheduledDate) : debit.customerName}
-      amount={formatRupees(debit.amountPaise)}
+      amount={formatRupees(debit.outstandingPaise || debit.amountPaise)}
       onOpen={onOpen}
     >
       <span className="row-line">

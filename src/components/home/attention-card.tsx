@@ -6,6 +6,7 @@ import type { AttentionRow } from '../../../domain/schemas/records';
 import { Button, CallLink } from '../controls/button';
 import { MoneyRow } from '../lists/row';
 import { useDates } from '../wording/dates';
+import { dotted } from '../wording/phrases';
 
 function causeOf(t: TFunction, { kind, debit, mandate }: AttentionRow): string {
   if (kind === 'link_expiring') return t('attention.linkExpiring');
@@ -36,10 +37,15 @@ export function AttentionCard({
 }: AttentionCardProps): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
-  const { action, customerName, customerMobile, amountPaise, kind } = row;
+  const { action, customerName, customerMobile, amountPaise, kind, failedDebits } = row;
+  const about = dotted(
+    row.label,
+    failedDebits > 1 && t('attention.failures', { number: failedDebits }),
+  );
   return (
     <div className="attention" role="group" aria-label={customerName}>
       <MoneyRow title={customerName} amount={formatRupees(amountPaise)} onOpen={onOpen}>
+        {about && <span className="quiet one-line">{about}</span>}
         <span className="row-line quiet">
           <span className={`grow ${kind === 'link_expiring' ? 'text-waiting' : 'text-bad'}`}>
             {causeOf(t, row)}
@@ -58,9 +64,11 @@ export function AttentionCard({
             {t(`attention.action.${action}`)}
           </Button>
         )}
-        <Button look="plain" writes busy={running === 'dismiss'} onClick={onDismiss}>
-          {t('attention.dismiss')}
-        </Button>
+        {row.canDismiss && (
+          <Button look="plain" writes busy={running === 'dismiss'} onClick={onDismiss}>
+            {t('attention.dismiss')}
+          </Button>
+        )}
       </div>
     </div>
   );

@@ -32,7 +32,7 @@ export function namesOfDebit(
 ): Record<'name' | 'amount' | 'date', string> {
   return {
     name: debit.customerName,
-    amount: formatRupees(debit.amountPaise),
+    amount: formatRupees(debit.outstandingPaise || debit.amountPaise),
     date: dates.day(debit.scheduledDate),
   };
 }

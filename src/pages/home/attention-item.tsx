@@ -6,8 +6,8 @@ import { AttentionCard } from '../../components/home/attention-card';
 import { useTask } from '../../store/api/use-task';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
-import { showToast, toastProblem } from '../overlays';
-import { actOnAttention } from '../../store/records/home';
+import { ask, showToast, toastProblem } from '../overlays';
+import { actOnAttention, refundPayment } from '../../store/records/home';
 import { useRetry } from '../debits/use-retry';
 import { useSharing } from '../sharing';
 
@@ -21,17 +21,29 @@ export function AttentionItem({ row }: { row: AttentionRow }): ReactNode {
   const task = useTask(toastProblem);
   const retry = useRetry();
   const { shareLink } = useSharing();
-  const { action, debit, mandate } = row;
+  const { action, debit, mandate, paymentId } = row;
+  const named = { name: row.customerName, amount: formatRupees(row.amountPaise) };
+
+  async function refund(id: string): Promise<void> {
+    const agreed = await ask({
+      title: t('attention.refund.title', named),
+      message: t('attention.refund.text'),
+      yes: t('attention.refund.yes'),
+    });
+    if (!agreed) return;
+    await refundPayment(id);
+    showToast(t('attention.refund.asked', named));
+  }
 
   function act(): void {
     if (action === 'retry' && debit) void task.run(() => retry(debit), 'act');
     if (action === 'send_again') open(paths.sendAgain(mandate.id));
+    if (action === 'refund' && paymentId) void task.run(() => refund(paymentId), 'act');
     if (action === 'share') void shareLink(mandate);
   }
 
   async function dismiss(): Promise<void> {
     await actOnAttention(row, 'dismiss');
-    const named = { name: row.customerName, amount: formatRupees(row.amountPaise) };
     showToast(t('attention.dismissed', named), () => actOnAttention(row, 'restore'));
   }
 
