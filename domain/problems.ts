@@ -77,6 +77,8 @@ export const PROBLEMS = {
   mandate_not_active: 'The mandate is not active.',
   not_variable: 'Collect now is for variable-amount mandates.',
   period_already_collected: 'This period already has a debit.',
+  notices_exhausted:
+    'UPI allows this mandate no more retries. Collect this debit another way and record it.',
   past_validity: 'The mandate ends before this debit could run.',
   attempts_exhausted: 'All 3 attempts have been used.',
   collection_held: 'Collection is on hold, so nothing can be debited now.',

@@ -101,6 +101,7 @@ export type StoredDebitStatus = (typeof STORED_DEBIT_STATUSES)[number];
 export const FAILURE_REASONS = [
   'insufficient_funds',
   'bank_unavailable',
+  'mandate_not_ready',
   'limit_exceeded',
   'payer_declined',
   'account_closed',

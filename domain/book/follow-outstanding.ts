@@ -91,7 +91,12 @@ function collectTheRest(book: Book, debit: DebitState, cause: HistoryCause): voi
   if (book.mandate.status === 'active' && !runTime(book, debit, runDate)) {
     if (REVERSALS.includes(cause) && !retryKind) return failDebit(book, debit, 'reopened', null);
     const { lastFailedAt } = debit;
-    const lawful = earliestRunDate({ ...book, rail: book.mandate.rail, lastFailedAt });
+    const lawful = earliestRunDate({
+      ...book,
+      rail: book.mandate.rail,
+      lastFailedAt,
+      failureReason: debit.failureReason,
+    });
     if (wasInTime) debit.runDate = retryKind ? firstFreeRetryDate(book, debit, lawful) : lawful;
   }
   planDebit(book, debit);

@@ -6,7 +6,7 @@ import { attemptInFlight, attemptsOf, isWithBank } from './attempts';
 import { Refusal } from '../problems';
 import type { Book, DebitState } from './book';
 import { outstanding } from './dues';
-import { MAX_ATTEMPTS, noticeLeadMs, RETRY_GAP_MS } from './timing';
+import { debitHours, MAX_ATTEMPTS, noticeLeadMs, retryGapMs } from './timing';
 
 type Condition = (book: Book, debit: DebitState) => boolean;
 
@@ -17,8 +17,8 @@ const mandateInForce: Condition = ({ business, hold, mandate, today }) =>
   mandate.startDate <= today &&
   today <= mandate.validUntil;
 
-const onNoticedDateInSendingHours: Condition = ({ now, today }, debit) =>
-  today === debit.noticeDate && isSendingTime(now);
+const onNoticedDateInSendingHours: Condition = (book, debit) =>
+  book.today === debit.noticeDate && isSendingTime(book.now, debitHours(book, debit));
 
 const noticeOldEnoughForThisAmount: Condition = (book, debit) =>
   debit.noticeSentAt !== null &&
@@ -35,7 +35,7 @@ const attemptLeftAndRested: Condition = (book, debit) =>
   debit.attempts < MAX_ATTEMPTS &&
   (debit.lastFailedAt === null
     ? attemptsOf(book, debit).every(({ state }) => state !== 'failed')
-    : book.now.getTime() - debit.lastFailedAt.getTime() >= RETRY_GAP_MS[book.mandate.rail]);
+    : book.now.getTime() - debit.lastFailedAt.getTime() >= retryGapMs(book.mandate.rail, debit));
 
 const freshNoticeNothingInFlight: Condition = (book, debit) =>
   debit.status === 'notified' &&

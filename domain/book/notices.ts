@@ -1,4 +1,6 @@
 import type { Day } from '../calendar';
+import { periodOf } from '../schedule';
+import { MAX_UPI_NOTICES } from '../upi';
 import type { Book, DebitState } from './book';
 import { moveDebit } from './moves';
 
@@ -9,6 +11,15 @@ export function numberNotice({ mandate }: Book, debit: DebitState): void {
 
 export function noticeKey({ id, noticeNo }: DebitState): string {
   return `D${id}N${noticeNo}`;
+}
+
+/** A UPI mandate's notices are numbered, and retries may not use up those of the debits to come. */
+export function hasNoticeToSpare({ mandate, loadedDebits, today }: Book): boolean {
+  if (mandate.rail !== 'upi') return true;
+  const periodsPast = today < mandate.startDate ? 0 : periodOf(mandate, today);
+  const booked = loadedDebits.filter(({ retryKind, noticeNo }) => retryKind && noticeNo === null);
+  const reserved = Math.max(0, mandate.periodCount - periodsPast) + booked.length;
+  return mandate.noticesSent + reserved < MAX_UPI_NOTICES;
 }
 
 /** False once the debit was skipped, booked anew or told of by another worker. */

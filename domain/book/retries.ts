@@ -7,6 +7,7 @@ import { dropRetry, setRunDate } from './debits';
 import { outstanding } from './dues';
 import { refuseIfHeld } from './guard';
 import { note } from './moves';
+import { hasNoticeToSpare } from './notices';
 import { planDebit } from './plan';
 import { earliestRunDate, MAX_ATTEMPTS, type RunConditions } from './timing';
 
@@ -35,8 +36,8 @@ export interface RetryConditions extends Omit<RunConditions, 'lastFailedAt'> {
 
 /** A refused notice fails a debit days ahead of its date, and the payer owes nothing before then. */
 function earliestRetryDate(conditions: RetryConditions): Day {
-  const { lastFailedAt, scheduledDate } = conditions.debit;
-  const lawful = earliestRunDate({ ...conditions, lastFailedAt });
+  const { lastFailedAt, failureReason, scheduledDate } = conditions.debit;
+  const lawful = earliestRunDate({ ...conditions, lastFailedAt, failureReason });
   return lawful > scheduledDate ? lawful : scheduledDate;
 }
 
@@ -74,7 +75,7 @@ export function firstFreeRetryDate(book: Book, debit: DebitState, from: Day): Da
 
 function bookRetry(book: Book, debit: DebitState, kind: RetryKind, from: Day): boolean {
   const date = firstFreeRetryDate(book, debit, from);
-  if (date > book.mandate.validUntil) return false;
+  if (date > book.mandate.validUntil || !hasNoticeToSpare(book)) return false;
 
   if (debit.runDate === null || date < debit.runDate) setRunDate(debit, date);
   debit.retryKind = kind;
@@ -93,6 +94,7 @@ export function retryByHand(book: Book, debit: DebitState): void {
   const conditions = conditionsOf(book, debit);
   const bar = whyNoRetry(conditions);
   if (bar) throw new Refusal(bar);
+  if (!hasNoticeToSpare(book)) throw new Refusal('notices_exhausted');
   if (!bookRetry(book, debit, 'manual', earliestRetryDate(conditions))) {
     throw new Refusal('past_validity');
   }

@@ -9,13 +9,22 @@ import {
   MINUTE_MS,
   startOfDay,
 } from '../calendar';
-import { nextSendingTime, sendingMsLeftInDay } from '../sending-hours';
-import type { RailName } from '../vocabulary';
+import {
+  ENACH_DEBIT_HOURS,
+  type Hours,
+  nextSendingTime,
+  SENDING_HOURS,
+  sendingMsLeftInDay,
+} from '../sending-hours';
+import type { FailureReason, RailName } from '../vocabulary';
 import type { Book, DebitState } from './book';
 
 export const MAX_ATTEMPTS = 3;
 /** Razorpay asks for three days between eNACH tries. */
-export const RETRY_GAP_MS: Record<RailName, number> = { upi: DAY_MS, enach: 3 * DAY_MS };
+const RETRY_GAP_MS: Record<RailName, number> = { upi: DAY_MS, enach: 3 * DAY_MS };
+/** And for five after a bank has not yet set a new mandate up. */
+const NOT_READY_GAP_MS = 5 * DAY_MS;
+const DEBIT_HOURS: Record<RailName, Hours> = { upi: SENDING_HOURS, enach: ENACH_DEBIT_HOURS };
 /** A date is promised only if this much of its sending hours is left, so that a delay won't miss it. */
 const SPARE_MS = HOUR_MS;
 
@@ -32,30 +41,52 @@ export function noticeTime(book: Book, runDate: Day): Date {
   return nextSendingTime(latest(book.now, startOfDay(addDays(runDate, -daysAhead))));
 }
 
-function afterRetryGap(instant: Date, rail: RailName, lastFailedAt: Date | null): Date {
-  return lastFailedAt ? latest(instant, later(lastFailedAt, RETRY_GAP_MS[rail])) : instant;
+interface LastFailure {
+  lastFailedAt: Date | null;
+  failureReason?: FailureReason | null;
+}
+
+export function retryGapMs(rail: RailName, { failureReason }: LastFailure): number {
+  return failureReason === 'mandate_not_ready' ? NOT_READY_GAP_MS : RETRY_GAP_MS[rail];
+}
+
+function afterRetryGap(instant: Date, rail: RailName, failure: LastFailure): Date {
+  const { lastFailedAt } = failure;
+  return lastFailedAt ? latest(instant, later(lastFailedAt, retryGapMs(rail, failure))) : instant;
+}
+
+/** A notice that has gone, but too late for its rail's hours, is still honoured on its date. */
+export function debitHours(book: Book, { status, noticeSentAt, noticeDate }: DebitState): Hours {
+  const hours = DEBIT_HOURS[book.mandate.rail];
+  if ((status !== 'notified' && status !== 'processing') || !noticeSentAt) return hours;
+  const oldEnough = later(noticeSentAt, noticeLeadMs(book));
+  const isTooLate = dayOf(oldEnough) === noticeDate && sendingMsLeftInDay(oldEnough, hours) === 0;
+  return isTooLate ? SENDING_HOURS : hours;
 }
 
 /** When the debit will run on `runDate`, or null if it no longer lawfully can. */
 export function runTime(book: Book, debit: DebitState, runDate: Day): Date | null {
   const noticeAt = (debit.status === 'notified' && debit.noticeSentAt) || noticeTime(book, runDate);
   const opens = latest(latest(book.now, startOfDay(runDate)), later(noticeAt, noticeLeadMs(book)));
-  const time = nextSendingTime(afterRetryGap(opens, book.mandate.rail, debit.lastFailedAt));
+  const time = nextSendingTime(
+    afterRetryGap(opens, book.mandate.rail, debit),
+    debitHours(book, debit),
+  );
   return dayOf(time) === runDate && runDate <= book.mandate.validUntil ? time : null;
 }
 
-export interface RunConditions {
+export interface RunConditions extends LastFailure {
   now: Date;
   noticeLeadHours: number;
   rail: RailName;
-  lastFailedAt: Date | null;
 }
 
 /** The first date that can be promised for a debit whose notice has not gone yet. */
 export function earliestRunDate(conditions: RunConditions): Day {
   const noticeOldEnough = later(nextSendingTime(conditions.now), noticeLeadMs(conditions));
-  const time = afterRetryGap(noticeOldEnough, conditions.rail, conditions.lastFailedAt);
-  return addDays(dayOf(time), sendingMsLeftInDay(time) < SPARE_MS ? 1 : 0);
+  const time = afterRetryGap(noticeOldEnough, conditions.rail, conditions);
+  const msLeft = sendingMsLeftInDay(time, DEBIT_HOURS[conditions.rail]);
+  return addDays(dayOf(time), msLeft < SPARE_MS ? 1 : 0);
 }
 
 /** One minute for the first wait, doubling with each further one. */

@@ -133,6 +133,16 @@ describe('debits', () => {
     });
   });
 
+  test.each([
+    ['08:59:59', []],
+    ['09:00', ['after_cut_off']],
+  ])('a payment at %s breaks %j', async (time, rules) => {
+    const { shop, pay } = await notified();
+    await shop.at(`02 ${time}`);
+    await pay();
+    expect(shop.brokenRules()).toEqual(rules);
+  });
+
   test('a pending payment blocks its order, and a failed one frees it', async () => {
     const { shop, pay, notify, order } = await notified();
     await shop.at('02 06:00');

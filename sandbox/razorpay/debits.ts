@@ -6,6 +6,7 @@ import {
   enforceNotice,
   enforceTerms,
   MIN_DEBIT_PAISE,
+  NOTICE_LEAD_MS,
   openCharge,
   resultWebhookDelayMs,
   scriptedResult,
@@ -20,10 +21,13 @@ import {
   Refusal,
   reply,
 } from '../protocol';
-import { HOUR_MS, indianDay, unixSeconds } from '../time';
+import { HOUR_MS, indianDay, startOfIndianDay, unixSeconds } from '../time';
 import type { World } from '../world';
 import { captureWebhooks, collection, orderEntity, paymentEntity, webhook } from './entities';
 import { accountOf, contact, currency, email, findOwn, NO_SUCH_ID, notes, receipt } from './fields';
+
+/** Later requests join the banks' next day. */
+const CUT_OFF_MS = 9 * HOUR_MS;
 
 const amount = z.int().min(MIN_DEBIT_PAISE);
 
@@ -78,6 +82,12 @@ function findNotice(world: World, token: Token, amountPaise: number, now: number
     `${token.mandateRef} has no unused notice of ${amountPaise} paise for ${indianDay(now)}.`,
   );
   enforceNotice(notice, amountPaise, now);
+  const cutOff = startOfIndianDay(notice.billingDate) + CUT_OFF_MS;
+  enforce(
+    now < cutOff || notice.at + NOTICE_LEAD_MS >= cutOff,
+    'after_cut_off',
+    `From 09:00 on, a debit would be paid a day later than ${token.mandateRef} was told.`,
+  );
   return notice;
 }
 

@@ -4,7 +4,7 @@ import type { Context } from '../actions/context';
 import type {
   ChargeCall,
   NoticeCall,
-  Outcome,
+  NoticeOutcome,
   PaymentState,
   Rail,
   Setback,
@@ -26,7 +26,7 @@ export type ChargeJob = Claim & {
 };
 export type DebitJob = NoticeJob | ChargeJob;
 
-export type NoticeReport = NoticeJob & { outcome: Outcome<string> };
+export type NoticeReport = NoticeJob & { outcome: NoticeOutcome };
 export type ChargeReport = ChargeJob & { outcome: PaymentState | Setback | { kind: 'absent' } };
 export type DebitReport = NoticeReport | ChargeReport;
 

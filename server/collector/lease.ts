@@ -1,5 +1,5 @@
 import { earliest, later } from '../../domain/calendar';
-import { sendingWindowCloses } from '../../domain/sending-hours';
+import { type Hours, sendingWindowCloses } from '../../domain/sending-hours';
 import type { Context } from '../actions/context';
 
 /** Room for a call that leaves as the window closes to arrive within it. */
@@ -13,6 +13,9 @@ export function leaseEnd({ providerTimeoutMs }: Context, now: Date): Date {
   return later(now, 3 * providerTimeoutMs);
 }
 
-export function sendingDeadline({ providerTimeoutMs }: Context, now: Date): Date {
-  return earliest(later(now, providerTimeoutMs), later(sendingWindowCloses(now), -TRAVEL_MS));
+export function sendingDeadline({ providerTimeoutMs }: Context, now: Date, hours?: Hours): Date {
+  return earliest(
+    later(now, providerTimeoutMs),
+    later(sendingWindowCloses(now, hours), -TRAVEL_MS),
+  );
 }

@@ -7,6 +7,7 @@ import { planDueDebit, waitsForBusiness } from '../../domain/book/holds';
 import { noticeKey, numberNotice } from '../../domain/book/notices';
 import { noticeMobiles } from '../../domain/book/payer-mobiles';
 import { postponeDebit } from '../../domain/book/plan';
+import { debitHours } from '../../domain/book/timing';
 import type { Context } from '../actions/context';
 import type { StoredDebit } from '../db/tables';
 import type { ChargeCall } from '../providers/rail';
@@ -84,6 +85,7 @@ function chargeJob(
     ...debitCall(context, book, debit, attempt.id, attempt.amountPaise),
     noticeRef: debit.noticeRef,
     returnUrl: context.publicUrl,
+    sendBy: sendingDeadline(context, book.now, debitHours(book, debit)),
   };
   return { ...claim(context, book, debit), kind, call };
 }

@@ -2,10 +2,12 @@ import { awaitsResult } from '../../domain/book/attempts';
 import type { Book, DebitState } from '../../domain/book/book';
 import { followUp, unsendAttempt } from '../../domain/book/charges';
 import { refuseNotice, waitForProvider } from '../../domain/book/holds';
+import { endMandate } from '../../domain/book/endings';
 import { acceptNotice, awaitsNotice } from '../../domain/book/notices';
 import { keepNoticedMobile } from '../../domain/book/payer-mobiles';
 import { applyResult, keepPaymentRef } from '../../domain/book/payments';
 import { planDebit } from '../../domain/book/plan';
+import { hasEnded } from '../../domain/mandate-lifecycle';
 import { isolating } from '../actions/batching';
 import { changeBooks } from '../actions/change-books';
 import type { Context } from '../actions/context';
@@ -39,7 +41,9 @@ function recordNotice(
 ): void {
   const { call, outcome } = report;
   const awaited = awaitsNotice(debit, call.noticeNo);
-  if (awaited && outcome.kind === 'ok') {
+  if ('revoked' in outcome && !hasEnded(book.mandate.status)) {
+    endMandate(book, 'revoked_by_payer');
+  } else if (awaited && outcome.kind === 'ok') {
     keepNoticedMobile(book, call.mobiles);
     acceptNotice(book, debit, {
       ref: outcome.value,

@@ -184,10 +184,10 @@ describe('Razorpay', () => {
   });
 
   test.each([
-    ['mandate_not_active', undefined, 'bank_unavailable'],
-    ['mandate_not_active', '2027-01-01T00:00:00Z', 'bank_unavailable'],
-    ['mandate_not_active', '2026-12-30T00:00:00Z', 'mandate_inactive'],
-    ['payment_mandate_not_active', '2026-01-01T00:00:00Z', 'bank_unavailable'],
+    ['mandate_not_active', undefined, 'mandate_not_ready'],
+    ['mandate_not_active', '2026-12-06T01:30:00Z', 'mandate_not_ready'],
+    ['mandate_not_active', '2026-12-06T01:29:59Z', 'mandate_inactive'],
+    ['payment_mandate_not_active', '2026-01-01T00:00:00Z', 'mandate_not_ready'],
   ])('%s, confirmed at %s, is %s', async (given, confirmedAt, reason) => {
     const { enach } = answering([error(given), payments(), order(1)]);
     const result = await enach.charge({

@@ -54,7 +54,7 @@ export const Token = z.object({
 export type Token = z.infer<typeof Token>;
 
 /** How long after its confirmation a bank may still call a good mandate inactive. */
-const SETTLING_IN_MS = 5 * DAY_MS;
+const SETTLING_IN_MS = 30 * DAY_MS;
 
 const REASONS = new Map<string, FailureReason>([
   ['insufficient_funds', 'insufficient_funds'],
@@ -63,7 +63,7 @@ const REASONS = new Map<string, FailureReason>([
   ['gateway_technical_error', 'bank_unavailable'],
   ['server_error', 'bank_unavailable'],
   ['payment_timed_out', 'bank_unavailable'],
-  ['payment_mandate_not_active', 'bank_unavailable'],
+  ['payment_mandate_not_active', 'mandate_not_ready'],
   ['transaction_limit_exceeded', 'limit_exceeded'],
   ['payment_cancelled', 'payer_declined'],
   ['bank_account_invalid', 'account_closed'],
@@ -79,7 +79,7 @@ export function failureReason(
   if (reason !== 'mandate_not_active') return REASONS.get(reason ?? '');
   // Without either time the comparison is false, which leaves the debit retryable.
   const isFinal = debitedAtMs - Date.parse(confirmedAt ?? '') > SETTLING_IN_MS;
-  return isFinal ? 'mandate_inactive' : 'bank_unavailable';
+  return isFinal ? 'mandate_inactive' : 'mandate_not_ready';
 }
 
 /** `authorized` is not yet money. One that is never captured is `refunded` too, within days. */

@@ -110,7 +110,7 @@ describe.each(['upi', 'enach'])('on %s', (rail) => {
     const mandate = await active();
     await at.moveTo(2);
     await at.server.behave({ debits: 'unreachable' });
-    await at.moveTo(3, '09:00');
+    await at.moveTo(3, '08:00');
     expect(await at.debit(mandate)).toMatchObject({ status: 'notified', attempts: 0 });
     await at.server.behave({ debits: 'succeed' });
     await at.moveTo(3, '14:00');
@@ -118,13 +118,14 @@ describe.each(['upi', 'enach'])('on %s', (rail) => {
     expect(await at.charges(mandate)).toHaveLength(1);
   });
 
-  test('a provider that is unreachable all day makes it missed at midnight', async () => {
+  test('a provider that is unreachable all day makes it missed by midnight', async () => {
     const mandate = await active();
     await at.moveTo(2);
     await at.server.behave({ debits: 'unreachable' });
     await at.moveTo(4, '00:01');
     expect(await at.debit(mandate)).toMatchObject({
-      status: 'failed',
+      // eNACH loses its day at 09:00, so the notice for its next date has gone by now.
+      status: mandate.rail === 'upi' ? 'failed' : 'notified',
       failureReason: 'missed',
       attempts: 0,
     });
