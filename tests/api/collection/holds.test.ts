@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { DAY_MS, later } from '../../../domain/calendar';
 import { runJob } from '../../../server/admin/admin';
 import { settingForFile } from './setting';
@@ -133,6 +133,28 @@ describe('an attempt that the books do not hold', () => {
     ]);
   });
 });
+
+test.each(['upi', 'enach'])(
+  "an attempt in doubt under 1.0.0's key resolves on %s",
+  async (rail) => {
+    const mandate = await monthly({ rail });
+    const { db, providers } = at.server.context;
+    const charge = vi.spyOn(providers.inBackground.rails[rail], 'charge');
+    charge.mockResolvedValue({ kind: 'unknown', detail: 'Timed out' });
+    await at.moveTo(3, '06:01');
+    const { id } = await at.debit(mandate);
+    await db
+      .updateTable('attempts')
+      .set({ id: `D${id}N1` })
+      .where('debitId', '=', id)
+      .execute();
+    charge.mockRestore();
+
+    await at.moveTo(3, '09:00');
+    expect(await at.charges(mandate)).toMatchObject([{ reference: `D${id}N1` }]);
+    expect(await at.debit(mandate)).toMatchObject({ status: 'succeeded', attempts: 1 });
+  },
+);
 
 test('no mandate is ended by time while endings wait', async () => {
   const pending = await at.shop.pendingMandate();
