@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { appendFileSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -94,6 +95,28 @@ test('books, clock, script and owed webhooks survive a death in mid-write', asyn
   expect(last.statusesOf('tokens')).toEqual(['active', 'active']);
   expect(last.sandbox.nextDueAt()).toBeNull();
   last.sandbox.close();
+});
+
+test("books from release 1.0.0, which lack today's fields, open and go on", async () => {
+  const journalDir = temporaryDir();
+  const body = JSON.stringify(UPI_SETUP);
+  const digest = createHash('sha256').update(body).digest('base64');
+  const at = march('01 05:00').getTime();
+  const stored = [
+    ['behaviour', 'current', { debits: 'hold', mandates: 'accept', notices: 'accept' }],
+    ['adyenAnswers', '/checkout/v72/payments/K1', { digest, body: '{"resultCode":"Pending"}', at }],
+  ];
+  appendFileSync(join(journalDir, 'journal.jsonl'), `${JSON.stringify(stored)}\n`);
+
+  const shop = new TestCaller({ journalDir });
+  expect(shop.sandbox.setBehaviour({})).toMatchObject({ debits: 'hold', refunds: 'succeed' });
+  const key = { 'Idempotency-Key': 'K1' };
+  expect(await shop.call('POST /adyen/checkout/v72/payments', UPI_SETUP, key)).toEqual({
+    status: 200,
+    json: { resultCode: 'Pending' },
+  });
+  expect(shop.sandbox.ledger()).toMatchObject({ refunds: [], messages: [], violations: [] });
+  shop.sandbox.close();
 });
 
 test('onboarding ends in a verdict, and leaves no account number on disk', async () => {

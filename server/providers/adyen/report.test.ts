@@ -12,6 +12,7 @@ test.each([
   ['as it comes', CLEAN],
   ['with its columns reordered', `${reversed(HEADER)}\n${reversed(PAID)}`],
   ['with a title, empty rows and a mark', `\uFEFFMarch\r\n\r\n${HEADER}\r\n,,\r\n${PAID}\r\n\r\n`],
+  ['with mixed line ends', `${HEADER}\r\n${PAID}\n,,\r\n`],
   ['with semicolons', CLEAN.replaceAll(',', ';')],
   ['in UTF-16 with tabs', `\uFEFF${CLEAN.replaceAll(',', '\t')}`, 'utf16le'],
   ['with a grouped amount', CLEAN.replace('2143.10', '"2,143.1"')],

@@ -19,6 +19,7 @@ type Column = (typeof COLUMNS)[number] | 'Shopper Reference';
 type Row = (column: Column) => string;
 type Line = { record: string[]; info: { lines: number } };
 
+const ADVICE = 'Use the file as Adyen gives it: a spreadsheet changes dates and numbers.';
 const DELIMITERS = [',', ';', '\t'];
 /** Adyen's own default, and the settings that an Indian company would choose instead. */
 const ZONES = new Map(
@@ -40,6 +41,7 @@ function linesOf(file: Buffer): [Line, ...Line[]] {
   for (const delimiter of DELIMITERS) {
     const options = {
       delimiter,
+      record_delimiter: ['\r\n', '\n', '\r'],
       bom: true,
       info: true,
       relax_column_count: true,
@@ -118,7 +120,9 @@ export function readAdyenReport(file: Buffer): ListedPayment[] {
       }
       return readRow((column) => record[keys.indexOf(keyOf(column))]?.trim() ?? '') ?? [];
     } catch (cause) {
-      throw new Error(`Line ${info.lines} of the report: ${(cause as Error).message}`, { cause });
+      throw new Error(`Line ${info.lines} of the report: ${(cause as Error).message} ${ADVICE}`, {
+        cause,
+      });
     }
   });
 }
