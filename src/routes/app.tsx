@@ -9,6 +9,7 @@ import { useChecking, useOffline } from '../store/api/connection';
 import { useShownDataReadAt } from '../store/cache/old-data';
 import { queryClient } from '../store/cache/query-client';
 import { reportCrash } from '../store/crash-reports/crash-reports';
+import { useNeedsSetUp } from '../store/records/business';
 import { useConfig } from '../store/records/config';
 import { useToken } from '../store/session/token';
 import { Gates } from './gates';
@@ -39,18 +40,21 @@ function Shell({ children }: { children: ReactNode }): ReactNode {
   const status = useMemo(() => ({ today, offline, checking }), [today, offline, checking]);
   return (
     <AppStatusContext value={status}>
-      <TopStrip key={token} signedIn={token !== null} sandbox={config?.mode === 'sandbox'} />
+      <TopStrip signedIn={token !== null} sandbox={config?.mode === 'sandbox'} />
       <div className="stage">{children}</div>
     </AppStatusContext>
   );
 }
 
 export function App(): ReactNode {
+  // Each gate gets a router of its own. One that remembers a tab from before the gate takes the
+  // tabs for the page that is leaving, and never shows them again.
+  const gate = `${useToken()} ${useNeedsSetUp()}`;
   return (
     <QueryClientProvider client={queryClient}>
       <IonApp>
         <CrashBoundary onCrash={reportCrash}>
-          <IonReactRouter basename={import.meta.env.BASE_URL}>
+          <IonReactRouter key={gate} basename={import.meta.env.BASE_URL}>
             <Shell>
               <Gates />
             </Shell>

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { notifyManager } from '@tanstack/react-query';
+import { useState, useSyncExternalStore } from 'react';
 import { HOUR_MS } from '../../../domain/calendar';
 import type { BusinessEdit } from '../../../domain/schemas/edits';
 import type { Business, EnachTerms, Feedback } from '../../../domain/schemas/records';
@@ -10,7 +11,7 @@ import type {
 import { isRefusal } from '../api/errors';
 import { request } from '../api/request';
 import { write } from '../api/write';
-import { keepRecord } from '../cache/query-client';
+import { keepRecord, queryClient, recordKey } from '../cache/query-client';
 import { type Loaded, useRecord } from '../cache/use-record';
 import { keepOwner } from '../session/owner';
 import { onSignOut } from '../session/token';
@@ -37,6 +38,14 @@ export function useBusiness(): Loaded<Business | null> {
     pollMs: (business) =>
       (business?.status === 'kyc_pending' || business?.enachStatus === 'pending') && REVIEW_POLL_MS,
   });
+}
+
+const watchCache = (onChange: () => void): (() => void) =>
+  queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange));
+
+/** Asks the server nothing, so it can be used before sign-in. */
+export function useNeedsSetUp(): boolean {
+  return useSyncExternalStore(watchCache, () => queryClient.getQueryData(recordKey(PATH)) === null);
 }
 
 /** For the pages behind the set-up gate. */

@@ -78,6 +78,8 @@ export class App {
   /** Also waits until the screen before it has gone. */
   async expectScreen(title: string) {
     await expect(this.title).toHaveText([title]);
+    // Ionic hides a page that it has not brought in by its opacity, which counts as visible here.
+    await expect(this.#shown('.ion-page-invisible h1')).toHaveCount(0);
   }
 
   /** Ionic announces a toast through a second copy of its text. */
