@@ -59,10 +59,13 @@ function nextRunDate({ loadedDebits }: Book): Day | null {
   return next;
 }
 
-function wakeAtExpiry({ mandate, now, today, endingsWait }: Book): void {
+function wakeAtExpiry(book: Book): void {
+  const { mandate, now, today, endingsWait } = book;
   // While approval is pending, `dueAt` follows the deadline and the polls.
   if (mandate.status === 'pending_authorisation' || mandate.status === 'draft') return;
+  const isPastValidity = today > mandate.validUntil;
   if (hasEnded(mandate.status)) mandate.dueAt = null;
-  else if (today <= mandate.validUntil) mandate.dueAt = endOfDay(mandate.validUntil);
-  else mandate.dueAt = endingsWait ? later(now, ENDING_RECHECK_MS) : null;
+  else if (endingsWait && (isPastValidity || mayComplete(book)))
+    mandate.dueAt = later(now, ENDING_RECHECK_MS);
+  else mandate.dueAt = isPastValidity ? null : endOfDay(mandate.validUntil);
 }
