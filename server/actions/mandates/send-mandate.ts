@@ -82,7 +82,7 @@ function keepRegistration(
   mandate.payer = sent.payer;
   mandate.providerAccount = sent.account;
   mandate.approveBy = sent.approveBy;
-  mandate.approvalToken = registration.link ? null : sent.approvalToken;
+  mandate.approvalToken = sent.approvalToken;
   mandate.providerMandateRef = registration.mandateRef;
   mandate.providerLink = registration.link;
   mandate.providerDetails = registration.details;

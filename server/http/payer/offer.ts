@@ -27,7 +27,6 @@ export async function findOffer({ db, clock }: Context, token: string): Promise<
     .selectAll('mandates')
     .select(['businesses.name as businessName', 'businesses.language'])
     .where('approvalToken', '=', token)
-    .where('providerLink', 'is', null)
     .executeTakeFirst();
   if (!row) throw new Refusal('not_found');
   const { businessName, language, ...mandate } = row;

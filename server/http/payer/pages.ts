@@ -64,8 +64,9 @@ ${sandbox && sandboxButtons(texts, providerMandateRef ?? '')}
 ${request}
 ${terms(mandate, language)}
 <p class="small">${texts.check(formatRupees(SET_UP_CHARGE_PAISE))} ${texts.rights} ${pinNote}</p>
+${mandate.providerLink !== null && markup`<a class="button" href="${mandate.providerLink}">${texts.atBank}</a>`}
 ${picksApp && appPicker(texts)}
-${!picksApp && !request && markup`<form method="post"><button>${texts.approve}</button></form>`}`;
+${!mandate.providerLink && !picksApp && !request && markup`<form method="post"><button>${texts.approve}</button></form>`}`;
   return framed({ language, title: texts.title, content, watching: true });
 }
 

@@ -63,6 +63,13 @@ export function payerRoutes(api: Api, { context, mode }: HttpOptions): void {
     return reply.headers(PAGE_HEADERS).send(noticePage(notice, { language, sandbox }));
   });
 
+  // An SMS may hold only a registered address, and all that varies must follow its `?`.
+  api.get('/a', { schema: { hide: true } }, (request, reply) => {
+    const token = /\?([A-Za-z0-9]+)/.exec(request.url)?.[1];
+    if (!token) throw new Refusal('not_found');
+    return reply.redirect(`/a/${token}`);
+  });
+
   // Only POST asks the provider for anything, because chat apps fetch links to preview them.
   api.route({
     method: ['GET', 'POST'],
