@@ -41,6 +41,8 @@ export const payment = z.object({
   reversed: z.boolean(),
   canUndo: z.boolean(),
   canRefund: z.boolean(),
+  /** What Refund would send back. */
+  refundablePaise: paise,
   covers: z.array(cover),
   /** What is owed now on the mandates that it covers. */
   leftPaise: paise,

@@ -57,6 +57,12 @@ export const paymentQuery = z.extend(pageQuery, {
 });
 export type PaymentQuery = z.output<typeof paymentQuery>;
 
+export const customerPaymentQuery = z.extend(pageQuery, {
+  /** Only those that went to this debit, in whole or part. */
+  debitId: field.orBlank(field.id),
+});
+export type CustomerPaymentQuery = z.output<typeof customerPaymentQuery>;
+
 export const dashboardQuery = z.object({
   /** YYYY-MM. This month by default. */
   month: field.orBlank(

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { formatRupees } from '../../domain/money';
-import type { Debit, Mandate } from '../../domain/schemas/records';
+import type { Payment } from '../../domain/schemas/payments';
+import type { Mandate } from '../../domain/schemas/records';
 import { useDates } from '../components/wording/dates';
+import { receiptOf } from '../components/wording/payments';
 import { amountOf, subjectOf } from '../components/wording/phrases';
 import { copyText, shareText } from '../store/device/share';
 import { showToast } from './overlays';
@@ -10,7 +11,7 @@ import { useOwnBusiness } from '../store/records/business';
 interface Sharing {
   shareLink: (mandate: Mandate) => Promise<void>;
   copyLink: (link: string) => Promise<void>;
-  shareReceipt: (debit: Debit) => Promise<void>;
+  shareReceipt: (payment: Payment) => Promise<void>;
 }
 
 /** The messages that a merchant sends to a customer, in the merchant's language. */
@@ -45,21 +46,7 @@ export function useSharing(): Sharing {
       ),
     copyLink: async (link) =>
       showToast((await copyText(link)) ? t('share.linkCopied') : t('share.failed')),
-    shareReceipt: (debit) =>
-      share(
-        t('share.receiptTitle'),
-        t('share.receipt', {
-          business,
-          customer: debit.customerName,
-          amount: formatRupees(debit.amountPaise),
-          subject: subjectOf(t, debit),
-          number: debit.sequenceNo,
-          date: debit.settledAt
-            ? dates.moment(debit.settledAt, 'date')
-            : dates.day(debit.scheduledDate),
-          rail: t(`rail.${debit.rail}`),
-          reference: debit.providerPaymentRef ?? debit.id,
-        }),
-      ),
+    shareReceipt: (payment) =>
+      share(t('share.receiptTitle'), receiptOf(t, dates, payment, business)),
   };
 }

@@ -3,7 +3,11 @@ import { sql } from 'kysely';
 import { isByMerchant, isFromProvider } from '../../../domain/book/ledger';
 import { sumPaise } from '../../../domain/money';
 import type { Cover, Payment } from '../../../domain/schemas/payments';
-import type { PageQuery, PaymentQuery } from '../../../domain/schemas/queries';
+import type {
+  CustomerPaymentQuery,
+  PageQuery,
+  PaymentQuery,
+} from '../../../domain/schemas/queries';
 import type { Page } from '../../../domain/schemas/records';
 import { requireCustomer } from './customers';
 import { IS_OWED, sumOf } from './dues';
@@ -15,13 +19,15 @@ export const SOURCES = {
   paid_outside: sql`source = 'paid_outside'`,
 };
 
-type Entry = Omit<Payment, 'recordedAt' | 'covers' | 'reversed' | 'canUndo' | 'canRefund'>;
+type WorkedOut = 'covers' | 'reversed' | 'canUndo' | 'canRefund' | 'refundablePaise';
+type Entry = Omit<Payment, 'recordedAt' | WorkedOut>;
 
 interface Share extends Entry, Cover {
   recordedAt: Date;
   /** What its reversals have left of it. */
   standingPaise: number;
-  isOverpaid: boolean;
+  /** Overpaid on its debits, and not yet being refunded. */
+  excessPaise: number;
 }
 
 /** One row for each payment and mandate. */
@@ -37,7 +43,7 @@ async function readShares(view: View, ids: string[]): Promise<Share[]> {
         (array_agg(debit_id order by sequence_no))[1] as first_debit_id,
         min(sequence_no) as first_sequence_no, max(sequence_no) as last_sequence_no,
         min(scheduled_date) as first_date, max(scheduled_date) as last_date,
-        bool_or(overpaid_paise > refunding_paise) as is_overpaid,
+        sum(greatest(overpaid_paise - refunding_paise, 0))::bigint as excess_paise,
         sum(payments.amount_paise + (
           select ${sumOf('amountPaise')} from payments as reversal
           where debit_id = payments.debit_id and reverses_id = payments.payment_id
@@ -56,13 +62,17 @@ async function readShares(view: View, ids: string[]): Promise<Share[]> {
 function toPayment(shares: Share[]): Payment {
   const first = found(shares);
   const standing = first.reversesId === null ? shares.filter((each) => each.standingPaise > 0) : [];
+  const refundablePaise = isFromProvider(first)
+    ? standing.reduce((sum, each) => sum + Math.min(each.standingPaise, each.excessPaise), 0)
+    : 0;
   return {
     ...first,
     amountPaise: sumPaise(shares),
     recordedAt: first.recordedAt.toISOString(),
     reversed: first.reversesId === null && standing.length === 0,
     canUndo: isByMerchant(first) && standing.length > 0,
-    canRefund: isFromProvider(first) && standing.some(({ isOverpaid }) => isOverpaid),
+    canRefund: refundablePaise > 0,
+    refundablePaise,
     covers: shares,
     leftPaise: shares.reduce((sum, { leftPaise }) => sum + leftPaise, 0),
   };
@@ -118,8 +128,11 @@ export function listPayments(view: View, query: PaymentQuery): Promise<Page<Paym
 export async function listCustomerPayments(
   view: View,
   customerId: string,
-  query: PageQuery,
+  query: CustomerPaymentQuery,
 ): Promise<Page<Payment>> {
   await requireCustomer(view, customerId);
-  return newestFirst(view, paymentsWhere(sql`customer_id = ${customerId}`), query);
+  const { debitId } = query;
+  const wentToDebit = sql`payment_id in (select payment_id from payments where debit_id = ${debitId})`;
+  const listing = paymentsWhere(sql`customer_id = ${customerId}`, !!debitId && wentToDebit);
+  return newestFirst(view, listing, query);
 }

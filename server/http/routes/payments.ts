@@ -1,5 +1,5 @@
 import { payment } from '../../../domain/schemas/payments';
-import { pageQuery, paymentQuery } from '../../../domain/schemas/queries';
+import { customerPaymentQuery, pageQuery, paymentQuery } from '../../../domain/schemas/queries';
 import { debit, pageOf } from '../../../domain/schemas/records';
 import { listCustomerDues } from '../../db/reads/debits';
 import { findPayment, listCustomerPayments, listPayments } from '../../db/reads/payments';
@@ -22,7 +22,14 @@ export function paymentRoutes(api: Api, { context }: HttpOptions): void {
 
   api.get(
     '/customers/:id/payments',
-    { schema: { summary: "List a customer's payments", ...payments, ...ofCustomer } },
+    {
+      schema: {
+        summary: "List a customer's payments",
+        ...payments,
+        ...ofCustomer,
+        querystring: customerPaymentQuery,
+      },
+    },
     (request) => listCustomerPayments(viewOf(context, request), request.params.id, request.query),
   );
 

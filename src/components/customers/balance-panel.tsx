@@ -1,20 +1,57 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { type Day, daysBetween } from '../../../domain/calendar';
 import { formatRupees } from '../../../domain/money';
 import type { Balance } from '../../../domain/schemas/records';
+import { useAppStatus } from '../app-status';
+import { Notice } from '../feedback/notice';
 
-export function BalancePanel({ balance }: { balance: Balance }): ReactNode {
+export function owedOf({ overduePaise, toComePaise, uncollectedPaise }: Balance): number {
+  return overduePaise + toComePaise + uncollectedPaise;
+}
+
+export function useOverdueFor(): (since: Day) => string {
   const { t } = useTranslation();
+  const { today } = useAppStatus();
+  return (since) => {
+    if (!today) return t('balance.overdue');
+    const count = daysBetween(since, today);
+    return count > 0 ? t('customers.overdueFor', { count }) : t('customers.overdueToday');
+  };
+}
+
+export function OverpaidNotice({ paise }: { paise: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Notice tone="waiting">{t('balance.overpaidNote', { amount: formatRupees(paise) })}</Notice>
+  );
+}
+
+interface Props {
+  balance: Balance;
+  overdueSince: Day | null;
+}
+
+export function BalancePanel({ balance, overdueSince }: Props): ReactNode {
+  const { t } = useTranslation();
+  const overdueFor = useOverdueFor();
+  const rarer = [
+    { name: t('balance.uncollected'), paise: balance.uncollectedPaise, tone: 'bad' },
+    { name: t('balance.waived'), paise: balance.waivedPaise, tone: 'plain' },
+  ];
   const lines = [
-    { name: t('balance.paid'), paise: balance.paidPaise, tone: 'good' },
     { name: t('balance.overdue'), paise: balance.overduePaise, tone: 'bad' },
     { name: t('balance.toCome'), paise: balance.toComePaise, tone: 'plain' },
+    { name: t('balance.paid'), paise: balance.paidPaise, tone: 'good' },
+    ...rarer.filter(({ paise }) => paise > 0),
   ];
-  if (balance.uncollectedPaise > 0) {
-    lines.push({ name: t('balance.uncollected'), paise: balance.uncollectedPaise, tone: 'bad' });
-  }
   return (
-    <dl className="card rows facts">
+    <dl className="card facts balance">
+      <div>
+        <dt>{t('balance.owed')}</dt>
+        <dd className="amount large">{formatRupees(owedOf(balance))}</dd>
+        {overdueSince && <dd className="row-warning">{overdueFor(overdueSince)}</dd>}
+      </div>
       {lines.map(({ name, paise, tone }) => (
         <div key={name}>
           <dt>{name}</dt>

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatRupees } from '../../../domain/money';
 import type { Customer } from '../../../domain/schemas/records';
 import { Pill } from '../feedback/status';
 import { Avatar, Row } from '../lists/row';
 import { formatMobile } from '../wording/phrases';
+import { useOverdueFor } from './balance-panel';
 
 export function CustomerRow({
   customer,
@@ -13,13 +15,23 @@ export function CustomerRow({
   onOpen: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { name, mobile, activeMandates: count } = customer;
+  const overdueFor = useOverdueFor();
+  const { name, mobile, label, overduePaise, overdueSince, activeMandates: count } = customer;
   return (
     <Row
       start={<Avatar name={name} />}
       title={name}
-      note={formatMobile(mobile)}
-      end={<Pill tone={count > 0 ? 'good' : 'neutral'}>{t('customers.active', { count })}</Pill>}
+      note={<span className="one-line">{label ?? formatMobile(mobile)}</span>}
+      end={
+        overdueSince ? (
+          <span className="lines owes">
+            <span className="amount">{formatRupees(overduePaise)}</span>
+            <span className="row-warning">{overdueFor(overdueSince)}</span>
+          </span>
+        ) : (
+          <Pill tone={count > 0 ? 'good' : 'neutral'}>{t('customers.active', { count })}</Pill>
+        )
+      }
       onOpen={onOpen}
     />
   );

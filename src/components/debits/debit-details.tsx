@@ -5,12 +5,13 @@ import { formatRupees } from '../../../domain/money';
 import type { Debit } from '../../../domain/schemas/records';
 import { CallLink } from '../controls/button';
 import { Icon } from '../controls/icon';
+import { OverpaidNotice } from '../customers/balance-panel';
 import { Notice } from '../feedback/notice';
 import { DebitPill } from '../feedback/status';
 import { Facts } from '../layout/section';
 import { Avatar, Row } from '../lists/row';
 import { useDates } from '../wording/dates';
-import { dotted, formatMobile, namesOfDebit } from '../wording/phrases';
+import { amountOfDebit, dotted, formatMobile, leftOfDebit, namesOfDebit } from '../wording/phrases';
 
 interface SummaryProps {
   debit: Debit;
@@ -20,13 +21,17 @@ interface SummaryProps {
 
 export function DebitSummary({ debit, onOpenCustomer, onOpenMandate }: SummaryProps): ReactNode {
   const { t } = useTranslation();
+  const part = leftOfDebit(t, debit);
   return (
     <div className="card rows">
-      <div className="headline headline-top">
-        <p className="amount large">{formatRupees(debit.amountPaise)}</p>
-        <span role="status">
-          <DebitPill debit={debit} />
-        </span>
+      <div className="headline">
+        <div className="headline-top">
+          <p className="amount large">{amountOfDebit(debit)}</p>
+          <span role="status">
+            <DebitPill debit={debit} />
+          </span>
+        </div>
+        {part && <p className="quiet">{part}</p>}
       </div>
       <Row
         start={<Avatar name={debit.customerName} />}
@@ -80,6 +85,8 @@ export function DebitNotices({ debit }: { debit: Debit }): ReactNode {
           {skipReason === 'paused' ? t('debit.skippedInPause') : t(`cause.${skipReason}`)}
         </Notice>
       )}
+      {status === 'removed' && debit.standing && <Notice>{t('debit.removedNote')}</Notice>}
+      {debit.overpaidPaise > 0 && <OverpaidNotice paise={debit.overpaidPaise} />}
       {debit.carriedOver && <Notice>{t('problems.already_replaced')}</Notice>}
     </>
   );
@@ -88,10 +95,16 @@ export function DebitNotices({ debit }: { debit: Debit }): ReactNode {
 export function DebitFacts({ debit }: { debit: Debit }): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
-  const { noticeSentAt, settledAt, status } = debit;
+  const { noticeSentAt, settledAt, status, paidPaise, waivedPaise } = debit;
+  const carriedPaise =
+    debit.amountPaise + debit.overpaidPaise - paidPaise - waivedPaise - debit.outstandingPaise;
+  const share = (paise: number): string | false => paise > 0 && formatRupees(paise);
   return (
     <Facts
       facts={[
+        [t('balance.paid'), share(paidPaise)],
+        [t('balance.waived'), share(waivedPaise)],
+        [t('balance.carried'), share(carriedPaise)],
         [t('debit.scheduledDate'), dates.day(debit.scheduledDate)],
         [t('debit.noticeSent'), noticeSentAt ? dates.moment(noticeSentAt) : t('debit.notSent')],
         [t('debit.attempts'), String(debit.attempts)],

@@ -43,7 +43,17 @@ export function MandatePill({ mandate }: { mandate: Mandate }): ReactNode {
 
 export function DebitPill({ debit }: { debit: Debit }): ReactNode {
   const { t } = useTranslation();
-  if (debit.status === 'skipped' && debit.skipReason === 'paid_outside') {
+  const { status, skipReason, outstandingPaise, waivedPaise } = debit;
+  // An ending's debits stay `removed` whatever is entered on them.
+  const isClosed = status === 'removed' && outstandingPaise === 0;
+  const skipped = status === 'skipped' ? skipReason : null;
+  if (debit.carriedOver && outstandingPaise === 0) {
+    return <Pill tone="neutral">{t('debit.moved')}</Pill>;
+  }
+  if (skipped === 'written_off' || (isClosed && waivedPaise > 0)) {
+    return <Pill tone="neutral">{t('debit.writtenOff')}</Pill>;
+  }
+  if (skipped === 'paid_outside' || (isClosed && debit.paidPaise > 0)) {
     return <Pill tone="good">{t('debit.paidOutside')}</Pill>;
   }
   return <Pill tone={DEBIT_TONES[debit.status]}>{t(`debitStatus.${debit.status}`)}</Pill>;

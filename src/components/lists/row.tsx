@@ -5,9 +5,15 @@ import { Icon } from '../controls/icon';
 /** A letter with its vowel signs, and in Hindi the letters joined to it. */
 const FIRST_LETTER = /[\p{L}\p{N}](?:\u094D\p{L}|\p{M})*/u;
 
+const AVATAR_TINTS = 5;
+
+function tintOf(name: string): number {
+  return [...name].reduce((sum, letter) => sum + letter.codePointAt(0)!, 0) % AVATAR_TINTS;
+}
+
 export function Avatar({ name }: { name: string }): ReactNode {
   return (
-    <span className="avatar" aria-hidden="true">
+    <span className="avatar" data-tint={tintOf(name)} aria-hidden="true">
       {FIRST_LETTER.exec(name)?.[0].toUpperCase()}
     </span>
   );

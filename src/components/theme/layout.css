@@ -260,6 +260,16 @@ ion-modal.sheet {
   flex: none;
 }
 
+.sheet-action {
+  position: sticky;
+  bottom: calc(-1 * (var(--gutter) + var(--bottom-inset)));
+  display: grid;
+  gap: 8px;
+  margin-bottom: calc(-1 * (var(--gutter) + var(--bottom-inset)));
+  padding-block: 8px calc(var(--gutter) + var(--bottom-inset));
+  background: var(--ground);
+}
+
 .welcome {
   display: grid;
   gap: 8px;

@@ -20,6 +20,10 @@
   flex-direction: column;
 }
 
+.lines .one-line {
+  display: block;
+}
+
 .row-title {
   font-weight: 600;
 }
@@ -73,6 +77,32 @@
   white-space: nowrap;
 }
 
+/* Blue to purple only: green, amber and red are statuses. */
+.avatar[data-tint] {
+  background: hsl(var(--hue) var(--avatar-tone));
+  color: var(--text);
+}
+
+.avatar[data-tint='0'] {
+  --hue: 195;
+}
+
+.avatar[data-tint='1'] {
+  --hue: 218;
+}
+
+.avatar[data-tint='2'] {
+  --hue: 242;
+}
+
+.avatar[data-tint='3'] {
+  --hue: 266;
+}
+
+.avatar[data-tint='4'] {
+  --hue: 292;
+}
+
 .row-icon {
   width: 1.25rem;
   height: 1.25rem;
@@ -121,6 +151,29 @@
 
 .facts dd.amount {
   font-weight: 700;
+}
+
+.balance {
+  padding-bottom: 8px;
+}
+
+.balance > div {
+  padding-block: 2px;
+}
+
+.balance > div:first-child {
+  margin-bottom: 6px;
+  padding-block: 12px 8px;
+  border-bottom: 1px solid var(--hairline);
+}
+
+.balance > div:first-child dt {
+  width: 100%;
+}
+
+.owes {
+  flex: none;
+  align-items: flex-end;
 }
 
 .headline {

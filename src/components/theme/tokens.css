@@ -22,6 +22,7 @@
   --bad-tint: #fce8e6;
   --neutral: #3d475a;
   --neutral-tint: #e6eaf0;
+  --avatar-tone: 62% 87%;
 
   --radius: 12px;
   --gutter: 16px;
@@ -58,6 +59,7 @@
     --bad-tint: #3d1714;
     --neutral: #c5cddb;
     --neutral-tint: #252d3d;
+    --avatar-tone: 36% 30%;
 
     --ion-color-primary-rgb: 185, 204, 242;
     --ion-text-color-rgb: 238, 241, 246;

@@ -25,6 +25,19 @@ export function progressOf(t: TFunction, { paidDebits, periodCount }: Mandate): 
   return t('mandate.progress', { paid: paidDebits, total: periodCount });
 }
 
+/** A debit is known by what is left of it, and once nothing is, by what it was for. */
+export function amountOfDebit({ outstandingPaise, amountPaise }: Debit): string {
+  return formatRupees(outstandingPaise || amountPaise);
+}
+
+export function leftOfDebit(
+  t: TFunction,
+  { outstandingPaise, amountPaise }: Debit,
+): string | false {
+  const isPart = outstandingPaise > 0 && outstandingPaise < amountPaise;
+  return isPart && t('debit.leftOf', { amount: formatRupees(amountPaise) });
+}
+
 /** What a question about a debit must name. */
 export function namesOfDebit(
   dates: Dates,
@@ -32,7 +45,7 @@ export function namesOfDebit(
 ): Record<'name' | 'amount' | 'date', string> {
   return {
     name: debit.customerName,
-    amount: formatRupees(debit.outstandingPaise || debit.amountPaise),
+    amount: amountOfDebit(debit),
     date: dates.day(debit.scheduledDate),
   };
 }

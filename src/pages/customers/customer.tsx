@@ -1,8 +1,9 @@
 import { createOutline, trashOutline } from 'ionicons/icons';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
-import { BalancePanel } from '../../components/customers/balance-panel';
+import { Choice } from '../../components/controls/choice';
+import { BalancePanel, OverpaidNotice } from '../../components/customers/balance-panel';
 import { CustomerCard } from '../../components/customers/customer-card';
 import { Notice } from '../../components/feedback/notice';
 import { Screen } from '../../components/layout/screen';
@@ -16,9 +17,47 @@ import { useNavigation } from '../../store/navigation/use-navigation';
 import { ask, showToast } from '../overlays';
 import { deleteCustomer, useCustomer } from '../../store/records/customers';
 import { checkDeletable } from '../../store/records/check-deletable';
+import { useDues } from '../../store/records/debits';
+import { usePayments } from '../../store/records/payments';
+import { DebitList } from '../debits/debit-list';
 import { HeaderMenu } from '../header-menu';
 import { MandateList } from '../mandates/mandate-list';
 import { NewMandateBar } from '../new-mandate/new-mandate-bar';
+import { PaymentList } from '../payments/payment-list';
+import { RecordPayment } from '../payments/record-payment';
+
+function Payments({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const empty = <p className="card padded quiet">{t('payment.none')}</p>;
+  return <PaymentList label={t('payment.list')} list={usePayments(id)} empty={empty} />;
+}
+
+function Dues({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const empty = <p className="card padded quiet">{t('customers.noDues')}</p>;
+  return <DebitList withoutName label={t('customers.dues')} list={useDues(id)} empty={empty} />;
+}
+
+/** One at a time, since either list can be years long. */
+function Account({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const [view, setView] = useState<'payments' | 'dues'>('payments');
+  return (
+    <>
+      <Choice
+        look="segments"
+        label={t('mandate.show')}
+        options={[
+          { value: 'payments', label: t('payment.list') },
+          { value: 'dues', label: t('customers.dues') },
+        ]}
+        value={view}
+        onChange={setView}
+      />
+      {view === 'payments' ? <Payments id={id} /> : <Dues id={id} />}
+    </>
+  );
+}
 
 export function CustomerPage({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
@@ -83,12 +122,15 @@ export function CustomerPage({ id }: { id: string }): ReactNode {
       onBack={back}
       headerEnd={<HeaderMenu title={name} items={menu} />}
       onRefresh={refreshShown}
-      footer={<NewMandateBar customerId={id} problem={task.problem} />}
+      footer={<NewMandateBar look="tonal" customerId={id} problem={task.problem} />}
     >
       <CustomerCard customer={loaded.data} />
-      {balance && <BalancePanel balance={balance} />}
+      {balance && <BalancePanel balance={balance} overdueSince={loaded.data.overdueSince} />}
       {!balance && loaded.problem && <Notice tone="waiting">{t('connection.noBalance')}</Notice>}
+      {balance && balance.overpaidPaise > 0 && <OverpaidNotice paise={balance.overpaidPaise} />}
+      <RecordPayment offered target={{ customerId: id }} />
       {mandates}
+      <Account id={id} />
     </Screen>
   );
 }

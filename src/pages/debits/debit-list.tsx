@@ -11,9 +11,10 @@ interface DebitListProps {
   list: List<Debit>;
   empty: ReactNode;
   inSchedule?: boolean;
+  withoutName?: boolean;
 }
 
-export function DebitList({ inSchedule, ...list }: DebitListProps): ReactNode {
+export function DebitList({ inSchedule, withoutName, ...list }: DebitListProps): ReactNode {
   const { open } = useNavigation();
   return (
     <LongList {...list} keyOf={byId}>
@@ -21,6 +22,7 @@ export function DebitList({ inSchedule, ...list }: DebitListProps): ReactNode {
         <DebitRow
           debit={debit}
           inSchedule={inSchedule}
+          withoutName={withoutName}
           onOpen={() => open(paths.debit(debit.id))}
         />
       )}

@@ -1,10 +1,12 @@
 import { refreshOutline, shareSocialOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Debit } from '../../../domain/schemas/records';
 import { Button } from '../../components/controls/button';
 import { DebitFacts, DebitNotices, DebitSummary } from '../../components/debits/debit-details';
 import { ActionBar } from '../../components/layout/action-bar';
 import { Screen } from '../../components/layout/screen';
+import { Section } from '../../components/layout/section';
 import { WaitingScreen } from '../../components/layout/waiting-screen';
 import { useDates } from '../../components/wording/dates';
 import { namesOfDebit } from '../../components/wording/phrases';
@@ -12,38 +14,40 @@ import { useTask } from '../../store/api/use-task';
 import { refreshShown } from '../../store/cache/query-client';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
-import { ask, showToast } from '../overlays';
-import { actOnDebit, useDebit } from '../../store/records/debits';
+import { showToast } from '../overlays';
+import { actOnDebit, type DebitAction, useDebit } from '../../store/records/debits';
+import { hasReceipt, usePayments } from '../../store/records/payments';
+import { PaymentList } from '../payments/payment-list';
+import { RecordPayment } from '../payments/record-payment';
 import { useSharing } from '../sharing';
 import { useRetry } from './use-retry';
 
-export function DebitPage({ id }: { id: string }): ReactNode {
+type Settling = Exclude<DebitAction, 'retry'>;
+
+function DebitScreen({ debit }: { debit: Debit }): ReactNode {
   const { t } = useTranslation();
   const { open, back } = useNavigation();
   const dates = useDates();
-  const loaded = useDebit(id);
   const task = useTask();
   const retry = useRetry();
   const { shareReceipt } = useSharing();
-  const debit = loaded.data;
-  if (!debit) return <WaitingScreen title={t('debit.title')} onBack={back} awaited={loaded} />;
+  const { id, customerId, canRetry, canSkip, canMarkPaid, canRestore } = debit;
+  const payments = usePayments(customerId, id);
+  const paid = debit.outstandingPaise === 0 ? payments.data?.find(hasReceipt) : undefined;
+  const writes = canRetry || canSkip || canMarkPaid || canRestore;
 
-  const { canRetry, canSkip, canMarkPaid, status } = debit;
-  const named = namesOfDebit(dates, debit);
-
-  async function settle(action: 'skip' | 'paid-outside'): Promise<void> {
-    const agreed = await ask({
-      title: t(`debit.confirm.${action}.title`),
-      message: t(`debit.confirm.${action}.text`, named),
-      yes: t(`debit.confirm.${action}.yes`),
-    });
-    if (!agreed) return;
-    await actOnDebit(id, action);
-    showToast(t(`debit.confirm.${action}.done`));
+  async function settle(action: Settling): Promise<void> {
+    const changed = await actOnDebit(id, action);
+    if (action === 'restore')
+      return showToast(t('debit.done.restore', namesOfDebit(dates, changed)));
+    showToast(t(`debit.done.${action}`, namesOfDebit(dates, debit)), () =>
+      actOnDebit(id, 'restore'),
+    );
   }
 
-  const settleButton = (action: 'skip' | 'paid-outside', label: string): ReactNode => (
+  const settleButton = (action: Settling, label: string): ReactNode => (
     <Button
+      key={action}
       look="tonal"
       writes
       busy={task.running === action}
@@ -59,9 +63,10 @@ export function DebitPage({ id }: { id: string }): ReactNode {
       onBack={back}
       onRefresh={refreshShown}
       footer={
-        <ActionBar problem={task.problem} writes={canRetry || canSkip || canMarkPaid}>
-          {(canRetry || canSkip || canMarkPaid) && (
+        <ActionBar problem={task.problem} writes={writes}>
+          {writes && (
             <div className="pair">
+              {canRestore && settleButton('restore', t('debit.restore'))}
               {canSkip && settleButton('skip', t('debit.skip'))}
               {canMarkPaid && settleButton('paid-outside', t('debit.paidOutside'))}
               {canRetry && (
@@ -76,8 +81,8 @@ export function DebitPage({ id }: { id: string }): ReactNode {
               )}
             </div>
           )}
-          {status === 'succeeded' && (
-            <Button icon={shareSocialOutline} onClick={() => shareReceipt(debit)}>
+          {paid && (
+            <Button icon={shareSocialOutline} onClick={() => shareReceipt(paid)}>
               {t('debit.shareReceipt')}
             </Button>
           )}
@@ -90,7 +95,21 @@ export function DebitPage({ id }: { id: string }): ReactNode {
         onOpenCustomer={() => open(paths.customer(debit.customerId))}
         onOpenMandate={() => open(paths.mandate(debit.mandateId))}
       />
+      <RecordPayment look="tonal" offered={canMarkPaid} target={{ customerId, debitId: id }} />
       <DebitFacts debit={debit} />
+      {Boolean(payments.data?.length) && (
+        <Section title={t('payment.list')}>
+          <PaymentList label={t('payment.list')} list={payments} empty={null} />
+        </Section>
+      )}
     </Screen>
   );
+}
+
+export function DebitPage({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const { back } = useNavigation();
+  const loaded = useDebit(id);
+  if (loaded.data) return <DebitScreen debit={loaded.data} />;
+  return <WaitingScreen title={t('debit.title')} onBack={back} awaited={loaded} />;
 }

@@ -9,14 +9,16 @@ import { useNavigation } from '../../store/navigation/use-navigation';
 interface Props {
   customerId?: string;
   problem?: string | null;
+  look?: 'main' | 'tonal';
 }
 
-export function NewMandateBar({ customerId, problem }: Props): ReactNode {
+export function NewMandateBar({ customerId, problem, look }: Props): ReactNode {
   const { t } = useTranslation();
   const { open } = useNavigation();
   return (
     <ActionBar problem={problem}>
       <Button
+        look={look}
         icon={add}
         writes
         onClick={() => open(customerId ? paths.newMandateFor(customerId) : paths.newMandate)}

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import type { Day } from '../../../domain/calendar';
-import { decimalRupees, MAX_DEBIT_PAISE, parseRupees } from '../../../domain/money';
+import { MAX_DEBIT_PAISE, parseRupees } from '../../../domain/money';
 import { asciiDigits } from '../../../domain/normalise';
 import * as rule from '../../../domain/schemas/fields';
 import type { Config, Customer, Mandate } from '../../../domain/schemas/records';
@@ -8,7 +8,7 @@ import { type MandateRequest, mandateRequest } from '../../../domain/schemas/req
 import { successorTerms } from '../../../domain/send-again';
 import { defaultStart, earliestStart, termsProblem } from '../../../domain/terms';
 import type { AmountType, Frequency, Purpose, RailName } from '../../../domain/vocabulary';
-import { typedAmount } from '../forms/typed-amount';
+import { typedAmount, typedRupees } from '../forms/typed-amount';
 
 /** New Mandate as it is typed. Fields have the API's names, so that its errors find them. */
 export interface MandateForm {
@@ -73,10 +73,6 @@ export function blankForm(presets: Presets, customer?: Customer): MandateForm {
     rail: 'upi',
     replacesMandateId: '',
   };
-}
-
-function typedRupees(paise: number): string {
-  return decimalRupees(paise).replace(/\.00$/, '');
 }
 
 /** A start date that has become too early gives way to the default. */

@@ -12,6 +12,7 @@ import { firstOfEach } from './search';
 /** A row of a list has no balance. */
 export type KnownCustomer = Customer & { balance?: Balance };
 
+export const BY_OVERDUE = { sort: 'overdue' };
 export const RECENT_CUSTOMERS = { sort: 'recent', limit: 4 };
 const MOBILE_LENGTH = 10;
 
@@ -19,7 +20,7 @@ const cachedCustomers = (): Customer[] => firstOfEach(cachedRows<Customer>(/^\/c
 
 export function useCustomers(q: string): List<Customer> {
   return useList('/customers', {
-    query: { q },
+    query: { ...BY_OVERDUE, q },
     fromCache: () => cachedCustomers().filter((customer) => matchesSearch(q, customer)),
   });
 }

@@ -7,13 +7,13 @@ import { type List, useList } from '../cache/use-list';
 import { type Loaded, useRecord } from '../cache/use-record';
 import { firstOfEach } from './search';
 
-export type DebitAction = 'retry' | 'skip' | 'paid-outside';
+export type DebitAction = 'retry' | 'skip' | 'paid-outside' | 'restore';
 
 const RESULT_POLL_MS = 8000;
 
 function cachedDebits(): Debit[] {
   return [
-    ...cachedRows<Debit>(/\/debits(\/upcoming)?$/),
+    ...cachedRows<Debit>(/\/(debits(\/upcoming)?|dues)$/),
     ...cachedRows<AttentionRow>(/^\/attention$/).flatMap((row) => row.debit ?? []),
     ...(queryClient.getQueryData<Dashboard>(recordKey('/dashboard'))?.upcoming ?? []),
   ];
@@ -24,6 +24,10 @@ export function useDebit(id: string): Loaded<Debit> {
     fromCache: () => cachedDebits().find((debit) => debit.id === id),
     pollMs: (debit) => debit?.status === 'processing' && RESULT_POLL_MS,
   });
+}
+
+export function useDues(customerId: string): List<Debit> {
+  return useList(`/customers/${customerId}/dues`);
 }
 
 export function useSchedule(mandateId: string): List<Debit> {

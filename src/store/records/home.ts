@@ -3,7 +3,7 @@ import type { AttentionRow, Dashboard, Debit, Mandate } from '../../../domain/sc
 import { write } from '../api/write';
 import { type List, prefetchList, useList } from '../cache/use-list';
 import { type Loaded, useRecord } from '../cache/use-record';
-import { RECENT_CUSTOMERS } from './customers';
+import { BY_OVERDUE, RECENT_CUSTOMERS } from './customers';
 
 export function useDashboard(): Loaded<Dashboard> {
   return useRecord('/dashboard');
@@ -42,7 +42,7 @@ export async function refundPayment(id: string): Promise<void> {
 /** So that the other tabs and New Mandate open at once, and offline. */
 export async function prefetchTabs(): Promise<void> {
   await Promise.all([
-    prefetchList('/customers'),
+    prefetchList('/customers', BY_OVERDUE),
     prefetchList('/mandates'),
     prefetchList('/customers', RECENT_CUSTOMERS),
   ]);

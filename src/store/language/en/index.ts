@@ -7,6 +7,7 @@ import holds from './holds.json' with { type: 'json' };
 import home from './home.json' with { type: 'json' };
 import mandates from './mandates.json' with { type: 'json' };
 import newMandate from './new-mandate.json' with { type: 'json' };
+import payments from './payments.json' with { type: 'json' };
 import sandbox from './sandbox.json' with { type: 'json' };
 import settings from './settings.json' with { type: 'json' };
 import sharing from './sharing.json' with { type: 'json' };
@@ -22,6 +23,7 @@ export default {
   ...home,
   ...mandates,
   ...newMandate,
+  ...payments,
   ...sandbox,
   ...settings,
   ...sharing,

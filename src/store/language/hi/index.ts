@@ -8,6 +8,7 @@ import home from './home.json' with { type: 'json' };
 import mandates from './mandates.json' with { type: 'json' };
 import newMandate from './new-mandate.json' with { type: 'json' };
 import problems from './problems.json' with { type: 'json' };
+import payments from './payments.json' with { type: 'json' };
 import sandbox from './sandbox.json' with { type: 'json' };
 import settings from './settings.json' with { type: 'json' };
 import sharing from './sharing.json' with { type: 'json' };
@@ -24,6 +25,7 @@ export default {
   ...mandates,
   ...newMandate,
   ...problems,
+  ...payments,
   ...sandbox,
   ...settings,
   ...sharing,

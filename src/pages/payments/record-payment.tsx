@@ -1,0 +1,54 @@
+import { walletOutline } from 'ionicons/icons';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/controls/button';
+import { Notice } from '../../components/feedback/notice';
+import { NotLoaded } from '../../components/feedback/placeholders';
+import { Sheet } from '../../components/layout/sheet';
+import { usePageShown } from '../../store/navigation/page-shown';
+import { type PaymentTarget, usePayableDues } from '../../store/records/payments';
+import { RecordPaymentForm } from './record-payment-form';
+
+function Dues({ target, onClose }: { target: PaymentTarget; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const payable = usePayableDues(target);
+  // Once shown the form stays, so that an answer or a question still has somewhere to land.
+  const [hadDues, setHadDues] = useState(false);
+  if (!payable.data) return <NotLoaded {...payable} />;
+  if (payable.data.payablePaise > 0 && !hadDues) setHadDues(true);
+  if (!hadDues) return <Notice>{t('record.nothingOwed')}</Notice>;
+  return <RecordPaymentForm target={target} payable={payable.data} onClose={onClose} />;
+}
+
+interface RecordPaymentProps {
+  target: PaymentTarget;
+  offered: boolean;
+  look?: 'main' | 'tonal';
+  /** Buttons that stand beside it. */
+  children?: ReactNode;
+}
+
+/** The button, and the sheet that it opens. */
+export function RecordPayment({ target, offered, look, children }: RecordPaymentProps): ReactNode {
+  const { t } = useTranslation();
+  const shown = usePageShown();
+  const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  return (
+    <>
+      <div className="pair">
+        {offered && (
+          <Button look={look} icon={walletOutline} writes onClick={() => setOpen(true)}>
+            {t('record.title')}
+          </Button>
+        )}
+        {children}
+      </div>
+      <div hidden>
+        <Sheet title={t('record.title')} open={open && shown} onClose={close}>
+          <Dues target={target} onClose={close} />
+        </Sheet>
+      </div>
+    </>
+  );
+}

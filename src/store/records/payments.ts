@@ -1,0 +1,87 @@
+import { type Day, dayOf } from '../../../domain/calendar';
+import type { PaymentPreview, PaymentRequest } from '../../../domain/schemas/payment-requests';
+import type { Payment } from '../../../domain/schemas/payments';
+import { MAX_PAGE_SIZE } from '../../../domain/schemas/queries';
+import type { Page } from '../../../domain/schemas/records';
+import { request } from '../api/request';
+import { write } from '../api/write';
+import { keepRecord } from '../cache/query-client';
+import { type List, useList } from '../cache/use-list';
+import { type Loaded, useRecord } from '../cache/use-record';
+
+/** Whose dues a payment goes to: all of a customer's, or one mandate's or debit's. */
+export interface PaymentTarget {
+  customerId: string;
+  mandateId?: string;
+  debitId?: string;
+}
+
+const paymentsPath = (customerId: string): string => `/customers/${customerId}/payments`;
+
+function duesPath({ customerId, mandateId = '', debitId = '' }: PaymentTarget): string {
+  return `${paymentsPath(customerId)}/preview?${new URLSearchParams({ mandateId, debitId })}`;
+}
+
+export function usePayments(customerId: string, debitId?: string): List<Payment> {
+  return useList(paymentsPath(customerId), { query: { debitId } });
+}
+
+export function usePayableDues(target: PaymentTarget): Loaded<PaymentPreview> {
+  return useRecord(duesPath(target), { fresh: true });
+}
+
+export function readPayableDues(target: PaymentTarget): Promise<PaymentPreview> {
+  return request(duesPath(target));
+}
+
+export async function readLatestPayments(customerId: string): Promise<Payment[]> {
+  const query = { limit: MAX_PAGE_SIZE };
+  return (await request<Page<Payment>>(paymentsPath(customerId), { query })).items;
+}
+
+/** Money that came, and that nothing has taken back. */
+export function hasReceipt({ kind, reversed }: Payment): boolean {
+  return !reversed && (kind === 'autopay' || kind === 'pay_link' || kind === 'paid_outside');
+}
+
+/** A receipt says what is left, and a saved row may be older than the last payment. */
+export function usePayment(known: Payment): Payment {
+  return useRecord(`/payments/${known.id}`, { fromCache: () => known }).data ?? known;
+}
+
+interface Recording {
+  today: Day | undefined;
+  /** Asks whether this is more money, and not the earlier payment entered again. */
+  isAnother: (earlier: Payment) => Promise<boolean>;
+}
+
+/**
+ * Only the merchant can tell a second, equal payment from the repeat of one whose answer was lost.
+ * Null where they say that it is the same one.
+ */
+export async function recordPayment(
+  customerId: string,
+  body: PaymentRequest,
+  { today, isAnother }: Recording,
+): Promise<Payment | null> {
+  const known = await readLatestPayments(customerId);
+  const twin = known.find(
+    ({ kind, reversed, amountPaise, recordedAt }) =>
+      kind === 'paid_outside' &&
+      !reversed &&
+      amountPaise === body.amountPaise &&
+      dayOf(new Date(recordedAt)) === today,
+  );
+  if (twin && !(await isAnother(twin))) return null;
+
+  const answer = await write<Payment>(paymentsPath(customerId), { body });
+  // An unanswered write had left its key, so that one was answered and nothing was recorded.
+  const earlier = known.find(({ id }) => id === answer.id);
+  if (!earlier) return answer;
+  if (!twin && !earlier.reversed && !(await isAnother(earlier))) return null;
+  return write<Payment>(paymentsPath(customerId), { body });
+}
+
+export async function reversePayment(id: string, action: 'undo' | 'refund'): Promise<Payment> {
+  return keepRecord(`/payments/${id}`, await write<Payment>(`/payments/${id}/${action}`));
+}
