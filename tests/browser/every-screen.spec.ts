@@ -72,7 +72,11 @@ for (const [language, t, name] of LANGUAGES) {
     });
 
     test('Home, Customers and New Mandate', async ({ app, server, calendar }) => {
-      const { shop } = await busyShop(server, calendar);
+      const { shop, terms } = await busyShop(server, calendar);
+      // The failures share one row, and Home shows three before it offers the rest.
+      for (let more = 0; more < 3; more++) {
+        await server.event('declined', (await shop.pendingMandate(terms)).providerMandateRef);
+      }
       await app.start(shop);
       await expect(app.text(t.attention.title)).toBeVisible();
       await look(app, 'Home');
