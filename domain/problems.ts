@@ -88,6 +88,7 @@ export const PROBLEMS = {
   nothing_to_debit: 'Less than ₹1 is left, which cannot be debited.',
   dues_on_old_mandate: 'Until this mandate is approved, its dues are on the old one.',
   nothing_to_write_off: 'There is nothing to write off.',
+  nothing_to_restore: 'A pause has skipped no debit here.',
   cannot_undo: 'Only a recorded payment, a skip or a write-off can be undone.',
   already_undone: 'This has already been undone.',
   nothing_to_refund: 'Only an overpayment that came by autopay or pay link can be refunded.',

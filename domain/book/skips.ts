@@ -1,4 +1,5 @@
 // Skip, Paid outside and Restore: the merchant's word on one debit.
+import type { Day } from '../calendar';
 import { debitAllows, type DebitStep } from '../debit-lifecycle';
 import { type ProblemCode, Refusal } from '../problems';
 import { isWithBank } from './attempts';
@@ -52,6 +53,16 @@ export function restoreDebit(book: Book, debit: DebitState): void {
   const row = standingRows(book, debit).find(isByMerchant);
   if (!row || !canRestore(debit)) throw new Refusal('wrong_debit_status');
   undoRow(book, debit, row);
+}
+
+/** Undoes every skip that a pause caused, from a day on. The book holds every debit. */
+export function restorePaused(book: Book, from: Day | null): void {
+  const paused = book.loadedDebits.filter(
+    ({ status, skipReason, scheduledDate }) =>
+      status === 'skipped' && skipReason === 'paused' && (!from || scheduledDate >= from),
+  );
+  if (paused.length === 0) throw new Refusal('nothing_to_restore');
+  for (const debit of paused) restoreDebit(book, debit);
 }
 
 /** The book holds every debit. */

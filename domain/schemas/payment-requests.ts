@@ -52,3 +52,5 @@ export const writeOffRequest = z.object({
   writeOff: field.orBlank(field.oneOf(['future', 'all'])),
 });
 export type WriteOffScope = NonNullable<z.output<typeof writeOffRequest>['writeOff']>;
+
+export const restoreRequest = z.object({ from: field.orBlank(field.day) });

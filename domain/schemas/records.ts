@@ -154,6 +154,10 @@ export const mandate = z.object({
   paidDebits: z.int(),
   processingDebits: z.int(),
   balance,
+  /** Moved to a successor, or settled on the mandate that it replaces. */
+  carriedOverPaise: paise,
+  /** The part of what is waived that `POST /mandates/{id}/restore` makes owed again. */
+  skippedInPausePaise: paise,
   /** What is still owed on it once it has ended, which Send again would cover. */
   owedPaise: paise,
   canSendAgain: z.boolean(),

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { problemText } from '../store/api/problem-text';
 import { refreshShown } from '../store/cache/query-client';
 import { currentSignIn, onSignOut } from '../store/session/token';
+import type { Option } from '../components/controls/fields';
 import type { Question } from '../components/feedback/overlays';
 
 /** Kept out of the first download, which shows no toast and asks no question. */
@@ -40,8 +41,24 @@ export function toastProblem(error: unknown): true {
   return true;
 }
 
-export async function ask(question: Question): Promise<boolean> {
+async function answerTo<Value extends string>(
+  question: Question,
+  options?: Option<Value>[],
+): Promise<{ chosen?: Value } | null> {
   const { ended } = currentSignIn();
   const { presentQuestion } = await loadOverlays();
-  return !ended.aborted && (await presentQuestion(question)) && !ended.aborted;
+  const answer = ended.aborted ? null : await presentQuestion(question, options);
+  return ended.aborted ? null : answer;
+}
+
+export async function ask(question: Question): Promise<boolean> {
+  return (await answerTo(question)) !== null;
+}
+
+/** Null where the merchant thought better of it. */
+export async function askWhich<Value extends string>(
+  question: Question,
+  options: Option<Value>[],
+): Promise<Value | null> {
+  return (await answerTo(question, options))?.chosen ?? null;
 }

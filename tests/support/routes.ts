@@ -1,4 +1,5 @@
 // For tests that walk the OpenAPI document, so that a new route is covered unasked.
+import { addDays } from '../../domain/calendar';
 import type { Client } from './client';
 import { BUSINESS, enachDetails, newMobile } from './samples';
 import type { SandboxClient } from './sandbox-client';
@@ -50,6 +51,11 @@ export async function furnishMerchant(server: SandboxClient, name = 'Asha Verma'
   const own = { customerId: customer.id };
   const bouncing = [await merchant.activeMandate(own), await merchant.activeMandate(own)];
   const paidTwice = await merchant.activeMandate(own);
+  const pausedLong = await merchant.activeMandate({
+    ...own,
+    startDate: addDays(paidTwice.startDate, -1),
+  });
+  await merchant.post(`/mandates/${pausedLong.id}/pause`);
   await server.behave({ debits: 'fail', failureReason: 'payer_declined' });
   await server.moveTo(bouncing[0].startDate, '09:00');
   await server.behave({ debits: 'succeed' });
@@ -104,6 +110,7 @@ export async function furnishMerchant(server: SandboxClient, name = 'Asha Verma'
     'POST /mandates/{id}/collect': { id: variable.id, body: { amountPaise: 500_00 } },
     'POST /mandates/{id}/write-off': { id: (await ended()).id, body: { writeOff: 'future' } },
     'POST /mandates/{id}/keep-dues': { id: (await merchant.pendingMandate(own)).id },
+    'POST /mandates/{id}/restore': { id: pausedLong.id, body: { from: pausedLong.startDate } },
     'GET /mandates/{id}/send-again': { id: (await ended()).id },
     'POST /debits/{id}/restore': { id: toRestore.id },
     'GET /customers/{id}/payments/preview': { id: customer.id, query: { amountPaise: '100' } },

@@ -29,6 +29,8 @@ export interface DebitSums {
   processingDebits: number;
   /** On debits that are not with the bank, whether or not anyone owes it. */
   unsettledPaise: number;
+  carriedOverPaise: number;
+  skippedInPausePaise: number;
 }
 
 /** To join laterally to `mandates`. */
@@ -37,6 +39,9 @@ export function debitSums(today: Day): AliasedRawBuilder<DebitSums, 'sums'> {
     select ${balanceSql(today)} as balance,
       count(*) filter (where outstanding_paise = 0 and paid_paise > 0) as paid_debits,
       count(*) filter (where status = 'processing') as processing_debits,
+      ${sumOf('carriedPaise')} as carried_over_paise,
+      ${sumOf('waivedPaise', sql`status = 'skipped' and skip_reason = 'paused'`)}
+        as skipped_in_pause_paise,
       ${sumOf('outstandingPaise', sql`status <> 'processing'`)} as unsettled_paise
     from debits where debits.mandate_id = mandates.id)`.as('sums');
 }

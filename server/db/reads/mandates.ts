@@ -109,6 +109,8 @@ function toMandate(
     paidDebits: row.paidDebits,
     processingDebits: row.processingDebits,
     balance: row.balance,
+    carriedOverPaise: row.carriedOverPaise,
+    skippedInPausePaise: row.skippedInPausePaise,
     owedPaise: owedOn(row),
     canSendAgain: canSendAgain(predecessor ?? row),
     replacesMandateId: row.replacesMandateId,

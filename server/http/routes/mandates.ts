@@ -1,4 +1,4 @@
-import { writeOffRequest } from '../../../domain/schemas/payment-requests';
+import { restoreRequest, writeOffRequest } from '../../../domain/schemas/payment-requests';
 import { mandateQuery, pageQuery } from '../../../domain/schemas/queries';
 import { mandate, pageOf, timelineEntry, upiRequest } from '../../../domain/schemas/records';
 import { mandateRequest } from '../../../domain/schemas/requests';
@@ -11,6 +11,7 @@ import { pauseMandate } from '../../actions/mandates/pause-mandate';
 import { proposeSuccessor } from '../../actions/mandates/propose-successor';
 import { requestApproval } from '../../actions/mandates/request-approval';
 import { resendMandate } from '../../actions/mandates/resend-mandate';
+import { restorePausedDebits } from '../../actions/mandates/restore-paused';
 import { resumeMandate } from '../../actions/mandates/resume-mandate';
 import { sendMandate } from '../../actions/mandates/send-mandate';
 import { writeOffMandate } from '../../actions/mandates/write-off';
@@ -89,6 +90,17 @@ export function mandateRoutes(api: Api, { context }: HttpOptions): void {
       return findMandate(viewOf(context, request), request.params.id);
     });
   }
+
+  api.post(
+    '/mandates/:id/restore',
+    {
+      schema: { summary: 'Restore the debits that a pause skipped', body: restoreRequest, ...one },
+    },
+    async (request) => {
+      await restorePausedDebits(context, request.businessId, request.params.id, request.body.from);
+      return findMandate(viewOf(context, request), request.params.id);
+    },
+  );
 
   api.get(
     '/mandates/:id/send-again',

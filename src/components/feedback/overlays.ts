@@ -2,6 +2,7 @@ import { alertController, toastController } from '@ionic/core/components';
 import { defineCustomElement as defineAlert } from '@ionic/core/components/ion-alert.js';
 import { defineCustomElement as defineToast } from '@ionic/core/components/ion-toast.js';
 import { t } from 'i18next';
+import type { Option } from '../controls/fields';
 
 const TOAST_BASE_MS = 2500;
 /** Time to see a mistake and reach for the button. */
@@ -37,18 +38,17 @@ export async function presentToast(message: string, onUndo?: () => void): Promis
   await toast.present();
 }
 
-export async function presentQuestion({
-  title,
-  message,
-  yes,
-  no,
-  destructive,
-}: Question): Promise<boolean> {
+/** With options, the first starts as chosen. Null where the answer is no. */
+export async function presentQuestion<Value extends string>(
+  { title, message, yes, no, destructive }: Question,
+  options: Option<Value>[] = [],
+): Promise<{ chosen?: Value } | null> {
   const yesRole = destructive ? 'destructive' : 'confirm';
   const alert = await alertController.create({
     cssClass: 'question',
     header: title,
     message,
+    inputs: options.map((option, place) => ({ ...option, type: 'radio', checked: place === 0 })),
     buttons: [
       { text: no ?? t('common.notNow'), role: 'cancel' },
       { text: yes, role: yesRole },
@@ -58,7 +58,7 @@ export async function presentQuestion({
   const withdraw = (): void => void alert.dismiss();
   window.addEventListener('popstate', withdraw);
   void alert.present();
-  const { role } = await alert.onWillDismiss();
+  const { role, data } = await alert.onWillDismiss<{ values?: Value }>();
   window.removeEventListener('popstate', withdraw);
-  return role === yesRole;
+  return role === yesRole ? { chosen: data?.values } : null;
 }

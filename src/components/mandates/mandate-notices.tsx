@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { Mandate } from '../../../domain/schemas/records';
 import { Button } from '../controls/button';
+import { OverpaidNotice } from '../customers/balance-panel';
 import { Notice } from '../feedback/notice';
 import { Row } from '../lists/row';
 import { useDates } from '../wording/dates';
@@ -39,6 +40,12 @@ export function MandateNotices({ mandate, onOpenMandate }: Props): ReactNode {
   return (
     <>
       <Ending mandate={mandate} />
+      {mandate.keepDues && (status === 'pending_authorisation' || mandate.linkExpired) && (
+        <Notice>{t('dues.keep.note')}</Notice>
+      )}
+      {mandate.balance.overpaidPaise > 0 && (
+        <OverpaidNotice paise={mandate.balance.overpaidPaise} />
+      )}
       {status === 'draft' && <Notice>{t('mandate.draftNote')}</Notice>}
       {status === 'paused' && <Notice tone="waiting">{t('mandate.pausedNote')}</Notice>}
       {status === 'pending_authorisation' && mandate.awaitingBank && (

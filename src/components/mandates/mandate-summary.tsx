@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { Mandate } from '../../../domain/schemas/records';
+import { owedOf } from '../customers/balance-panel';
 import { MandatePill } from '../feedback/status';
 import { Facts } from '../layout/section';
 import { Avatar, Row } from '../lists/row';
@@ -17,7 +18,14 @@ export function MandateSummary({ mandate, onOpenCustomer }: SummaryProps): React
   const { t } = useTranslation();
   const dates = useDates();
   const { status, balance, nextDebitDate, customerName } = mandate;
-  const wasApproved = !['draft', 'pending_authorisation', 'failed'].includes(status);
+  const holdsDues =
+    mandate.keepDues || !['draft', 'pending_authorisation', 'failed'].includes(status);
+  const shares = [
+    [t('balance.paid'), balance.paidPaise],
+    [t('balance.waived'), balance.waivedPaise],
+    [t('balance.carried'), mandate.carriedOverPaise],
+    [t('payment.left'), owedOf(balance)],
+  ] as const;
   return (
     <div className="card rows">
       <div className="headline">
@@ -35,7 +43,7 @@ export function MandateSummary({ mandate, onOpenCustomer }: SummaryProps): React
             mandate.label,
           )}
         </p>
-        {wasApproved && (
+        {holdsDues && (
           <>
             <progress aria-hidden="true" value={mandate.paidDebits} max={mandate.periodCount} />
             <p className="headline-top quiet">
@@ -45,6 +53,14 @@ export function MandateSummary({ mandate, onOpenCustomer }: SummaryProps): React
               )}
             </p>
           </>
+        )}
+        {shares.map(
+          ([name, paise]) =>
+            paise > 0 && (
+              <p key={name} className="headline-top quiet">
+                <span>{name}</span> <b>{formatRupees(paise)}</b>
+              </p>
+            ),
         )}
         {balance.overduePaise > 0 && (
           <p className="row-warning">

@@ -168,6 +168,15 @@ ion-alert.question.question {
   white-space: pre-line;
 }
 
+.question.question .alert-radio-group {
+  flex: none;
+}
+
+.question.question .alert-radio-label {
+  color: var(--text);
+  white-space: normal;
+}
+
 .question.question .alert-button {
   min-height: var(--target);
   border-radius: var(--radius);

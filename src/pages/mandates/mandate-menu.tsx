@@ -1,45 +1,32 @@
-import { closeCircleOutline, createOutline, trashOutline } from 'ionicons/icons';
+import {
+  closeCircleOutline,
+  createOutline,
+  handLeftOutline,
+  removeCircleOutline,
+  trashOutline,
+} from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isLive } from '../../../domain/mandate-lifecycle';
 import type { Mandate } from '../../../domain/schemas/records';
+import { owedOf } from '../../components/customers/balance-panel';
 import { useDates } from '../../components/wording/dates';
 import { nameMandate, paragraphs } from '../../components/wording/phrases';
 import type { Task } from '../../store/api/use-task';
-import { confirmTap } from '../../store/device/haptics';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { forgetUnsentOf } from '../../store/new-mandate/unsent';
-import { actOnMandate, deleteDraft } from '../../store/records/mandates';
+import { deleteDraft } from '../../store/records/mandates';
 import { HeaderMenu } from '../header-menu';
 import { ask, showToast } from '../overlays';
+import { useSettleDues } from './use-settle-dues';
 
 export function MandateMenu({ mandate, task }: { mandate: Mandate; task: Task }): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
   const { open, back } = useNavigation(paths.mandates);
-  const { id, status, customerName: name, nextDebitDate, processingDebits } = mandate;
-
-  async function cancel(): Promise<void> {
-    const agreed = await ask({
-      title: t('mandate.cancel.title'),
-      message: paragraphs(
-        nameMandate(t, dates, mandate),
-        t('mandate.cancel.text'),
-        processingDebits > 0
-          ? t('mandate.processingNote')
-          : nextDebitDate && t('mandate.cancel.next', { date: dates.day(nextDebitDate) }),
-      ),
-      yes: t('mandate.cancel.yes'),
-      no: t('mandate.cancel.no'),
-      destructive: true,
-    });
-    if (!agreed) return;
-    confirmTap();
-    await actOnMandate(id, 'cancel');
-    await forgetUnsentOf(id);
-    showToast(t('mandate.done.cancel', { name }));
-  }
+  const { cancel, writeOff, keepDues } = useSettleDues(mandate);
+  const { id, status, customerName: name } = mandate;
 
   async function remove(): Promise<void> {
     const agreed = await ask({
@@ -55,6 +42,9 @@ export function MandateMenu({ mandate, task }: { mandate: Mandate; task: Task })
     back();
   }
 
+  const isUnapproved = status === 'pending_authorisation' || mandate.linkExpired;
+  const hasDuesToKeep =
+    mandate.amountType === 'fixed' && !mandate.keepDues && !mandate.replacedByMandateId;
   const isDraft = status === 'draft';
   return (
     <HeaderMenu
@@ -70,6 +60,18 @@ export function MandateMenu({ mandate, task }: { mandate: Mandate; task: Task })
           icon: trashOutline,
           danger: true,
           onChoose: () => task.run(remove, 'delete'),
+        },
+        isUnapproved &&
+          hasDuesToKeep && {
+            label: t('dues.keep.action'),
+            icon: handLeftOutline,
+            onChoose: () => task.run(keepDues, 'keep-dues'),
+          },
+        owedOf(mandate.balance) > 0 && {
+          label: t('dues.writeOff.action'),
+          icon: removeCircleOutline,
+          danger: true,
+          onChoose: () => task.run(writeOff, 'write-off'),
         },
         isLive(status) && {
           label: t('mandate.action.cancel'),

@@ -4,6 +4,7 @@ import type { Mandate } from '../../../domain/schemas/records';
 import type { MandateStatus } from '../../../domain/vocabulary';
 import { Choice } from '../../components/controls/choice';
 import { optionsOf } from '../../components/controls/fields';
+import { owedOf } from '../../components/customers/balance-panel';
 import { Screen } from '../../components/layout/screen';
 import { WaitingScreen } from '../../components/layout/waiting-screen';
 import { byId, LongList } from '../../components/lists/long-list';
@@ -19,9 +20,11 @@ import { showToast } from '../overlays';
 import { useSchedule } from '../../store/records/debits';
 import { useMandate, useTimeline } from '../../store/records/mandates';
 import { DebitList } from '../debits/debit-list';
+import { RecordPayment } from '../payments/record-payment';
 import { ApprovalCard } from './approval-card';
 import { MandateActions } from './mandate-actions';
 import { MandateMenu } from './mandate-menu';
+import { PausedDebits } from './paused-debits';
 
 const VIEWS = ['schedule', 'timeline', 'terms'] as const;
 
@@ -75,6 +78,11 @@ export function MandatePage({ id }: { id: string }): ReactNode {
   usePayerAnswer(mandate?.status);
   if (!mandate) return <WaitingScreen title={t('mandate.title')} onBack={back} awaited={loaded} />;
 
+  // Cash counts even if the mandate is never approved.
+  const isUnapproved = mandate.status === 'pending_authorisation' || mandate.linkExpired;
+  const takesPayment =
+    owedOf(mandate.balance) > 0 ||
+    (isUnapproved && mandate.amountType === 'fixed' && !mandate.replacesMandateId);
   const awaitsPayer = mandate.status === 'pending_authorisation' && !mandate.awaitingBank;
   return (
     <Screen
@@ -92,6 +100,12 @@ export function MandatePage({ id }: { id: string }): ReactNode {
       />
       <EarlierMandate mandate={mandate} onOpenMandate={(other) => open(paths.mandate(other))} />
       {awaitsPayer && mandate.authUrl && <ApprovalCard mandate={mandate} link={mandate.authUrl} />}
+      <RecordPayment
+        look="tonal"
+        offered={takesPayment}
+        target={{ customerId: mandate.customerId, mandateId: id }}
+      />
+      <PausedDebits mandate={mandate} />
       <Choice
         look="segments"
         label={t('mandate.show')}

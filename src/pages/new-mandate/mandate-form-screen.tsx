@@ -2,7 +2,8 @@ import { type ReactNode, useId } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
-import type { Config, Mandate } from '../../../domain/schemas/records';
+import type { Config } from '../../../domain/schemas/records';
+import type { SuccessorProposal } from '../../../domain/schemas/successor';
 import { Form } from '../../components/controls/form';
 import { Notice } from '../../components/feedback/notice';
 import { Screen } from '../../components/layout/screen';
@@ -12,6 +13,7 @@ import type { KeptForm, MandateForm } from '../../store/new-mandate/mandate-form
 import { useMandateForm } from '../../store/new-mandate/use-mandate-form';
 import { showToast } from '../overlays';
 import { CustomerStep } from './customer-step';
+import { OldDues } from './old-dues';
 import { RailStep } from './rail-step';
 import { SendBar } from './send-bar';
 import { AmountStep, DatesStep, FrequencyStep, PurposeStep } from './terms-steps';
@@ -23,7 +25,7 @@ interface Props {
   config: Config;
   blank: MandateForm;
   unsent: KeptForm | undefined;
-  ended: Mandate | undefined;
+  proposal: SuccessorProposal | undefined;
   /** The draft that the form edits. */
   draftId: string | undefined;
 }
@@ -41,7 +43,7 @@ function ForWhom(): ReactNode {
   );
 }
 
-export function MandateFormScreen({ title, config, ended, ...start }: Props): ReactNode {
+export function MandateFormScreen({ title, config, proposal, ...start }: Props): ReactNode {
   const { t } = useTranslation();
   const { replace, back } = useNavigation(start.draftId && paths.mandate(start.draftId));
   const formId = useId();
@@ -63,13 +65,20 @@ export function MandateFormScreen({ title, config, ended, ...start }: Props): Re
         title={title}
         onBack={back}
         headerEnd={<ForWhom />}
-        footer={<SendBar formId={formId} config={config} {...sending} />}
+        footer={
+          <SendBar formId={formId} config={config} {...sending}>
+            {proposal && <OldDues proposal={proposal} calendar={config} />}
+          </SendBar>
+        }
       >
         <Form buttonOnly id={formId} onSubmit={submit} onDiscardDraft={discardDraft}>
-          {ended && ended.owedPaise > 0 && (
-            <Notice>{t('newMandate.owed', { amount: formatRupees(ended.owedPaise) })}</Notice>
+          {proposal && proposal.owedPaise > 0 && (
+            <Notice>{t('newMandate.owed', { amount: formatRupees(proposal.owedPaise) })}</Notice>
           )}
-          <CustomerStep formId={formId} fixed={start.blank.replacesMandateId !== ''} />
+          <CustomerStep
+            formId={formId}
+            fixed={proposal ? proposal.owedPaise > 0 : start.blank.replacesMandateId !== ''}
+          />
           <PurposeStep />
           <AmountStep />
           <FrequencyStep />

@@ -2,6 +2,7 @@ import { type ReactNode, startTransition, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocation } from 'react-router-dom';
 import type { Customer, Mandate } from '../../../domain/schemas/records';
+import type { SuccessorProposal } from '../../../domain/schemas/successor';
 import { KycBanner } from '../../components/business/kyc-banner';
 import { Notice } from '../../components/feedback/notice';
 import { Screen } from '../../components/layout/screen';
@@ -20,16 +21,16 @@ import { type FormStart, readFormStart } from '../../store/new-mandate/unsent';
 import { useOwnBusiness } from '../../store/records/business';
 import { useConfig } from '../../store/records/config';
 import { useCustomer } from '../../store/records/customers';
-import { useMandate } from '../../store/records/mandates';
+import { useMandate, useSuccessorProposal } from '../../store/records/mandates';
 import { MandateFormScreen } from './mandate-form-screen';
 
 /** The mandate that the form starts from, if any. */
 interface Source {
-  ended?: Mandate;
+  proposal?: SuccessorProposal;
   draft?: Mandate;
 }
 
-function Start({ customer, ended, draft }: Source & { customer?: Customer }): ReactNode {
+function Start({ customer, proposal, draft }: Source & { customer?: Customer }): ReactNode {
   const { t } = useTranslation();
   const { open, back } = useNavigation();
   const business = useOwnBusiness();
@@ -43,10 +44,10 @@ function Start({ customer, ended, draft }: Source & { customer?: Customer }): Re
 
   function startingForm(calendar: Calendar, presets: Presets): MandateForm {
     if (customer && draft) return draftForm(draft, customer, calendar);
-    return customer && ended ? sendAgainForm(ended, customer) : blankForm(presets, customer);
+    return customer && proposal ? sendAgainForm(proposal, customer) : blankForm(presets, customer);
   }
 
-  const newTitle = ended ? t('attention.action.send_again') : t('newMandate.title');
+  const newTitle = proposal ? t('attention.action.send_again') : t('newMandate.title');
   const title = draft ? t('mandate.draft.edit') : newTitle;
   if (business.status !== 'active') {
     return (
@@ -62,7 +63,7 @@ function Start({ customer, ended, draft }: Source & { customer?: Customer }): Re
       title={title}
       path={path}
       config={config.data}
-      ended={ended}
+      proposal={proposal}
       draftId={draft?.id}
       blank={startingForm(config.data, start.presets)}
       unsent={start.unsent}
@@ -88,9 +89,11 @@ function ForCustomer({ id, ...source }: Source & { id: string }): ReactNode {
 function SendAgain({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const { back } = useNavigation();
-  const ended = useMandate(id, { fresh: true });
-  if (ended.data) return <ForCustomer id={ended.data.customerId} ended={ended.data} />;
-  return <WaitingScreen title={t('attention.action.send_again')} onBack={back} awaited={ended} />;
+  const proposal = useSuccessorProposal(id);
+  if (proposal.data) return <ForCustomer id={proposal.data.customerId} proposal={proposal.data} />;
+  return (
+    <WaitingScreen title={t('attention.action.send_again')} onBack={back} awaited={proposal} />
+  );
 }
 
 function EditDraft({ id }: { id: string }): ReactNode {

@@ -55,9 +55,18 @@ interface SendBarProps {
   busy: boolean;
   problem: string | null;
   detail: string | undefined;
+  /** What must be read before Send. */
+  children?: ReactNode;
 }
 
-export function SendBar({ formId, config, busy, problem, detail }: SendBarProps): ReactNode {
+export function SendBar({
+  formId,
+  config,
+  busy,
+  problem,
+  detail,
+  children,
+}: SendBarProps): ReactNode {
   const { t } = useTranslation();
   const { open } = useNavigation();
   const { enachStatus } = useOwnBusiness();
@@ -68,6 +77,7 @@ export function SendBar({ formId, config, busy, problem, detail }: SendBarProps)
 
   return (
     <ActionBar problem={problem} detail={detail}>
+      {children}
       <div className="send-line">
         <p className="grow">
           {terms ? (

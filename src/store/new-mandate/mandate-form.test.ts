@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { addDays } from '../../../domain/calendar';
 import { blankForm, checkForm, sendAgainForm } from './mandate-form';
 
 const calendar = { today: '2027-01-05', noticeLeadHours: 24 };
@@ -63,24 +64,18 @@ test('only the way of ending that is on screen is sent', () => {
   });
 });
 
-test('Send again offers the old instalment as often as it is owed', () => {
-  const ended = {
-    id: 'old',
+test('Send again starts from the terms and the date that the server proposes', () => {
+  const terms = {
     purpose: 'loan',
     label: 'Flat 4',
     amountType: 'fixed',
     amountPaise: 15920,
     frequency: 'weekly',
     rail: 'upi',
-    periodCount: 5,
-    owedPaise: 47760,
-    balance: { paidPaise: 31840 },
-  };
-  expect(checkForm(sendAgainForm(ended, asha), calendar).checked.terms).toMatchObject({
-    amountPaise: 15920,
+    startDate: addDays(calendar.today, 20),
     totalDebits: 3,
-    frequency: 'weekly',
-    label: 'Flat 4',
     replacesMandateId: 'old',
-  });
+  };
+  const form = sendAgainForm({ ...terms, customerId: asha.id, owedPaise: 47760 }, asha);
+  expect(checkForm(form, calendar).checked.terms).toMatchObject(terms);
 });

@@ -5,7 +5,7 @@ import { asciiDigits } from '../../../domain/normalise';
 import * as rule from '../../../domain/schemas/fields';
 import type { Config, Customer, Mandate } from '../../../domain/schemas/records';
 import { type MandateRequest, mandateRequest } from '../../../domain/schemas/requests';
-import { successorTerms } from '../../../domain/send-again';
+import type { SuccessorProposal } from '../../../domain/schemas/successor';
 import { defaultStart, earliestStart, termsProblem } from '../../../domain/terms';
 import type { AmountType, Frequency, Purpose, RailName } from '../../../domain/vocabulary';
 import { typedAmount, typedRupees } from '../forms/typed-amount';
@@ -92,15 +92,16 @@ export function draftForm(draft: Mandate, customer: Customer, calendar: Calendar
   };
 }
 
-export function sendAgainForm(ended: Mandate, customer: Customer): MandateForm {
-  const { amountPaise, amountType, frequency, rail, totalDebits } = successorTerms(ended);
+export function sendAgainForm(proposal: SuccessorProposal, customer: Customer): MandateForm {
+  const { purpose, amountPaise, amountType, frequency, rail, totalDebits } = proposal;
   return {
-    ...blankForm({ purpose: ended.purpose, frequency, totalDebits: String(totalDebits) }, customer),
-    label: ended.label ?? '',
+    ...blankForm({ purpose, frequency, totalDebits: String(totalDebits) }, customer),
+    label: proposal.label ?? '',
     amountPaise: typedRupees(amountPaise),
     amountType,
     rail,
-    replacesMandateId: ended.id,
+    startDate: proposal.startDate,
+    replacesMandateId: proposal.replacesMandateId,
   };
 }
 

@@ -30,6 +30,10 @@ export function useDues(customerId: string): List<Debit> {
   return useList(`/customers/${customerId}/dues`);
 }
 
+export function useSkippedDebits(mandateId: string): List<Debit> {
+  return useList(`/mandates/${mandateId}/debits`, { query: { status: 'skipped' } });
+}
+
 export function useSchedule(mandateId: string): List<Debit> {
   return useList(`/mandates/${mandateId}/debits`, {
     fromCache: () =>

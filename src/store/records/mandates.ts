@@ -7,6 +7,7 @@ import type {
   TimelineEntry,
   UpiRequest,
 } from '../../../domain/schemas/records';
+import type { SuccessorProposal } from '../../../domain/schemas/successor';
 import { matchesSearch } from '../../../domain/search/search';
 import type { MandateStatus, Purpose } from '../../../domain/vocabulary';
 import { deleteRecord, write } from '../api/write';
@@ -15,7 +16,8 @@ import { type List, useList } from '../cache/use-list';
 import { type Freshness, type Loaded, useRecord } from '../cache/use-record';
 import { firstOfEach } from './search';
 
-export type MandateAction = 'send' | 'pause' | 'resume' | 'cancel';
+export type MandateAction =
+  'send' | 'pause' | 'resume' | 'cancel' | 'write-off' | 'keep-dues' | 'restore';
 
 export type MandateFilters = {
   status?: MandateStatus | '';
@@ -63,6 +65,10 @@ export function useMandate(id: string, { fresh }: Freshness = {}): Loaded<Mandat
   });
 }
 
+export function useSuccessorProposal(id: string): Loaded<SuccessorProposal> {
+  return useRecord(`/mandates/${id}/send-again`, { fresh: true });
+}
+
 export function useTimeline(mandateId: string): List<TimelineEntry> {
   return useList(`/mandates/${mandateId}/timeline`);
 }
@@ -71,8 +77,12 @@ export function keepMandate(mandate: Mandate): Mandate {
   return keepRecord(`/mandates/${mandate.id}`, mandate);
 }
 
-export async function actOnMandate(id: string, action: MandateAction): Promise<Mandate> {
-  return keepMandate(await write<Mandate>(`/mandates/${id}/${action}`));
+export async function actOnMandate(
+  id: string,
+  action: MandateAction,
+  body?: object,
+): Promise<Mandate> {
+  return keepMandate(await write<Mandate>(`/mandates/${id}/${action}`, { body }));
 }
 
 export function deleteDraft(id: string): Promise<void> {

@@ -2,7 +2,7 @@ import { type Day, dayOf } from '../../../domain/calendar';
 import type { PaymentPreview, PaymentRequest } from '../../../domain/schemas/payment-requests';
 import type { Payment } from '../../../domain/schemas/payments';
 import { MAX_PAGE_SIZE } from '../../../domain/schemas/queries';
-import type { Page } from '../../../domain/schemas/records';
+import type { Mandate, Page } from '../../../domain/schemas/records';
 import { request } from '../api/request';
 import { write } from '../api/write';
 import { keepRecord } from '../cache/query-client';
@@ -34,7 +34,7 @@ export function readPayableDues(target: PaymentTarget): Promise<PaymentPreview> 
   return request(duesPath(target));
 }
 
-export async function readLatestPayments(customerId: string): Promise<Payment[]> {
+async function readLatestPayments(customerId: string): Promise<Payment[]> {
   const query = { limit: MAX_PAGE_SIZE };
   return (await request<Page<Payment>>(paymentsPath(customerId), { query })).items;
 }
@@ -84,4 +84,13 @@ export async function recordPayment(
 
 export async function reversePayment(id: string, action: 'undo' | 'refund'): Promise<Payment> {
   return keepRecord(`/payments/${id}`, await write<Payment>(`/payments/${id}/${action}`));
+}
+
+/** A write-off is answered with its mandate, so its entry is found among the customer's. */
+export async function undoWriteOff({ id, customerId }: Mandate): Promise<void> {
+  const entry = (await readLatestPayments(customerId)).find(
+    ({ kind, reason, covers }) =>
+      kind === 'waived' && reason === 'written_off' && covers[0]?.mandateId === id,
+  );
+  await reversePayment(entry!.id, 'undo');
 }

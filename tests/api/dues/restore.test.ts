@@ -1,0 +1,36 @@
+import { expect, test } from 'vitest';
+import { booksForFile } from './setting';
+
+const at = booksForFile();
+
+test('the fees that a late Resume skipped are restored at once, from the day chosen', async () => {
+  const terms = { frequency: 'daily', totalDebits: 10, amountPaise: 100_00, startDate: at.day(3) };
+  const mandate = await at.shop.activeMandate(terms);
+  const path = `/mandates/${mandate.id}`;
+  const debits = await at.shop.debitsOf(mandate.id);
+  await at.shop.post(`/debits/${debits[9].id}/skip`);
+  await at.shop.post(`${path}/pause`);
+  await at.moveTo(14);
+  expect((await at.shop.mandate(mandate.id)).skippedInPausePaise).toBe(900_00);
+
+  const restored = await at.shop.post(`${path}/restore`, { from: at.day(7) });
+  expect(restored.skippedInPausePaise).toBe(400_00);
+  expect(await at.balance(mandate)).toEqual({ overdue: 500, waived: 500 });
+
+  await at.shop.post(`${path}/restore`);
+  expect(await at.balance(mandate)).toEqual({ overdue: 900, waived: 100 });
+  expect(await at.refusal(`${path}/restore`)).toBe('409 nothing_to_restore');
+  expect(await at.taken(mandate)).toEqual([]);
+});
+
+test("a debit's payments are those that went to it, each whole", async () => {
+  const mandate = await at.shop.activeMandate();
+  await at.pay(mandate, 1000);
+  await at.pay(mandate, 2000);
+  const amountsOf = async ({ id }) =>
+    (await at.shop.list(`/customers/${mandate.customerId}/payments?debitId=${id}`)).map(
+      ({ amountPaise }) => amountPaise / 100,
+    );
+  const debits = await at.shop.debitsOf(mandate.id);
+  expect(await Promise.all(debits.map(amountsOf))).toEqual([[2000, 1000], [2000], []]);
+});
