@@ -17,7 +17,7 @@ test("a customer's page shows what is paid, overdue and to come, as Home does", 
   );
 
   await app.tab('Customers');
-  await app.openRow('Customers', '2 active', 'Customer');
+  await app.openRow('Customers', 'Overdue today', 'Customer');
   await expect(app.fact('Paid')).toHaveText('₹2,659.20');
   await expect(app.fact('Overdue')).toHaveText('₹2,500');
   await expect(app.fact('Still to come')).toHaveText('₹7,818.40');

@@ -13,19 +13,33 @@ test('a debit that is skipped or paid outside is never charged', async ({
   await openMandate(app, shop, mandate);
   await app.openRow('Schedule', 'Retry on 8 Jan', 'Debit 1');
   await app.tap('Paid outside');
-  await app.answer('Mark as paid');
+  await app.expectToast(/₹2,500 of 5\sJan.* marked as paid by Asha Verma/);
   await expect(app.status).toHaveText('Paid outside');
   await app.back('Mandate');
 
   await app.openRow('Schedule', 'Debit 2', 'Debit 2');
   await app.tap('Skip');
-  await app.answer('Skip debit');
   await expect(app.status).toHaveText('Skipped');
   await app.back('Mandate');
   await expect(app.rows('Schedule')).toHaveText([/Paid outside/, /Skipped/, /Scheduled/]);
 
   await calendar.moveTo('03-01');
   expect(await chargesOf(server, mandate)).toEqual([['failed', 2500_00]]);
+});
+
+test('Skip is undone from its toast, and Paid outside is restored later', async ({ app, shop }) => {
+  await openMandate(app, shop, await shop.activeMandate());
+  await app.openRow('Schedule', 'Debit 2', 'Debit 2');
+  await app.tap('Skip');
+  await expect(app.status).toHaveText('Skipped');
+  await app.tap('Undo');
+  await expect(app.status).toHaveText('Scheduled');
+
+  await app.tap('Paid outside');
+  await expect(app.status).toHaveText('Paid outside');
+  await app.page.reload();
+  await app.tap('Restore');
+  await expect(app.status).toHaveText('Scheduled');
 });
 
 test('a paid debit has its reference, and a receipt to share', async ({
@@ -47,8 +61,9 @@ test('a paid debit has its reference, and a receipt to share', async ({
     .poll(async () => (await app.clipboard()).split('\n'))
     .toEqual([
       'Receipt from Sharma Electronics',
-      `Received ₹2,500 from Asha Verma on 5 Jan ${calendar.year} by UPI Autopay.`,
-      'For: Flat 12, payment 1',
+      `Received ₹2,500 from Asha Verma on 5 Jan ${calendar.year} (Autopay).`,
+      `For: Flat 12, payment 1, due 5 Jan ${calendar.year}`,
+      'Left to pay on this: ₹5,000',
       `Reference: ${paymentRef}`,
       'Thank you.',
     ]);

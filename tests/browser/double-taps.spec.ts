@@ -55,15 +55,17 @@ const SCREENS: Record<string, [(world) => Promise<string> | string, Action[]]> =
       { tap: /^Mandate/, opens: 'Mandate' },
       { tap: 'Retry', asks: /Asha Verma.*₹2,500.*5\sJan/ },
       { tap: 'Retry debit', after: ['Retry'], writes: ['POST /debits/retry'] },
-      { tap: 'Paid outside', asks: /Asha Verma.*₹2,500.*5\sJan/ },
-      { tap: 'Mark as paid', after: ['Paid outside'], writes: ['POST /debits/paid-outside'] },
+      { tap: 'Record payment', asks: 'Pay off everything' },
+      { tap: 'Paid outside', writes: ['POST /debits/paid-outside'] },
+      { tap: 'Share receipt' },
     ],
   ],
   'A debit to come': [
     async ({ shop }) => `/debits/${(await shop.debitsOf((await shop.activeMandate()).id))[0].id}`,
     [
-      { tap: 'Skip', asks: /₹2,500.*5\sJan.*Asha Verma/ },
-      { tap: 'Skip debit', after: ['Skip'], writes: ['POST /debits/skip'] },
+      { tap: 'Skip', writes: ['POST /debits/skip'] },
+      { tap: 'Restore', writes: ['POST /debits/restore'] },
+      { tap: 'Undo', after: ['Skip'], writes: ['POST /debits/skip', 'POST /debits/restore'] },
     ],
   ],
   'An active mandate': [
@@ -81,6 +83,71 @@ const SCREENS: Record<string, [(world) => Promise<string> | string, Action[]]> =
         writes: ['POST /mandates/cancel'],
       },
       { tap: 'Send again', opens: 'Send again' },
+    ],
+  ],
+  'A mandate that was resumed late': [
+    async ({ shop, calendar }) => {
+      const path = `/mandates/${(await shop.activeMandate()).id}`;
+      await shop.post(`${path}/pause`);
+      await calendar.moveTo('01-08');
+      return shop.post(`${path}/resume`).then(() => path);
+    },
+    [
+      { tap: /skipped while paused Restore/, asks: 'Owed from' },
+      {
+        tap: 'Restore 1 debit',
+        after: [/skipped while paused Restore/],
+        writes: ['POST /mandates/restore'],
+      },
+    ],
+  ],
+  'A mandate that is not approved': [
+    async ({ shop }) => `/mandates/${(await shop.pendingMandate()).id}`,
+    [
+      { tap: 'Collect by hand', after: ['Menu'], asks: 'Asha Verma will owe ₹7,500' },
+      {
+        tap: 'Collect by hand',
+        after: ['Menu', 'Collect by hand'],
+        writes: ['POST /mandates/keep-dues'],
+      },
+      { tap: 'Write off', after: ['Menu'], asks: 'All ₹7,500' },
+      { tap: 'Write off', after: ['Menu', 'Write off'], writes: ['POST /mandates/write-off'] },
+    ],
+  ],
+  "A customer's payments": [
+    async ({ shop }) => `/customers/${(await shop.activeMandate()).customerId}`,
+    [
+      { tap: 'Record payment', asks: 'Pay off everything' },
+      { tap: /^Pay off everything/, after: ['Record payment'], asks: 'Cleared' },
+      {
+        tap: 'Save',
+        after: ['Record payment', { Amount: '500' }],
+        writes: ['POST /customers/payments'],
+      },
+      {
+        tap: 'Yes, record it too',
+        after: ['Record payment', { Amount: '500' }, 'Save'],
+        writes: ['POST /customers/payments'],
+      },
+      { tap: /^Cash/, asks: 'Share receipt' },
+      { tap: 'Undo this entry', after: [/^Cash/], writes: ['POST /payments/undo'] },
+    ],
+  ],
+  'A customer who paid twice': [
+    async (world) => {
+      const [{ id, customerId }] = await failedMandates(world, ['Asha Verma']);
+      const [debit] = await world.shop.debitsOf(id);
+      await world.shop.post(`/debits/${debit.id}/paid-outside`);
+      await world.server.event('debit_succeeded', debit.providerPaymentRef);
+      return `/customers/${customerId}`;
+    },
+    [
+      {
+        tap: 'Send refund',
+        after: [/^Autopay/, 'Refund'],
+        asks: 'Share receipt',
+        writes: ['POST /payments/refund'],
+      },
     ],
   ],
   'A variable mandate': [

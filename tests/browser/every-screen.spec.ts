@@ -103,6 +103,40 @@ for (const [language, t, name] of LANGUAGES) {
       await lookBehind(app, t.customers.edit, t.customers.editTitle);
     });
 
+    test('payments and dues', async ({ app, server, calendar }) => {
+      const { shop, terms } = await busyShop(server, calendar);
+      const [{ id }] = await shop.list('/mandates');
+      await app.start(shop, `/customers/${terms.customerId}`);
+      await app.tap(t.record.title);
+      await app.fill({ [t.field.amount]: '65,00,000' });
+      await app.tap(t.record.more);
+      await look(app, 'Record payment');
+      await app.tap(t.common.save);
+      await app.tap(new RegExp(`^${t.payment.method.cash}`));
+      await expect(app.button(t.payment.undo)).toBeVisible();
+      await look(app, 'a payment');
+      await app.tap(t.payment.undo);
+      await app.radio(t.customers.dues).check();
+      await look(app, "a customer's dues");
+
+      await shop.post(`/mandates/${id}/pause`);
+      await calendar.moveTo('01-17');
+      await shop.post(`/mandates/${id}/resume`);
+      await app.visit(`/mandates/${id}`);
+      await app.tap(new RegExp(t.dues.paused.title));
+      await expect(app.field(t.dues.paused.from)).toBeVisible();
+      await look(app, 'Restore skipped debits');
+      await app.tap(t.common.close);
+      await app.tap(t.common.menu);
+      await app.tap(t.mandate.action.cancel);
+      await expect(app.text(t.dues.stillOwed)).toBeVisible();
+      await look(app, 'Cancel');
+      await app.answer(t.mandate.cancel.yes);
+      await app.tap(t.attention.action.send_again, t.attention.action.send_again);
+      await app.fill({ [t.field.totalDebits]: '1' });
+      await look(app, 'Send again');
+    });
+
     test('mandates and debits', async ({ app, server, calendar }) => {
       const { shop, terms } = await busyShop(server, calendar);
       await shop.activeMandate({ ...terms, amountType: 'variable_max' });
@@ -126,7 +160,7 @@ for (const [language, t, name] of LANGUAGES) {
         t.debit.numbered.replace('{{number}}', '2'),
       );
       await look(app, 'Debit');
-      await app.tap(t.debit.paidOutside);
+      await app.tap(t.attention.action.retry);
       await expect(app.button(t.common.notNow)).toBeVisible();
       await look(app, 'a question');
       await app.answer(t.common.notNow);

@@ -70,6 +70,12 @@ export async function openMandate(app: App, shop, mandate) {
   await expect(app.status).toBeVisible();
 }
 
+export async function recordPayment(app: App, amount: string) {
+  await app.tap('Record payment');
+  await app.fill({ Amount: amount });
+  await app.tap('Save');
+}
+
 /** One mandate for each name, whose first debit failed this morning, 5 January. */
 export async function failedMandates(
   { server, shop, calendar },

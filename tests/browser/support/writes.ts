@@ -2,7 +2,14 @@
 // name, and ends on the tap that sends it. The write itself is never answered.
 import { Merchant } from '../../support/merchant';
 import { BUSINESS, newMobile } from '../../support/samples';
-import { beginMandate, failedMandates, fillBusiness, fillEnach, openMandate } from './steps';
+import {
+  beginMandate,
+  failedMandates,
+  fillBusiness,
+  fillEnach,
+  openMandate,
+  recordPayment,
+} from './steps';
 
 export const WRITES = {
   async createBusiness({ app, server }) {
@@ -69,6 +76,17 @@ export const WRITES = {
     await app.start(books.shop);
     await app.tap('Retry');
     await app.answer('Retry debit');
+  },
+  async recordPayment({ app, shop }) {
+    await openMandate(app, shop, await shop.activeMandate());
+    await recordPayment(app, '500');
+  },
+  async reversePayment({ app, shop }) {
+    const path = `/customers/${(await shop.activeMandate()).customerId}`;
+    await shop.post(`${path}/payments`, { amountPaise: 500_00, method: 'cash' });
+    await app.start(shop, path);
+    await app.tap(/^Cash/);
+    await app.tap('Undo this entry');
   },
   async actOnAttention({ app, ...books }) {
     await failedMandates(books, ['Asha Verma']);
