@@ -1,3 +1,13 @@
+import { MINUTE_MS } from './calendar';
+
+/** What Adyen advises where its answer names no expiry. */
+export const REQUEST_LIFE_MS = 5 * MINUTE_MS;
+
+/** A short-lived request: a `upi://` address, or a ready QR code as a `data:` address. */
+export type UpiRequest = { expiresAt: Date } & (
+  { uri: string; qrImage: null } | { uri: null; qrImage: string }
+);
+
 /** Each notice has a sequence number of its own, from 2 to 999. */
 export const MAX_UPI_NOTICES = 998;
 

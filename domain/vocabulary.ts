@@ -198,6 +198,7 @@ export const HISTORY_CAUSES = [
   'attempt_started',
   'never_sent',
   'paid',
+  'paid_by_link',
   'wrong_amount',
   'retry_booked',
   'auto_retry_booked',

@@ -64,6 +64,12 @@ export function auditBook(book: Book): Fault[] {
   if (gapPaise > 0) {
     faults.push({ mandateId, detail: `Mandate ${mandateId} is out by ${formatRupees(gapPaise)}.` });
   }
+  const linkPaise = sumPaise(book.payments.filter(({ kind }) => kind === 'pay_link'));
+  const reportedPaise = book.payRequests.reduce((sum, { paidPaise }) => sum + paidPaise, 0);
+  if (linkPaise !== reportedPaise) {
+    const detail = `Mandate ${mandateId} was paid ${formatRupees(reportedPaise)} by link, but its rows give ${formatRupees(linkPaise)}.`;
+    faults.push({ mandateId, detail });
+  }
   const collected = new Set(book.payments.filter(isFromProvider).map((row) => row.debitId));
   for (const { id, debitId, state } of book.attempts) {
     if (state !== 'succeeded' || collected.has(debitId)) continue;

@@ -21,6 +21,7 @@ import type {
   StoredDebitStatus,
   WaiverReason,
 } from '../vocabulary';
+import type { PayRequest } from './pay-requests';
 
 export interface MandateState {
   id: string;
@@ -99,6 +100,8 @@ export interface DebitState {
   carriedPaise: number;
   /** Refunds that were asked for, and are not yet confirmed. */
   refundingPaise: number;
+  /** A Pay now request may pay it, so no attempt starts before this. */
+  payingUntil: Date | null;
   /** The day on which it first failed. A retry does not clear it. */
   failedOn: Day | null;
 
@@ -255,6 +258,8 @@ export interface Book {
     /** It is not active only until the provider has accepted its new details. */
     underReview: boolean;
     autoRetry: boolean;
+    /** Where Pay now's money goes, on either rail. Null while the business may not take any. */
+    upiAccount: string | null;
   };
   /** No notice or debit goes: the database was restored, or the business is suspended. */
   readonly hold: 'restore' | 'suspension' | null;
@@ -275,6 +280,8 @@ export interface Book {
   attempts: Attempt[];
   readonly payments: PaymentRow[];
   readonly refunds: Refund[];
+  /** Only in a book that holds every debit: those that were paid, are recent, or were asked for. */
+  readonly payRequests: PayRequest[];
 
   // Rows to add when the book is saved.
   readonly history: HistoryEntry[];

@@ -30,7 +30,7 @@ function activeBook() {
     now,
     today: dayOf(now),
     noticeLeadHours: 24,
-    business: { active: true, autoRetry: true },
+    business: { active: true, autoRetry: true, upiAccount: null },
     hold: null,
     mandate: {
       id: 'M',
@@ -50,6 +50,7 @@ function activeBook() {
     attempts: [],
     payments: [],
     refunds: [],
+    payRequests: [],
     history: [],
     cases: [],
     cancellations: [],

@@ -25,6 +25,7 @@ export function addDebit(book: Book, fields: NewDebit): DebitState {
     waivedPaise: 0,
     carriedPaise: 0,
     refundingPaise: 0,
+    payingUntil: null,
     failedOn: null,
     outstandingPaise: fields.amountPaise,
     overpaidPaise: 0,

@@ -6,6 +6,7 @@ import { attemptInFlight, attemptsOf, isWithBank } from './attempts';
 import { Refusal } from '../problems';
 import type { Book, DebitState } from './book';
 import { outstanding } from './dues';
+import { isBeingPaid } from './pay-requests';
 import { debitHours, MAX_ATTEMPTS, noticeLeadMs, retryGapMs } from './timing';
 
 type Condition = (book: Book, debit: DebitState) => boolean;
@@ -46,12 +47,15 @@ const freshNoticeNothingInFlight: Condition = (book, debit) =>
 
 const neverChargedBack: Condition = (_, debit) => debit.failureReason !== 'charged_back';
 
+const noPayRequestOpen: Condition = (book, debit) => !isBeingPaid(book, debit);
+
 const PAYERS_TERMS = { mandateInForce, onNoticedDateInSendingHours, noticeOldEnoughForThisAmount };
 const CONDITIONS = Object.entries({
   ...PAYERS_TERMS,
   attemptLeftAndRested,
   freshNoticeNothingInFlight,
   neverChargedBack,
+  noPayRequestOpen,
 });
 
 /** The name of the first condition that bars a new attempt, or null when one may start. */

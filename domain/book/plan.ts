@@ -41,7 +41,10 @@ export function planDebit(book: Book, debit: DebitState, before = book.mandate.s
     return;
   }
   if (debit.retryKind) debit.nextAttemptAt = runsAt;
-  debit.dueAt = debit.status === 'notified' ? runsAt : noticeTime(book, runDate);
+  debit.dueAt =
+    debit.status === 'notified'
+      ? latest(runsAt, debit.payingUntil ?? runsAt)
+      : noticeTime(book, runDate);
 }
 
 /** The payer was not asked for it, so is not overdue. The merchant can undo this. */

@@ -9,6 +9,8 @@ import { refundDoubleCharge } from './refunds';
 
 export interface Receipt extends Pick<PaymentRow, 'amountPaise' | 'providerRef' | 'attemptId'> {
   source: 'autopay' | 'pay_link';
+  /** Given when one payment covers several debits. */
+  paymentId?: string;
   at: Date;
 }
 
@@ -20,10 +22,14 @@ export function bookReceipt(book: Book, debit: DebitState, { at, ...receipt }: R
   if (isBooked(book, debit, receipt.providerRef)) return;
   const wasSettled = debit.settledAt !== null;
   const row = addRow(book, debit, { ...receipt, receivedOn: dayOf(at) });
-  followOutstanding(book, debit, 'paid');
+  followOutstanding(book, debit, receipt.source === 'pay_link' ? 'paid_by_link' : 'paid');
   if (debit.settledAt && !wasSettled) debit.settledAt = at;
   debit.dismissed = false;
   refundDoubleCharge(book, debit, row);
+}
+
+export function chargebackId({ paymentId }: PaymentRow, chargebackRef: string): string {
+  return `${paymentId}B${chargebackRef.replace(/\W/g, '')}`.slice(0, 64);
 }
 
 /** Returns false while the payment that it reverses is not in the books. */
@@ -42,7 +48,7 @@ export function bookChargeback(
 
   // An event that 1.0.0 stored has no reference or amount of its own.
   const { chargebackRef = '', amountPaise = payment.amountPaise, detail } = chargeback;
-  const paymentId = `${payment.paymentId}B${chargebackRef.replace(/\W/g, '')}`.slice(0, 64);
+  const paymentId = chargebackId(payment, chargebackRef);
   if (rows.some((row) => row.paymentId === paymentId)) return true;
   reverseRow(book, debit, payment, { kind: 'chargeback', amountPaise, paymentId });
   raiseCase(book, 'chargeback', { id: paymentId, debitId: debit.id }, detail);

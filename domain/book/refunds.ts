@@ -3,6 +3,7 @@ import { DAY_MS, HOUR_MS, later } from '../calendar';
 import { formatRupees, sumPaise } from '../money';
 import { Refusal } from '../problems';
 import type { RefundResult } from '../rail-events';
+import type { RailName } from '../vocabulary';
 import type { Book, DebitState, PaymentRow, Refund } from './book';
 import { overpaid } from './dues';
 import { followOutstanding } from './follow-outstanding';
@@ -18,6 +19,14 @@ const RESULT_WITHIN_MS = 14 * DAY_MS;
 
 export const isUnderWay = ({ state }: Refund): boolean => state === 'due' || state === 'accepted';
 
+/** Pay now goes through UPI, whichever rail holds the mandate. */
+function takenBy(book: Book, row: PaymentRow): { rail: RailName; account?: string | null } {
+  const { mandate, payRequests } = book;
+  if (row.source !== 'pay_link') return { rail: mandate.rail, account: mandate.providerAccount };
+  const request = payRequests.find(({ id }) => row.paymentId.startsWith(id));
+  return { rail: 'upi', account: request?.account };
+}
+
 /** Asks for as much of the payment as is overpaid and not on its way back already. */
 function askRefund(book: Book, debit: DebitState, row: PaymentRow): void {
   const earlier = book.refunds.filter(({ debitId }) => debitId === debit.id);
@@ -30,7 +39,7 @@ function askRefund(book: Book, debit: DebitState, row: PaymentRow): void {
   );
   const attempt = book.attempts.find(({ id }) => id === row.attemptId);
   const paymentRef = row.providerRef ?? attempt?.paymentRef;
-  const { rail, providerAccount: account } = book.mandate;
+  const { rail, account } = takenBy(book, row);
   if (amountPaise <= 0 || !paymentRef || !account) return;
 
   book.refunds.push({

@@ -14,6 +14,8 @@ export interface BookKey {
   debitId?: string | null;
   /** The book must also hold every debit that still owes something, or every debit at all. */
   holding?: 'dues' | 'everything';
+  /** With `everything`: a pay request that it must hold, however old. */
+  payRequestId?: string;
 }
 
 export interface OpenBooks {
@@ -44,7 +46,10 @@ export async function changeLockedBooks<Result>(
   const idsHolding = (holding: BookKey['holding']): string[] =>
     keys.filter((key) => key.holding === holding).map((key) => key.mandateId);
   await loaded.loadDues(idsHolding('dues'));
-  await loaded.loadWhole(idsHolding('everything'));
+  await loaded.loadWhole(
+    idsHolding('everything'),
+    keys.flatMap((key) => key.payRequestId ?? []),
+  );
   const book = (mandateId: string): Book => found(loaded.books.get(mandateId));
   const result = await change({
     all: [...loaded.books.values()],

@@ -9,6 +9,7 @@ import type {
   RaisedCase,
   Refund,
 } from '../../domain/book/book';
+import type { PayRequest } from '../../domain/book/pay-requests';
 import type { DayTotals } from '../../domain/book/totals';
 import type { Day } from '../../domain/calendar';
 import type { RailEvent } from '../../domain/rail-events';
@@ -55,6 +56,7 @@ export interface Tables extends AccountTables, BatchTables {
   attempts: Attempt;
   payments: PaymentRow & { seq: Generated<number> };
   refunds: Refund;
+  payRequests: PayRequest & { seq: Generated<number> };
   history: HistoryEntry & { id: Generated<number> };
   providerEvents: ProviderEventRow;
   cancellations: CancellationRow;

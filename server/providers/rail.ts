@@ -1,6 +1,6 @@
 import type { Day } from '../../domain/calendar';
 import type { PaymentResult, RailEvent, RailDetails, RefundResult } from '../../domain/rail-events';
-import type { UpiForm } from '../../domain/upi';
+import type { UpiForm, UpiRequest } from '../../domain/upi';
 import type { BusinessCategory, BusinessType, Language, RailName } from '../../domain/vocabulary';
 
 /** How a call ends when it does not do what was asked. `detail` is the provider's or network's text. */
@@ -93,16 +93,11 @@ export interface MandateProposal {
   returnUrl: string;
 }
 
-/** A short-lived request: a `upi://` address, or a ready QR code as a `data:` address. */
-export type UpiRequest = { expiresAt: Date } & (
-  { uri: string; qrImage: null } | { uri: null; qrImage: string }
-);
-
 export interface PayCall {
   /** The merchant's account on the rail that takes the payment, whichever holds the mandate. */
   account: string;
   mandateRef: string;
-  /** Twenty characters, new for each request, and its idempotency key. */
+  /** At least twenty characters, new for each request, and its idempotency key. */
   payRequestId: string;
   amountPaise: number;
   returnUrl: string;

@@ -1,5 +1,6 @@
 import { applyMandateEvent } from '../../../domain/book/approvals';
 import { bookForgottenAttempt } from '../../../domain/book/forgotten-attempts';
+import { applyLinkEvent } from '../../../domain/book/link-payments';
 import { applyResult } from '../../../domain/book/payments';
 import { bookChargeback } from '../../../domain/book/receipts';
 import { applyRefundResult } from '../../../domain/book/refunds';
@@ -11,6 +12,7 @@ import type { Context } from '../context';
 import { applyVerdict } from './apply-verdict';
 import {
   findSubjects,
+  isAboutLink,
   isAboutMandate,
   isAboutPayment,
   isAboutRefund,
@@ -66,6 +68,7 @@ export async function applyEvents(
 function applyToBook(open: OpenBooks, subject: Subject, row: ProviderEventRow): boolean {
   const { event } = row.payload;
   const book = open.book(subject.mandateId);
+  if (isAboutLink(event)) return row.rail === 'upi' && applyLinkEvent(book, event);
   const refund = book.refunds.find(({ id }) => id === row.providerRef);
   const { rail, account } = refund ?? { ...book.mandate, account: book.mandate.providerAccount };
   if (row.rail !== rail || (event.account ?? account) !== account) return false;

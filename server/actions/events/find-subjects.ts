@@ -1,16 +1,17 @@
 import { sql } from 'kysely';
 import { readAttemptRef } from '../../../domain/book/attempts';
+import { firstDebitOf } from '../../../domain/book/pay-requests';
 import type {
+  LinkPaymentEvent,
   MandateEvent,
   PaymentEvent,
   RailEvent,
   RefundEvent,
 } from '../../../domain/rail-events';
 import type { Database } from '../../db/database';
+import type { BookKey } from '../change-books';
 
-export interface Subject {
-  mandateId: string;
-  debitId?: string;
+export interface Subject extends BookKey {
   attemptId?: string;
 }
 
@@ -20,12 +21,15 @@ export const isAboutMandate = (event: RailEvent): event is RailEvent & MandateEv
   'mandateRef' in event;
 export const isAboutRefund = (event: RailEvent): event is RailEvent & RefundEvent =>
   'refundId' in event;
+export const isAboutLink = (event: RailEvent): event is RailEvent & LinkPaymentEvent =>
+  'payRequestId' in event;
 
 /** The name by which an event finds its record: ours where it has one, or else the provider's. */
 export function refOf(event: RailEvent): string | null {
   if (isAboutPayment(event)) return event.attemptRef ?? event.paymentRef;
   if (isAboutMandate(event)) return event.mandateRef ?? event.token;
   if (isAboutRefund(event)) return event.refundId;
+  if (isAboutLink(event)) return event.payRequestId;
   return event.account;
 }
 
@@ -74,6 +78,16 @@ async function refundsBy(db: Database, ids: string[]): Promise<Found[]> {
   return rows;
 }
 
+/** By their first debit, so that a request which a restore lost is found too. */
+async function payRequestsBy(db: Database, ids: string[]): Promise<Found[]> {
+  if (ids.length === 0) return [];
+  const { rows } = await sql<Found>`
+    select ref, ref as pay_request_id, mandate_id, 'everything' as holding
+    from unnest(${ids}::text[], ${ids.map(firstDebitOf)}::text[]) as named(ref, debit_id)
+    join debits on debits.id = named.debit_id collate "C"`.execute(db);
+  return rows;
+}
+
 /** The records that the events are about, by `refOf`. */
 export async function findSubjects(
   db: Database,
@@ -82,7 +96,9 @@ export async function findSubjects(
   const payments = events.filter(isAboutPayment);
   const mandates = events.filter(isAboutMandate);
   const refundIds = events.filter(isAboutRefund).map((event) => event.refundId);
+  const payRequestIds = events.filter(isAboutLink).map((event) => event.payRequestId);
   const found = [
+    ...(await payRequestsBy(db, payRequestIds)),
     ...(await refundsBy(db, refundIds)),
     ...(await attemptsBy(
       db,

@@ -10,6 +10,7 @@ import { readWatch } from '../../db/watch';
 import type { ListedDebit, ListedPayment } from '../../providers/rail';
 import { changeBooks } from '../change-books';
 import type { Context } from '../context';
+import { isAboutLink } from '../events/find-subjects';
 import { receiveEvents } from '../events/receive-events';
 import { refuseWhileClockInDoubt } from './clock-in-doubt';
 import { noteReconciled } from './operate-hold';
@@ -41,7 +42,15 @@ async function notYetBooked({ db }: Context, listed: Decided[]): Promise<Decided
     .where('closedAt', 'is not', null)
     .execute();
   const closed = new Map(attempts.map((attempt) => [attempt.id, attempt]));
+  const linkRefs = listed.filter(isAboutLink).map(({ paymentRef }) => paymentRef);
+  const links = await db
+    .selectFrom('payments')
+    .select('providerRef')
+    .where('providerRef', '=', sql<string>`any(${linkRefs})`)
+    .execute();
+  const paidLinks = new Set(links.map(({ providerRef }) => providerRef));
   return listed.filter((payment) => {
+    if (paidLinks.has(payment.paymentRef)) return false;
     const attempt = isDebit(payment) && closed.get(payment.attemptRef);
     if (!attempt) return true;
     const isBooked = attempt.state !== 'failed' && attempt.paymentRef === payment.paymentRef;

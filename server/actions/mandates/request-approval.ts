@@ -1,6 +1,5 @@
 import { Refusal } from '../../../domain/problems';
-import type { UpiForm } from '../../../domain/upi';
-import type { UpiRequest } from '../../providers/rail';
+import type { UpiForm, UpiRequest } from '../../../domain/upi';
 import { changeMandate } from '../change-books';
 import type { Context } from '../context';
 import { availableRail, valueOrFailure } from '../provider-failure';

@@ -2,7 +2,7 @@ import { undoEntry } from '../../../domain/book/recorded-payments';
 import { refundByHand } from '../../../domain/book/refunds';
 import type { PaymentRow } from '../../../domain/book/book';
 import { Refusal } from '../../../domain/problems';
-import { changeBooks } from '../change-books';
+import { type BookKey, changeBooks } from '../change-books';
 import type { Context } from '../context';
 import { requireCustomer } from './customer-books';
 
@@ -22,14 +22,16 @@ async function partsOf(
   return [first, ...rest];
 }
 
+const wholeBooks = (parts: Part[]): BookKey[] =>
+  parts.map((part) => ({ ...part, holding: 'everything' }));
+
 export async function undoPayment(
   context: Context,
   businessId: string,
   paymentId: string,
 ): Promise<void> {
   const parts = await partsOf(context, businessId, paymentId);
-  const keys = parts.map((part) => ({ ...part, holding: 'everything' as const }));
-  await changeBooks(context, keys, async (open, trx) => {
+  await changeBooks(context, wholeBooks(parts), async (open, trx) => {
     await requireCustomer(trx, businessId, parts[0].customerId);
     undoEntry(open.all, paymentId);
   });
@@ -42,7 +44,7 @@ export async function refundPayment(
   paymentId: string,
 ): Promise<void> {
   const parts = await partsOf(context, businessId, paymentId);
-  await changeBooks(context, parts, (open) => {
+  await changeBooks(context, wholeBooks(parts), (open) => {
     const debits = parts.map(({ mandateId, debitId }) => open.debit(mandateId, debitId));
     refundByHand(debits, paymentId);
   });

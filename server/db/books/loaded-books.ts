@@ -9,6 +9,7 @@ import type {
   Refund,
 } from '../../../domain/book/book';
 import type { Opening } from '../../../domain/book/close-book';
+import { forgetBefore, type PayRequest } from '../../../domain/book/pay-requests';
 import { dayOf } from '../../../domain/calendar';
 import { type Verdicts, whyNotOnRail } from '../../../domain/rail-standing';
 import type { Database } from '../database';
@@ -33,6 +34,7 @@ export class LoadedBooks {
   private readonly debits = new TrackedRows<DebitState>('debits');
   private readonly attempts = new TrackedRows<Attempt>('attempts');
   private readonly refunds = new TrackedRows<Refund>('refunds');
+  private readonly payRequests = new TrackedRows<PayRequest>('payRequests');
   private readonly storedPayments = new Set<PaymentRow>();
   private readonly trx: Database;
   private readonly time: Pick<Book, 'now' | 'noticeLeadHours'>;
@@ -53,6 +55,7 @@ export class LoadedBooks {
         (select json_build_object('name', b.name, 'language', b.language, 'autoRetry', b.auto_retry,
             'status', b.status, 'enachStatus', b.enach_status,
             'underReview', b.status = 'kyc_pending' or (b.status = 'active' and b.enach_awaits_bank),
+            'upiAccount', case b.status when 'active' then b.provider_merchant_id end,
             'suspended', b.suspended)
           from businesses b where b.id = m.business_id) as business,
         (select json_build_object('held', restored_to is not null and resumed_at is null,
@@ -78,6 +81,7 @@ export class LoadedBooks {
         attempts: [],
         payments: [],
         refunds: [],
+        payRequests: [],
         history: [],
         cases: [],
         cancellations: [],
@@ -103,9 +107,18 @@ export class LoadedBooks {
     return this.loadMore(mandateIds, sql`outstanding_paise > 0 or not holds_dues`);
   }
 
-  async loadWhole(mandateIds: string[]): Promise<void> {
+  async loadWhole(mandateIds: string[], payRequestIds: string[] = []): Promise<void> {
+    if (mandateIds.length === 0) return;
     await this.load(mandateIds);
     await this.loadMore(mandateIds, sql`true`);
+    const requests = await sql<PayRequest>`
+      select * from pay_requests where mandate_id = any(${mandateIds})
+        and (state = 'paid' or expires_at > ${forgetBefore(this.time.now)}
+          or id = any(${payRequestIds}))
+      order by seq`.execute(this.trx);
+    for (const request of requests.rows.filter(({ id }) => !this.payRequests.loaded.has(id))) {
+      this.books.get(request.mandateId)?.payRequests.push(this.payRequests.track(request));
+    }
   }
 
   private async loadMore(mandateIds: string[], which: RawBuilder<unknown>): Promise<void> {
@@ -168,6 +181,7 @@ export class LoadedBooks {
       payments: [],
     };
     const refunds = all((book) => book.refunds);
+    const payRequests = all((book) => book.payRequests);
     const history = all((book) => book.history);
     const cases = all((book) => book.cases);
     const cancellations = all(({ cancellations: asked, now }) =>
@@ -179,6 +193,7 @@ export class LoadedBooks {
     await this.attempts.save(trx, after.attempts);
     await insertRows(trx, 'payments', after.payments);
     await this.refunds.save(trx, refunds);
+    await this.payRequests.save(trx, payRequests);
     await insertRows(trx, 'history', history);
     await insertRows(trx, 'cancellations', cancellations);
     await saveCases(trx, cases);

@@ -1,7 +1,7 @@
 import type { Database } from '../database';
 import { insertRows, updateRows } from './bulk';
 
-type Table = 'mandates' | 'debits' | 'attempts' | 'refunds';
+type Table = 'mandates' | 'debits' | 'attempts' | 'refunds' | 'payRequests';
 
 function isSame(before: unknown, after: unknown): boolean {
   if (before instanceof Date && after instanceof Date) return before.getTime() === after.getTime();

@@ -1,8 +1,7 @@
 // The parts of the payer's page that lead into a UPI app.
 import { renderSVG } from 'uqr';
-import { UPI_APPS, type UpiForm } from '../../../domain/upi';
+import { UPI_APPS, type UpiForm, type UpiRequest } from '../../../domain/upi';
 import type { Language } from '../../../domain/vocabulary';
-import type { UpiRequest } from '../../providers/rail';
 import { Html, markup } from './html';
 import { inIndia, TEXTS, type Texts } from './texts';
 

@@ -4,10 +4,10 @@ import type { RecurringApi as TokensApi } from '@adyen/api-library/lib/src/servi
 import type { RecurringApi } from '@adyen/api-library/lib/src/services/recurring/recurringApi';
 import type { PaymentRequest } from '@adyen/api-library/lib/src/typings/checkout/paymentRequest';
 import type { PaymentResponse } from '@adyen/api-library/lib/src/typings/checkout/paymentResponse';
-import { MAX_UPI_NOTICES } from '../../../domain/upi';
+import { MAX_UPI_NOTICES, type UpiRequest } from '../../../domain/upi';
 import { ok, type Gateway } from '../gateway';
 import { optionalId } from '../json';
-import type { Outcome, PaymentState, Rail, UpiRequest } from '../rail';
+import type { Outcome, PaymentState, Rail } from '../rail';
 import type { AdyenSettings } from '../settings';
 import { connect, type CallOptions } from './library';
 import { createOnboarding } from './onboarding';

@@ -25,7 +25,7 @@ export const isAttemptRef = (reference: string): boolean =>
 export const payReference = (payRequestId: string): string => `P${payRequestId}`;
 
 export const payRequestIdOf = (reference: string): string | undefined =>
-  /^P([A-Za-z0-9]{20})$/.exec(reference)?.[1];
+  /^P([A-Za-z0-9]{20,})$/.exec(reference)?.[1];
 
 export const refundReference = (refundId: string): string => `R${refundId}`;
 

@@ -1,8 +1,6 @@
-import { later, MINUTE_MS } from '../../../domain/calendar';
-import type { UpiRequest } from '../rail';
+import { later } from '../../../domain/calendar';
+import { REQUEST_LIFE_MS, type UpiRequest } from '../../../domain/upi';
 
-/** What Adyen advises where its answer names no expiry. */
-const REQUEST_LIFE_MS = 5 * MINUTE_MS;
 /** It becomes a link on the payer's page, so it must open a UPI app and nothing else. */
 const UPI_URI = /^(?!javascript:|data:|vbscript:|file:|blob:|http:)[a-z][a-z0-9+.-]*:\/\/\S/i;
 /** A PNG file in base64 always starts so. */
