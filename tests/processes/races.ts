@@ -1,5 +1,6 @@
 // What the two files of races share.
 import { expect } from 'vitest';
+import { sumOutstanding } from '../../domain/allocation';
 import type { Merchant } from '../support/merchant';
 import { totalPaise } from './books';
 import type { Cluster } from './cluster';
@@ -37,7 +38,7 @@ export async function expectBooksAgree(cluster: Cluster, merchant: Merchant) {
   ).toEqual(paid.map((charge) => charge.paymentRef).toSorted());
   expect(await merchant.get('/dashboard')).toMatchObject({
     collectedThisMonthPaise: totalPaise(paid),
-    failedThisMonthPaise: totalPaise(inStatus(debits, 'failed')),
+    failedThisMonthPaise: sumOutstanding(inStatus(debits, 'failed')),
     activeMandates: inStatus(await merchant.list('/mandates'), 'active').length,
   });
 }

@@ -189,15 +189,21 @@ test('Send again against Send again leaves one live successor, with one live lin
   expect(await openLinks(links)).toEqual(await pendingRefs(drafts));
 });
 
-test('Send again against Paid outside never asks for money that was paid', async () => {
+test("a successor's approval against Paid outside never asks for money that was paid", async () => {
   const old = await mandatesWithDues();
-  const drafts = await Promise.all(old.map(draftSuccessor));
-  const links = watchLinks(cluster);
   const outcomes = await outcomesOf(async (lead, index) => {
-    const [failed] = await left.debitsOf(old[index].id);
+    const { id, customerId } = old[index];
+    const { owedPaise } = await left.mandate(id);
+    const [failed] = await left.debitsOf(id);
+    const next = await left.post(`/mandates/${(await draftSuccessor(old[index])).id}/send`);
+    const approve = () => cluster.visitor().event('authorised', next.providerMandateRef);
     const markPaid = () => tap(right, 'POST', `/debits/${failed.id}/paid-outside`);
-    return onlyWinner(await race(lead, step(left, drafts[index], 'send'), markPaid));
+    const [, { accepted }] = await race(lead, approve, markPaid);
+
+    const { balance } = await left.get(`/customers/${customerId}`);
+    const stillOwed = balance.overduePaise + balance.toComePaise + balance.uncollectedPaise;
+    expect(stillOwed).toBe(owedPaise - (accepted ? failed.amountPaise : 0));
+    return accepted ? 'paid' : 'carried over';
   });
-  expect(outcomes).toEqual(['left', 'right']);
-  expect(await openLinks(links)).toEqual(await pendingRefs(drafts));
+  expect(outcomes).toEqual(['carried over', 'paid']);
 });
