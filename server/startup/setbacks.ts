@@ -41,6 +41,8 @@ export function watchSetbacks(
     // A provider may quote the sign-in code or the mobile that it was sent.
     const detail = setback.detail.replace(/\d{6,}/g, '…');
     const fields = { provider, kind, soFar: tally.count, error: detail };
+    // A refusal is an answer, and some are expected, such as to cancelling a link that has expired.
+    if (kind === 'refused') return log.info(fields, `${provider} refused a call`);
     if (kind !== 'keys_rejected') return log.warn(fields, `A call to ${provider} did not work`);
     log.error(fields, `${provider} rejects our keys`);
     raiseRejectedKeys(provider, detail).catch((err: unknown) =>

@@ -1,6 +1,7 @@
-import { sql } from 'kysely';
 import { describe, expect, test, vi } from 'vitest';
+import { unsendAttempt } from '../../../domain/book/charges';
 import { DAY_MS, later } from '../../../domain/calendar';
+import { changeDebit } from '../../../server/actions/change-books';
 import { runJob } from '../../../server/admin/admin';
 import { settingForFile } from './setting';
 
@@ -100,10 +101,8 @@ describe('an attempt that the books do not hold', () => {
     await at.server.behave({ debits: 'hold' });
     await at.moveTo(3);
     const { id } = await at.debit(mandate);
-    const { db } = at.server.context;
-    await sql`delete from attempts where debit_id = ${id}`.execute(db);
-    await sql`update debits set status = 'notified', attempts = 0, due_at = null where id = ${id}`.execute(
-      db,
+    await changeDebit(at.server.context, at.shop.business.id, id, (book, debit) =>
+      unsendAttempt({ book, debit, attempt: book.attempts[0] }),
     );
     return { mandate, id, paymentRef: (await at.charges(mandate))[0].paymentRef };
   }
