@@ -8,7 +8,7 @@ import { MoneyRow } from '../lists/row';
 import { useDates } from '../wording/dates';
 import { dotted } from '../wording/phrases';
 
-function causeOf(t: TFunction, { kind, debit, mandate }: AttentionRow): string {
+export function causeOf(t: TFunction, { kind, debit, mandate }: AttentionRow): string {
   if (kind === 'link_expiring') return t('attention.linkExpiring');
   if (kind === 'overpaid' || kind === 'charged_twice') return t(`attention.money.${kind}`);
   if (kind === 'debit_failed') return t(`cause.${debit?.failureReason ?? 'other'}`);
@@ -20,56 +20,61 @@ function causeOf(t: TFunction, { kind, debit, mandate }: AttentionRow): string {
   );
 }
 
-interface AttentionCardProps {
+interface SummaryProps {
   row: AttentionRow;
-  running: string | null;
-  onOpen: () => void;
-  onAct: () => void;
-  onDismiss: () => void;
+  onOpen?: () => void;
 }
 
-export function AttentionCard({
-  row,
-  running,
-  onOpen,
-  onAct,
-  onDismiss,
-}: AttentionCardProps): ReactNode {
+export function AttentionSummary({ row, onOpen }: SummaryProps): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
-  const { action, customerName, customerMobile, amountPaise, kind, failedDebits } = row;
+  const { action, customerName, amountPaise, kind, failedDebits } = row;
   const about = dotted(
     row.label,
     failedDebits > 1 && t('attention.failures', { number: failedDebits }),
   );
   return (
-    <div className="attention" role="group" aria-label={customerName}>
-      <MoneyRow title={customerName} amount={formatRupees(amountPaise)} onOpen={onOpen}>
-        {about && <span className="quiet one-line">{about}</span>}
-        <span className="row-line quiet">
-          <span className={`grow ${kind === 'link_expiring' ? 'text-waiting' : 'text-bad'}`}>
-            {causeOf(t, row)}
-          </span>
-          {row.debit && <span>{dates.nearDay(row.debit.scheduledDate)}</span>}
+    <MoneyRow title={customerName} amount={formatRupees(amountPaise)} onOpen={() => onOpen?.()}>
+      {about && <span className="quiet one-line">{about}</span>}
+      <span className="row-line quiet">
+        <span className={`grow ${kind === 'link_expiring' ? 'text-waiting' : 'text-bad'}`}>
+          {causeOf(t, row)}
         </span>
-        {action === 'call' && row.debit?.retryBar === 'attempts_exhausted' && (
-          <span className="quiet">{t('attention.askToPay')}</span>
-        )}
-      </MoneyRow>
-      <div className="attention-actions">
-        {action === 'call' ? (
-          <CallLink mobile={customerMobile} />
-        ) : (
-          <Button look="tonal" writes={action !== 'share'} busy={running === 'act'} onClick={onAct}>
-            {t(`attention.action.${action}`)}
-          </Button>
-        )}
-        {row.canDismiss && (
-          <Button look="plain" writes busy={running === 'dismiss'} onClick={onDismiss}>
-            {t('attention.dismiss')}
-          </Button>
-        )}
-      </div>
+        {row.debit && <span>{dates.nearDay(row.debit.scheduledDate)}</span>}
+      </span>
+      {action === 'call' && row.debit?.retryBar === 'attempts_exhausted' && (
+        <span className="quiet">{t('attention.askToPay')}</span>
+      )}
+    </MoneyRow>
+  );
+}
+
+interface ButtonsProps {
+  row: AttentionRow;
+  running: string | null;
+  onAct: () => void;
+  onDismiss: () => void;
+}
+
+export function AttentionButtons({ row, running, onAct, onDismiss }: ButtonsProps): ReactNode {
+  const { t } = useTranslation();
+  const { action, failedDebits } = row;
+  return (
+    <div className="attention-actions">
+      {action === 'call' ? (
+        <CallLink mobile={row.customerMobile} />
+      ) : (
+        <Button look="tonal" writes={action !== 'share'} busy={running === 'act'} onClick={onAct}>
+          {action === 'retry' && failedDebits > 1
+            ? t('attention.retryAll.action')
+            : t(`attention.action.${action}`)}
+        </Button>
+      )}
+      {row.canDismiss && (
+        <Button look="plain" writes busy={running === 'dismiss'} onClick={onDismiss}>
+          {t('attention.dismiss')}
+        </Button>
+      )}
     </div>
   );
 }

@@ -242,6 +242,65 @@ progress::-moz-progress-bar {
   font-weight: 500;
 }
 
+.tick {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  min-height: var(--target);
+  cursor: pointer;
+  user-select: none;
+}
+
+.tick input {
+  flex: none;
+  width: 22px;
+  height: 22px;
+  margin: 0;
+  accent-color: var(--brand);
+  cursor: inherit;
+}
+
+li > .tick {
+  padding-inline-start: var(--gutter);
+}
+
+li > .tick:has(:checked) {
+  background: var(--pressed);
+}
+
+.tick .row {
+  padding-inline-start: 0;
+}
+
+.selection,
+.selection-count,
+.selection-actions {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0 8px;
+}
+
+.selection-count {
+  flex: 1 1 100%;
+  justify-content: space-between;
+}
+
+.selection-actions {
+  flex: 1 1 auto;
+  gap: 8px;
+  min-width: 0;
+  margin: 0;
+  padding: 0;
+  border: 0;
+}
+
+.selection-actions > .button {
+  flex: 1 1 auto;
+  padding-inline: 8px;
+  font-size: 0.875rem;
+}
+
 .how-to {
   display: grid;
   gap: 12px;

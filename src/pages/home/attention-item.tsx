@@ -2,24 +2,29 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { AttentionRow } from '../../../domain/schemas/records';
-import { AttentionCard } from '../../components/home/attention-card';
+import { AttentionButtons, AttentionSummary } from '../../components/home/attention-card';
 import { useTask } from '../../store/api/use-task';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { ask, showToast, toastProblem } from '../overlays';
 import { actOnAttention, refundPayment } from '../../store/records/home';
-import { useRetry } from '../debits/use-retry';
 import { useSharing } from '../sharing';
+import { useRetryRow } from './use-retry-row';
 
 export function attentionKey({ kind, mandateId, debitId }: AttentionRow): string {
   return `${kind} ${debitId ?? mandateId}`;
 }
 
-export function AttentionItem({ row }: { row: AttentionRow }): ReactNode {
+/** A row of several failed debits opens their mandate, whose schedule has them all. */
+export function attentionPath({ debit, mandate, failedDebits }: AttentionRow): string {
+  return debit && failedDebits <= 1 ? paths.debit(debit.id) : paths.mandate(mandate.id);
+}
+
+export function AttentionActions({ row }: { row: AttentionRow }): ReactNode {
   const { t } = useTranslation();
   const { open } = useNavigation();
   const task = useTask(toastProblem);
-  const retry = useRetry();
+  const retry = useRetryRow();
   const { shareLink } = useSharing();
   const { action, debit, mandate, paymentId } = row;
   const named = { name: row.customerName, amount: formatRupees(row.amountPaise) };
@@ -36,7 +41,7 @@ export function AttentionItem({ row }: { row: AttentionRow }): ReactNode {
   }
 
   function act(): void {
-    if (action === 'retry' && debit) void task.run(() => retry(debit), 'act');
+    if (action === 'retry' && debit) void task.run(() => retry(row, debit), 'act');
     if (action === 'send_again') open(paths.sendAgain(mandate.id));
     if (action === 'refund' && paymentId) void task.run(() => refund(paymentId), 'act');
     if (action === 'share') void shareLink(mandate);
@@ -48,12 +53,21 @@ export function AttentionItem({ row }: { row: AttentionRow }): ReactNode {
   }
 
   return (
-    <AttentionCard
+    <AttentionButtons
       row={row}
       running={task.running}
-      onOpen={() => open(debit ? paths.debit(debit.id) : paths.mandate(mandate.id))}
       onAct={act}
       onDismiss={() => task.run(dismiss, 'dismiss')}
     />
+  );
+}
+
+export function AttentionItem({ row }: { row: AttentionRow }): ReactNode {
+  const { open } = useNavigation();
+  return (
+    <div className="attention" role="group" aria-label={row.customerName}>
+      <AttentionSummary row={row} onOpen={() => open(attentionPath(row))} />
+      <AttentionActions row={row} />
+    </div>
   );
 }

@@ -13,8 +13,11 @@ import { SearchBox } from '../../components/controls/search-box';
 import { Empty } from '../../components/feedback/placeholders';
 import { Screen } from '../../components/layout/screen';
 import { refreshShown } from '../../store/cache/query-client';
+import { useMandates } from '../../store/records/mandates';
+import { useSelection } from '../../store/selection';
 import { NewMandateBar } from '../new-mandate/new-mandate-bar';
-import { MandateList } from './mandate-list';
+import { SelectButton, SelectionBar } from '../selection/selection-bar';
+import { MandateRows } from './mandate-list';
 
 export function MandatesPage(): ReactNode {
   const { t } = useTranslation();
@@ -22,13 +25,20 @@ export function MandatesPage(): ReactNode {
   const [status, setStatus] = useState<MandateStatus | ''>('');
   const [purpose, setPurpose] = useState<Purpose | ''>('');
   const narrowedBy = `${q}${status}${purpose}`;
+  const list = useMandates({ q, status, purpose });
+  const selection = useSelection(list, ({ id }) => id, {
+    q: q || null,
+    status: status || null,
+    purpose: purpose || null,
+  });
   return (
     <Screen
       title={t('tab.mandates')}
       tools={<SearchBox label={t('mandates.search')} onSearch={setQ} />}
+      headerEnd={(list.data?.[0] || selection.isOn) && <SelectButton selection={selection} />}
       scrollKey={narrowedBy}
       onRefresh={refreshShown}
-      footer={<NewMandateBar />}
+      footer={selection.isOn ? <SelectionBar selection={selection} /> : <NewMandateBar />}
     >
       <div className="pair filters">
         <Filter
@@ -46,8 +56,9 @@ export function MandatesPage(): ReactNode {
           onChange={setPurpose}
         />
       </div>
-      <MandateList
-        filters={{ q, status, purpose }}
+      <MandateRows
+        list={list}
+        selection={selection}
         empty={
           narrowedBy ? (
             <Empty icon={searchOutline} title={t('common.noMatch')} text={t('mandates.noMatch')} />

@@ -21,6 +21,9 @@ interface Spot {
 const isControl = (target: EventTarget): boolean =>
   target instanceof Element && target.matches(CONTROLS);
 
+const isUnshielded = (target: EventTarget): boolean =>
+  target instanceof Element && target.hasAttribute('data-unshielded');
+
 function controlAt({ x, y }: Spot, shield: Element): Element | null | undefined {
   return document
     .elementsFromPoint(x, y)
@@ -77,7 +80,8 @@ export function startTapShield(): void {
     'click',
     (event) => {
       const isByKeyboard = event.detail === 0;
-      if (!isByKeyboard && event.composedPath().some(isControl)) coverTap(event);
+      const path = event.composedPath();
+      if (!isByKeyboard && path.some(isControl) && !path.some(isUnshielded)) coverTap(event);
     },
     true,
   );

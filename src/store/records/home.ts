@@ -1,5 +1,12 @@
 import { useCallback, useMemo, useState } from 'react';
-import type { AttentionRow, Dashboard, Debit, Mandate } from '../../../domain/schemas/records';
+import type {
+  AttentionRow,
+  Dashboard,
+  Debit,
+  Mandate,
+  Page,
+} from '../../../domain/schemas/records';
+import { request } from '../api/request';
 import { write } from '../api/write';
 import { type List, prefetchList, useList } from '../cache/use-list';
 import { type Loaded, useRecord } from '../cache/use-record';
@@ -26,6 +33,18 @@ export function useUpcoming({ upcoming, upcomingCursor }: Dashboard): List<Debit
 
 export function useAttention(): List<AttentionRow> {
   return useList('/attention');
+}
+
+/** A mandate's failed debits that can be retried now, oldest first. */
+export async function readRetriable(mandateId: string): Promise<Debit[]> {
+  const debits: Debit[] = [];
+  let cursor: string | null = null;
+  do {
+    const page: Page<Debit> = await request(`/mandates/${mandateId}/debits`, { query: { cursor } });
+    debits.push(...page.items.filter(({ canRetry }) => canRetry));
+    cursor = page.nextCursor;
+  } while (cursor);
+  return debits;
 }
 
 export function actOnAttention(

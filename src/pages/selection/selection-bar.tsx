@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/controls/button';
+import { ActionBar } from '../../components/layout/action-bar';
+import { Tick } from '../../components/lists/tick';
+import type { Selection } from '../../store/selection';
+
+/** For a screen's `headerEnd`. */
+export function SelectButton({ selection }: { selection: Selection }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Button look="plain" onClick={selection.isOn ? selection.stop : selection.start}>
+      {selection.isOn ? t('selection.stop') : t('selection.start')}
+    </Button>
+  );
+}
+
+export function SelectAll({
+  selection,
+  children,
+}: {
+  selection: Selection;
+  children?: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Tick label={t('selection.all')} checked={selection.isAll} onChange={selection.toggleAll}>
+      {children}
+    </Tick>
+  );
+}
+
+export function SelectionBar({ selection }: { selection: Selection }): ReactNode {
+  const { t } = useTranslation();
+  const { count } = selection;
+  return (
+    <ActionBar>
+      <div className="selection">
+        <div className="selection-count">
+          <SelectAll selection={selection}>{t('selection.all')}</SelectAll>
+          <strong role="status">
+            {count === null ? t('selection.allFound') : t('selection.count', { number: count })}
+          </strong>
+        </div>
+        <fieldset className="selection-actions" disabled={count === 0}></fieldset>
+      </div>
+    </ActionBar>
+  );
+}
