@@ -63,7 +63,10 @@ test('an unresolved debit is listed as a case, and settled with its result', asy
   await server.moveTo('2040-06-01');
   const merchant = await server.merchant();
   const { id: mandateId } = await merchant.activeMandate();
-  vi.spyOn(upi, 'charge').mockResolvedValue({ kind: 'unknown', detail: 'Timed out' });
+  vi.spyOn(server.context.providers.inBackground.rails.upi, 'charge').mockResolvedValue({
+    kind: 'unknown',
+    detail: 'Timed out',
+  });
   await server.moveTo('2040-06-06');
   const unresolved = async (...options) =>
     (await rows('cases', ...options)).filter((row) => row.mandateId === mandateId);
