@@ -29,6 +29,8 @@ export const paymentPreview = z.object({
   /** The most that can be recorded: "Pay off everything". */
   payablePaise: z.int(),
   overduePaise: z.int(),
+  /** How many mandates `amountPaise` would complete. An undo does not bring one back. */
+  completesMandates: z.int(),
   /** Every due that a payment can go to, in the order in which it would. */
   dues: z.array(
     z.object({

@@ -66,13 +66,21 @@ test('₹1,000 in cash on a notified ₹2,143 leaves ₹1,143 to notify and debi
   expect(payments.map((row) => row[7])).toEqual([1000, 1143]);
 });
 
-test('Pay off everything is three taps, and Undo makes it owed again', async ({ app, shop }) => {
+test('Pay off everything asks before it completes the mandate, and Undo makes it owed again', async ({
+  app,
+  shop,
+}) => {
   const mandate = await shop.activeMandate({ totalDebits: 8 });
   await openCustomer(app, shop, mandate);
   await app.tap('Record payment');
   await app.tap(/^Pay off everything/);
   await expect(app.rows('It goes to')).toContainText([/5\sJan/, '3 more cleared₹7,500', /5\sAug/]);
   await app.tap('Save');
+  await app.answer('Not now');
+  expect(await entriesOf(shop, mandate)).toEqual([]);
+  await app.tap('Save');
+  await expect(app.text('With ₹20,000 from Asha Verma')).toBeVisible();
+  await app.answer('Record and close');
   await expect(app.fact('Owes in all')).toHaveText('₹0');
   await app.tap('Undo');
   await expect(app.fact('Owes in all')).toHaveText('₹20,000');

@@ -1,10 +1,24 @@
 import { allocate, sumOutstanding } from '../../../domain/allocation';
+import type { Book } from '../../../domain/book/book';
+import { closeBook } from '../../../domain/book/close-book';
 import { standingOf } from '../../../domain/book/dues';
-import { payableDues } from '../../../domain/book/recorded-payments';
+import { type Choice, payableDues, recordPayment } from '../../../domain/book/recorded-payments';
+import { isLive } from '../../../domain/mandate-lifecycle';
 import type { PaymentPreview, PreviewQuery } from '../../../domain/schemas/payment-requests';
 import type { Context } from '../context';
 import { readBooks } from '../read-books';
 import { mandateIdsOf } from './customer-books';
+
+/** Tries the payment on books that are never saved. */
+function countCompleted(books: Book[], payment: Choice & { amountPaise: number }): number {
+  const live = books.flatMap((book) =>
+    isLive(book.mandate.status) ? [{ book, opening: { ...book.mandate } }] : [],
+  );
+  const trial = { ...payment, method: 'cash', receivedOn: null, note: null } as const;
+  recordPayment(books, trial, { paymentId: 'trial', today: books[0]!.today });
+  for (const { book, opening } of live) closeBook(book, opening);
+  return live.filter(({ book }) => book.mandate.status === 'completed').length;
+}
 
 /** Which dues a payment would clear, by the rule that records it. */
 export async function previewPayment(
@@ -29,5 +43,9 @@ export async function previewPayment(
     clearsPaise: shares[place]?.amountPaise ?? 0,
   }));
   const overduePaise = sumOutstanding(dues.filter((due) => due.isOverdue));
-  return { payablePaise: sumOutstanding(dues), overduePaise, dues };
+  const payablePaise = sumOutstanding(dues);
+  const { amountPaise = 0 } = query;
+  const isPayable = amountPaise > 0 && amountPaise <= payablePaise;
+  const completesMandates = isPayable ? countCompleted(books, { ...query, amountPaise }) : 0;
+  return { payablePaise, overduePaise, completesMandates, dues };
 }

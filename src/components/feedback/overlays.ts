@@ -58,7 +58,11 @@ export async function presentQuestion<Value extends string>(
   const withdraw = (): void => void alert.dismiss();
   window.addEventListener('popstate', withdraw);
   void alert.present();
-  const { role, data } = await alert.onWillDismiss<{ values?: Value }>();
+  // Ionic leaves the page hidden from screen readers if a question and its sheet close together.
+  const isOverSheet = document.querySelector('ion-modal.show-modal') !== null;
+  const { role, data } = await alert[isOverSheet ? 'onDidDismiss' : 'onWillDismiss']<{
+    values?: Value;
+  }>();
   window.removeEventListener('popstate', withdraw);
   return role === yesRole ? { chosen: data?.values } : null;
 }

@@ -128,7 +128,7 @@ export function CustomerPage({ id }: { id: string }): ReactNode {
       {balance && <BalancePanel balance={balance} overdueSince={loaded.data.overdueSince} />}
       {!balance && loaded.problem && <Notice tone="waiting">{t('connection.noBalance')}</Notice>}
       {balance && balance.overpaidPaise > 0 && <OverpaidNotice paise={balance.overpaidPaise} />}
-      <RecordPayment offered target={{ customerId: id }} />
+      <RecordPayment customerName={name} offered target={{ customerId: id }} />
       {mandates}
       <Account id={id} />
     </Screen>

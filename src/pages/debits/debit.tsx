@@ -19,6 +19,7 @@ import { actOnDebit, type DebitAction, useDebit } from '../../store/records/debi
 import { hasReceipt, usePayments } from '../../store/records/payments';
 import { PaymentList } from '../payments/payment-list';
 import { RecordPayment } from '../payments/record-payment';
+import { useConfirmCompletion } from '../payments/use-confirm-completion';
 import { useSharing } from '../sharing';
 import { useRetry } from './use-retry';
 
@@ -33,10 +34,12 @@ function DebitScreen({ debit }: { debit: Debit }): ReactNode {
   const { shareReceipt } = useSharing();
   const { id, customerId, canRetry, canSkip, canMarkPaid, canRestore } = debit;
   const payments = usePayments(customerId, id);
+  const confirmCompletion = useConfirmCompletion({ customerId, debitId: id }, debit.customerName);
   const paid = debit.outstandingPaise === 0 ? payments.data?.find(hasReceipt) : undefined;
   const writes = canRetry || canSkip || canMarkPaid || canRestore;
 
   async function settle(action: Settling): Promise<void> {
+    if (action === 'paid-outside' && !(await confirmCompletion(debit.outstandingPaise))) return;
     const changed = await actOnDebit(id, action);
     if (action === 'restore')
       return showToast(t('debit.done.restore', namesOfDebit(dates, changed)));
@@ -95,7 +98,12 @@ function DebitScreen({ debit }: { debit: Debit }): ReactNode {
         onOpenCustomer={() => open(paths.customer(debit.customerId))}
         onOpenMandate={() => open(paths.mandate(debit.mandateId))}
       />
-      <RecordPayment look="tonal" offered={canMarkPaid} target={{ customerId, debitId: id }} />
+      <RecordPayment
+        customerName={debit.customerName}
+        look="tonal"
+        offered={canMarkPaid}
+        target={{ customerId, debitId: id }}
+      />
       <DebitFacts debit={debit} />
       {Boolean(payments.data?.length) && (
         <Section title={t('payment.list')}>

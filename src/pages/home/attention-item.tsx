@@ -7,7 +7,8 @@ import { useTask } from '../../store/api/use-task';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { ask, showToast, toastProblem } from '../overlays';
-import { actOnAttention, refundPayment } from '../../store/records/home';
+import { actOnAttention } from '../../store/records/home';
+import { reversePayment } from '../../store/records/payments';
 import { useSharing } from '../sharing';
 import { useRetryRow } from './use-retry-row';
 
@@ -36,7 +37,7 @@ export function AttentionActions({ row }: { row: AttentionRow }): ReactNode {
       yes: t('attention.refund.yes'),
     });
     if (!agreed) return;
-    await refundPayment(id);
+    await reversePayment(id, 'refund');
     showToast(t('attention.refund.asked', named));
   }
 

@@ -101,6 +101,7 @@ export function MandatePage({ id }: { id: string }): ReactNode {
       <EarlierMandate mandate={mandate} onOpenMandate={(other) => open(paths.mandate(other))} />
       {awaitsPayer && mandate.authUrl && <ApprovalCard mandate={mandate} link={mandate.authUrl} />}
       <RecordPayment
+        customerName={mandate.customerName}
         look="tonal"
         offered={takesPayment}
         target={{ customerId: mandate.customerId, mandateId: id }}

@@ -22,14 +22,16 @@ import { typedRupees } from '../../store/forms/typed-amount';
 import { useApiForm } from '../../store/forms/use-api-form';
 import { type PaymentTarget, recordPayment, reversePayment } from '../../store/records/payments';
 import { ask, showToast } from '../overlays';
+import { useConfirmCompletion } from './use-confirm-completion';
 
 interface Props {
   target: PaymentTarget;
+  customerName: string;
   payable: PaymentPreview;
   onClose: () => void;
 }
 
-export function RecordPaymentForm({ target, payable, onClose }: Props): ReactNode {
+export function RecordPaymentForm({ target, customerName, payable, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
   const { today } = useAppStatus();
@@ -37,6 +39,7 @@ export function RecordPaymentForm({ target, payable, onClose }: Props): ReactNod
   const { customerId, mandateId = null, debitId = null } = target;
   const { payablePaise, overduePaise } = payable;
 
+  const confirmCompletion = useConfirmCompletion(target, customerName);
   const isAnother = (earlier: Payment): Promise<boolean> =>
     ask({
       title: t('record.again.title'),
@@ -53,6 +56,7 @@ export function RecordPaymentForm({ target, payable, onClose }: Props): ReactNod
     initial: { amountPaise: '', method: 'cash', receivedOn: '', note: '' },
     draftName: `payment ${debitId ?? mandateId ?? customerId}`,
     async save(typed) {
+      if (!(await confirmCompletion(typed.amountPaise, typed.receivedOn))) return;
       confirmTap();
       const body = { ...typed, mandateId, debitId };
       const payment = await recordPayment(customerId, body, { today, isAnother });

@@ -9,19 +9,23 @@ import { usePageShown } from '../../store/navigation/page-shown';
 import { type PaymentTarget, usePayableDues } from '../../store/records/payments';
 import { RecordPaymentForm } from './record-payment-form';
 
-function Dues({ target, onClose }: { target: PaymentTarget; onClose: () => void }): ReactNode {
+interface Payer {
+  target: PaymentTarget;
+  customerName: string;
+}
+
+function Dues({ onClose, ...payer }: Payer & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const payable = usePayableDues(target);
+  const payable = usePayableDues(payer.target);
   // Once shown the form stays, so that an answer or a question still has somewhere to land.
   const [hadDues, setHadDues] = useState(false);
   if (!payable.data) return <NotLoaded {...payable} />;
   if (payable.data.payablePaise > 0 && !hadDues) setHadDues(true);
   if (!hadDues) return <Notice>{t('record.nothingOwed')}</Notice>;
-  return <RecordPaymentForm target={target} payable={payable.data} onClose={onClose} />;
+  return <RecordPaymentForm {...payer} payable={payable.data} onClose={onClose} />;
 }
 
-interface RecordPaymentProps {
-  target: PaymentTarget;
+interface RecordPaymentProps extends Payer {
   offered: boolean;
   look?: 'main' | 'tonal';
   /** Buttons that stand beside it. */
@@ -29,7 +33,12 @@ interface RecordPaymentProps {
 }
 
 /** The button, and the sheet that it opens. */
-export function RecordPayment({ target, offered, look, children }: RecordPaymentProps): ReactNode {
+export function RecordPayment({
+  offered,
+  look,
+  children,
+  ...payer
+}: RecordPaymentProps): ReactNode {
   const { t } = useTranslation();
   const shown = usePageShown();
   const [open, setOpen] = useState(false);
@@ -46,7 +55,7 @@ export function RecordPayment({ target, offered, look, children }: RecordPayment
       </div>
       <div hidden>
         <Sheet title={t('record.title')} open={open && shown} onClose={close}>
-          <Dues target={target} onClose={close} />
+          <Dues {...payer} onClose={close} />
         </Sheet>
       </div>
     </>

@@ -54,10 +54,6 @@ export function actOnAttention(
   return write(`/attention/${action}`, { body: { kind, mandateId, debitId } });
 }
 
-export async function refundPayment(id: string): Promise<void> {
-  await write(`/payments/${id}/refund`);
-}
-
 /** So that the other tabs and New Mandate open at once, and offline. */
 export async function prefetchTabs(): Promise<void> {
   await Promise.all([

@@ -17,21 +17,23 @@ export interface PaymentTarget {
 }
 
 const paymentsPath = (customerId: string): string => `/customers/${customerId}/payments`;
-
-function duesPath({ customerId, mandateId = '', debitId = '' }: PaymentTarget): string {
-  return `${paymentsPath(customerId)}/preview?${new URLSearchParams({ mandateId, debitId })}`;
-}
+const previewPath = (customerId: string): string => `${paymentsPath(customerId)}/preview`;
 
 export function usePayments(customerId: string, debitId?: string): List<Payment> {
   return useList(paymentsPath(customerId), { query: { debitId } });
 }
 
 export function usePayableDues(target: PaymentTarget): Loaded<PaymentPreview> {
-  return useRecord(duesPath(target), { fresh: true });
+  const { customerId, mandateId = '', debitId = '' } = target;
+  const path = `${previewPath(customerId)}?${new URLSearchParams({ mandateId, debitId })}`;
+  return useRecord(path, { fresh: true });
 }
 
-export function readPayableDues(target: PaymentTarget): Promise<PaymentPreview> {
-  return request(duesPath(target));
+export function readPayableDues(
+  { customerId, ...choice }: PaymentTarget,
+  amountPaise?: number,
+): Promise<PaymentPreview> {
+  return request(previewPath(customerId), { query: { ...choice, amountPaise } });
 }
 
 async function readLatestPayments(customerId: string): Promise<Payment[]> {

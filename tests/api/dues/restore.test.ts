@@ -34,3 +34,17 @@ test("a debit's payments are those that went to it, each whole", async () => {
   const debits = await at.shop.debitsOf(mandate.id);
   expect(await Promise.all(debits.map(amountsOf))).toEqual([[2000, 1000], [2000], []]);
 });
+
+test('a preview says when a payment would complete a mandate, and saves nothing', async () => {
+  const mandate = await at.shop.activeMandate();
+  const path = `/customers/${mandate.customerId}/payments/preview`;
+  const completes = async (query) => (await at.shop.get(`${path}?${query}`)).completesMandates;
+  const [, , last] = await at.shop.debitsOf(mandate.id);
+  expect(await completes('amountPaise=749999')).toBe(0);
+  expect(await completes(`amountPaise=250000&debitId=${last.id}`)).toBe(0);
+  expect(await completes('amountPaise=750000')).toBe(1);
+  expect(await at.entries(mandate)).toEqual([]);
+
+  await at.pay(mandate, 7500);
+  expect((await at.shop.mandate(mandate.id)).status).toBe('completed');
+});
