@@ -93,7 +93,7 @@ test('Send again starts on the next agreed date, and says what a smaller one lea
   await server.event('authorised', successor.providerMandateRef);
   await app.visit(`/mandates/${mandate.id}`);
   await expect(app.text('Moved to another mandate ₹2,500')).toBeVisible();
-  await expect(app.text('Left to pay now ₹27,500')).toBeVisible();
+  await expect(app.text('Left to pay ₹27,500')).toBeVisible();
 });
 
 test('a mistyped mandate that was never approved is free to correct', async ({ app, shop }) => {

@@ -130,7 +130,7 @@ test('too much and a future day are refused, and a receipt lasts until the entry
   await app.tap('Undo this entry');
   await expect(app.rows('Payments')).toHaveText([/Entry undone−₹3,000/, /Cheque.*Reversed/]);
   await app.tap(/^Cheque/);
-  await expect(app.fact('Left to pay now')).toHaveText('₹7,500');
+  await expect(app.fact('Left to pay')).toHaveText('₹7,500');
   await expect(app.button('Share receipt')).toBeHidden();
 });
 
@@ -200,6 +200,6 @@ test('what was paid twice is refunded on a word, and a chargeback has no receipt
   ]);
   await expect(app.fact('Overdue')).toHaveText('₹2,500');
   await app.tap(/^Autopay.*Reversed/);
-  await expect(app.fact('Left to pay now')).toHaveText('₹5,000');
+  await expect(app.fact('Left to pay')).toHaveText('₹5,000');
   await expect(app.button('Share receipt')).toBeHidden();
 });

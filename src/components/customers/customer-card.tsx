@@ -5,10 +5,9 @@ import { Avatar } from '../lists/row';
 import { formatMobile } from '../wording/phrases';
 
 export function CustomerCard({ customer }: { customer: Customer }): ReactNode {
-  const { name, mobile, upiId, email, notes } = customer;
-  const details = [upiId, email, notes].filter(Boolean).join('\n');
+  const { name, mobile } = customer;
   return (
-    <div className="card rows">
+    <div className="card">
       <div className="row">
         <Avatar name={name} />
         <div className="grow">
@@ -17,7 +16,11 @@ export function CustomerCard({ customer }: { customer: Customer }): ReactNode {
         </div>
         <CallLink mobile={mobile} iconOnly />
       </div>
-      {details && <p className="quiet notes">{details}</p>}
     </div>
   );
+}
+
+export function CustomerNotes({ customer }: { customer: Customer }): ReactNode {
+  const details = [customer.upiId, customer.email, customer.notes].filter(Boolean).join('\n');
+  return details && <p className="card quiet notes">{details}</p>;
 }

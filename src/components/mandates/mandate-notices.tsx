@@ -7,6 +7,7 @@ import { OverpaidNotice } from '../customers/balance-panel';
 import { Notice } from '../feedback/notice';
 import { Row } from '../lists/row';
 import { useDates } from '../wording/dates';
+import { isUnapproved } from './is-unapproved';
 
 interface Props {
   mandate: Mandate;
@@ -40,9 +41,7 @@ export function MandateNotices({ mandate, onOpenMandate }: Props): ReactNode {
   return (
     <>
       <Ending mandate={mandate} />
-      {mandate.keepDues && (status === 'pending_authorisation' || mandate.linkExpired) && (
-        <Notice>{t('dues.keep.note')}</Notice>
-      )}
+      {mandate.keepDues && isUnapproved(mandate) && <Notice>{t('dues.keep.note')}</Notice>}
       {mandate.balance.overpaidPaise > 0 && (
         <OverpaidNotice paise={mandate.balance.overpaidPaise} />
       )}

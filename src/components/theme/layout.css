@@ -260,11 +260,17 @@ ion-modal.sheet {
   flex: none;
 }
 
+/* As tall from the start as it can grow, so that nothing in it moves as the amount is typed. */
+.sheet-body > form:has(.sheet-action) {
+  min-height: calc(88vh - 6rem);
+}
+
 .sheet-action {
   position: sticky;
   bottom: calc(-1 * (var(--gutter) + var(--bottom-inset)));
   display: grid;
   gap: 8px;
+  margin-top: auto;
   margin-bottom: calc(-1 * (var(--gutter) + var(--bottom-inset)));
   padding-block: 8px calc(var(--gutter) + var(--bottom-inset));
   background: var(--ground);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import { Choice } from '../../components/controls/choice';
 import { BalancePanel, OverpaidNotice } from '../../components/customers/balance-panel';
-import { CustomerCard } from '../../components/customers/customer-card';
+import { CustomerCard, CustomerNotes } from '../../components/customers/customer-card';
 import { Notice } from '../../components/feedback/notice';
 import { Screen } from '../../components/layout/screen';
 import { Section } from '../../components/layout/section';
@@ -129,6 +129,7 @@ export function CustomerPage({ id }: { id: string }): ReactNode {
       {!balance && loaded.problem && <Notice tone="waiting">{t('connection.noBalance')}</Notice>}
       {balance && balance.overpaidPaise > 0 && <OverpaidNotice paise={balance.overpaidPaise} />}
       <RecordPayment customerName={name} offered target={{ customerId: id }} />
+      <CustomerNotes customer={loaded.data} />
       {mandates}
       <Account id={id} />
     </Screen>

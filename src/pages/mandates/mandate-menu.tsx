@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { isLive } from '../../../domain/mandate-lifecycle';
 import type { Mandate } from '../../../domain/schemas/records';
 import { owedOf } from '../../components/customers/balance-panel';
+import { isUnapproved } from '../../components/mandates/is-unapproved';
 import { useDates } from '../../components/wording/dates';
 import { nameMandate, paragraphs } from '../../components/wording/phrases';
 import type { Task } from '../../store/api/use-task';
@@ -42,7 +43,6 @@ export function MandateMenu({ mandate, task }: { mandate: Mandate; task: Task })
     back();
   }
 
-  const isUnapproved = status === 'pending_authorisation' || mandate.linkExpired;
   const hasDuesToKeep =
     mandate.amountType === 'fixed' && !mandate.keepDues && !mandate.replacedByMandateId;
   const isDraft = status === 'draft';
@@ -61,7 +61,7 @@ export function MandateMenu({ mandate, task }: { mandate: Mandate; task: Task })
           danger: true,
           onChoose: () => task.run(remove, 'delete'),
         },
-        isUnapproved &&
+        isUnapproved(mandate) &&
           hasDuesToKeep && {
             label: t('dues.keep.action'),
             icon: handLeftOutline,

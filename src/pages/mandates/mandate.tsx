@@ -5,6 +5,7 @@ import type { MandateStatus } from '../../../domain/vocabulary';
 import { Choice } from '../../components/controls/choice';
 import { optionsOf } from '../../components/controls/fields';
 import { owedOf } from '../../components/customers/balance-panel';
+import { isUnapproved } from '../../components/mandates/is-unapproved';
 import { Screen } from '../../components/layout/screen';
 import { WaitingScreen } from '../../components/layout/waiting-screen';
 import { byId, LongList } from '../../components/lists/long-list';
@@ -79,10 +80,9 @@ export function MandatePage({ id }: { id: string }): ReactNode {
   if (!mandate) return <WaitingScreen title={t('mandate.title')} onBack={back} awaited={loaded} />;
 
   // Cash counts even if the mandate is never approved.
-  const isUnapproved = mandate.status === 'pending_authorisation' || mandate.linkExpired;
   const takesPayment =
     owedOf(mandate.balance) > 0 ||
-    (isUnapproved && mandate.amountType === 'fixed' && !mandate.replacesMandateId);
+    (isUnapproved(mandate) && mandate.amountType === 'fixed' && !mandate.replacesMandateId);
   const awaitsPayer = mandate.status === 'pending_authorisation' && !mandate.awaitingBank;
   return (
     <Screen
