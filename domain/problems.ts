@@ -1,3 +1,5 @@
+import type { Limits } from './schemas/term-changes';
+
 /** Every error that the API gives, by its stable code, with its English wording. */
 export const PROBLEMS = {
   // 422: something typed or sent is wrong.
@@ -29,6 +31,14 @@ export const PROBLEMS = {
   amount_too_large: 'The largest amount is ₹10,00,000.',
   amount_above_upi_limit: 'UPI Autopay allows up to ₹1,00,000. Use eNACH for more.',
   amount_above_maximum: "This is more than the mandate's maximum.",
+  maximum_below_amount: 'The maximum cannot be less than the instalment.',
+  last_amount_too_large: 'The last instalment cannot be more than the others.',
+  needs_instalments: 'This is only for a fixed amount that is paid in instalments.',
+  amount_below_paid: 'This is less than has been paid on the debit already.',
+  date_too_early: 'This is too early: the customer must get notice first.',
+  date_not_later: 'A debit can move only to a later date.',
+  date_not_future: 'Enter a day after today.',
+  nothing_to_change: 'Give a new amount or a new date.',
   start_too_early: 'This is too early: the customer must get notice before the first debit.',
   end_before_start: 'The end date is before the start date.',
   end_date_or_count: 'Give either an end date or the number of debits.',
@@ -75,10 +85,17 @@ export const PROBLEMS = {
   wrong_debit_status: "The debit's status does not allow this.",
   debit_processing: 'A debit is with the bank and cannot be recalled. Wait for its result.',
   mandate_not_active: 'The mandate is not active.',
-  not_variable: 'Collect now is for variable-amount mandates.',
+  not_variable: 'Collect now is for variable-amount mandates. On this one, give the bill a label.',
   period_already_collected: 'This period already has a debit.',
+  no_room_in_period: 'This would take the period above the maximum that the customer approved.',
+  label_used: 'This mandate already has a bill with this label.',
+  too_many_bills: 'A mandate can have at most 1,000 bills. Send a new mandate.',
+  debit_paid: 'This debit is paid, so it cannot be changed.',
+  debit_being_paid: 'The customer is paying this debit from their link. Wait for the result.',
+  no_debits_left: 'No instalment is left to change.',
+  not_fixed: 'A variable mandate has no instalments. Change one of its debits.',
   notices_exhausted:
-    'UPI allows this mandate no more retries. Collect this debit another way and record it.',
+    'UPI allows this mandate no more retries, bills or changes. Collect another way and record it.',
   past_validity: 'The mandate ends before this debit could run.',
   attempts_exhausted: 'All 3 attempts have been used.',
   collection_held: 'Collection is on hold, so nothing can be debited now.',
@@ -134,5 +151,26 @@ export class Refusal extends Error {
     super(message);
     this.code = code;
     this.field = field;
+  }
+}
+
+/** A refusal that says what would have been accepted. `advice` says the same in words. */
+export class PastLimit extends Refusal {
+  readonly limits: Limits;
+
+  constructor(code: ProblemCode, field: string | undefined, limits: Limits, advice: string) {
+    super(code, field, `${PROBLEMS[code]} ${advice}`);
+    this.limits = limits;
+  }
+}
+
+/** Runs a rule, and gives its refusal instead of throwing it. */
+export function refusalOf(rule: () => unknown): Refusal | null {
+  try {
+    rule();
+    return null;
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
   }
 }

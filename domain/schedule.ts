@@ -25,6 +25,9 @@ const PERIOD_LENGTH: Record<Frequency, { days: number } | { months: number }> = 
   daily: { days: 1 },
   weekly: { days: 7 },
   monthly: { months: 1 },
+  quarterly: { months: 3 },
+  half_yearly: { months: 6 },
+  yearly: { months: 12 },
 };
 
 /** Counted from the start date, never from the period before: 31 Jan, 28 Feb, 31 Mar. */

@@ -1,5 +1,6 @@
 // Send again: whether an ended mandate may have a successor, and the terms that it is offered.
 import type { Day } from './calendar';
+import { type Instalments, splitTotal, termsTotal } from './instalments';
 import { hasEnded } from './mandate-lifecycle';
 import { MAX_DEBIT_PAISE, MIN_DEBIT_PAISE } from './money';
 import type { ProblemCode } from './problems';
@@ -34,10 +35,12 @@ export function whyNoSendAgain(old: Predecessor): ProblemCode | null {
 /** A fixed successor takes over up to its own total. A variable one promises nothing. */
 export function duesTakenOver(successor: Terms, owedPaise: number): number {
   if (successor.amountType !== 'fixed') return 0;
-  return Math.min(owedPaise, successor.amountPaise * periodCount(successor));
+  return Math.min(owedPaise, termsTotal(successor, periodCount(successor)));
 }
 
-export type SuccessorTerms = Omit<Terms, 'startDate' | 'endDate'> & { totalDebits: number };
+export type SuccessorTerms = Required<Omit<Terms, 'startDate' | 'endDate'>> & {
+  totalDebits: number;
+};
 
 interface Ended extends Omit<SuccessorTerms, 'totalDebits'> {
   periodCount: number;
@@ -45,27 +48,41 @@ interface Ended extends Omit<SuccessorTerms, 'totalDebits'> {
   balance: { paidPaise: number };
 }
 
+/** As few instalments as cover the amount, none of them above `mostPaise`. */
+function coveredBy(coverPaise: number, mostPaise: number): Instalments & { totalDebits: number } {
+  const fewest = Math.ceil(coverPaise / mostPaise);
+  const totalDebits = Math.min(fewest, Math.floor(coverPaise / MIN_DEBIT_PAISE));
+  const split = splitTotal(coverPaise, totalDebits);
+  if (split && split.amountPaise <= mostPaise) return { ...split, totalDebits };
+
+  const restPaise = coverPaise - mostPaise * (totalDebits - 1);
+  const isSmaller = restPaise >= MIN_DEBIT_PAISE && restPaise < mostPaise;
+  if (isSmaller) return { amountPaise: mostPaise, lastAmountPaise: restPaise, totalDebits };
+  return { amountPaise: Math.floor(coverPaise / totalDebits), lastAmountPaise: null, totalDebits };
+}
+
 /** All that is owed, in instalments no larger than before. With no dues, the same terms again. */
 export function successorTerms(ended: Ended): SuccessorTerms {
-  const { amountType, amountPaise, frequency, rail, owedPaise, periodCount: count } = ended;
+  const { amountType, amountPaise, lastAmountPaise, frequency, rail, periodCount: count } = ended;
   const isFixed = amountType === 'fixed';
-  const unpaidPaise = isFixed ? amountPaise * count - ended.balance.paidPaise : 0;
-  const coverPaise = owedPaise || unpaidPaise;
-  if (coverPaise < MIN_DEBIT_PAISE) {
-    return { amountType, amountPaise, frequency, rail, totalDebits: count };
+  const maxAmountPaise = (ended.maxAmountPaise ?? 0) > amountPaise ? ended.maxAmountPaise : null;
+  const unpaidPaise = isFixed ? termsTotal(ended, count) - ended.balance.paidPaise : 0;
+  const coverPaise = ended.owedPaise || unpaidPaise;
+  if (coverPaise < MIN_DEBIT_PAISE || (isFixed && coverPaise === termsTotal(ended, count))) {
+    const amounts = { amountPaise, maxAmountPaise, lastAmountPaise };
+    return { ...amounts, amountType, frequency, rail, totalDebits: count };
   }
 
   // A variable mandate's dues are of uneven sizes: they become as few debits as the rail allows.
-  const fewest = Math.ceil(coverPaise / (isFixed ? amountPaise : MAX_DEBIT_PAISE[rail]));
-  const totalDebits = Math.min(fewest, Math.floor(coverPaise / MIN_DEBIT_PAISE));
+  const instalments = coveredBy(coverPaise, isFixed ? amountPaise : MAX_DEBIT_PAISE[rail]);
   const recurring = frequency === 'one_time' ? 'monthly' : frequency;
-  const isOnce = totalDebits === 1 && (!isFixed || frequency === 'one_time');
+  const isOnce = instalments.totalDebits === 1 && (!isFixed || frequency === 'one_time');
   return {
+    ...instalments,
+    maxAmountPaise,
     amountType: 'fixed',
-    amountPaise: Math.floor(coverPaise / totalDebits),
     frequency: isOnce ? 'one_time' : recurring,
     rail,
-    totalDebits,
   };
 }
 

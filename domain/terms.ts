@@ -13,6 +13,8 @@ import type { RailName } from './vocabulary';
 
 export interface Terms extends Schedule {
   amountPaise: number;
+  maxAmountPaise?: number | null;
+  lastAmountPaise?: number | null;
   rail: RailName;
 }
 
@@ -48,8 +50,20 @@ export function termsProblem(
 }
 
 export function amountProblem(terms: Terms): FieldProblem | null {
-  if (terms.amountPaise > MAX_DEBIT_PAISE[terms.rail]) {
+  const { amountPaise, rail } = terms;
+  const maxPaise = terms.maxAmountPaise ?? amountPaise;
+  const lastPaise = terms.lastAmountPaise ?? amountPaise;
+  const isFixed = terms.amountType === 'fixed';
+  if (amountPaise > MAX_DEBIT_PAISE[rail])
     return { field: 'amountPaise', code: 'amount_above_upi_limit' };
+  if (maxPaise < amountPaise) return { field: 'maxAmountPaise', code: 'maximum_below_amount' };
+  if (maxPaise > amountPaise && !isFixed)
+    return { field: 'maxAmountPaise', code: 'needs_instalments' };
+  if (maxPaise > MAX_DEBIT_PAISE[rail])
+    return { field: 'maxAmountPaise', code: 'amount_above_upi_limit' };
+  if (lastPaise > amountPaise) return { field: 'lastAmountPaise', code: 'last_amount_too_large' };
+  if (lastPaise < amountPaise && (!isFixed || periodCount(terms) === 1)) {
+    return { field: 'lastAmountPaise', code: 'needs_instalments' };
   }
   return null;
 }

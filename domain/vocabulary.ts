@@ -53,7 +53,9 @@ export type Purpose = (typeof PURPOSES)[number];
 export const AMOUNT_TYPES = ['fixed', 'variable_max'] as const;
 export type AmountType = (typeof AMOUNT_TYPES)[number];
 
-export const FREQUENCIES = ['one_time', 'daily', 'weekly', 'monthly'] as const;
+export const USUAL_FREQUENCIES = ['one_time', 'daily', 'weekly', 'monthly'] as const;
+export const LONG_FREQUENCIES = ['quarterly', 'half_yearly', 'yearly'] as const;
+export const FREQUENCIES = [...USUAL_FREQUENCIES, ...LONG_FREQUENCIES] as const;
 export type Frequency = (typeof FREQUENCIES)[number];
 
 export const RAILS = ['upi', 'enach'] as const;
@@ -193,7 +195,13 @@ export const HISTORY_CAUSES = [
   'approved',
   'awaiting_bank',
   'resumed',
+  'pause_ended',
   'collect_now',
+  'bill_added',
+  'instalment_changed',
+  'dates_moved',
+  'debit_changed',
+  'debit_moved',
   'notice_sent',
   'attempt_started',
   'never_sent',

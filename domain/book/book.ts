@@ -2,6 +2,7 @@
 // The functions in this folder change a book in place, do no I/O and are handed the time.
 import type { Day } from '../calendar';
 import type { RailDetails } from '../rail-events';
+import type { HistoryChange } from '../schemas/term-changes';
 import type {
   AmountType,
   AttemptState,
@@ -31,8 +32,9 @@ export interface MandateState {
   label: string | null;
   /** The instalment. On a variable mandate it is the maximum. */
   amountPaise: number;
-  /** What the payer approves: no debit is ever larger. */
+  /** What the payer approves: a period's debits never total more. */
   maxAmountPaise: number;
+  lastAmountPaise: number | null;
   amountType: AmountType;
   frequency: Frequency;
   rail: RailName;
@@ -47,6 +49,8 @@ export interface MandateState {
   /** Its debits are owed even if it is never approved. */
   keepDues: boolean;
   status: MandateStatus;
+  /** The first day on which debits run again, if its pause names one. */
+  pausedUntil: Day | null;
 
   // Fixed at Send, so that later edits to the customer or business never redirect the mandate.
   payer: { name: string; mobile: string; email: string | null } | null;
@@ -83,6 +87,9 @@ export interface DebitState {
   businessId: string;
   sequenceNo: number;
   scheduledDate: Day;
+  /** The day that decides its period, where that is not `scheduledDate`. */
+  countsOn: Day | null;
+  billLabel: string | null;
   amountPaise: number;
   status: StoredDebitStatus;
   attempts: number;
@@ -208,6 +215,7 @@ export interface HistoryEntry {
   fromStatus: string | null;
   toStatus: string;
   cause: HistoryCause;
+  change: HistoryChange | null;
   at: Date;
 }
 

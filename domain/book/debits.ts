@@ -8,10 +8,13 @@ import { outstanding } from './dues';
 import { rowsOf } from './ledger';
 import { moveDebit, note } from './moves';
 
-type NewDebit = Pick<DebitState, 'id' | 'sequenceNo' | 'scheduledDate' | 'amountPaise'>;
+type NewDebit = Pick<DebitState, 'id' | 'sequenceNo' | 'scheduledDate' | 'amountPaise'> &
+  Partial<Pick<DebitState, 'countsOn' | 'billLabel'>>;
 
 export function addDebit(book: Book, fields: NewDebit): DebitState {
   const debit: DebitState = {
+    countsOn: null,
+    billLabel: null,
     ...fields,
     mandateId: book.mandate.id,
     businessId: book.mandate.businessId,

@@ -2,6 +2,7 @@
 import { DEBIT_LIFECYCLE, type DebitStep } from '../debit-lifecycle';
 import { MANDATE_LIFECYCLE, type MandateStep } from '../mandate-lifecycle';
 import { Refusal } from '../problems';
+import type { HistoryChange } from '../schemas/term-changes';
 import type { HistoryCause, MandateStatus } from '../vocabulary';
 import type { Book, CaseKind, DebitState } from './book';
 
@@ -12,9 +13,14 @@ export function statusAfter({ mandate }: Book, step: MandateStep): MandateStatus
 }
 
 /** Adds a timeline row for something that happened without a change of status. */
-export function note(book: Book, debit: DebitState | null, cause: HistoryCause): void {
+export function note(
+  book: Book,
+  debit: DebitState | null,
+  cause: HistoryCause,
+  change?: HistoryChange,
+): void {
   const { status } = debit ?? book.mandate;
-  record(book, debit, status, cause);
+  record(book, debit, status, cause, change);
 }
 
 function record(
@@ -22,6 +28,7 @@ function record(
   debit: DebitState | null,
   fromStatus: string,
   cause: HistoryCause,
+  change?: HistoryChange,
 ): void {
   book.history.push({
     mandateId: book.mandate.id,
@@ -29,15 +36,21 @@ function record(
     fromStatus,
     toStatus: (debit ?? book.mandate).status,
     cause,
+    change: change ?? null,
     at: book.now,
   });
 }
 
-export function moveMandate(book: Book, step: MandateStep, cause: HistoryCause): void {
+export function moveMandate(
+  book: Book,
+  step: MandateStep,
+  cause: HistoryCause,
+  change?: HistoryChange,
+): void {
   const from = book.mandate.status;
   book.mandate.status = statusAfter(book, step);
   book.mandate.updatedAt = book.now;
-  record(book, null, from, cause);
+  record(book, null, from, cause, change);
 }
 
 export function moveDebit(

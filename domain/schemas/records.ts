@@ -2,6 +2,7 @@
 import * as z from 'zod/mini';
 import * as words from '../vocabulary';
 import { day, instant, maybeText, paise, text } from './record-parts';
+import { historyChange, limits } from './term-changes';
 
 export interface Page<Item> {
   items: Item[];
@@ -132,6 +133,11 @@ export const mandate = z.object({
   amountPaise: paise,
   /** What the payer approves. */
   maxAmountPaise: paise,
+  lastAmountPaise: z.nullable(paise),
+  /** Its instalments as they stand, without bills. Null on a variable mandate. */
+  totalPaise: z.nullable(paise),
+  /** The first day on which debits run again, while it is paused until one. */
+  pausedUntil: z.nullable(day),
   /** Its debits are owed even if it is never approved. */
   keepDues: z.boolean(),
   amountType: z.enum(words.AMOUNT_TYPES),
@@ -185,6 +191,8 @@ export const timelineEntry = z.object({
   id: z.int(),
   debitId: maybeText,
   sequenceNo: z.nullable(z.int()),
+  billLabel: maybeText,
+  change: z.nullable(historyChange),
   from: maybeText,
   to: text,
   cause: z.enum(words.HISTORY_CAUSES),
@@ -200,7 +208,10 @@ export const debit = z.object({
   customerName: text,
   customerMobile: text,
   purpose: z.enum(words.PURPOSES),
+  /** The bill's, or else the mandate's. */
   label: maybeText,
+  billLabel: maybeText,
+  mandateLabel: maybeText,
   rail: z.enum(words.RAILS),
   sequenceNo: z.int(),
   scheduledDate: day,
@@ -232,6 +243,8 @@ export const debit = z.object({
   canSkip: z.boolean(),
   canMarkPaid: z.boolean(),
   canRestore: z.boolean(),
+  /** Its amount or date. */
+  canChange: z.boolean(),
   /** Its dues moved to a successor that was approved. */
   carriedOver: z.boolean(),
 });
@@ -300,6 +313,7 @@ export const errorBody = z.object({
   providerReason: z.optional(text),
   /** With `exceeds_outstanding`: the most that can be paid. */
   outstandingPaise: z.optional(paise),
+  ...limits.shape,
   /** On a 429, where waiting helps. */
   retryAfterSeconds: z.optional(z.int()),
 });

@@ -69,6 +69,10 @@ export const mandateRequest = z.object({
   customerId: field.id,
   purpose: field.oneOf(PURPOSES),
   amountPaise: field.amountPaise,
+  /** What the payer approves for a period, where that is more than the instalment. */
+  maxAmountPaise: field.orBlank(field.amountPaise),
+  /** A smaller last instalment, which makes the total exact. */
+  lastAmountPaise: field.orBlank(field.amountPaise),
   amountType: field.oneOf(AMOUNT_TYPES),
   frequency: field.oneOf(FREQUENCIES),
   rail: field.oneOf(RAILS),
@@ -86,8 +90,6 @@ export const mandateRequest = z.object({
   keepDues: z._default(z.boolean('invalid_value'), false),
 });
 export type MandateRequest = z.output<typeof mandateRequest>;
-
-export const collectRequest = z.object({ amountPaise: field.amountPaise });
 
 export const dismissRequest = z.object({
   kind: field.oneOf(ATTENTION_KINDS),

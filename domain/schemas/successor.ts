@@ -7,6 +7,8 @@ export const successorProposal = z.object({
   purpose: z.enum(PURPOSES),
   label: z.nullable(z.string()),
   amountPaise: z.int(),
+  maxAmountPaise: z.nullable(z.int()),
+  lastAmountPaise: z.nullable(z.int()),
   amountType: z.enum(AMOUNT_TYPES),
   frequency: z.enum(FREQUENCIES),
   rail: z.enum(RAILS),

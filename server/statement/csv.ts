@@ -65,7 +65,7 @@ function rowOf(
     customer: keptAsText(debit.customerName),
     // The space keeps it from being read as a number.
     mobile: `${mobile.slice(0, 5)} ${mobile.slice(5)}`,
-    label: keptAsText(debit.label),
+    label: keptAsText([debit.mandateLabel, debit.billLabel].filter(Boolean).join(' · ')),
     purpose: words.purpose[debit.purpose],
     rail: words.rail[debit.rail],
     sequenceNo: debit.sequenceNo,

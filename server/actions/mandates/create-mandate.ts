@@ -12,7 +12,7 @@ type DraftColumns = MandateRequest &
 export function draftColumns(request: MandateRequest): DraftColumns {
   return {
     ...request,
-    maxAmountPaise: request.amountPaise,
+    maxAmountPaise: request.maxAmountPaise ?? request.amountPaise,
     searchText: searchText(request.label),
     periodCount: periodCount(request),
     validUntil: validUntil(request),

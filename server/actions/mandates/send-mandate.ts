@@ -87,7 +87,8 @@ function keepRegistration(
   mandate.providerLink = registration.link;
   mandate.providerDetails = registration.details;
   debitDates(mandate).forEach((scheduledDate, index) => {
-    const { amountPaise } = mandate;
+    const isLast = index === mandate.periodCount - 1;
+    const amountPaise = (isLast && mandate.lastAmountPaise) || mandate.amountPaise;
     addDebit(book, { id: context.newId(), sequenceNo: index + 1, scheduledDate, amountPaise });
   });
 }

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { whyNoChange } from '../../../domain/book/changeable';
 import { standingOf } from '../../../domain/book/dues';
 import { whyNoRetry } from '../../../domain/book/retries';
 import { canRestore, whyNotSettled } from '../../../domain/book/skips';
@@ -15,7 +16,8 @@ const COLUMNS = [
   'customers.name as customerName',
   'customers.mobile as customerMobile',
   'purpose',
-  'label',
+  'label as mandateLabel',
+  'billLabel',
   'rail',
   'validUntil',
   'mandates.status as mandateStatus',
@@ -76,6 +78,7 @@ function toDebit(row: DebitRow, { now, noticeLeadHours }: View): Debit {
 
   return {
     ...row,
+    label: row.billLabel ?? row.mandateLabel,
     noticeSentAt: row.noticeSentAt?.toISOString() ?? null,
     settledAt: row.settledAt?.toISOString() ?? null,
     nextAttemptAt: row.nextAttemptAt?.toISOString() ?? null,
@@ -86,6 +89,7 @@ function toDebit(row: DebitRow, { now, noticeLeadHours }: View): Debit {
     canSkip: isOpen && debitAllows(status, 'skip'),
     canMarkPaid: isOpen && debitAllows(status, 'pay_outside'),
     canRestore: canRestore(row),
+    canChange: whyNoChange(row.mandateStatus, row) === null,
     carriedOver: isCarriedOver(row),
   };
 }

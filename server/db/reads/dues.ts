@@ -25,7 +25,9 @@ export function balanceSql(today: Day): Sql {
 
 export interface DebitSums {
   balance: Balance;
+  /** Without a fixed mandate's bills. */
   paidDebits: number;
+  instalmentsPaise: number;
   processingDebits: number;
   /** On debits that are not with the bank, whether or not anyone owes it. */
   unsettledPaise: number;
@@ -35,9 +37,12 @@ export interface DebitSums {
 
 /** To join laterally to `mandates`. */
 export function debitSums(today: Day): AliasedRawBuilder<DebitSums, 'sums'> {
+  const isInstalment = sql`sequence_no <= period_count`;
   return sql<DebitSums>`(
     select ${balanceSql(today)} as balance,
-      count(*) filter (where outstanding_paise = 0 and paid_paise > 0) as paid_debits,
+      count(*) filter (where outstanding_paise = 0 and paid_paise > 0
+        and (amount_type <> 'fixed' or ${isInstalment})) as paid_debits,
+      ${sumOf('debits.amountPaise', isInstalment)} as instalments_paise,
       count(*) filter (where status = 'processing') as processing_debits,
       ${sumOf('carriedPaise')} as carried_over_paise,
       ${sumOf('waivedPaise', sql`status = 'skipped' and skip_reason = 'paused'`)}

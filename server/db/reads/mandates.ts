@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { holdsDues } from '../../../domain/book/dues';
 import { dayOf } from '../../../domain/calendar';
+import { termsTotal } from '../../../domain/instalments';
 import { hasEnded } from '../../../domain/mandate-lifecycle';
 import type { MandateQuery } from '../../../domain/schemas/queries';
 import type { Mandate, Page } from '../../../domain/schemas/records';
@@ -22,6 +23,8 @@ const COLUMNS = [
   'label',
   'amountPaise',
   'maxAmountPaise',
+  'lastAmountPaise',
+  'pausedUntil',
   'keepDues',
   'amountType',
   'frequency',
@@ -75,6 +78,10 @@ function canSendAgain(row: MandateRow): boolean {
   return !row.customerDeletedAt && !whyNoSendAgain({ ...row, ...row.successors, ...facts });
 }
 
+/** A draft has no debits to add up. */
+const totalOf = (row: MandateRow): number | null =>
+  row.amountType === 'fixed' ? row.instalmentsPaise || termsTotal(row, row.periodCount) : null;
+
 function toMandate(
   row: MandateRow,
   predecessor: MandateRow | undefined,
@@ -90,6 +97,9 @@ function toMandate(
     label: row.label,
     amountPaise: row.amountPaise,
     maxAmountPaise: row.maxAmountPaise,
+    lastAmountPaise: row.lastAmountPaise,
+    totalPaise: totalOf(row),
+    pausedUntil: row.pausedUntil,
     keepDues: row.keepDues,
     amountType: row.amountType,
     frequency: row.frequency,

@@ -9,7 +9,7 @@ async function loadEntries(view: View, mandateId: string, ids: number[]): Promis
   const rows = await view.db
     .selectFrom('history')
     .leftJoin('debits', 'debits.id', 'history.debitId')
-    .select(['history.id', 'debitId', 'sequenceNo', 'cause', 'at'])
+    .select(['history.id', 'debitId', 'sequenceNo', 'billLabel', 'cause', 'change', 'at'])
     .select(['fromStatus as from', 'toStatus as to'])
     .where('history.mandateId', '=', mandateId)
     .where(sql<boolean>`history.id = any(${ids})`)

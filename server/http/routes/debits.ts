@@ -1,6 +1,6 @@
 import { debitQuery, figureQuery, pageQuery } from '../../../domain/schemas/queries';
 import { debit, pageOf } from '../../../domain/schemas/records';
-import { collectRequest } from '../../../domain/schemas/requests';
+import { billRequest } from '../../../domain/schemas/term-changes';
 import { markPaidOutside } from '../../actions/debits/mark-paid-outside';
 import { restoreDebit } from '../../actions/debits/restore-debit';
 import { retryDebit } from '../../actions/debits/retry-debit';
@@ -42,7 +42,7 @@ export function debitRoutes(api: Api, { context }: HttpOptions): void {
 
   api.post(
     '/mandates/:id/collect',
-    { schema: { summary: 'Collect on a variable mandate', body: collectRequest, ...one } },
+    { schema: { summary: 'Collect on a variable mandate', body: billRequest, ...one } },
     async (request) => {
       const { businessId, params, body } = request;
       const id = newRecordId(context, request);

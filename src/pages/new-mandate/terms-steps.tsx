@@ -9,7 +9,12 @@ import {
 } from '../../../domain/money';
 import { day as dayRule } from '../../../domain/schemas/fields';
 import { earliestStart } from '../../../domain/terms';
-import { AMOUNT_TYPES, FREQUENCIES, type Frequency, PURPOSES } from '../../../domain/vocabulary';
+import {
+  AMOUNT_TYPES,
+  USUAL_FREQUENCIES,
+  type Frequency,
+  PURPOSES,
+} from '../../../domain/vocabulary';
 import { Button } from '../../components/controls/button';
 import { Choice } from '../../components/controls/choice';
 import { optionsOf, TextField, type TextFieldProps } from '../../components/controls/fields';
@@ -29,6 +34,9 @@ const USUAL_COUNTS: Record<Exclude<Frequency, 'one_time'>, string[]> = {
   daily: ['7', '30', '100', '365'],
   weekly: ['4', '12', '26', '52'],
   monthly: ['3', '6', '12', '24'],
+  quarterly: ['4', '8', '12', '20'],
+  half_yearly: ['2', '4', '6', '10'],
+  yearly: ['2', '3', '5', '10'],
 };
 
 export function PurposeStep(): ReactNode {
@@ -105,7 +113,7 @@ export function FrequencyStep(): ReactNode {
         {...useChoice('frequency')}
         look="segments"
         label={t('field.frequency')}
-        options={optionsOf(FREQUENCIES, (each) => t(`frequency.${each}`))}
+        options={optionsOf<Frequency>(USUAL_FREQUENCIES, (each) => t(`frequency.${each}`))}
       />
     </Section>
   );

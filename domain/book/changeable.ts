@@ -1,0 +1,22 @@
+import type { ProblemCode } from '../problems';
+import type { MandateStatus } from '../vocabulary';
+import type { DebitState } from './book';
+
+export const isInForce = (status: MandateStatus): boolean =>
+  status === 'active' || status === 'paused';
+
+/** Why a debit's amount and date cannot be changed, or null when they can. */
+export function whyNoChange(
+  mandateStatus: MandateStatus,
+  {
+    status,
+    skipReason,
+    failureReason,
+  }: Pick<DebitState, 'status' | 'skipReason' | 'failureReason'>,
+): ProblemCode | null {
+  if (status === 'processing') return 'debit_processing';
+  if (status === 'succeeded' || skipReason === 'paid_outside') return 'debit_paid';
+  if (!isInForce(mandateStatus)) return 'mandate_not_active';
+  if (status === 'skipped' || status === 'removed') return 'wrong_debit_status';
+  return failureReason === 'charged_back' ? failureReason : null;
+}
