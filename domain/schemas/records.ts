@@ -226,6 +226,8 @@ export const debit = z.object({
   standing: z.nullable(z.enum(['overdue', 'to_come', 'uncollected'])),
   overdueSince: z.nullable(day),
   noticeSentAt: z.nullable(instant),
+  /** What its last notice named, which is what the bank is asked for. */
+  noticeAmountPaise: z.nullable(paise),
   /** `removed` is met only by id and among a customer's dues. */
   status: z.enum(words.STORED_DEBIT_STATUSES),
   attempts: z.int(),

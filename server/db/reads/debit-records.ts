@@ -36,6 +36,7 @@ const COLUMNS = [
   'overdueFrom',
   'failedOn',
   'noticeSentAt',
+  'noticeAmountPaise',
   'debits.status',
   'attempts',
   'lastFailedAt',
