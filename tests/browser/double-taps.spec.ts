@@ -145,7 +145,7 @@ const SCREENS: Record<string, [(world) => Promise<string> | string, Action[]]> =
       {
         tap: 'Send refund',
         after: [/^Autopay/, 'Refund'],
-        asks: 'Share receipt',
+        asks: 'Provider reference',
         writes: ['POST /payments/refund'],
       },
     ],
