@@ -66,7 +66,11 @@ async function approvedMandate(rail) {
   await work();
   const id = random.id();
   const terms = { amountType: 'fixed', amountPaise: 250_000, frequency: 'monthly', totalDebits: 2 };
-  const request = mandateRequest(business, { ...terms, rail, startDate: '2027-03-10' });
+  const request = mandateRequest(business.customers[0], {
+    ...terms,
+    rail,
+    startDate: '2027-03-10',
+  });
   await createMandate(context, business.id, request, id);
   await sendMandate(context, business.id, id);
   const mandate = await db.selectFrom('mandates').selectAll().executeTakeFirstOrThrow();

@@ -5,12 +5,13 @@ import { createServers } from './machinery/servers';
 import { CALM, drawWeather } from './machinery/weather';
 import { createPost } from './machinery/webhooks';
 import { createWorkers } from './machinery/workers';
+import { checkBusiness } from './oracle/figures';
 import { checkAtRest } from './oracle/final-checks';
-import { checkHome } from './oracle/totals';
 import { createBanks } from './people/banks';
 import { startBusinesses } from './people/businesses';
 import { startMerchants } from './people/merchants';
 import { startOperator } from './people/operator';
+import { startPayingNow } from './people/pay-now';
 import { startPayers } from './people/payers';
 import { startSales } from './people/sales';
 import { World } from './world';
@@ -30,11 +31,12 @@ function populate(world, sales) {
   });
   scheduler.after(world.calmAt - scheduler.now, () => (world.weather = CALM));
   startPayers(world, servers);
+  startPayingNow(world, servers);
   startMerchants(world, servers);
   startOperator(world, servers);
   startBrokenPlanner(world);
   world.daily(
-    () => random.chance(0.1) && checkHome(world, random.pick([...ours.businesses.values()])),
+    () => random.chance(0.1) && checkBusiness(world, random.pick([...ours.businesses.values()])),
   );
   return createWorkers(world, servers);
 }
@@ -57,9 +59,10 @@ async function live(world, sales) {
         `it wrote to ${changes[0]?.source}`,
       );
       world.ours.follow(changes);
-      world.isDatabaseTouched = world.mustChangeNothing = false;
       wakeWorkers();
     }
+    world.isDatabaseTouched = world.mustChangeNothing = world.isRefundAsked = false;
+    world.asked = null;
 
     const sandboxDueAt = sandbox.nextDueAt()?.getTime();
     if (sandboxDueAt <= scheduler.now) await sandbox.settle();
@@ -91,7 +94,10 @@ export async function simulate(database, { seed, sales, log = undefined }) {
       mandates: [...world.ours.mandates.values()].filter(({ row }) => row).length,
       debits: debits.length,
       debitsCharged: debits.filter(({ charges }) => charges.length > 0).length,
-      charges: world.theirs.charges.size,
+      charges: world.theirs.payments.size - world.theirs.linkPayments.size,
+      payNowRequests: world.theirs.linkPayments.size,
+      paymentRows: debits.flatMap(({ entries }) => entries).length,
+      refunds: world.ours.refunds.size,
       notices: world.theirs.notices.size,
       events: world.ours.events.size,
     },

@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
 import { EventEmitter } from 'node:events';
+import { isDeepStrictEqual } from 'node:util';
 import { Random } from '../../bench/support/random';
 import { createSandbox } from '../../sandbox/sandbox';
-import { DAY_MS, iso, startOfIndianDay } from '../../sandbox/time';
+import { DAY_MS, HOUR_MS, indianDay, iso, startOfIndianDay } from '../../sandbox/time';
 import { Scheduler } from './machinery/scheduler';
 import { CALM } from './machinery/weather';
 import { OurBooks } from './oracle/our-books';
@@ -11,6 +12,7 @@ import { ProviderBooks } from './oracle/provider-books';
 /** Seeds start anywhere in these two years, which hold every kind of month's end. */
 const FIRST_DAY = '2027-01-01';
 const STORMY_DAYS = 60;
+const TRACED = ['charges', 'notices', 'tokens', 'linkPayments', 'refunds', 'chargebacks'];
 
 /** What every part of one seed's run shares. */
 export class World {
@@ -32,6 +34,9 @@ export class World {
   isRequestOverdue = false;
   isDatabaseTouched = false;
   mustChangeNothing = false;
+  /** Gives the payment rows that a merchant's tap should have written. */
+  asked = null;
+  isRefundAsked = false;
 
   constructor(seed, database, log) {
     this.database = database;
@@ -47,8 +52,7 @@ export class World {
       deliver: (webhook) => this.post(webhook),
       onChange: (change) => {
         const [table, , row] = change;
-        if (['charges', 'notices', 'tokens'].includes(table))
-          this.record(`provider's ${table}`, row);
+        if (TRACED.includes(table)) this.record(`provider's ${table}`, row);
         this.theirs.follow(change);
       },
     });
@@ -73,6 +77,18 @@ export class World {
   /** It does not throw, because the server's code would catch that. */
   check(holds, check, detail) {
     if (!holds) this.violation ??= { check, detail, at: iso(this.scheduler.now) };
+  }
+
+  checkEqual(check, shown, expected) {
+    if (isDeepStrictEqual(shown, expected)) return;
+    this.check(false, check, `${JSON.stringify(shown)} should be ${JSON.stringify(expected)}`);
+  }
+
+  /** The wait until close to the moment at which the collector takes up that day's work. */
+  nearOpening(day) {
+    const { now } = this.scheduler;
+    const opensAt = startOfIndianDay(day ?? indianDay(now + DAY_MS)) + 6 * HOUR_MS;
+    return opensAt + this.random.between(-200, 600) - now;
   }
 
   /** Runs the task at some time of each day until faults stop. */

@@ -13,13 +13,10 @@ export function startBrokenPlanner(world) {
 
   /** Puts debits before the guard whether they are due or not. The oracle judges any that pass. */
   async function tryGuard(debits) {
-    const loaded = new LoadedBooks(db);
+    const loaded = new LoadedBooks(db, { now: new Date(scheduler.now), noticeLeadHours: 24 });
     await loaded.load(
-      {
-        mandateIds: [...new Set(debits.map(({ mandate }) => mandate.id))],
-        debitIds: debits.map(({ id }) => id),
-      },
-      { now: new Date(scheduler.now), noticeLeadHours: 24 },
+      [...new Set(debits.map(({ mandate }) => mandate.id))],
+      debits.map(({ id }) => id),
     );
     for (const book of loaded.books.values()) {
       for (const debit of book.loadedDebits) {
@@ -38,7 +35,7 @@ export function startBrokenPlanner(world) {
       .updateTable('debits')
       .set({ dueAt: new Date(scheduler.now) })
       .where('id', 'in', ids)
-      .where('claimed', '=', false)
+      .where('leasedUntil', 'is', null)
       // A look-up waits so that a slow request can land first, and that wait is its only guard.
       .where('status', '<>', 'processing')
       .execute();

@@ -5,32 +5,55 @@ import { openEmbedded } from '../../../server/db/embedded';
 import { migrate } from '../../../server/db/migrate';
 import { startPostgres } from '../../support/postgres';
 
-/** The oracle hears of every new row of these tables, and of each change to the column named. */
+/**
+ * The oracle hears of every new row of these tables, and of each change to what is in `on`. It is
+ * told those columns and the ones in `also`. "a=b" gives column b the name a.
+ */
 const WATCHED = {
-  businesses: 'status',
-  mandates: 'status',
-  debits: 'status',
-  provider_events: 'processed',
-  history: null,
-  cancellations: null,
-  cases: null,
+  businesses: { on: 'status', also: 'id' },
+  mandates: {
+    on: 'status keep_dues',
+    also: 'id rail token provider_mandate_ref approval_token approved_at',
+  },
+  debits: {
+    on: 'status amount_paise scheduled_date run_date outstanding_paise overpaid_paise holds_dues',
+    also: 'id mandate_id sequence_no attempts failure_reason notice_ref notice_date notice_sent_at',
+  },
+  payments: {
+    also: `id kind source reason paymentId=payment_id debitId=debit_id amountPaise=amount_paise
+      reversesId=reverses_id receivedOn=received_on providerRef=provider_ref attemptId=attempt_id`,
+  },
+  refunds: { on: 'state', also: 'id debitId=debit_id amountPaise=amount_paise' },
+  pay_requests: { on: 'state', also: 'id mandate_id shares expires_at' },
+  provider_events: { on: 'processed', also: "id event=payload->'event'" },
+  history: { also: 'mandate_id debit_id from_status to_status cause' },
+  cancellations: { also: 'mandate_id token' },
+  cases: { also: 'id kind subject debit_id detail' },
 };
 
 // Triggers see what was really committed, whatever the server's code meant to record.
+function watchersOf([table, { on = '', also }]) {
+  const watched = on.split(' ').filter(Boolean);
+  const fields = [...also.split(/\s+/), ...watched].map((field) => {
+    const [name, column = name] = field.split('=');
+    return `'${name}', new.${column}`;
+  });
+  const valuesIn = (row) => watched.map((column) => `${row}.${column}`).join();
+  const execute = `execute function watch_${table}()`;
+  return [
+    `create function watch_${table}() returns trigger language plpgsql as $$ begin
+      insert into changes (source, row) values ('${table}', json_build_object(${fields.join()}));
+      return null; end $$`,
+    `create trigger added after insert on ${table} for each row ${execute}`,
+    on &&
+      `create trigger changed after update on ${table} for each row
+        when ((${valuesIn('old')}) is distinct from (${valuesIn('new')})) ${execute}`,
+  ].filter(Boolean);
+}
+
 const WATCHERS = [
-  'create table changes (id bigint generated always as identity primary key, source text, row jsonb)',
-  `create function watch() returns trigger language plpgsql as $$ begin
-    insert into changes (source, row) values (tg_table_name, to_jsonb(new) #- '{payload,original}');
-    return null; end $$`,
-  ...Object.entries(WATCHED).flatMap(([table, column]) => [
-    `create trigger added after insert on ${table} for each row execute function watch()`,
-    ...(column
-      ? [
-          `create trigger changed after update on ${table} for each row
-            when (old.${column} <> new.${column}) execute function watch()`,
-        ]
-      : []),
-  ]),
+  'create table changes (id bigint generated always as identity primary key, source text, row json)',
+  ...Object.entries(WATCHED).flatMap(watchersOf),
 ];
 
 /** One connection that plans each statement once: on books this small, planning is most of the work. */

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../sandbox/time';
-import { isSendingHour } from '../oracle/rulebook';
+import { isEnachHour, isSendingHour } from '../oracle/rulebook';
 
 export const TIMEOUT_MS = 30 * SECOND_MS;
 /** Later than the caller's timeout, but within its lease. */
@@ -23,7 +23,8 @@ export function createNetwork(world, banks) {
 
   function travelMs() {
     // No sender can help a request that the network holds until sending hours have closed.
-    const hasRoom = isSendingHour(scheduler.now + SLOWEST_REQUEST_MS);
+    const arrival = scheduler.now + SLOWEST_REQUEST_MS;
+    const hasRoom = isSendingHour(arrival) && isEnachHour(arrival) === isEnachHour(scheduler.now);
     return hasRoom && world.strikes('slowRequest')
       ? random.between(SECOND_MS, SLOWEST_REQUEST_MS)
       : random.between(10, 150);
@@ -42,7 +43,8 @@ export function createNetwork(world, banks) {
     if (world.strikes('tooManyRequests')) return after(50, answerWith(429, { 'retry-after': '5' }));
     if (world.strikes('lostRequest')) return after(TIMEOUT_MS, TIMED_OUT);
     const breaks = world.strikes('serverError');
-    if (breaks && random.chance(0.5)) return after(100, answerWith(503));
+    const hint = { 'transient-error': String(random.chance(0.7)) };
+    if (breaks && random.chance(0.5)) return after(100, answerWith(503, hint));
 
     let answer;
     const thereMs = travelMs();
@@ -54,6 +56,6 @@ export function createNetwork(world, banks) {
     const roundTripMs = thereMs + random.between(10, REPLY_MS);
     if (roundTripMs > TIMEOUT_MS || world.strikes('lostReply')) return after(TIMEOUT_MS, TIMED_OUT);
     await scheduler.sleep(roundTripMs);
-    return breaks ? answerWith(500) : { kind: 'answered', ...answer };
+    return breaks ? answerWith(500, hint) : { kind: 'answered', ...answer };
   };
 }

@@ -19,6 +19,9 @@ const WORST = {
   failedDebit: 0.2,
   slowBank: 0.05,
   reversal: 0.2,
+  chargeback: 0.01,
+  failedRefund: 0.3,
+  suspension: 0.01,
 };
 
 export const CALM = Object.fromEntries(Object.keys(WORST).map((fault) => [fault, 0]));

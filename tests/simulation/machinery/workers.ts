@@ -6,6 +6,7 @@ import { leaseEnd } from '../../../server/collector/lease';
 import { recordReports } from '../../../server/collector/record-reports';
 import { replayEvents } from '../../../server/collector/replay-events';
 import { pollMandate, reviewMandates } from '../../../server/collector/review-mandates';
+import { sendRefund } from '../../../server/collector/send-refund';
 import { leaseDueRows, nextDueTimes } from '../../../server/db/books/due-work';
 import { judgeClaim } from '../oracle/guard-checks';
 
@@ -35,6 +36,7 @@ export function createWorkers(world, servers) {
     debits: (server, job) => async (context) => record(server, await performJob(context, job)),
     mandates: (server, row) => async (context) => review(server, await pollMandate(context, row)),
     cancellations: (_, row) => (context) => cancelAtProvider(context, row),
+    refunds: (_, row) => (context) => sendRefund(context, row),
     providerEvents: (_, rows) => (context) => replayEvents(context, rows),
   };
 

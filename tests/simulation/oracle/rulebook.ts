@@ -2,6 +2,7 @@
 import { DAY_MS, HOUR_MS, indianDay, startOfIndianDay } from '../../../sandbox/time';
 
 export const NOTICE_MS = 24 * HOUR_MS;
+export const LEAST_DEBIT_PAISE = 100;
 export const REST_MS = { upi: 24 * HOUR_MS, enach: 72 * HOUR_MS };
 export const PASSING_FAILURES = ['insufficient_funds', 'bank_unavailable', 'limit_exceeded'];
 export const ENDED = ['revoked', 'expired', 'completed', 'failed'];
@@ -15,18 +16,24 @@ export const MOVES = {
     paused: ['active', 'revoked', 'completed', 'expired'],
   },
   debit: {
-    scheduled: ['notified', 'failed', 'skipped', 'removed'],
-    notified: ['processing', 'failed', 'skipped', 'removed', 'succeeded'],
-    processing: ['succeeded', 'failed', 'notified'],
+    scheduled: ['notified', 'failed', 'skipped', 'removed', 'succeeded'],
+    notified: ['processing', 'scheduled', 'failed', 'skipped', 'removed', 'succeeded'],
+    processing: ['succeeded', 'failed', 'notified', 'skipped'],
     failed: ['notified', 'skipped', 'succeeded'],
-    skipped: ['succeeded'],
+    skipped: ['scheduled', 'failed', 'removed', 'succeeded'],
+    succeeded: ['scheduled', 'failed', 'removed', 'skipped'],
+    removed: ['succeeded'],
   },
 };
 
+export const hourOf = (at) => ((at + 5.5 * HOUR_MS) % DAY_MS) / HOUR_MS;
+
 export function isSendingHour(at) {
-  const hour = (at - startOfIndianDay(indianDay(at))) / HOUR_MS;
+  const hour = hourOf(at);
   return (hour >= 6 && hour < 10) || (hour >= 13 && hour < 17) || hour >= 21.5;
 }
+
+export const isEnachHour = (at) => hourOf(at) >= 6 && hourOf(at) < 9;
 
 export const plusDays = (day, days) => indianDay(startOfIndianDay(day) + days * DAY_MS);
 

@@ -3,29 +3,48 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../sandbox/time';
 
 /** Most failures are for low balance, and few end the mandate. */
 const FAILURES = [...FAILURE_NAMES, ...Array(40).fill('insufficient_funds')];
-const CHARGEBACK_CHANCE = 0.002;
 
 /** The payers' banks: they decide each debit, at once or days later, and sometimes think again. */
 export function createBanks(world) {
   const { random, scheduler, sandbox, news } = world;
   let isHolding = false;
-  const tell = (delayMs, type, { paymentRef }, reason) =>
-    scheduler.after(delayMs, () => sandbox.sendEvent({ type, providerRef: paymentRef, reason }));
+  let refunds = 'succeed';
+  const tell = (delayMs, type, { paymentRef }, details = {}) =>
+    scheduler.after(delayMs, () =>
+      sandbox.sendEvent({ type, providerRef: paymentRef, ...details }),
+    );
 
   news.on('charge', (charge) => {
     if (!isHolding) return;
     const delayMs = random.pick([MINUTE_MS, 9 * HOUR_MS, 9 * HOUR_MS, 2 * DAY_MS, 5 * DAY_MS]);
     const type = world.strikes('failedDebit') ? 'debit_failed' : 'debit_succeeded';
-    tell(delayMs, type, charge, random.pick(FAILURES));
+    tell(delayMs, type, charge, { reason: random.pick(FAILURES) });
   });
-  news.on('charge failed', (charge) => {
+  news.on('payment failed', (charge) => {
     if (!world.strikes('reversal')) return;
     tell(random.pick([100, random.between(0, 6 * DAY_MS)]), 'debit_succeeded', charge);
   });
-  news.on('charge succeeded', (charge) => {
-    if (!random.chance(CHARGEBACK_CHANCE)) return;
-    charge.isChargedBack = true;
-    tell(3 * DAY_MS, 'chargeback', charge);
+  news.on('payment succeeded', (payment) => {
+    // A payer who was charged twice is the likeliest to dispute it.
+    const isSecond = payment.debits.some(({ entries }) => entries.length > 0);
+    if (!world.strikes('chargeback') && !(isSecond && random.chance(0.05))) return;
+    const halfPaise = Math.floor(payment.amountPaise / 2);
+    for (const amountPaise of random.pick([[undefined], [halfPaise], [halfPaise, halfPaise]])) {
+      tell(random.pick([100, random.between(0, 5 * DAY_MS)]), 'chargeback', payment, {
+        amountPaise,
+      });
+    }
+  });
+  news.on('refund', (refund) => {
+    const fails = world.strikes('failedRefund');
+    const payment = world.theirs.payments.get(refund.paymentRef);
+    if (refunds !== 'hold' && !fails) return;
+    scheduler.after(random.pick([100, DAY_MS, 16 * DAY_MS]), () => {
+      // The sandbox decides only a payment's latest refund. Any other stays undecided.
+      if (payment.refunds.at(-1) !== refund) return;
+      const type = fails ? 'refund_failed' : 'refund_succeeded';
+      sandbox.sendEvent({ type, providerRef: refund.paymentRef });
+    });
   });
 
   // These are drawn for every call and matter to few, so they are not counted as they strike.
@@ -37,7 +56,10 @@ export function createBanks(world) {
       const risk = debit?.hasFailed || debit?.mandate.terms.frequency !== 'daily' ? 3 : 1;
       isHolding = happens('slowBank');
       const calls = happens('refusal') ? 'refuse' : 'accept';
+      refunds = happens('failedRefund') ? random.pick(['fail', 'hold', 'refuse']) : 'succeed';
       return {
+        refunds,
+        linkPayments: calls,
         debits: isHolding ? 'hold' : happens('failedDebit', risk) ? 'fail' : 'succeed',
         failureReason: random.pick(FAILURES),
         notices: calls,

@@ -1,16 +1,21 @@
-import { DAY_MS, HOUR_MS } from '../../../sandbox/time';
+import { DAY_MS, HOUR_MS, indianDay } from '../../../sandbox/time';
+import {
+  suspendBusiness,
+  unsuspendBusiness,
+} from '../../../server/actions/accounts/oversee-business';
 import { merchant, progress } from '../../contract/fixtures';
 
 const BUSINESSES = 3;
+const CUSTOMERS = 4;
 const SWITCH_OFF_CHANCE = 0.008;
 
 /** Opens a business at both providers, whose approvals then come by webhook. */
 export async function openBusiness({ db, providers, clock, newId }, sandbox, number) {
-  const [id, ownerUid, customerId] = [newId(), newId(), newId()];
+  const [id, ownerUid] = [newId(), newId()];
   const details = { ...merchant(), businessId: id };
   const { value: providerMerchantId } = await providers.rails.upi.onboard(details, progress());
   const { value: enachMerchantId } = await providers.rails.enach.onboard(details, progress());
-  const business = { id, customerId, providerMerchantId, autoRetry: number > 0 };
+  const business = { id, providerMerchantId, autoRetry: number > 0, customers: [] };
 
   const now = clock.now();
   const { name, category, pan, bankIfsc } = details;
@@ -38,19 +43,40 @@ export async function openBusiness({ db, providers, clock, newId }, sandbox, num
       createdAt: now,
     })
     .execute();
-  const payer = { name: 'Asha Rao', mobile: '9876543210', email: 'asha@example.com' };
   const dates = { lastUsedAt: now, createdAt: now, updatedAt: now };
-  await db
-    .insertInto('customers')
-    .values({ id: customerId, businessId: id, ...payer, searchText: '', ...dates })
-    .execute();
+  for (let place = 0; place < CUSTOMERS; place += 1) {
+    const own = { id: newId(), mobile: `98765432${number}${place}` };
+    const payer = { ...own, name: 'Asha Rao', email: 'asha@example.com' };
+    await db
+      .insertInto('customers')
+      .values({ ...payer, businessId: id, searchText: '', ...dates })
+      .execute();
+    business.customers.push({ ...own, business, mandates: [] });
+  }
 
   sandbox.sendEvent({ type: 'kyc_approved', providerRef: providerMerchantId });
   sandbox.sendEvent({ type: 'enach_approved', providerRef: enachMerchantId });
   return business;
 }
 
-/** Now and then the provider withdraws a business's approval for a while. */
+function suspendForAWhile(world, servers, business) {
+  const { random, scheduler } = world;
+  function lift(delayMs) {
+    servers.run(async (context) => {
+      // Should this fail, the operator tries again.
+      scheduler.after(HOUR_MS, () => business.isSuspended && lift(0));
+      await unsuspendBusiness(context, business.id);
+      business.isSuspended = false;
+    }, delayMs);
+  }
+  servers.run(async (context) => {
+    await suspendBusiness(context, business.id);
+    Object.assign(business, { isSuspended: true, suspendedOn: indianDay(scheduler.now) });
+    lift(random.pick([HOUR_MS, DAY_MS, 4 * DAY_MS]));
+  });
+}
+
+/** Now and then the provider withdraws a business's approval, or the operator suspends it. */
 export function startBusinesses(world, servers) {
   const { random, sandbox, scheduler } = world;
   for (let number = 0; number < BUSINESSES; number += 1) {
@@ -59,6 +85,7 @@ export function startBusinesses(world, servers) {
       world.ours.businesses.set(business.id, business);
       const tell = (type) => sandbox.sendEvent({ type, providerRef: business.providerMerchantId });
       world.daily(() => {
+        if (world.strikes('suspension')) suspendForAWhile(world, servers, business);
         if (!random.chance(SWITCH_OFF_CHANCE)) return;
         tell('kyc_rejected');
         scheduler.after(random.pick([HOUR_MS, DAY_MS, 2 * DAY_MS]), () => tell('kyc_approved'));

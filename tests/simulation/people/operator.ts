@@ -5,6 +5,15 @@ import { settleCase } from '../../../server/actions/settle-case';
 export function startOperator(world, servers) {
   const { random, ours } = world;
 
+  world.news.on('case unresolved_refund', ({ id, subject }) => {
+    const settle = async (context) => {
+      const result = ours.refunds.get(subject).theirs?.status ?? 'failed';
+      if (result === 'pending') return;
+      await settleCase(context, id, { note: "From the provider's records", result });
+    };
+    servers.run(settle, random.between(0, 4 * DAY_MS));
+  });
+
   world.news.on('case unresolved_debit', ({ id, subject, debit_id }) => {
     if (random.chance(0.2)) return;
     const settle = async (context) => {

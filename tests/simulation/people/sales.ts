@@ -1,8 +1,8 @@
-import { successorTerms } from '../../../domain/send-again';
 import { DAY_MS, indianDay, MINUTE_MS } from '../../../sandbox/time';
 import { createMandate } from '../../../server/actions/mandates/create-mandate';
+import { proposeSuccessor } from '../../../server/actions/mandates/propose-successor';
 import { sendMandate } from '../../../server/actions/mandates/send-mandate';
-import { findMandate } from '../../../server/db/reads/mandates';
+import { owedUnder } from '../oracle/dues';
 import { dateOfPeriod, ENDED, plusDays } from '../oracle/rulebook';
 
 const FREQUENCIES = [...Array(6).fill('daily'), 'weekly', 'weekly', 'monthly', 'one_time'];
@@ -17,6 +17,7 @@ function drawTerms(random, today) {
     amountType: isFixed ? 'fixed' : 'variable_max',
     amountPaise: random.pick([100, 250_000, random.between(100, rail === 'upi' ? 1e7 : 1e8)]),
     frequency: random.pick(FREQUENCIES),
+    keepDues: random.chance(0.1),
     startDate: plusDays(today, random.between(isFixed ? 1 : 0, 4)),
   };
   const periods = random.between(...PERIODS[terms.frequency]);
@@ -25,9 +26,9 @@ function drawTerms(random, today) {
     : { ...terms, endDate: plusDays(dateOfPeriod(terms, periods - 1), random.between(0, 5)) };
 }
 
-export function mandateRequest({ customerId }, terms) {
+export function mandateRequest({ id: customerId }, terms) {
   const blanks = { label: null, endDate: null, totalDebits: null, replacesMandateId: null };
-  return { customerId, purpose: 'emi_credit', ...blanks, ...terms };
+  return { customerId, purpose: 'emi_credit', keepDues: false, ...blanks, ...terms };
 }
 
 /** New mandates, and Send again for the dues of ended ones. */
@@ -46,9 +47,11 @@ export function startSales(world, servers, count) {
     }, delayMs);
   }
 
-  async function sell(context, business, terms) {
-    const request = mandateRequest(business, terms);
-    const mandate = ours.addMandate(random.id(), business, request);
+  async function sell(context, customer, terms) {
+    const { business } = customer;
+    const request = mandateRequest(customer, terms);
+    const mandate = ours.addMandate(random.id(), customer, request);
+    mandate.keepsDues = request.keepDues;
     await createMandate(context, business.id, request, mandate.id);
     // A second tap may race the first. The later ones are for a Send that did not work.
     for (const delayMs of [1, random.pick([5, 2 * MINUTE_MS]), 10 * MINUTE_MS]) {
@@ -56,28 +59,44 @@ export function startSales(world, servers, count) {
     }
   }
 
-  async function sendAgain(context, { id, business }) {
-    const old = await findMandate(world.viewOf(business), id);
-    if (old.owedPaise === 0 && !old.canSendAgain) return;
-    const startDate = plusDays(today(), 2);
-    await sell(context, business, { ...successorTerms(old), startDate, replacesMandateId: id });
+  /** For less, for more, or as a ceiling that takes nothing over. */
+  function bargain(terms) {
+    const { amountPaise, totalDebits, frequency } = terms;
+    if (frequency === 'one_time' || random.chance(0.5)) return terms;
+    const [name, change] = random.pick([
+      ['for less', { totalDebits: Math.ceil(totalDebits / 3) }],
+      ['for less', { amountPaise: Math.max(100, Math.floor(amountPaise * 0.7)) }],
+      ['for more', { totalDebits: totalDebits + 2 }],
+      ['for more', { amountPaise: amountPaise + 777 }],
+      ['as a ceiling', { amountType: 'variable_max' }],
+    ]);
+    world.hit(`Send again ${name}`);
+    return { ...terms, ...change };
+  }
+
+  async function sendAgain(context, { id, business, customer }) {
+    const { owedPaise, ...terms } = await proposeSuccessor(context, business.id, id);
+    const old = ours.mandates.get(terms.replacesMandateId);
+    const check = 'Send again offers all that is owed';
+    world.checkEqual(check, [id, owedPaise], [id, owedUnder(old)]);
+    const offeredPaise = terms.amountPaise * terms.totalDebits;
+    world.check(owedPaise === 0 || owedPaise - offeredPaise < terms.totalDebits, check, id);
+    await sell(context, customer, { ...bargain(terms), keepDues: random.chance(0.1) });
   }
 
   for (let sale = 0; sale < count; sale += 1) {
-    const business = random.pick([...ours.businesses.values()]);
+    const customer = random.pick(random.pick([...ours.businesses.values()]).customers);
     const delayMs = random.between(0, 0.4 * (world.calmAt - scheduler.now));
-    servers.run((context) => sell(context, business, drawTerms(random, today())), delayMs);
+    servers.run((context) => sell(context, customer, drawTerms(random, today())), delayMs);
   }
 
   for (const status of ENDED) {
     world.news.on(`mandate ${status}`, (ended) => {
       if (!random.chance(SEND_AGAIN_CHANCE) || scheduler.now > world.calmAt) return;
-      const { replacesMandateId } = ended.terms;
-      const holder = (!ended.row.approved_at && ours.mandates.get(replacesMandateId)) || ended;
       const delayMs = random.pick([0, random.between(0, 3 * DAY_MS)]);
       // Two phones may do it at once, or days apart.
       for (const gapMs of [0, random.pick([0, 2 * DAY_MS])]) {
-        servers.run((context) => sendAgain(context, holder), delayMs + gapMs);
+        servers.run((context) => sendAgain(context, ended), delayMs + gapMs);
       }
     });
   }
