@@ -31,6 +31,7 @@ test('it shows who collects, how much and when, in either language', async () =>
   ];
   for (const fact of [...facts, '31 December 2040', 'href="?lang=hi"'])
     expect(body).toContain(fact);
+  expect(body).toContain(`href="tel:+91${merchant.mobile}"`);
   expect(body).not.toContain(mandate.customerMobile);
   expect(Object.fromEntries(headers)).toMatchObject({
     'referrer-policy': 'no-referrer',
@@ -99,8 +100,8 @@ test('a tap gives a phone a fresh link, and anything else a QR code', async () =
   const mandate = await (await server.merchant()).pendingMandate();
   const link = async () => /href="(upi:\/\/[^"]+)"/.exec((await tap(mandate, PHONE)).body)![1];
   expect(await link()).not.toBe(await link());
-  expect((await tap(mandate)).body).toContain('<svg');
-  expect((await tap(mandate, PHONE, 'form=qr')).body).toContain('<svg');
+  expect((await tap(mandate)).body).toContain('UPI QR code');
+  expect((await tap(mandate, PHONE, 'form=qr')).body).toContain('UPI QR code');
 });
 
 test('a link takes ten taps in ten minutes', async () => {
@@ -146,7 +147,7 @@ test.each([
   ],
   ['cancelled', 'Autopay cancelled', (merchant, { id }) => merchant.post(`/mandates/${id}/cancel`)],
   ['lapsed', 'has expired', async () => server.moveTo(addDays(await server.today(), 1), '09:00')],
-])('once %s, it says so and takes no tap', async (state, words, happen) => {
+])('once %s, it says so and takes no tap to approve', async (state, words, happen) => {
   const merchant = await server.merchant();
   const mandate = await merchant.pendingMandate();
   expect(await server.get(`${pathOf(mandate)}/state`)).toEqual({ state: 'waiting' });
@@ -154,7 +155,7 @@ test.each([
   expect(await server.get(`${pathOf(mandate)}/state`)).toEqual({ state });
   for (const { body } of [await open(mandate), await tap(mandate, PHONE)]) {
     expect(body).toContain(words);
-    expect(body).not.toMatch(/<form|upi:\/\//);
+    expect(body).not.toMatch(/Approve with UPI|upi:\/\//);
   }
 });
 

@@ -7,7 +7,7 @@ export class Html {
   }
 }
 
-type Part = Html | string | false | undefined | Part[];
+export type Part = Html | string | false | null | undefined | Part[];
 
 function render(part: Part): string {
   if (part instanceof Html) return part.markup;

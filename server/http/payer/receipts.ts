@@ -1,0 +1,57 @@
+// Each payment as a row that opens into its receipt. The merchant's own notes stay out.
+import type { DebitState, PaymentRow } from '../../../domain/book/book';
+import { isFromProvider } from '../../../domain/book/ledger';
+import { formatRupees, sumPaise } from '../../../domain/money';
+import { type Html, markup, type Part } from './html';
+import { facts, pagedList } from './parts';
+import type { Texts } from './texts/texts';
+import type { Visit } from './visit';
+
+/** The rows of one payment on this mandate. */
+type Entry = [PaymentRow, ...PaymentRow[]];
+
+function entriesNewestFirst(rows: readonly PaymentRow[]): Entry[] {
+  const entries = new Map<string, Entry>();
+  for (const row of rows) {
+    if (entries.get(row.paymentId)?.push(row) === undefined) entries.set(row.paymentId, [row]);
+  }
+  const place = ([first]: Entry): string => first.receivedOn + first.recordedAt.toISOString();
+  return [...entries.values()].reverse().sort((a, b) => place(b).localeCompare(place(a)));
+}
+
+function nameOf(row: PaymentRow, texts: Texts): string {
+  if (row.kind === 'undo' && isFromProvider(row)) return texts.refundReturned;
+  if (row.kind === 'paid_outside' && row.method) return texts.method[row.method];
+  return texts.kind[row.kind];
+}
+
+function whatFor(debits: DebitState[], texts: Texts): string {
+  const days = debits.map(({ scheduledDate }) => scheduledDate).sort();
+  const [from = '', to = ''] = [days[0], days.at(-1)].map((day) => day && texts.date(day));
+  if (days.length > 1) return texts.duesBetween(days.length, from, to);
+  return [debits[0]?.billLabel, texts.dueOn(from)].filter(Boolean).join(' · ');
+}
+
+function receipt({ texts, link }: Visit, entry: Entry, debits: Map<string, DebitState>): Html {
+  const [first] = entry;
+  const amount = formatRupees(sumPaise(entry));
+  const isMoney = first.source !== 'waived' && first.source !== 'carried_over';
+  const isReceipt = isMoney && first.reversesId === null;
+  const covered = entry.flatMap(({ debitId }) => debits.get(debitId) ?? []);
+  return markup`<details><summary class="row"><span>${texts.date(first.receivedOn)}
+<span class="small">${nameOf(first, texts)} · <u>${isReceipt ? texts.receipt : texts.details}</u></span></span>
+<b>${amount}</b></summary>${facts([
+    [texts.paidTo, isReceipt && markup`<bdi>${link.business.name}</bdi>`],
+    [texts.amount, amount],
+    [texts.reason, whatFor(covered, texts)],
+    [texts.reference, isMoney && (first.providerRef ?? first.paymentId)],
+  ])}</details>`;
+}
+
+export function paymentsList(visit: Visit): Part {
+  const { payments, loadedDebits } = visit.book;
+  const debits = new Map(loadedDebits.map((debit) => [debit.id, debit]));
+  const items = entriesNewestFirst(payments);
+  const list = { name: 'payments', title: visit.texts.passbook, items } as const;
+  return pagedList(visit, list, (entry) => receipt(visit, entry, debits));
+}
