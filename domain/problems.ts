@@ -111,6 +111,11 @@ export const PROBLEMS = {
   nothing_to_refund: 'Only an overpayment that came by autopay or pay link can be refunded.',
   already_replaced: 'These dues have moved to a new mandate.',
   nothing_failed: 'This mandate has no failed debit.',
+  messages_unavailable:
+    'This server is not set up to send SMS to customers. Share the link instead.',
+  nothing_to_tell: 'This mandate is not waiting for approval, and has nothing overdue to pay.',
+  told_recently: 'This customer was texted about this in the last three days.',
+  daily_messages_used: "Today's limit of SMS is used up, for this number or for your business.",
   batch_started: 'This has started, and can no longer be changed.',
   not_an_import: 'Only an imported sheet can be changed this way.',
   too_many_batches: 'Three lists are being worked through. Wait for one to finish.',

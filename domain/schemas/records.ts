@@ -23,6 +23,8 @@ export const config = z.object({
   noticeLeadHours: z.int(),
   /** Whether the server has keys for each rail. */
   rails: z.object({ upi: z.boolean(), enach: z.boolean() }),
+  /** Whether it has the templates to text payers. */
+  messages: z.boolean(),
   /** No notice or debit goes for anyone: the database was restored, or the clock is in doubt. */
   collectionHeld: z.boolean(),
   /** After a recent restore: what merchants entered after this time is lost. */
@@ -81,6 +83,8 @@ export const business = z.object({
   bankUnlocked: z.boolean(),
   language: z.enum(words.LANGUAGES),
   autoRetry: z.boolean(),
+  /** Payers are texted about failures and overdue dues. */
+  reminders: z.boolean(),
   createdAt: instant,
 });
 export type Business = z.output<typeof business>;
@@ -167,6 +171,8 @@ export const mandate = z.object({
   /** What is still owed on it once it has ended, which Send again would cover. */
   owedPaise: paise,
   canSendAgain: z.boolean(),
+  /** The last SMS: of the link while it waits for approval, and after that about its dues. */
+  lastTextedAt: z.nullable(instant),
   replacesMandateId: maybeText,
   /** The successor that is waiting for approval, or was approved. */
   replacedByMandateId: maybeText,

@@ -32,7 +32,9 @@ export const businessRequest = z.object({
 export type BusinessRequest = z.output<typeof businessRequest>;
 
 /** The PAN and bank fields are taken only after a rejection. */
-export const businessChange = z.partial(z.extend(businessRequest, { autoRetry: z.boolean() }));
+export const businessChange = z.partial(
+  z.extend(businessRequest, { autoRetry: z.boolean(), reminders: z.boolean() }),
+);
 export type BusinessChange = z.output<typeof businessChange>;
 
 export const enachRequest = z.object({

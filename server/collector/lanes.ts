@@ -6,6 +6,7 @@ import type { PacedProviders, ProviderName } from '../providers/providers';
 const LANES = {
   upi: ['Adyen'],
   enach: ['Razorpay', 'MSG91'],
+  sms: ['MSG91'],
   batches: [],
   local: [],
 } satisfies Record<string, ProviderName[]>;

@@ -1,6 +1,7 @@
 // Every kind of work that falls due in rows. The collector serves them in this order.
 import type { Selectable } from 'kysely';
 import type { MandateState, Refund } from '../../domain/book/book';
+import type { Message } from '../../domain/messages/message';
 import { RAILS, type RailName } from '../../domain/vocabulary';
 import { batched } from '../actions/batching';
 import type { Context, Standing } from '../actions/context';
@@ -16,6 +17,7 @@ import { recordReports } from './record-reports';
 import { replayEvents } from './replay-events';
 import { type MandateNews, pollMandate, reviewMandates } from './review-mandates';
 import { createRowRunner } from './run-batch-rows';
+import { createMessenger } from './send-messages';
 import { sendRefund } from './send-refund';
 
 /** Claims up to `limit` due rows and starts their work. Null when it found none to claim. */
@@ -89,6 +91,14 @@ const refunds = (rail: RailName): Queue =>
     (context, inSlot) => (rows) => rows.map((row) => inSlot(() => sendRefund(context, row))),
   );
 
+const messages = leased<Message>(
+  { table: 'messages', lane: 'sms', waitsOutRestore: true },
+  (context, inSlot) => {
+    const send = createMessenger(context, inSlot);
+    return (rows) => rows.map(send);
+  },
+);
+
 /** A batch keeps only a few of its rows due, so they need no slots. */
 const batchRows = leased<StoredRow>(
   { table: 'batchRows', lane: 'batches', waitsOutRestore: true },
@@ -104,6 +114,7 @@ export const QUEUES: readonly Queue[] = [
   ...RAILS.map(debits),
   ...RAILS.map(cancellations),
   ...RAILS.map(refunds),
+  messages,
   batchRows,
 ];
 

@@ -36,6 +36,7 @@ interface BusinessTable {
   enachVerdictAt: Date | null;
   language: Language;
   autoRetry: boolean;
+  reminders: Generated<boolean>;
   /** The operator's hold, which no provider's verdict lifts. */
   suspended: Generated<boolean>;
   /** The operator lets the owner change the bank account, once. */

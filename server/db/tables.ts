@@ -12,6 +12,7 @@ import type {
 import type { PayRequest } from '../../domain/book/pay-requests';
 import type { DayTotals } from '../../domain/book/totals';
 import type { Day } from '../../domain/calendar';
+import type { Message } from '../../domain/messages/message';
 import type { RailEvent } from '../../domain/rail-events';
 import type { RailName } from '../../domain/vocabulary';
 import type { AccountTables } from './account-tables';
@@ -60,6 +61,8 @@ export interface Tables extends AccountTables, BatchTables {
   history: HistoryEntry & { id: Generated<number> };
   providerEvents: ProviderEventRow;
   cancellations: CancellationRow;
+  messages: Message;
+  messageCounts: { businessId: string; day: Day; sent: number };
   cases: CaseRow;
   watch: WatchRow;
   dailyTotals: DayTotals & { businessId: string; day: Day };

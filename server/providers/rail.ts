@@ -1,4 +1,5 @@
 import type { Day } from '../../domain/calendar';
+import type { Wording } from '../../domain/messages/judge-message';
 import type { PaymentResult, RailEvent, RailDetails, RefundResult } from '../../domain/rail-events';
 import type { UpiForm, UpiRequest } from '../../domain/upi';
 import type { BusinessCategory, BusinessType, Language, RailName } from '../../domain/vocabulary';
@@ -216,18 +217,16 @@ export interface Rail {
   readWebhook(webhook: Webhook): ReceivedEvent[] | 'bad_signature' | 'malformed';
 }
 
-/** An SMS to a payer. It leads to their page, whose address the registered template holds. */
-export type PayerMessage = {
+export interface MessageAddress {
   mobile: string;
   language: Language;
   businessName: string;
   linkToken: string;
   sendBy?: Date;
-} & (
-  | { kind: 'approve' }
-  | { kind: 'failed' | 'reminder'; amountPaise: number }
-  | { kind: 'failed_retry'; amountPaise: number; retryDate: Day }
-);
+}
+
+/** An SMS to a payer. It leads to their page, whose address the registered template holds. */
+export type PayerMessage = MessageAddress & Wording;
 
 /** There is no idempotency key: one that is `unknown` may have gone. */
 export type SendMessage = (message: PayerMessage) => Promise<Outcome<null>>;

@@ -41,6 +41,7 @@ describe('setting up', () => {
       enachStatus: 'not_started',
       language: 'hi',
       autoRetry: true,
+      reminders: true,
     });
     expect(saved).not.toHaveProperty('bankAccountHash');
     const early = await owner.call('POST', '/mandates', await owner.terms());

@@ -92,10 +92,10 @@ export async function changeBusiness(
     }
     if (submits) await submitAgain(context, change, bankAccount);
 
-    const { name, category, pan, language, autoRetry } = after;
+    const { name, category, pan, language, autoRetry, reminders } = after;
     await db
       .updateTable('businesses')
-      .set({ name, category, pan, language, autoRetry })
+      .set({ name, category, pan, language, autoRetry, reminders })
       .where('id', '=', before.id)
       .execute();
   });

@@ -11,9 +11,11 @@ import type {
 import type { Opening } from '../../../domain/book/close-book';
 import { forgetBefore, type PayRequest } from '../../../domain/book/pay-requests';
 import { dayOf } from '../../../domain/calendar';
+import { messagesAfterChange } from '../../../domain/messages/queue-messages';
 import { type Verdicts, whyNotOnRail } from '../../../domain/rail-standing';
 import type { Database } from '../database';
 import { insertRows } from './bulk';
+import { addMessages } from './messages';
 import { Tally } from './save-totals';
 import { TrackedRows } from './tracked-rows';
 
@@ -183,6 +185,11 @@ export class LoadedBooks {
     const refunds = all((book) => book.refunds);
     const payRequests = all((book) => book.payRequests);
     const history = all((book) => book.history);
+    const messages = all((book) =>
+      book.loadedDebits.flatMap((debit) =>
+        messagesAfterChange(book, debit, this.debits.loaded.get(debit.id)),
+      ),
+    );
     const cases = all((book) => book.cases);
     const cancellations = all(({ cancellations: asked, now }) =>
       asked.map((cancellation) => ({ ...cancellation, dueAt: now })),
@@ -196,6 +203,7 @@ export class LoadedBooks {
     await this.payRequests.save(trx, payRequests);
     await insertRows(trx, 'history', history);
     await insertRows(trx, 'cancellations', cancellations);
+    await addMessages(trx, messages);
     await saveCases(trx, cases);
     await new Tally().count(before, -1).count(after).save(trx);
   }

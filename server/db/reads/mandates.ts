@@ -48,6 +48,10 @@ const COLUMNS = [
   'mandates.updatedAt',
 ] as const;
 
+const lastTextedAt = sql<Date | null>`(
+  select max(sent_at) from messages where mandate_id = mandates.id
+    and (kind = 'approve') = (mandates.status = 'pending_authorisation'))`;
+
 function readRows(view: View, ids: string[]) {
   return view.db
     .selectFrom('mandates')
@@ -55,6 +59,7 @@ function readRows(view: View, ids: string[]) {
     .crossJoinLateral(debitSums(dayOf(view.now)))
     .select(COLUMNS)
     .selectAll('sums')
+    .select(lastTextedAt.as('lastTextedAt'))
     .select([successorId.as('replacedByMandateId'), successorFacts.as('successors')])
     .where(ownedBy(view, 'mandates'))
     .where(sql<boolean>`mandates.id = any(${ids})`)
@@ -123,6 +128,7 @@ function toMandate(
     skippedInPausePaise: row.skippedInPausePaise,
     owedPaise: owedOn(row),
     canSendAgain: canSendAgain(predecessor ?? row),
+    lastTextedAt: row.lastTextedAt?.toISOString() ?? null,
     replacesMandateId: row.replacesMandateId,
     replacedByMandateId: row.replacedByMandateId,
     endedAt: row.endedAt?.toISOString() ?? null,

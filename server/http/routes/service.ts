@@ -37,6 +37,7 @@ export function serviceRoutes(api: Api, { context, mode, support }: HttpOptions)
         today: dayOf(now),
         noticeLeadHours,
         rails,
+        messages: providers.sendMessage !== null,
         support,
         collectionHeld: hold !== null,
         restoredTo: restoredTo && isRecent ? restoredTo.toISOString() : null,

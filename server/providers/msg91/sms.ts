@@ -24,9 +24,13 @@ export interface Sms {
 
 type Variables = Record<string, string>;
 
-/** Without dots and slashes, no phone shows a name as a link. */
+/** Five digits or more, however they are spaced, could be a number to call or to pay. */
+const DIALLABLE = /\p{Nd}(?:[^\p{L}\p{Nd}]*\p{Nd}){4,}/gu;
+
+/** Without dots, slashes and long numbers, no phone shows a name as a link. */
 function unlinkedName(name: string): string {
-  return plainName(name.normalize('NFKC').replace(/[./]/g, ' '), MAX_NAME_LENGTH) || 'Merchant';
+  const plain = plainName(name.normalize('NFKC').replace(/[./]/g, ' '), MAX_NAME_LENGTH);
+  return plainName(plain.replace(DIALLABLE, ' '), MAX_NAME_LENGTH) || 'Merchant';
 }
 
 const amountText = (paise: number): string => decimalRupees(paise, { grouped: true });

@@ -1,0 +1,27 @@
+import { askForMessage } from '../../../domain/messages/queue-messages';
+import { Refusal } from '../../../domain/problems';
+import { addMessages, loadMessages, readTold } from '../../db/books/messages';
+import { changeMandate } from '../change-books';
+import type { Context } from '../context';
+
+/** Queues the link to approve, or a reminder. Does nothing if `id` exists, so it can be repeated. */
+export async function messagePayer(
+  context: Context,
+  businessId: string,
+  mandateId: string,
+  id: string,
+): Promise<void> {
+  await changeMandate(
+    context,
+    businessId,
+    mandateId,
+    async (book, trx) => {
+      if ((await loadMessages(trx, [id])).length > 0) return;
+      if (!context.providers.sendMessage) throw new Refusal('messages_unavailable');
+      const told = (await readTold(trx, [book])).get(mandateId);
+      const message = told && askForMessage(book, told, id);
+      if (message) await addMessages(trx, [message]);
+    },
+    'dues',
+  );
+}
