@@ -23,9 +23,7 @@ export const pages = {
   Debit: lazyPart(async () => (await import('../pages/debits/debit')).DebitPage),
   Customer: lazyPart(async () => (await import('../pages/customers/customer')).CustomerPage),
   Attention: lazyPart(async () => (await import('../pages/home/attention')).AttentionPage),
-  FailedDebits: lazyPart(
-    async () => (await import('../pages/debits/failed-debits')).FailedDebitsPage,
-  ),
+  Figure: lazyPart(async () => (await import('../pages/home/figure')).FigurePage),
   CustomerForm: lazyPart(
     async () => (await import('../pages/customers/customer-form')).CustomerFormPage,
   ),

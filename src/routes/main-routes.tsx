@@ -1,6 +1,7 @@
 import { IonRouterOutlet, useIonRouter } from '@ionic/react';
 import { memo, type ReactNode, useEffect } from 'react';
 import { Route, useHistory } from 'react-router-dom';
+import { FIGURES } from '../../domain/figures';
 import { paths } from '../store/navigation/paths';
 import { prefetchTabs } from '../store/records/home';
 import { pages, preloadPages } from './lazy-pages';
@@ -14,7 +15,12 @@ const PRELOAD_AFTER_MS = 400;
 /** The pages that are pushed over the tabs. */
 const PUSHED: Record<string, (id: string) => ReactNode> = {
   [paths.attention]: () => <pages.Attention />,
-  [paths.failedDebits]: () => <pages.FailedDebits />,
+  ...Object.fromEntries(
+    FIGURES.flatMap((figure) => [
+      [paths.figure(figure), () => <pages.Figure figure={figure} />],
+      [paths.figure(figure, ID), (month: string) => <pages.Figure figure={figure} month={month} />],
+    ]),
+  ),
   [paths.newCustomer]: () => <pages.CustomerForm />,
   [paths.customer(ID)]: (id) => <pages.Customer id={id} />,
   [paths.editCustomer(ID)]: (id) => <pages.CustomerForm id={id} />,

@@ -13,7 +13,7 @@ test("a customer's page shows what is paid, overdue and to come, as Home does", 
   await calendar.moveTo('01-12');
   await app.start(shop);
   await expect(app.figures).toContainText(
-    /Collected this month₹2,659\.20Failed this month₹2,500Active mandates2/,
+    /Collected this month₹2,659\.20.*Failed this month₹2,500Active mandates2/,
   );
 
   await app.tab('Customers');

@@ -28,6 +28,11 @@ const SCREENS: Record<string, [(world) => Promise<string> | string, Action[]]> =
     (world) => withFailures(world, '/'),
     [
       { tap: /^Failed this month/, opens: 'Failed this month' },
+      { tap: /^Collected this month/, opens: 'Collected this month' },
+      { tap: /^Paid outside/, opens: 'Paid outside' },
+      { tap: /^Expected today/, opens: 'Expected today' },
+      { tap: /^Active mandates/, opens: 'Active mandates' },
+      { tap: /^Total overdue/, opens: 'Total overdue' },
       { tap: /^See all/, opens: 'Needs attention' },
       { tap: /^Tenant/, opens: 'Debit 1' },
       { tap: 'New mandate', opens: 'New mandate' },
@@ -38,8 +43,25 @@ const SCREENS: Record<string, [(world) => Promise<string> | string, Action[]]> =
     ],
   ],
   'Needs attention': [(world) => withFailures(world, '/attention'), attentionActions()],
+  'A row of several failed debits': [
+    async (world) => {
+      await failedMandates(world, ['Asha Verma'], { frequency: 'weekly', totalDebits: 8 });
+      await world.server.behave({ debits: 'fail', failureReason: 'payer_declined' });
+      await world.calendar.moveTo('01-13');
+      return '/attention';
+    },
+    [
+      { tap: 'Select' },
+      { tap: 'Retry all', asks: /Asha Verma.*₹5,000 in all, for 5\sJan, 12\sJan/ },
+      {
+        tap: 'Retry debits',
+        after: ['Retry all'],
+        writes: ['POST /debits/retry', 'POST /debits/retry'],
+      },
+    ],
+  ],
   'Failed this month': [
-    (world) => withFailures(world, '/failed-debits'),
+    (world) => withFailures(world, '/figures/failed'),
     [
       { tap: /^Tenant/, opens: 'Debit 1' },
       { tap: /^back$/i, after: [/^Tenant/] },
@@ -230,7 +252,8 @@ const SCREENS: Record<string, [(world) => Promise<string> | string, Action[]]> =
       { tap: /^Automatic retry/, writes: ['PUT /business'] },
       { tap: new RegExp(`^${HOME}`), opens: 'Business profile' },
       { tap: /^eNACH/, opens: 'Turn on eNACH' },
-      { tap: /^Monthly statement/, opens: 'Monthly statement' },
+      { tap: /^Statement/, opens: 'Statement' },
+      { tap: 'Excel file', after: [/^Statement/], opens: 'Statement' },
       {
         tap: 'Send feedback',
         after: [/^Feedback/, { 'Your message': 'It works well.' }],

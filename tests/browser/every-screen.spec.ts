@@ -81,7 +81,9 @@ for (const [language, t, name] of LANGUAGES) {
       await expect(app.text(t.attention.title)).toBeVisible();
       await look(app, 'Home');
       await lookBehind(app, t.attention.seeAll.replace('{{number}}', '4'), t.attention.title);
-      await lookBehind(app, new RegExp(t.home.failed), t.home.failed);
+      for (const figure of ['collected', 'failed', 'overdue', 'active']) {
+        await lookBehind(app, new RegExp(`^${t.home.figure[figure]}`), t.home.figure[figure]);
+      }
 
       await app.tap(t.newMandate.title, t.newMandate.title);
       await expect(app.button(new RegExp(name))).toBeVisible();
@@ -149,6 +151,10 @@ for (const [language, t, name] of LANGUAGES) {
       await app.start(shop, '/tabs/mandates');
       await app.expectScreen(t.tab.mandates);
       await look(app, 'Mandates');
+      await app.tap(t.selection.start);
+      await app.page.getByRole('checkbox', { name: t.selection.all }).check();
+      await look(app, 'Mandates, selected');
+      await app.tap(t.selection.stop);
       const waiting = new RegExp(t.mandateStatus.pending_authorisation);
       await lookBehind(app, waiting, t.mandate.title);
 

@@ -131,7 +131,13 @@ test('offline, what Home links to opens though it never was', async ({
   await app.start(shop);
   await expectSaved(app, `/customers/${customerId}`);
   await cutOff(app);
-  await app.visit('/failed-debits');
+  await app.visit('/figures/overdue');
+  await expect(app.rows('Customers')).toHaveText([/Asha Verma/]);
+  await app.visit('/figures/active');
+  await expect(app.rows('Mandates')).toHaveText([/Asha Verma/]);
+  await app.visit('/figures/collected');
+  await expect(app.text('Nothing was collected')).toBeVisible();
+  await app.visit('/figures/failed');
   await expect(app.rows('Failed this month')).toHaveText([/Asha Verma/]);
   await app.visit(`/mandates/${id}`);
   await expect(app.rows('Schedule')).toHaveCount(3);

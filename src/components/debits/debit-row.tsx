@@ -4,7 +4,7 @@ import type { Debit } from '../../../domain/schemas/records';
 import { DebitPill } from '../feedback/status';
 import { MoneyRow } from '../lists/row';
 import { useDates } from '../wording/dates';
-import { amountOfDebit, dotted, leftOfDebit, subjectOf } from '../wording/phrases';
+import { amountAsked, amountOfDebit, dotted, leftOfDebit, subjectOf } from '../wording/phrases';
 
 interface DebitRowProps {
   debit: Debit;
@@ -12,10 +12,18 @@ interface DebitRowProps {
   inSchedule?: boolean;
   /** On the customer's own page, where their name would only repeat. */
   withoutName?: boolean;
+  /** Shows what the bank is asked for, where the list adds that up. */
+  asAsked?: boolean;
   onOpen: () => void;
 }
 
-export function DebitRow({ debit, inSchedule, withoutName, onOpen }: DebitRowProps): ReactNode {
+export function DebitRow({
+  debit,
+  inSchedule,
+  withoutName,
+  asAsked,
+  onOpen,
+}: DebitRowProps): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
   const { status, failureReason, nextAttemptAt, scheduledDate, runDate } = debit;
@@ -31,7 +39,7 @@ export function DebitRow({ debit, inSchedule, withoutName, onOpen }: DebitRowPro
   return (
     <MoneyRow
       title={inSchedule || withoutName ? dates.day(scheduledDate) : debit.customerName}
-      amount={amountOfDebit(debit)}
+      amount={asAsked ? amountAsked(debit) : amountOfDebit(debit)}
       onOpen={onOpen}
     >
       <span className="row-line">

@@ -1,49 +1,87 @@
 import { chevronForward } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Figure } from '../../../domain/figures';
 import { formatRupees } from '../../../domain/money';
 import type { Dashboard } from '../../../domain/schemas/records';
 import { Icon } from '../controls/icon';
-import { useDates } from '../wording/dates';
+import { useFigureNames, valueOfFigure } from '../wording/figures';
+
+/** Money counts on the day that it came, so a month can bring more than fell due in it, or less than nothing. */
+function MonthBar({ month }: { month: Dashboard | undefined }): ReactNode {
+  const parts = [month?.collectedThisMonthPaise, month?.paidOutsideThisMonthPaise].map((paise) =>
+    Math.max(0, paise ?? 0),
+  ) as [number, number];
+  const whole = Math.max(1, month?.dueThisMonthPaise ?? 0, parts[0] + parts[1]);
+  return (
+    <span className="month-bar" aria-hidden="true">
+      <span className="collected" style={{ width: `${(parts[0] / whole) * 100}%` }} />
+      <span className="outside" style={{ width: `${(parts[1] / whole) * 100}%` }} />
+    </span>
+  );
+}
 
 interface FiguresProps {
   dashboard: Dashboard;
-  onOpenFailed: () => void;
+  /** YYYY-MM: the month that is shown. */
+  month: string;
+  /** Its figures, once they have been read. */
+  ofMonth: Dashboard | undefined;
+  monthPicker: ReactNode;
+  onOpen: (figure: Figure) => void;
 }
 
-export function Figures({ dashboard, onOpenFailed }: FiguresProps): ReactNode {
+export function Figures({
+  dashboard,
+  month,
+  ofMonth,
+  monthPicker,
+  onOpen,
+}: FiguresProps): ReactNode {
   const { t } = useTranslation();
-  const dates = useDates();
-  const { todayExpectedPaise, todayReceivedPaise, failedThisMonthPaise } = dashboard;
-  return (
-    <section className="figures" aria-label={t('home.figures')}>
-      <div className="figures-today">
-        <p className="headline-top">
-          <span>{t('home.expectedToday')}</span>
-          <span>{dates.day(dashboard.today, 'dayAndMonth')}</span>
-        </p>
-        <p className="amount large">{formatRupees(todayExpectedPaise)}</p>
-        {todayExpectedPaise > 0 && (
-          <p>{t('home.received', { amount: formatRupees(todayReceivedPaise) })}</p>
-        )}
-      </div>
-      <p className="figure">
-        <span className="grow">{t('home.collected')}</span>
-        <span className="amount">{formatRupees(dashboard.collectedThisMonthPaise)}</span>
-      </p>
-      <button type="button" className="figure" onClick={onOpenFailed}>
-        <span className="grow figure-link">
-          {t('home.failed')}
+  const nameOf = useFigureNames(month, dashboard.today);
+
+  function drawFigure(
+    figure: Figure,
+    source: Dashboard | undefined,
+    isBad = false,
+    note?: ReactNode,
+  ): ReactNode {
+    return (
+      <button type="button" className={`figure ${figure}`} onClick={() => onOpen(figure)}>
+        <span className="figure-name">
+          {nameOf(figure)}
           <Icon icon={chevronForward} />
         </span>
-        <span className={`amount ${failedThisMonthPaise > 0 ? 'text-bad' : ''}`}>
-          {formatRupees(failedThisMonthPaise)}
+        <span className={`amount ${isBad ? 'text-bad' : ''}`}>
+          {source ? valueOfFigure(figure, source) : '…'}
         </span>
+        {note}
       </button>
-      <p className="figure">
-        <span className="grow">{t('home.activeMandates')}</span>
-        <span className="amount">{dashboard.activeMandates.toLocaleString('en-IN')}</span>
-      </p>
+    );
+  }
+
+  const due = ofMonth && t('home.ofDue', { amount: formatRupees(ofMonth.dueThisMonthPaise) });
+  return (
+    <section className="figures" aria-label={t('home.figures')}>
+      {monthPicker}
+      {drawFigure(
+        'collected',
+        ofMonth,
+        false,
+        <>
+          <span>{due}</span>
+          <MonthBar month={ofMonth} />
+        </>,
+      )}
+      {drawFigure('paid-outside', ofMonth)}
+      <div className="figure-tiles">
+        {drawFigure('expected', dashboard)}
+        {drawFigure('failed', ofMonth, (ofMonth?.failedThisMonthPaise ?? 0) > 0)}
+        {drawFigure('active', dashboard)}
+        {drawFigure('overdue', dashboard, dashboard.overduePaise > 0)}
+      </div>
+      {dashboard.withBankDebits > 0 && drawFigure('with-bank', dashboard)}
     </section>
   );
 }

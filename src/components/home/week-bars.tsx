@@ -24,7 +24,7 @@ export function WeekBars({ days }: { days: Dashboard['upcomingDays'] }): ReactNo
             {amountPaise > 0 && <b>{short(amountPaise)}</b>}
             <span
               className={amountPaise > 0 ? 'bar' : 'bar none'}
-              style={{ height: `${(amountPaise / highest) * 56}px` }}
+              style={{ height: `${(amountPaise / highest) * 40}px` }}
             />
           </span>
           <span aria-hidden="true">{dates.day(date, 'weekday')}</span>

@@ -1,5 +1,6 @@
 .figures {
   --bad: var(--on-panel-bad);
+  position: relative;
   overflow: hidden;
   border-radius: var(--radius);
   background: var(--panel);
@@ -11,42 +12,129 @@
   color: var(--on-panel);
 }
 
-.figures-today {
-  padding: var(--gutter) var(--gutter) 12px;
-}
-
 .figure {
   display: flex;
-  align-items: center;
-  gap: 12px;
+  flex-wrap: wrap;
+  align-content: center;
+  align-items: baseline;
+  justify-content: space-between;
+  column-gap: 8px;
   width: 100%;
-  min-height: var(--target);
+  min-height: 44px;
   padding: 4px var(--gutter);
-  border-top: 1px solid rgb(255 255 255 / 12%);
 }
 
-.figure-link {
-  display: flex;
-  align-items: center;
-  gap: 4px;
+.figure .amount {
+  max-width: 100%;
 }
 
-.figure-link ion-icon {
-  font-size: 0.875rem;
+.figure-name ion-icon {
+  margin-inline-start: 2px;
+  font-size: 0.75rem;
+  vertical-align: -1px;
 }
 
-button.figure:active {
+.figure:active {
   background: rgb(255 255 255 / 10%);
 }
 
-button.figure:focus-visible {
+.figures :focus-visible {
   outline-color: var(--on-panel);
   outline-offset: -4px;
 }
 
+.figure.collected {
+  justify-content: start;
+  padding-block: 12px 0;
+}
+
+.figure.collected .figure-name {
+  width: 100%;
+  padding-inline-end: 7em;
+}
+
+.figure.collected .amount {
+  font-size: 2rem;
+  line-height: 1.35;
+}
+
+.month-bar {
+  display: flex;
+  width: 100%;
+  height: 10px;
+  margin-top: 4px;
+  overflow: hidden;
+  border-radius: 5px;
+  background: rgb(255 255 255 / 18%);
+}
+
+.month-bar .collected {
+  background: var(--on-panel-good);
+}
+
+.month-bar .outside,
+.figure.paid-outside .figure-name::before {
+  background: repeating-linear-gradient(-45deg, var(--on-panel-good) 0 2px, transparent 2px 4px);
+}
+
+.figure.paid-outside .figure-name::before {
+  content: '';
+  display: inline-block;
+  width: 10px;
+  height: 10px;
+  margin-inline-end: 6px;
+  border-radius: 2px;
+}
+
+.figure-tiles {
+  display: grid;
+  grid-template-columns: repeat(2, minmax(0, 1fr));
+}
+
+.figure-tiles .figure,
+.figure.with-bank {
+  border-top: 1px solid rgb(255 255 255 / 12%);
+}
+
+.figure-tiles .figure {
+  padding-inline-end: 4px;
+}
+
+.figure-tiles .figure:nth-child(even) {
+  border-inline-start: 1px solid rgb(255 255 255 / 12%);
+}
+
+.figure-tiles .figure-name {
+  width: 100%;
+}
+
+.month-picker {
+  position: absolute;
+  top: 0;
+  right: 0;
+  display: flex;
+  align-items: center;
+  color: var(--on-panel);
+  font-weight: 600;
+}
+
+.month-picker select {
+  height: 44px;
+  padding-inline: 8px 32px;
+  border: 0;
+  background: var(--panel);
+  text-align: end;
+  appearance: none;
+}
+
+.month-picker .select-mark {
+  right: 12px;
+  color: inherit;
+}
+
 .bars {
   display: flex;
-  padding: 12px 8px;
+  padding: 8px;
   color: var(--quiet);
   font-size: 0.6875rem;
   white-space: nowrap;
@@ -83,7 +171,7 @@ button.figure:focus-visible {
   align-items: center;
   justify-content: flex-end;
   width: 100%;
-  height: calc(58px + 1.125rem);
+  height: calc(42px + 1.125rem);
   margin-bottom: 6px;
 }
 

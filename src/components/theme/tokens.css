@@ -6,6 +6,7 @@
   --panel: #14233f;
   --on-panel: #fff;
   --on-panel-quiet: #c2cce0;
+  --on-panel-good: #7adba4;
   --on-panel-bad: #ffa79e;
   --ground: #f2f4f7;
   --card: #fff;

@@ -30,6 +30,13 @@ export function amountOfDebit({ outstandingPaise, amountPaise }: Debit): string 
   return formatRupees(outstandingPaise || amountPaise);
 }
 
+/** Once the bank has a debit, a later payment does not change what it was asked for. */
+export function amountAsked(debit: Debit): string {
+  const { attempts, status, noticeAmountPaise } = debit;
+  const wasAsked = attempts > 0 && status !== 'scheduled' && status !== 'notified';
+  return wasAsked && noticeAmountPaise ? formatRupees(noticeAmountPaise) : amountOfDebit(debit);
+}
+
 export function leftOfDebit(
   t: TFunction,
   { outstandingPaise, amountPaise }: Debit,

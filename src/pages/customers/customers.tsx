@@ -3,15 +3,14 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/button';
 import { SearchBox } from '../../components/controls/search-box';
-import { CustomerRow } from '../../components/customers/customer-row';
 import { Empty } from '../../components/feedback/placeholders';
 import { ActionBar } from '../../components/layout/action-bar';
 import { Screen } from '../../components/layout/screen';
-import { byId, LongList } from '../../components/lists/long-list';
 import { refreshShown } from '../../store/cache/query-client';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { useCustomers } from '../../store/records/customers';
+import { CustomerList } from './customer-list';
 
 export function CustomersPage(): ReactNode {
   const { t } = useTranslation();
@@ -31,10 +30,8 @@ export function CustomersPage(): ReactNode {
         </ActionBar>
       }
     >
-      <LongList
-        label={t('tab.customers')}
+      <CustomerList
         list={useCustomers(q)}
-        keyOf={byId}
         empty={
           q ? (
             <Empty icon={searchOutline} title={t('common.noMatch')} text={t('customers.noMatch')} />
@@ -46,11 +43,7 @@ export function CustomersPage(): ReactNode {
             />
           )
         }
-      >
-        {(customer) => (
-          <CustomerRow customer={customer} onOpen={() => open(paths.customer(customer.id))} />
-        )}
-      </LongList>
+      />
     </Screen>
   );
 }

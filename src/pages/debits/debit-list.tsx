@@ -6,15 +6,21 @@ import type { List } from '../../store/cache/use-list';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 
-interface DebitListProps {
+export interface DebitListProps {
   label: string;
   list: List<Debit>;
   empty: ReactNode;
   inSchedule?: boolean;
   withoutName?: boolean;
+  asAsked?: boolean;
 }
 
-export function DebitList({ inSchedule, withoutName, ...list }: DebitListProps): ReactNode {
+export function DebitList({
+  inSchedule,
+  withoutName,
+  asAsked,
+  ...list
+}: DebitListProps): ReactNode {
   const { open } = useNavigation();
   return (
     <LongList {...list} keyOf={byId}>
@@ -23,6 +29,7 @@ export function DebitList({ inSchedule, withoutName, ...list }: DebitListProps):
           debit={debit}
           inSchedule={inSchedule}
           withoutName={withoutName}
+          asAsked={asAsked}
           onOpen={() => open(paths.debit(debit.id))}
         />
       )}

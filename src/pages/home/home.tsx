@@ -5,7 +5,6 @@ import { HoldBanner } from '../../components/business/hold-banner';
 import { KycBanner } from '../../components/business/kyc-banner';
 import { Button } from '../../components/controls/button';
 import { NotLoaded } from '../../components/feedback/placeholders';
-import { Figures } from '../../components/home/figures';
 import { FirstMandate } from '../../components/home/first-mandate';
 import { Screen } from '../../components/layout/screen';
 import { Section } from '../../components/layout/section';
@@ -18,9 +17,9 @@ import { useConfig } from '../../store/records/config';
 import { useAttention, useDashboard } from '../../store/records/home';
 import { NewMandateBar } from '../new-mandate/new-mandate-bar';
 import { AttentionItem, attentionKey } from './attention-item';
+import { HomeFigures } from './home-figures';
+import { WeekAhead } from './week-ahead';
 
-/** The figures show first. The list and its virtualiser follow them. */
-const WeekAhead = lazyPart(async () => (await import('./week-ahead')).WeekAhead);
 const SupportWays = lazyPart(async () => (await import('../support')).SupportWays);
 
 /** The rest are one tap away, so that the week ahead is never pushed far down. */
@@ -61,9 +60,9 @@ export function HomePage(): ReactNode {
       <KycBanner business={business} onCorrect={() => open(paths.profile)} />
       {!dashboard && <NotLoaded {...loaded} />}
       {dashboard?.hasMandates === false && <FirstMandate />}
-      {dashboard && <Figures dashboard={dashboard} onOpenFailed={() => open(paths.failedDebits)} />}
+      {dashboard && <HomeFigures dashboard={dashboard} />}
       {attention.data?.[0] && <NeedsAttention rows={attention.data} hasMore={attention.hasMore} />}
-      <Suspense>{dashboard?.hasMandates && <WeekAhead dashboard={dashboard} />}</Suspense>
+      {dashboard?.hasMandates && <WeekAhead dashboard={dashboard} />}
     </Screen>
   );
 }

@@ -1,11 +1,30 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees, sumPaise } from '../../../domain/money';
 import type { Dashboard } from '../../../domain/schemas/records';
+import { DebitRow } from '../../components/debits/debit-row';
 import { WeekBars } from '../../components/home/week-bars';
 import { Section } from '../../components/layout/section';
-import { useUpcoming } from '../../store/records/home';
-import { DebitList } from '../debits/debit-list';
+import { lazyPart } from '../../components/lazy-part';
+import { paths } from '../../store/navigation/paths';
+import { useNavigation } from '../../store/navigation/use-navigation';
+
+const Upcoming = lazyPart(async () => (await import('./upcoming')).Upcoming);
+
+/** As many as a tall phone has room for under the figures. */
+const FIRST_ROWS = 3;
+
+/** Shown with the figures, until the whole list and its virtualiser have come. */
+function FirstRows({ dashboard }: { dashboard: Dashboard }): ReactNode {
+  const { open } = useNavigation();
+  return (
+    <div className="card rows">
+      {dashboard.upcoming.slice(0, FIRST_ROWS).map((debit) => (
+        <DebitRow key={debit.id} debit={debit} onOpen={() => open(paths.debit(debit.id))} />
+      ))}
+    </div>
+  );
+}
 
 export function WeekAhead({ dashboard }: { dashboard: Dashboard }): ReactNode {
   const { t } = useTranslation();
@@ -16,11 +35,13 @@ export function WeekAhead({ dashboard }: { dashboard: Dashboard }): ReactNode {
       end={totalPaise > 0 && <span className="amount">{formatRupees(totalPaise)}</span>}
     >
       {totalPaise > 0 && <WeekBars days={dashboard.upcomingDays} />}
-      <DebitList
-        label={t('home.upcoming')}
-        list={useUpcoming(dashboard)}
-        empty={<p className="card padded quiet">{t('home.noUpcoming')}</p>}
-      />
+      {dashboard.upcoming.length === 0 ? (
+        <p className="card padded quiet">{t('home.noUpcoming')}</p>
+      ) : (
+        <Suspense fallback={<FirstRows dashboard={dashboard} />}>
+          <Upcoming dashboard={dashboard} />
+        </Suspense>
+      )}
     </Section>
   );
 }

@@ -7,7 +7,7 @@ export const paths = {
   mandates: '/tabs/mandates',
   settings: '/tabs/settings',
   attention: '/attention',
-  failedDebits: '/failed-debits',
+  figure: (name: string, month?: string): string => `/figures/${name}${month ? `/${month}` : ''}`,
   newCustomer: '/new-customer',
   customer: (id: string): string => `/customers/${id}`,
   editCustomer: (id: string): string => `/customers/${id}/edit`,

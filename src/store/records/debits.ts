@@ -1,6 +1,4 @@
-import { type Day, monthOf } from '../../../domain/calendar';
 import type { AttentionRow, Dashboard, Debit } from '../../../domain/schemas/records';
-import type { Query } from '../api/request';
 import { write } from '../api/write';
 import { cachedRows, keepRecord, queryClient, recordKey } from '../cache/query-client';
 import { type List, useList } from '../cache/use-list';
@@ -41,14 +39,6 @@ export function useSchedule(mandateId: string): List<Debit> {
         .filter((debit) => debit.mandateId === mandateId)
         .sort((first, second) => first.sequenceNo - second.sequenceNo),
   });
-}
-
-export function failedInMonthOf(day: Day): Query {
-  return { figure: 'failed', ...monthOf(day) };
-}
-
-export function useFailedDebits(dayInMonth: Day): List<Debit> {
-  return useList('/debits', { query: failedInMonthOf(dayInMonth) });
 }
 
 export async function actOnDebit(id: string, action: DebitAction): Promise<Debit> {

@@ -12,8 +12,9 @@ import { type List, prefetchList, useList } from '../cache/use-list';
 import { type Loaded, useRecord } from '../cache/use-record';
 import { BY_OVERDUE, RECENT_CUSTOMERS } from './customers';
 
-export function useDashboard(): Loaded<Dashboard> {
-  return useRecord('/dashboard');
+/** `month` is YYYY-MM, for the figures of an earlier one. */
+export function useDashboard(month?: string): Loaded<Dashboard> {
+  return useRecord(month ? `/dashboard?${new URLSearchParams({ month })}` : '/dashboard');
 }
 
 /** The dashboard brings the first page. The rest is read once the merchant scrolls to it. */

@@ -6,7 +6,7 @@ import { cachedRows, listKey, queryClient, recordKey } from '../cache/query-clie
 import { prefetchList } from '../cache/use-list';
 import { prefetchRecord } from '../cache/use-record';
 import { currentSignIn } from '../session/token';
-import { failedInMonthOf } from './debits';
+import { figureLists } from './figures';
 
 /** Each takes three reads, of the merchant's own mobile data. */
 const MANDATES_READ_AHEAD = 12;
@@ -22,7 +22,11 @@ function readsBehindHome(dashboard: Dashboard, freshSince: number): (() => Promi
     ...dashboard.upcoming.map(({ mandateId, customerId }) => [mandateId, customerId]),
   ] as [string, string][];
   return [
-    () => prefetchList('/debits', failedInMonthOf(dashboard.today), freshSince),
+    ...Object.values(figureLists(dashboard.month)).map(
+      ([path, query]) =>
+        () =>
+          prefetchList(path, query, freshSince),
+    ),
     ...[...new Map(linked)]
       .slice(0, MANDATES_READ_AHEAD)
       .flatMap(([mandateId, customerId]) => [

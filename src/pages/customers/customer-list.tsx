@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Customer } from '../../../domain/schemas/records';
+import { CustomerRow } from '../../components/customers/customer-row';
+import { byId, LongList } from '../../components/lists/long-list';
+import type { List } from '../../store/cache/use-list';
+import { paths } from '../../store/navigation/paths';
+import { useNavigation } from '../../store/navigation/use-navigation';
+
+export interface CustomerListProps {
+  list: List<Customer>;
+  empty: ReactNode;
+}
+
+export function CustomerList(props: CustomerListProps): ReactNode {
+  const { t } = useTranslation();
+  const { open } = useNavigation();
+  return (
+    <LongList {...props} label={t('tab.customers')} keyOf={byId}>
+      {(customer) => (
+        <CustomerRow customer={customer} onOpen={() => open(paths.customer(customer.id))} />
+      )}
+    </LongList>
+  );
+}
