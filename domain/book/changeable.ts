@@ -1,4 +1,5 @@
-import type { ProblemCode } from '../problems';
+import type { Day } from '../calendar';
+import { PastLimit, type ProblemCode, type Refusal } from '../problems';
 import type { MandateStatus } from '../vocabulary';
 import type { DebitState } from './book';
 
@@ -19,4 +20,13 @@ export function whyNoChange(
   if (!isInForce(mandateStatus)) return 'mandate_not_active';
   if (status === 'skipped' || status === 'removed') return 'wrong_debit_status';
   return failureReason === 'charged_back' ? failureReason : null;
+}
+
+export function pastValidity(lastDate: Day): Refusal {
+  const advice = `The last possible date is ${lastDate}. For a later one, send a new mandate.`;
+  return new PastLimit('past_validity', undefined, { lastDate }, advice);
+}
+
+export function tooEarly(field: string, nextDate: Day): Refusal {
+  return new PastLimit('date_too_early', field, { nextDate }, `Choose ${nextDate} or after.`);
 }

@@ -1,5 +1,5 @@
 // What follows from any change to a book, done once before it is saved.
-import { type Day, endOfDay, later } from '../calendar';
+import { type Day, earliest, endOfDay, later } from '../calendar';
 import { hasEnded } from '../mandate-lifecycle';
 import type { Book, MandateState } from './book';
 import { carryOver } from './carry-over';
@@ -7,6 +7,7 @@ import { setRunDate } from './debits';
 import { holdsDues, restate } from './dues';
 import { endIfOver, mayComplete } from './endings';
 import { note } from './moves';
+import { pauseEnd } from './pauses';
 import { planDebit } from './plan';
 import { earliestRunDate, ENDING_RECHECK_MS, runTime } from './timing';
 
@@ -37,9 +38,12 @@ export function closeBook(book: Book, opening: Opening, predecessor?: Book): voi
     for (const debit of book.loadedDebits) planDebit(book, debit, opening.status);
   }
   endIfOver(book);
+  if (mandate.status !== 'paused') mandate.pausedUntil = null;
   for (const debit of book.loadedDebits) restate(book, debit);
   mandate.nextDebitDate = nextRunDate(book);
   wakeAtExpiry(book);
+  const resumesAt = pauseEnd(book);
+  if (resumesAt) mandate.dueAt = earliest(mandate.dueAt ?? resumesAt, resumesAt);
 }
 
 /** A date lost to a late approval is nobody's failure, so the debit runs on the first lawful day. */

@@ -1,12 +1,12 @@
 // A debit's birth, and the ways in which its run is closed.
 import type { Day } from '../calendar';
 import type { DebitStep } from '../debit-lifecycle';
-import { periodOf } from '../schedule';
 import type { FailureReason, HistoryCause, SkipReason } from '../vocabulary';
 import type { Book, DebitState } from './book';
 import { outstanding } from './dues';
 import { rowsOf } from './ledger';
 import { moveDebit, note } from './moves';
+import { periodOfDebit } from './periods';
 
 type NewDebit = Pick<DebitState, 'id' | 'sequenceNo' | 'scheduledDate' | 'amountPaise'> &
   Partial<Pick<DebitState, 'countsOn' | 'billLabel'>>;
@@ -103,10 +103,9 @@ export function dropRetry(book: Book, debit: DebitState): void {
   setRunDate(debit, null);
 }
 
+/** A bill is never the last debit, since another may follow it in the same period. */
 export function notePaid({ mandate }: Book, debit: DebitState): void {
-  const period =
-    mandate.amountType === 'fixed' ? debit.sequenceNo : periodOf(mandate, debit.scheduledDate) + 1;
-  if (period !== mandate.periodCount) return;
+  if (debit.billLabel !== null || periodOfDebit(mandate, debit) < mandate.periodCount - 1) return;
   mandate.lastDebitPaid = outstanding(debit) === 0 && debit.paidPaise > 0;
 }
 

@@ -1,6 +1,7 @@
 import type { MandateStep } from '../mandate-lifecycle';
 import type { EndReason } from '../vocabulary';
 import type { Book } from './book';
+import { isInForce } from './changeable';
 import { moveMandate } from './moves';
 import { canBeRetried } from './retries';
 
@@ -40,8 +41,7 @@ export function endMandate(book: Book, reason: EndReason): void {
 
 /** Waits for every debit to close, so that one lost to an outage shows as missed and not as removed. */
 function hasNothingToRun({ mandate, loadedDebits }: Book): boolean {
-  const isInForce = mandate.status === 'active' || mandate.status === 'paused';
-  return isInForce && loadedDebits.every((debit) => debit.runDate === null);
+  return isInForce(mandate.status) && loadedDebits.every((debit) => debit.runDate === null);
 }
 
 export function mayComplete(book: Book): boolean {

@@ -1,4 +1,5 @@
 // What a change in the amount owed does to a debit's status, notice and run.
+import type { Day } from '../calendar';
 import { hasEnded } from '../mandate-lifecycle';
 import type { HistoryCause, SkipReason } from '../vocabulary';
 import { isWithBank } from './attempts';
@@ -74,19 +75,24 @@ function reopen(book: Book, debit: DebitState, cause: HistoryCause): void {
   failDebit(book, debit, debit.failureReason ?? 'reopened', debit.failureDetail, cause);
 }
 
-/** A notice names one amount, so any that has gone is void, and a fresh one goes for the rest. */
-function collectTheRest(book: Book, debit: DebitState, cause: HistoryCause): void {
+/** A notice names one amount and one date, so after a change to either a fresh one must go. */
+export function voidNotice(book: Book, debit: DebitState, runDate: Day): void {
+  const { retryKind } = debit;
+  if (debit.status === 'notified') {
+    moveDebit(book, debit, retryKind ? 'fail' : 'reschedule', 'notice_void');
+  }
+  setRunDate(debit, runDate);
+  debit.retryKind = retryKind;
+}
+
+/** Runs on its date if the fresh notice leaves time, and otherwise on the first lawful day. */
+export function collectTheRest(book: Book, debit: DebitState, cause: HistoryCause): void {
   const { retryKind, status } = debit;
   // A scheduled debit has no run only while under ₹1 is left.
   const runDate = debit.runDate ?? (status === 'scheduled' ? debit.scheduledDate : null);
   if (runDate === null) return;
   const wasInTime = runTime(book, debit, runDate) !== null;
-
-  if (status === 'notified') {
-    moveDebit(book, debit, retryKind ? 'fail' : 'reschedule', 'notice_void');
-  }
-  setRunDate(debit, runDate);
-  debit.retryKind = retryKind;
+  voidNotice(book, debit, runDate);
 
   if (book.mandate.status === 'active' && !runTime(book, debit, runDate)) {
     if (REVERSALS.includes(cause) && !retryKind) return failDebit(book, debit, 'reopened', null);

@@ -13,11 +13,15 @@ export function noticeKey({ id, noticeNo }: DebitState): string {
   return `D${id}N${noticeNo}`;
 }
 
-/** A UPI mandate's notices are numbered, and retries may not use up those of the debits to come. */
+/** A UPI mandate's notices are numbered, and nothing extra may use up those of the debits to come. */
 export function hasNoticeToSpare({ mandate, loadedDebits, today }: Book): boolean {
   if (mandate.rail !== 'upi') return true;
   const periodsPast = today < mandate.startDate ? 0 : periodOf(mandate, today);
-  const booked = loadedDebits.filter(({ retryKind, noticeNo }) => retryKind && noticeNo === null);
+  // Retries, bills and moved debits may run outside the periods that are reserved for.
+  const booked = loadedDebits.filter(
+    ({ retryKind, countsOn, runDate, noticeNo }) =>
+      (retryKind || countsOn) && runDate && noticeNo === null,
+  );
   const reserved = Math.max(0, mandate.periodCount - periodsPast) + booked.length;
   return mandate.noticesSent + reserved < MAX_UPI_NOTICES;
 }

@@ -1,4 +1,4 @@
-import { earliest, endOfDay, latest } from '../calendar';
+import { type Day, earliest, endOfDay, latest } from '../calendar';
 import { hasEnded } from '../mandate-lifecycle';
 import { MIN_DEBIT_PAISE } from '../money';
 import { nextSendingTime } from '../sending-hours';
@@ -13,7 +13,7 @@ import { backOff, noticeTime, runTime } from './timing';
  * lapses, or learns when its next step is due. `before` is the status that the mandate has just left.
  */
 export function planDebit(book: Book, debit: DebitState, before = book.mandate.status): void {
-  const { status } = book.mandate;
+  const { status, pausedUntil } = book.mandate;
   const { runDate } = debit;
   if (runDate === null) return;
   debit.mandateActive = status === 'active';
@@ -23,9 +23,13 @@ export function planDebit(book: Book, debit: DebitState, before = book.mandate.s
   const runsAt = runTime(book, debit, runDate);
   const isTooSmall = outstanding(debit) < MIN_DEBIT_PAISE;
   // The collector may be behind, so a lost date is judged by the status under which it was lost.
-  const isResumedTooLate = status === 'active' && !runsAt;
-  const swallowedByPause = before === 'paused' && (isResumedTooLate || book.today > runDate);
-  const missedWhileActive = !runsAt && (before === 'active' || status === 'active');
+  const isPast = book.today > runDate;
+  const isInPause = pausedUntil ? isSwallowedBy(pausedUntil, debit) : !runsAt;
+  const swallowedByPause = before === 'paused' && isInPause && (status === 'active' || isPast);
+  // With no collector, a pause can outlast the day that it names.
+  const outlastedPause = before === 'paused' && isPast;
+  const missedWhileActive =
+    !runsAt && (before === 'active' || status === 'active' || outlastedPause);
   const isSuspended = book.hold === 'suspension' || debit.stalledBy === 'suspension';
 
   if (isTooSmall) return debit.retryKind ? dropRetry(book, debit) : setRunDate(debit, null);
@@ -45,6 +49,10 @@ export function planDebit(book: Book, debit: DebitState, before = book.mandate.s
     debit.status === 'notified'
       ? latest(runsAt, debit.payingUntil ?? runsAt)
       : noticeTime(book, runDate);
+}
+
+export function isSwallowedBy(pausedUntil: Day, { runDate }: DebitState): boolean {
+  return runDate !== null && runDate < pausedUntil;
 }
 
 /** The payer was not asked for it, so is not overdue. The merchant can undo this. */

@@ -3,6 +3,7 @@ import { MIN_DEBIT_PAISE } from '../money';
 import { Refusal } from '../problems';
 import type { FailureReason, MandateStatus, NoRetryReason, RetryKind } from '../vocabulary';
 import type { Book, DebitState } from './book';
+import { tooEarly } from './changeable';
 import { dropRetry, setRunDate } from './debits';
 import { outstanding } from './dues';
 import { refuseIfHeld } from './guard';
@@ -98,6 +99,14 @@ export function retryByHand(book: Book, debit: DebitState): void {
   if (!bookRetry(book, debit, 'manual', earliestRetryDate(conditions))) {
     throw new Refusal('past_validity');
   }
+}
+
+/** The merchant has given a failed debit a new date, which is lawful and within validity. */
+export function retryOn(book: Book, debit: DebitState, date: Day): void {
+  setRunDate(debit, null);
+  retryByHand(book, debit);
+  // Another retry has that day.
+  if (debit.runDate !== date) throw tooEarly('scheduledDate', debit.runDate ?? date);
 }
 
 /** One whose notice has gone still runs: the payer has been told, and it is no longer `failed`. */

@@ -4,10 +4,10 @@ import { debitAllows, type DebitStep } from '../debit-lifecycle';
 import { type ProblemCode, Refusal } from '../problems';
 import { isWithBank } from './attempts';
 import type { Book, DebitState, MandateState, PaymentRow } from './book';
-import { requireFreePeriod } from './collect-now';
 import { outstanding } from './dues';
 import { followOutstanding } from './follow-outstanding';
 import { addRow, isByMerchant, leftOf, reverseRow, standingRows } from './ledger';
+import { requireRoomToReopen } from './periods';
 
 /**
  * Why nothing can be entered on a mandate's debits. Until a successor is approved, the dues are
@@ -67,10 +67,7 @@ export function restorePaused(book: Book, from: Day | null): void {
 
 /** The book holds every debit. */
 export function undoRow(book: Book, debit: DebitState, row: PaymentRow, paymentId?: string): void {
-  // Closing it freed its period for another, and the two together could pass the maximum.
-  if (book.mandate.amountType === 'variable_max' && debit.status === 'skipped') {
-    requireFreePeriod(book, debit.scheduledDate, book.loadedDebits);
-  }
+  requireRoomToReopen(book, debit);
   reverseRow(book, debit, row, { kind: 'undo', amountPaise: leftOf(book, row), paymentId });
   followOutstanding(book, debit, 'undone');
 }

@@ -36,9 +36,13 @@ export function noticeLeadMs({ noticeLeadHours }: Pick<Book, 'noticeLeadHours'>)
 }
 
 /** A day ahead of the legal minimum, which leaves time to try again: two days before, by default. */
+export function noticeDayStart({ noticeLeadHours }: Book, runDate: Day): Date {
+  const daysAhead = Math.ceil(noticeLeadHours / 24) + 1;
+  return startOfDay(addDays(runDate, -daysAhead));
+}
+
 export function noticeTime(book: Book, runDate: Day): Date {
-  const daysAhead = Math.ceil(book.noticeLeadHours / 24) + 1;
-  return nextSendingTime(latest(book.now, startOfDay(addDays(runDate, -daysAhead))));
+  return nextSendingTime(latest(book.now, noticeDayStart(book, runDate)));
 }
 
 interface LastFailure {

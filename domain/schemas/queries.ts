@@ -43,6 +43,11 @@ export const debitQuery = z.extend(pageQuery, {
 });
 export type DebitQuery = z.output<typeof debitQuery>;
 
+export const scheduleQuery = z.extend(debitQuery, {
+  /** By date, a bill stands among the instalments. Otherwise debits come in the order made. */
+  sort: field.orBlank(field.oneOf(['date'])),
+});
+
 export const figureQuery = z.extend(debitQuery, {
   /** The debits behind one of Home's figures. `expected` is today's, and takes no other filter. */
   figure: field.orBlank(field.oneOf(['failed', 'expected'])),

@@ -1,6 +1,7 @@
 import { watchApproval } from '../../domain/book/approval-deadline';
 import { applyMandateEvent } from '../../domain/book/approvals';
 import type { MandateState } from '../../domain/book/book';
+import { endPauseIfDue } from '../../domain/book/pauses';
 import type { RailEvent } from '../../domain/rail-events';
 import { isolating } from '../actions/batching';
 import { changeBooks } from '../actions/change-books';
@@ -39,7 +40,7 @@ export async function pollMandate(context: Context, mandate: MandateState): Prom
   return { mandateId, events: outcome.kind === 'ok' ? outcome.value : [] };
 }
 
-/** Lapses approvals that are overdue. Saving a book also expires a mandate that is past its end. */
+/** Lapses approvals and ends pauses. Saving a book also expires a mandate that is past its end. */
 export function reviewMandates(context: Context, news: readonly MandateNews[]): Promise<void> {
   return isolating(
     news,
@@ -52,6 +53,7 @@ export function reviewMandates(context: Context, news: readonly MandateNews[]): 
           }
           const polled = context.providers.rails[book.mandate.rail]?.pollApproval !== undefined;
           watchApproval(book, { polled });
+          endPauseIfDue(book);
         }
       });
       const events = some.flatMap((each) => each.events).filter(isAboutMandate);

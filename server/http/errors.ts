@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ExceedsOutstanding } from '../../domain/book/recorded-payments';
-import { isProblemCode, type ProblemCode, Refusal } from '../../domain/problems';
+import { isProblemCode, PastLimit, type ProblemCode, Refusal } from '../../domain/problems';
 import type { ErrorBody } from '../../domain/schemas/records';
 import { TooManyTries } from '../actions/accounts/try-limits';
 import { ProviderFailure } from '../actions/provider-failure';
@@ -79,6 +79,7 @@ export function describeError(error: FastifyError, reply: FastifyReply): ErrorBo
     reason: status === 409 ? message : undefined,
     providerReason: refusal instanceof ProviderFailure ? refusal.providerReason : undefined,
     retryAfterSeconds,
+    ...(refusal instanceof PastLimit && refusal.limits),
     outstandingPaise: refusal instanceof ExceedsOutstanding ? refusal.outstandingPaise : undefined,
   };
 }

@@ -15,6 +15,7 @@ import { paymentRoutes } from './routes/payments';
 import { healthRoute, serviceRoutes } from './routes/service';
 import { signInRoutes, signOutRoute } from './routes/sign-in';
 import { statementRoutes } from './routes/statement';
+import { termChangeRoutes, termPreviewRoutes } from './routes/term-changes';
 import { webhookRoutes } from './routes/webhooks';
 
 type Branch = (scope: Api, options: HttpOptions) => void;
@@ -52,6 +53,7 @@ export function routeTree(root: Api, options: HttpOptions): void {
 
   function withBusiness(scope: Api): void {
     requireBusiness(scope);
+    add(scope, termChangeRoutes, termPreviewRoutes);
     add(scope, paymentWriteRoutes);
     add(scope, enachRoutes, customerRoutes, mandateRoutes, debitRoutes);
     add(scope, overviewRoutes, paymentRoutes, statementRoutes, feedbackRoute);

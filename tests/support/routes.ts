@@ -79,6 +79,10 @@ export async function furnishMerchant(server: SandboxClient, name = 'Asha Verma'
   await server.event('debit_succeeded', overpaid.providerPaymentRef);
   const toRefund = (await merchant.list(payments)).find(({ kind }) => kind === 'autopay');
   const toUndo = await merchant.post(payments, { ...cash, mandateId: pending.id });
+  const roomy = await merchant.activeMandate({ ...own, maxAmountPaise: 5000_00 });
+  const [, toChange] = await merchant.debitsOf(roomy.id);
+  const rise = { amountPaise: 3000_00 };
+  const risen = { amountPaise: '300000' };
   const page = { query: { limit: '1' } };
 
   const requests: Record<string, RouteRequest> = {
@@ -108,6 +112,12 @@ export async function furnishMerchant(server: SandboxClient, name = 'Asha Verma'
     'POST /mandates/{id}/resume': { id: paused.id },
     'POST /mandates/{id}/cancel': { id: (await merchant.activeMandate(own)).id },
     'POST /mandates/{id}/collect': { id: variable.id, body: { amountPaise: 500_00 } },
+    'POST /mandates/{id}/change': { id: roomy.id, body: rise },
+    'PUT /debits/{id}': { id: toChange.id, body: rise },
+    'GET /mandates/{id}/change/preview': { id: roomy.id, query: risen },
+    'GET /debits/{id}/change/preview': { id: toChange.id, query: risen },
+    'GET /mandates/{id}/collect/preview': { id: roomy.id, query: { ...risen, label: 'Levy' } },
+    'GET /mandates/{id}/pause/preview': { id: roomy.id },
     'POST /mandates/{id}/write-off': { id: (await ended()).id, body: { writeOff: 'future' } },
     'POST /mandates/{id}/keep-dues': { id: (await merchant.pendingMandate(own)).id },
     'POST /mandates/{id}/restore': { id: pausedLong.id, body: { from: pausedLong.startDate } },

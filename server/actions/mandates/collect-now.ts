@@ -1,4 +1,6 @@
-import { addDebitNow } from '../../../domain/book/collect-now';
+import { addBill } from '../../../domain/book/bills';
+import type { Book } from '../../../domain/book/book';
+import type { BillRequest } from '../../../domain/schemas/term-changes';
 import { changeMandate } from '../change-books';
 import type { Context } from '../context';
 
@@ -7,15 +9,11 @@ export function collectNow(
   context: Context,
   businessId: string,
   mandateId: string,
-  amountPaise: number,
+  bill: BillRequest,
   id: string,
 ): Promise<void> {
-  return changeMandate(context, businessId, mandateId, async (book, trx) => {
-    const earlier = await trx
-      .selectFrom('debits')
-      .select(['id', 'scheduledDate', 'status'])
-      .where('mandateId', '=', mandateId)
-      .execute();
-    if (!earlier.some((debit) => debit.id === id)) addDebitNow(book, { id, amountPaise }, earlier);
-  });
+  const add = (book: Book): void => {
+    if (!book.loadedDebits.some((debit) => debit.id === id)) addBill(book, { ...bill, id });
+  };
+  return changeMandate(context, businessId, mandateId, add, 'everything');
 }

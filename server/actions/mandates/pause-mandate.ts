@@ -1,14 +1,13 @@
-import { moveMandate } from '../../../domain/book/moves';
+import { pause } from '../../../domain/book/pauses';
+import type { Day } from '../../../domain/calendar';
 import { changeMandate } from '../change-books';
 import type { Context } from '../context';
 
-/** Neither rail lets a merchant pause, so a pause is simply our sending nothing. */
 export function pauseMandate(
   context: Context,
   businessId: string,
   mandateId: string,
+  until: Day | null = null,
 ): Promise<void> {
-  return changeMandate(context, businessId, mandateId, (book) =>
-    moveMandate(book, 'pause', 'paused'),
-  );
+  return changeMandate(context, businessId, mandateId, (book) => pause(book, until));
 }

@@ -1,4 +1,4 @@
-import { moveMandate } from '../../../domain/book/moves';
+import { resume } from '../../../domain/book/pauses';
 import { changeMandate } from '../change-books';
 import type { Context } from '../context';
 
@@ -7,7 +7,5 @@ export function resumeMandate(
   businessId: string,
   mandateId: string,
 ): Promise<void> {
-  return changeMandate(context, businessId, mandateId, (book) =>
-    moveMandate(book, 'resume', 'resumed'),
-  );
+  return changeMandate(context, businessId, mandateId, resume);
 }

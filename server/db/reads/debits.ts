@@ -91,11 +91,13 @@ export async function listCustomerDues(
 export async function listMandateDebits(
   view: View,
   mandateId: string,
-  query: PageQuery & DebitFilter,
+  query: PageQuery & DebitFilter & { sort?: 'date' | null },
 ): Promise<Page<Debit>> {
   await requireMandate(view, mandateId);
   const source = shownAmong(sql`mandate_id = ${mandateId}`, query);
-  return pageOfDebits(view, { sources: [source], keys: [[sql`sequence_no`, 'bigint']] }, query);
+  const keys: Listing['keys'] = [[sql`sequence_no`, 'bigint']];
+  if (query.sort) keys.unshift([sql`scheduled_date`, 'date']);
+  return pageOfDebits(view, { sources: [source], keys }, query);
 }
 
 export function listUpcoming(view: View, query: PageQuery): Promise<Page<Debit>> {

@@ -1,14 +1,11 @@
-import { debitQuery, figureQuery, pageQuery } from '../../../domain/schemas/queries';
+import { debitQuery, figureQuery, pageQuery, scheduleQuery } from '../../../domain/schemas/queries';
 import { debit, pageOf } from '../../../domain/schemas/records';
-import { billRequest } from '../../../domain/schemas/term-changes';
 import { markPaidOutside } from '../../actions/debits/mark-paid-outside';
 import { restoreDebit } from '../../actions/debits/restore-debit';
 import { retryDebit } from '../../actions/debits/retry-debit';
 import { skipDebit } from '../../actions/debits/skip-debit';
-import { collectNow } from '../../actions/mandates/collect-now';
 import { findDebit, listDebits, listMandateDebits, listUpcoming } from '../../db/reads/debits';
 import { answers, type Api, byId, type HttpOptions } from '../api';
-import { newRecordId } from '../idempotency';
 import { viewOf } from './view-of';
 
 const STEPS = [
@@ -36,19 +33,15 @@ export function debitRoutes(api: Api, { context }: HttpOptions): void {
 
   api.get(
     '/mandates/:id/debits',
-    { schema: { summary: "List a mandate's debits", params: byId, ...list } },
-    (request) => listMandateDebits(viewOf(context, request), request.params.id, request.query),
-  );
-
-  api.post(
-    '/mandates/:id/collect',
-    { schema: { summary: 'Collect on a variable mandate', body: billRequest, ...one } },
-    async (request) => {
-      const { businessId, params, body } = request;
-      const id = newRecordId(context, request);
-      await collectNow(context, businessId, params.id, body.amountPaise, id);
-      return findDebit(viewOf(context, request), id);
+    {
+      schema: {
+        summary: "List a mandate's debits",
+        params: byId,
+        ...list,
+        querystring: scheduleQuery,
+      },
     },
+    (request) => listMandateDebits(viewOf(context, request), request.params.id, request.query),
   );
 
   api.get('/debits/:id', { schema: { summary: 'Read a debit', ...one } }, (request) =>

@@ -7,7 +7,6 @@ import { cancelMandate } from '../../actions/mandates/cancel-mandate';
 import { deleteDraft, editDraft } from '../../actions/mandates/change-draft';
 import { createMandate } from '../../actions/mandates/create-mandate';
 import { keepMandateDues } from '../../actions/mandates/keep-dues';
-import { pauseMandate } from '../../actions/mandates/pause-mandate';
 import { proposeSuccessor } from '../../actions/mandates/propose-successor';
 import { requestApproval } from '../../actions/mandates/request-approval';
 import { resendMandate } from '../../actions/mandates/resend-mandate';
@@ -24,7 +23,6 @@ import { viewOf } from './view-of';
 const STEPS = [
   ['send', sendMandate, 'Register a draft with the provider'],
   ['resend', resendMandate, 'Share the approval link again'],
-  ['pause', pauseMandate, 'Pause a mandate'],
   ['resume', resumeMandate, 'Resume a mandate'],
   ['keep-dues', keepMandateDues, 'Collect by hand what a mandate that was never approved owes'],
 ] as const;

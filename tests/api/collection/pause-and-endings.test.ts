@@ -182,11 +182,11 @@ describe('Collect now', () => {
     expect(await at.notices(mandate)).toMatchObject([
       { amountPaise: 159_20, billingDate: at.day(1) },
     ]);
-    await at.moveTo(5);
-    expect(await refused(mandate, 100)).toBe('409 period_already_collected');
     await at.moveTo(6);
+    expect(await refused(mandate, 100)).toBe('409 period_already_collected');
+    await at.moveTo(7);
     await collect(mandate, 2500_00);
-    await at.moveTo(8);
+    await at.moveTo(9);
     expect((await at.charges(mandate)).map(({ amountPaise }) => amountPaise)).toEqual([
       159_20, 2500_00,
     ]);
@@ -209,7 +209,7 @@ describe('Collect now', () => {
     await act(mandate, 'pause');
     expect(await refused(mandate, 100)).toBe('409 mandate_not_active');
     await act(mandate, 'resume');
-    await at.moveTo(13);
+    await at.moveTo(28);
     expect(await refused(mandate, 100)).toBe('409 past_validity');
   });
 });
