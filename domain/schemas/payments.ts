@@ -6,6 +6,8 @@ import { day, instant, maybeText, paise, text } from './record-parts';
 const cover = z.object({
   mandateId: text,
   label: maybeText,
+  /** Of the bills among those debits, with commas between. */
+  billLabels: maybeText,
   purpose: z.enum(words.PURPOSES),
   amountPaise: paise,
   debits: z.int(),

@@ -19,6 +19,7 @@ export const HEADINGS = {
   rail: { en: 'Method', hi: 'तरीका' },
   sequenceNo: { en: 'Debit no.', hi: 'किस्त नंबर' },
   firstDue: { en: 'First due date', hi: 'पहली देय तारीख' },
+  bills: { en: 'Bills', hi: 'बिल' },
   debits: { en: 'Debits', hi: 'किस्तें' },
   amount: { en: 'Amount (₹)', hi: 'रकम (₹)' },
   collected: { en: 'Collected in period (₹)', hi: 'इस अवधि में वसूली (₹)' },

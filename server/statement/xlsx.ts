@@ -75,6 +75,7 @@ function paymentsSheet(view: View, period: Period, language: Language): Sheet {
     debits: 10,
     reference: 22,
     note: 32,
+    bills: 22,
   });
   // A row for each mandate that the payment went to, so that a label's rows add up.
   const rowsOf = (payment: Payment): Cell[][] =>
@@ -91,6 +92,7 @@ function paymentsSheet(view: View, period: Period, language: Language): Sheet {
       cover.debits,
       payment.reference,
       payment.note,
+      cover.billLabels,
     ]);
   return table(SUMMARY_WORDS.payments[language], columns, paymentChunks(view, period), rowsOf);
 }

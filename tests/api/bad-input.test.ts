@@ -46,6 +46,13 @@ function* spoilt(route: Route): Generator<RouteRequest> {
   }
 }
 
+const WITH_LIMIT = new Set([
+  'amount_above_maximum',
+  'amount_below_paid',
+  'date_too_early',
+  'date_not_later',
+]);
+
 function expectOrderly({ status, body }, label: string) {
   // 502 is a provider's own refusal of input that is fine by our rules.
   expect(status, label).toBeOneOf([200, 401, 404, 409, 413, 422, 429, 502]);
@@ -55,9 +62,10 @@ function expectOrderly({ status, body }, label: string) {
     field: expect.any(String),
     message: expect.any(String),
   };
-  const { outstandingPaise, ...rest } = body;
+  const { outstandingPaise, minPaise, maxPaise, nextDate, ...rest } = body;
   expect(rest, label).toEqual(named);
   expect(outstandingPaise !== undefined, label).toBe(body.code === 'exceeds_outstanding');
+  expect((minPaise ?? maxPaise ?? nextDate) !== undefined, label).toBe(WITH_LIMIT.has(body.code));
 }
 
 test.each(routes)('$name survives bad input', async (route) => {

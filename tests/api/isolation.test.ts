@@ -17,6 +17,7 @@ const OWNERS_IDS = {
   customerId: owner.customer.id,
   mandateId: owner.toDismiss.mandateId,
   debitId: owner.toDismiss.id,
+  fromDebitId: owner.toDismiss.id,
   replacesMandateId: owner.pending.id,
 };
 

@@ -42,6 +42,7 @@ async function readShares(view: View, ids: string[]): Promise<Share[]> {
         sum(payments.amount_paise)::bigint as amount_paise, count(*) as debits,
         (array_agg(debit_id order by sequence_no))[1] as first_debit_id,
         min(sequence_no) as first_sequence_no, max(sequence_no) as last_sequence_no,
+        string_agg(bill_label, ', ' order by sequence_no) as bill_labels,
         min(scheduled_date) as first_date, max(scheduled_date) as last_date,
         sum(greatest(overpaid_paise - refunding_paise, 0))::bigint as excess_paise,
         sum(payments.amount_paise + (
