@@ -75,24 +75,40 @@ function Reviews({ task, business }: PartProps & { business: Business }): ReactN
 function Payer({ task, mandate }: PartProps & { mandate: Mandate }): ReactNode {
   const { t } = useTranslation();
   const { id, status, customerName, amountPaise } = mandate;
-  const events: sandbox.PayerEvent[] = mandateAllows(status, 'approve')
-    ? ['authorised', 'declined']
-    : ['revoked'];
+  const waits = mandateAllows(status, 'approve');
+  const events: sandbox.PayerEvent[] = waits ? ['authorised', 'declined'] : ['revoked'];
+
+  async function typeWrongPin(): Promise<void> {
+    await sandbox.playPayer(mandate, 'approval_failed');
+    showToast(t('sandbox.stillOpen'));
+  }
+
   return (
     <div className="card padded" role="group" aria-label={customerName}>
       <p className="row-title">{dotted(customerName, formatRupees(amountPaise))}</p>
       <div className="pair">
-        {events.map((event) => (
-          <Control
-            key={event}
-            task={task}
-            name={`${event} ${id}`}
-            work={() => sandbox.playPayer(mandate, event)}
-          >
-            {t(`sandbox.event.${event}`)}
-          </Control>
-        ))}
+        {isLive(status) &&
+          events.map((event) => (
+            <Control
+              key={event}
+              task={task}
+              name={`${event} ${id}`}
+              work={() => sandbox.playPayer(mandate, event)}
+            >
+              {t(`sandbox.event.${event}`)}
+            </Control>
+          ))}
       </div>
+      {waits && mandate.rail === 'upi' && (
+        <Control task={task} name={`pin ${id}`} work={typeWrongPin}>
+          {t('sandbox.event.approval_failed')}
+        </Control>
+      )}
+      {!waits && mandate.balance.overduePaise > 0 && (
+        <Control task={task} name={`pay ${id}`} work={() => sandbox.payByLink(mandate)}>
+          {t('sandbox.payByLink')}
+        </Control>
+      )}
     </div>
   );
 }
@@ -108,7 +124,7 @@ function WaitingPayers({ task }: PartProps): ReactNode {
 
 function OpenPayer({ task, id }: PartProps & { id: string }): ReactNode {
   const { data } = useMandate(id);
-  return data && isLive(data.status) ? (
+  return data && (isLive(data.status) || data.balance.overduePaise > 0) ? (
     <Payer task={task} mandate={data} />
   ) : (
     <WaitingPayers task={task} />

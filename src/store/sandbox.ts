@@ -11,8 +11,9 @@ import { addMonths } from '../../domain/schedule';
 import type { Business, Config, Mandate, Page } from '../../domain/schemas/records';
 import { request } from './api/request';
 import { useRecord } from './cache/use-record';
+import { API_ADDRESS } from './device/api-address';
 
-export const PAYER_EVENTS = ['authorised', 'declined', 'revoked'] as const;
+export const PAYER_EVENTS = ['authorised', 'declined', 'approval_failed', 'revoked'] as const;
 export type PayerEvent = (typeof PAYER_EVENTS)[number];
 
 export const CLOCK_MOVES = ['day', 'next_debit', 'month', 'year'] as const;
@@ -44,6 +45,12 @@ export async function approveEnach(business: Business): Promise<void> {
 
 export function playPayer(mandate: Mandate, type: PayerEvent): Promise<unknown> {
   return tell('events', { type, providerRef: mandate.providerMandateRef });
+}
+
+/** Taps Pay now on the payer's page, and pays the request that it opens. */
+export async function payByLink({ authUrl, providerMandateRef }: Mandate): Promise<void> {
+  await fetch(`${API_ADDRESS}${new URL(authUrl ?? '').pathname}/pay`, { method: 'POST' });
+  await tell('events', { type: 'paid_by_link', providerRef: providerMandateRef });
 }
 
 export function useDebitOutcome(): string | undefined {
