@@ -9,6 +9,7 @@ import { useChecking, useOffline } from '../store/api/connection';
 import { useShownDataReadAt } from '../store/cache/old-data';
 import { queryClient } from '../store/cache/query-client';
 import { reportCrash } from '../store/crash-reports/crash-reports';
+import { useWide } from '../store/device/layout';
 import { useNeedsSetUp } from '../store/records/business';
 import { useConfig } from '../store/records/config';
 import { useToken } from '../store/session/token';
@@ -47,9 +48,9 @@ function Shell({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function App(): ReactNode {
-  // Each gate gets a router of its own. One that remembers a tab from before the gate takes the
+  // Each gate and layout gets a router of its own. One that remembers a tab from before the gate takes the
   // tabs for the page that is leaving, and never shows them again.
-  const gate = `${useToken()} ${useNeedsSetUp()}`;
+  const gate = `${useToken()} ${useNeedsSetUp()} ${useWide()}`;
   return (
     <QueryClientProvider client={queryClient}>
       <IonApp>

@@ -1,47 +1,21 @@
 import { IonRouterOutlet, useIonRouter } from '@ionic/react';
-import { memo, type ReactNode, useEffect } from 'react';
-import { Route, useHistory } from 'react-router-dom';
-import { FIGURES } from '../../domain/figures';
+import { type ReactNode, Suspense, useEffect } from 'react';
+import { Route, useHistory, useLocation } from 'react-router-dom';
+import { lazyPart } from '../components/lazy-part';
+import { fitLayout, useWide } from '../store/device/layout';
 import { paths } from '../store/navigation/paths';
 import { prefetchTabs } from '../store/records/home';
-import { pages, preloadPages } from './lazy-pages';
+import { preloadPages } from './lazy-pages';
 import { PageFrame } from './page-frame';
+import { PUSHED, PushedPage } from './pushed-pages';
 import { TABS, Tabs } from './tabs';
 
-const ID = ':id';
+const WideRoutes = lazyPart(async () => (await import('./wide-routes')).WideRoutes);
+
 /** Leaves the network and the processor to the first screen. */
 const PRELOAD_AFTER_MS = 400;
 
-/** The pages that are pushed over the tabs. */
-const PUSHED: Record<string, (id: string) => ReactNode> = {
-  [paths.attention]: () => <pages.Attention />,
-  ...Object.fromEntries(
-    FIGURES.flatMap((figure) => [
-      [paths.figure(figure), () => <pages.Figure figure={figure} />],
-      [paths.figure(figure, ID), (month: string) => <pages.Figure figure={figure} month={month} />],
-    ]),
-  ),
-  [paths.newCustomer]: () => <pages.CustomerForm />,
-  [paths.customer(ID)]: (id) => <pages.Customer id={id} />,
-  [paths.editCustomer(ID)]: (id) => <pages.CustomerForm id={id} />,
-  [paths.newMandate]: () => <pages.NewMandate />,
-  [paths.newMandateFor(ID)]: (id) => <pages.NewMandate customerId={id} />,
-  [paths.sendAgain(ID)]: (id) => <pages.NewMandate replacesId={id} />,
-  [paths.editDraft(ID)]: (id) => <pages.NewMandate draftId={id} />,
-  [paths.mandate(ID)]: (id) => <pages.Mandate id={id} />,
-  [paths.debit(ID)]: (id) => <pages.Debit id={id} />,
-  [paths.profile]: () => <pages.Profile />,
-  [paths.enach]: () => <pages.Enach />,
-  [paths.statement]: () => <pages.Statement />,
-  [paths.feedback]: () => <pages.Feedback />,
-};
-
 export const MAIN_PATHS = [...TABS.map((tab) => tab.path), ...Object.keys(PUSHED)];
-
-/** Every move redraws each route that is mounted, and must not redraw the pages in them. */
-const PushedPage = memo(({ draw, id }: { draw: (id: string) => ReactNode; id: string }) =>
-  draw(id),
-);
 
 // The id comes from the page's own match and keys it, so no page ever holds another record's state.
 const pushedRoutes = Object.entries(PUSHED).map(([path, draw]) => (
@@ -66,8 +40,19 @@ function useAddressAsTruth(): void {
   }, [history, routeInfo]);
 }
 
-export function MainRoutes(): ReactNode {
+function PhoneRoutes(): ReactNode {
   useAddressAsTruth();
+  return (
+    <IonRouterOutlet>
+      <Route path={paths.tabs} component={Tabs} />
+      {pushedRoutes}
+    </IonRouterOutlet>
+  );
+}
+
+export function MainRoutes(): ReactNode {
+  const { pathname } = useLocation();
+  useEffect(fitLayout, [pathname]);
   useEffect(() => {
     // A page whose code cannot be fetched now is asked for again when it is opened.
     void prefetchTabs().then(() =>
@@ -82,10 +67,11 @@ export function MainRoutes(): ReactNode {
     return () => void following.then((stop) => stop?.());
   }, []);
 
-  return (
-    <IonRouterOutlet>
-      <Route path={paths.tabs} component={Tabs} />
-      {pushedRoutes}
-    </IonRouterOutlet>
+  return useWide() ? (
+    <Suspense>
+      <WideRoutes />
+    </Suspense>
+  ) : (
+    <PhoneRoutes />
   );
 }

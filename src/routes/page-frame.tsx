@@ -11,11 +11,13 @@ interface PageFrameProps {
   path?: string;
   /** Starts the page's way in first and draws it after, so that the tap is answered at once. */
   deferred?: boolean;
+  /** Changes with each move, for a page that stays in sight and can be left again. */
+  visit?: string;
   children: ReactNode;
 }
 
 /** Outside Suspense, so that Ionic can bring a page in before its code has arrived. */
-export function PageFrame({ path, deferred = false, children }: PageFrameProps): ReactNode {
+export function PageFrame({ path, deferred = false, visit, children }: PageFrameProps): ReactNode {
   const { pathname } = useLocation();
   const shown = path === undefined || path === pathname;
   const mayNavigate = useRef(shown);
@@ -24,7 +26,7 @@ export function PageFrame({ path, deferred = false, children }: PageFrameProps):
     return () => {
       mayNavigate.current = false;
     };
-  }, [shown]);
+  }, [shown, visit]);
   // Being covered or uncovered redraws the whole page, which can wait until the tap is answered.
   const shownLately = useDeferredValue(shown);
   const ready = useDeferredValue(true, !deferred);

@@ -9,7 +9,7 @@ const USUAL_ROW_PX = 72;
 /** Rows drawn beyond each edge of the screen: a fast flick's worth, and a year's schedule. */
 const SPARE_ROWS = 12;
 
-interface Source<Item> {
+export interface Source<Item> {
   data: Item[] | undefined;
   problem: string | null;
   reload: () => void;
@@ -42,68 +42,108 @@ function useOffset(element: RefObject<HTMLElement | null>): number {
   return offset;
 }
 
-function Rows<Item>({
-  label,
-  list: { hasMore, isPartial, loadMore, problem },
-  items,
-  keyOf,
-  children,
-}: LongListProps<Item> & { items: Item[] }): ReactNode {
-  const { t } = useTranslation();
+interface RowsInView {
+  /** The indexes of the rows to draw, each of which takes `measure` as its ref. */
+  rows: number[];
+  measure: (row: Element | null) => void;
+  /** The room of the rows that are not drawn. */
+  beforePx: number;
+  afterPx: number;
+  totalPx: number;
+}
+
+/** Reads the next page as the last rows come near the screen. */
+export function useRowsInView(
+  element: RefObject<HTMLElement | null>,
+  { hasMore, loadMore, problem }: Source<unknown>,
+  count: number,
+  usualRowPx: number,
+): RowsInView {
   const scroller = use(Scroller);
-  const element = useRef<HTMLUListElement>(null);
   const offset = useOffset(element);
   // oxlint-disable-next-line react/incompatible-library -- nothing here is memoised.
   const virtualizer = useVirtualizer({
-    count: items.length,
+    count,
     getScrollElement: () => scroller,
-    estimateSize: () => USUAL_ROW_PX,
+    estimateSize: () => usualRowPx,
     // A covered page measures as nothing, which would lose its place in the list.
     measureElement: (row, entry, self) =>
       measureElement(row, entry, self) ||
-      (self.measurementsCache[self.indexFromElement(row)]?.size ?? USUAL_ROW_PX),
-    initialRect: { width: 0, height: USUAL_ROW_PX },
+      (self.measurementsCache[self.indexFromElement(row)]?.size ?? usualRowPx),
+    initialRect: { width: 0, height: usualRowPx },
     overscan: SPARE_ROWS,
     scrollMargin: offset,
     useFlushSync: false,
   });
   const rows = virtualizer.getVirtualItems();
   const lastRow = rows[rows.length - 1];
-  const nearEnd = lastRow !== undefined && lastRow.index >= items.length - SPARE_ROWS;
+  const nearEnd = lastRow !== undefined && lastRow.index >= count - SPARE_ROWS;
 
   useEffect(() => {
     if (nearEnd && hasMore && !problem) loadMore();
-  }, [nearEnd, hasMore, problem, loadMore, items.length]);
+  }, [nearEnd, hasMore, problem, loadMore, count]);
 
+  const totalPx = virtualizer.getTotalSize();
+  return {
+    rows: rows.map(({ index }) => index),
+    measure: virtualizer.measureElement,
+    beforePx: (rows[0]?.start ?? offset) - offset,
+    afterPx: totalPx - ((lastRow?.end ?? offset) - offset),
+    totalPx,
+  };
+}
+
+/** Says above and below the rows what is missing from them. */
+export function ListEnds({
+  list,
+  children,
+}: {
+  list: Source<unknown>;
+  children: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation();
   return (
     <>
-      {isPartial && <Notice tone="waiting">{t('connection.partial')}</Notice>}
+      {list.isPartial && <Notice tone="waiting">{t('connection.partial')}</Notice>}
+      {children}
+      {list.hasMore && <p className="quiet centred">{list.problem ?? t('common.loading')}</p>}
+    </>
+  );
+}
+
+function Rows<Item>({ items, ...props }: LongListProps<Item> & { items: Item[] }): ReactNode {
+  const { label, list, keyOf, children } = props;
+  const element = useRef<HTMLUListElement>(null);
+  const { rows, measure, beforePx, totalPx } = useRowsInView(
+    element,
+    list,
+    items.length,
+    USUAL_ROW_PX,
+  );
+  return (
+    <ListEnds list={list}>
       <ul
         ref={element}
         aria-label={label}
         className="card rows long-list"
-        style={{
-          minHeight: virtualizer.getTotalSize(),
-          paddingTop: (rows[0]?.start ?? offset) - offset,
-        }}
+        style={{ minHeight: totalPx, paddingTop: beforePx }}
       >
-        {rows.map(({ index }) => {
+        {rows.map((index) => {
           const item = items[index] as Item;
           return (
             <li
               key={keyOf(item)}
-              ref={virtualizer.measureElement}
+              ref={measure}
               data-index={index}
               aria-posinset={index + 1}
-              aria-setsize={hasMore ? -1 : items.length}
+              aria-setsize={list.hasMore ? -1 : items.length}
             >
               {children(item)}
             </li>
           );
         })}
       </ul>
-      {hasMore && <p className="quiet centred">{problem ?? t('common.loading')}</p>}
-    </>
+    </ListEnds>
   );
 }
 

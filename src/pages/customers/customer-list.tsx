@@ -6,8 +6,9 @@ import { byId, LongList } from '../../components/lists/long-list';
 import type { List } from '../../store/cache/use-list';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
+import { useTables } from '../wide/wide-tables';
 
-export interface CustomerListProps {
+interface CustomerListProps {
   list: List<Customer>;
   empty: ReactNode;
 }
@@ -15,6 +16,8 @@ export interface CustomerListProps {
 export function CustomerList(props: CustomerListProps): ReactNode {
   const { t } = useTranslation();
   const { open } = useNavigation();
+  const tables = useTables();
+  if (tables) return <tables.Customers {...props} label={t('tab.customers')} />;
   return (
     <LongList {...props} label={t('tab.customers')} keyOf={byId}>
       {(customer) => (

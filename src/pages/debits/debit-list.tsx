@@ -5,8 +5,9 @@ import { byId, LongList } from '../../components/lists/long-list';
 import type { List } from '../../store/cache/use-list';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
+import { useTables } from '../wide/wide-tables';
 
-export interface DebitListProps {
+interface DebitListProps {
   label: string;
   list: List<Debit>;
   empty: ReactNode;
@@ -22,6 +23,8 @@ export function DebitList({
   ...list
 }: DebitListProps): ReactNode {
   const { open } = useNavigation();
+  const tables = useTables();
+  if (tables) return <tables.Debits {...list} asAsked={asAsked} />;
   return (
     <LongList {...list} keyOf={byId}>
       {(debit) => (

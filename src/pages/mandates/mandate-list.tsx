@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Mandate } from '../../../domain/schemas/records';
 import { byId, LongList } from '../../components/lists/long-list';
-import { Tick } from '../../components/lists/tick';
 import { MandateRow } from '../../components/mandates/mandate-row';
-import { dotted } from '../../components/wording/phrases';
 import type { List } from '../../store/cache/use-list';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { type MandateFilters, useMandates } from '../../store/records/mandates';
 import type { Selection } from '../../store/selection';
+import { SelectMandate } from '../selection/select-mandate';
+import { useTables } from '../wide/wide-tables';
 
 interface MandateRowsProps {
   list: List<Mandate>;
@@ -21,26 +21,23 @@ interface MandateRowsProps {
 export function MandateRows({ list, empty, withoutName, selection }: MandateRowsProps): ReactNode {
   const { t } = useTranslation();
   const { open } = useNavigation();
+  const tables = useTables();
+  if (tables) return <tables.Mandates label={t('tab.mandates')} {...{ list, empty, selection }} />;
   return (
     <LongList label={t('tab.mandates')} list={list} keyOf={byId} empty={empty}>
       {(mandate) => {
-        const { id, customerName, label } = mandate;
         const row = (
           <MandateRow
             mandate={mandate}
             withoutName={withoutName}
-            onOpen={() => open(paths.mandate(id))}
+            onOpen={() => open(paths.mandate(mandate.id))}
           />
         );
         if (!selection?.isOn) return row;
         return (
-          <Tick
-            label={dotted(customerName, label)}
-            checked={selection.has(id)}
-            onChange={() => selection.toggle(id)}
-          >
+          <SelectMandate selection={selection} mandate={mandate}>
             {row}
-          </Tick>
+          </SelectMandate>
         );
       }}
     </LongList>

@@ -18,6 +18,7 @@ import { useSelection } from '../../store/selection';
 import { NewMandateBar } from '../new-mandate/new-mandate-bar';
 import { SelectButton, SelectionBar } from '../selection/selection-bar';
 import { MandateRows } from './mandate-list';
+import { useTables } from '../wide/wide-tables';
 
 export function MandatesPage(): ReactNode {
   const { t } = useTranslation();
@@ -31,31 +32,40 @@ export function MandatesPage(): ReactNode {
     status: status || null,
     purpose: purpose || null,
   });
+  const isWide = useTables() !== null;
+  const filters = (
+    <div className="pair filters">
+      <Filter
+        label={t('mandates.status')}
+        all={t('mandates.anyStatus')}
+        options={optionsOf(MANDATE_STATUSES, (each) => t(`mandateStatus.${each}`))}
+        value={status}
+        onChange={setStatus}
+      />
+      <Filter
+        label={t('field.purpose')}
+        all={t('mandates.anyPurpose')}
+        options={optionsOf(PURPOSES, (each) => t(`purpose.${each}`))}
+        value={purpose}
+        onChange={setPurpose}
+      />
+    </div>
+  );
   return (
     <Screen
       title={t('tab.mandates')}
-      tools={<SearchBox label={t('mandates.search')} onSearch={setQ} />}
+      tools={
+        <>
+          <SearchBox label={t('mandates.search')} onSearch={setQ} />
+          {isWide && filters}
+        </>
+      }
       headerEnd={(list.data?.[0] || selection.isOn) && <SelectButton selection={selection} />}
       scrollKey={narrowedBy}
       onRefresh={refreshShown}
       footer={selection.isOn ? <SelectionBar selection={selection} /> : <NewMandateBar />}
     >
-      <div className="pair filters">
-        <Filter
-          label={t('mandates.status')}
-          all={t('mandates.anyStatus')}
-          options={optionsOf(MANDATE_STATUSES, (each) => t(`mandateStatus.${each}`))}
-          value={status}
-          onChange={setStatus}
-        />
-        <Filter
-          label={t('field.purpose')}
-          all={t('mandates.anyPurpose')}
-          options={optionsOf(PURPOSES, (each) => t(`purpose.${each}`))}
-          value={purpose}
-          onChange={setPurpose}
-        />
-      </div>
+      {!isWide && filters}
       <MandateRows
         list={list}
         selection={selection}

@@ -19,6 +19,7 @@ import { hasReceipt, reversePayment, usePayment } from '../../store/records/paym
 import { showToast } from '../overlays';
 import { useSharing } from '../sharing';
 import { useRefund } from './use-refund';
+import { useTables } from '../wide/wide-tables';
 
 interface OpenedProps {
   row: Payment;
@@ -95,18 +96,18 @@ export function PaymentList({ withName, ...list }: PaymentListProps): ReactNode 
   const shown = usePageShown();
   // The row outlasts `isOpen`, so that the sheet is not empty while it slides away.
   const [opened, setOpened] = useState<{ row?: Payment; isOpen: boolean }>({ isOpen: false });
+  const tables = useTables();
+  const openRow = (row: Payment): void => setOpened({ row, isOpen: true });
   const close = (): void => setOpened(({ row }) => ({ row, isOpen: false }));
   return (
     <div className="stack">
-      <LongList {...list} keyOf={byId}>
-        {(row) => (
-          <PaymentRow
-            payment={row}
-            withName={withName}
-            onOpen={() => setOpened({ row, isOpen: true })}
-          />
-        )}
-      </LongList>
+      {tables ? (
+        <tables.Payments {...list} onOpen={openRow} />
+      ) : (
+        <LongList {...list} keyOf={byId}>
+          {(row) => <PaymentRow payment={row} withName={withName} onOpen={() => openRow(row)} />}
+        </LongList>
+      )}
       <div hidden>
         <Sheet title={t('payment.title')} open={opened.isOpen && shown} onClose={close}>
           {opened.row && (

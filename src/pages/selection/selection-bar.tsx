@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/button';
 import { ActionBar } from '../../components/layout/action-bar';
-import { Tick } from '../../components/lists/tick';
 import type { Selection } from '../../store/selection';
+import { SelectAll } from './select-mandate';
 
 /** For a screen's `headerEnd`. */
 export function SelectButton({ selection }: { selection: Selection }): ReactNode {
@@ -12,21 +12,6 @@ export function SelectButton({ selection }: { selection: Selection }): ReactNode
     <Button look="plain" onClick={selection.isOn ? selection.stop : selection.start}>
       {selection.isOn ? t('selection.stop') : t('selection.start')}
     </Button>
-  );
-}
-
-export function SelectAll({
-  selection,
-  children,
-}: {
-  selection: Selection;
-  children?: ReactNode;
-}): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Tick label={t('selection.all')} checked={selection.isAll} onChange={selection.toggleAll}>
-      {children}
-    </Tick>
   );
 }
 

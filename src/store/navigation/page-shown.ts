@@ -9,3 +9,6 @@ export const MayNavigate = createContext({ current: true });
 export function usePageShown(): boolean {
   return use(PageShown);
 }
+
+/** For the wide layout's list: the address of the detail that is open beside it. */
+export const DetailBeside = createContext<string | null>(null);

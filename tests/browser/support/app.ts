@@ -63,8 +63,9 @@ export class App {
     return this.#shown('.headline').getByRole('status');
   }
 
+  /** In the wide layout, that of the detail where one is open. */
   get title() {
-    return this.#shown('h1');
+    return this.#shown('h1:not(.wide:has(.detail) > main h1)');
   }
 
   get figures() {
@@ -97,7 +98,11 @@ export class App {
   }
 
   async tab(name: string, title = name === 'Home' ? HOME : name) {
-    await this.page.getByRole('tab', { name }).tap();
+    const link = this.page.getByRole('navigation').getByRole('link', { name });
+    await this.page
+      .getByRole('tab', { name })
+      .or(link.and(this.page.locator('.side-menu a')))
+      .tap();
     await this.expectScreen(title);
   }
 

@@ -1,0 +1,115 @@
+import { type KeyboardEvent, type ReactNode, useEffect, useRef, useState } from 'react';
+import { NotLoaded } from '../feedback/placeholders';
+import { ListEnds, type Source, useRowsInView } from './long-list';
+
+const USUAL_ROW_PX = 30;
+const CONTROLS = 'button, a, input';
+const STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
+
+export interface Column<Item> {
+  title: ReactNode;
+  /** Sets its width and alignment. A `spare` one gives way where there is little room. */
+  kind: 'tick' | 'name' | 'text' | 'problem' | 'money' | 'status' | 'actions';
+  spare?: boolean;
+  cell: (item: Item) => ReactNode;
+}
+
+interface TableProps<Item> {
+  label: string;
+  list: Source<Item>;
+  keyOf: (item: Item) => string | number;
+  columns: Column<Item>[];
+  empty: ReactNode;
+  /** Its detail is the one that shows. */
+  isOpen?: (item: Item) => boolean;
+  onOpen: (item: Item) => void;
+}
+
+const classOf = ({ kind, spare }: Column<never>): string => `cell-${kind} ${spare ? 'spare' : ''}`;
+
+/** Up and Down go to the same column of the next row. */
+function moveByArrow(event: KeyboardEvent): void {
+  const step = STEPS[event.key];
+  const cell = (event.target as Element).closest('td');
+  if (!step || !cell) return;
+  event.preventDefault();
+  const row = cell.parentElement as HTMLTableRowElement;
+  const next = row.closest('table')?.rows[row.rowIndex + step];
+  next?.cells[cell.cellIndex]?.querySelector<HTMLElement>(CONTROLS)?.focus();
+}
+
+function Rows<Item>({ items, ...props }: TableProps<Item> & { items: Item[] }): ReactNode {
+  const { label, list, keyOf, columns, isOpen, onOpen } = props;
+  const body = useRef<HTMLTableSectionElement>(null);
+  const { rows, measure, beforePx, afterPx } = useRowsInView(
+    body,
+    list,
+    items.length,
+    USUAL_ROW_PX,
+  );
+
+  // Tab stops in one row only, so that it leaves a table of hundreds in a few presses.
+  const [focused, setFocused] = useState(0);
+  const entered = rows.includes(focused) ? focused : rows[0];
+  useEffect(() => {
+    for (const control of body.current?.querySelectorAll<HTMLElement>(CONTROLS) ?? []) {
+      control.tabIndex = control.closest('tr')?.dataset.index === String(entered) ? 0 : -1;
+    }
+  });
+
+  return (
+    <ListEnds list={list}>
+      <table
+        className="table"
+        aria-label={label}
+        aria-rowcount={list.hasMore ? -1 : items.length + 1}
+      >
+        <thead>
+          <tr>
+            {columns.map((column, place) => (
+              <th key={place} scope="col" className={classOf(column)}>
+                {column.title}
+              </th>
+            ))}
+          </tr>
+        </thead>
+        <tbody ref={body} onKeyDown={moveByArrow}>
+          <tr aria-hidden="true" style={{ height: beforePx }} />
+          {rows.map((index) => {
+            const item = items[index] as Item;
+            return (
+              <tr
+                key={keyOf(item)}
+                ref={measure}
+                data-index={index}
+                aria-rowindex={index + 2}
+                aria-current={isOpen?.(item) || undefined}
+                onFocus={() => setFocused(index)}
+              >
+                {columns.map((column, place) => (
+                  <td key={place} className={classOf(column)}>
+                    {column.kind === 'name' ? (
+                      <button type="button" className="one-line" onClick={() => onOpen(item)}>
+                        {column.cell(item)}
+                      </button>
+                    ) : (
+                      column.cell(item)
+                    )}
+                  </td>
+                ))}
+              </tr>
+            );
+          })}
+          <tr aria-hidden="true" style={{ height: afterPx }} />
+        </tbody>
+      </table>
+    </ListEnds>
+  );
+}
+
+/** A long list with a line for each row. The button in its `name` column covers the row. */
+export function Table<Item>(props: TableProps<Item>): ReactNode {
+  const { list, empty } = props;
+  if (!list.data) return <NotLoaded {...list} />;
+  return list.data.length === 0 ? empty : <Rows {...props} items={list.data} />;
+}

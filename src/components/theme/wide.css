@@ -1,0 +1,300 @@
+/* Loaded with the wide layout only. */
+.wide {
+  --line: 30px;
+  position: absolute;
+  inset: 0;
+  display: flex;
+}
+
+@media (pointer: coarse) {
+  .wide {
+    --line: 44px;
+  }
+}
+
+ion-app:has(.wide) .strip .strip-line {
+  max-width: none;
+  min-height: 32px;
+}
+
+.side-menu {
+  display: flex;
+  flex: none;
+  flex-direction: column;
+  gap: 4px;
+  width: 11rem;
+  padding: 0 8px;
+  border-inline-end: 1px solid var(--hairline);
+  background: var(--card);
+}
+
+.side-menu > * {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  min-height: 44px;
+  padding-inline: 12px;
+}
+
+.side-menu strong {
+  min-height: 56px;
+  color: var(--brand);
+}
+
+.side-menu a {
+  border-radius: var(--radius);
+  color: var(--quiet);
+  text-decoration: none;
+}
+
+.side-menu a:hover {
+  background: var(--pressed);
+}
+
+.side-menu a[aria-current] {
+  background: var(--brand-tint);
+  color: var(--brand);
+  font-weight: 700;
+}
+
+.wide > main {
+  --column: 1400px;
+  position: relative;
+  flex: 1;
+  min-width: 0;
+  container-type: inline-size;
+}
+
+.wide > main .column {
+  margin-inline: 0;
+}
+
+.wide > main .screen-body:not(:has(.table, .figures, .filters, .empty)) {
+  max-width: 800px;
+}
+
+.wide > main ion-header {
+  display: flex;
+  align-items: center;
+  max-width: var(--column);
+}
+
+.wide > main .tools {
+  display: flex;
+  justify-content: end;
+  order: 1;
+  padding-block: 0;
+  padding-inline-start: 0;
+}
+
+.wide > main .top-bar:has(+ .tools) {
+  flex: none;
+  gap: 12px;
+  width: auto;
+}
+
+.wide > main .tools {
+  --target: 40px;
+  min-width: 0;
+}
+
+.wide > main .tools > * {
+  flex: 0 1 22rem;
+  flex-wrap: nowrap;
+  min-width: 0;
+  margin: 0;
+}
+
+.wide > main .tools :is(input, select) {
+  padding-block: 4px;
+}
+
+.wide > main .action-bar {
+  --target: 40px;
+}
+
+.wide > main .action-bar > .column > .button {
+  justify-self: start;
+  min-width: 12rem;
+}
+
+.wide .selection-count {
+  flex: none;
+  min-width: 7rem;
+}
+
+/* The table's heading has it. */
+.wide .selection-count .tick {
+  display: none;
+}
+
+.wide .selection-actions > .button {
+  flex: none;
+  padding-inline: 12px;
+}
+
+.detail {
+  position: relative;
+  flex: none;
+  width: clamp(360px, 32vw, 480px);
+  border-inline-start: 1px solid var(--hairline);
+  outline: none;
+}
+
+.table {
+  width: 100%;
+  border-radius: var(--radius);
+  border-collapse: separate;
+  border-spacing: 0;
+  background: var(--card);
+  font-size: 0.875rem;
+  table-layout: fixed;
+}
+
+.table :is(th, td) {
+  height: var(--line);
+  padding: 0 8px;
+  overflow: hidden;
+  box-shadow: inset 0 -1px var(--hairline);
+  text-align: start;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.table th {
+  position: sticky;
+  z-index: 2;
+  top: 0;
+  background: var(--card);
+  color: var(--quiet);
+  font-weight: 500;
+}
+
+.table tbody tr {
+  position: relative;
+}
+
+.table tbody tr:hover,
+.table tbody tr:has(:checked) {
+  background: var(--pressed);
+}
+
+.table tbody tr[aria-current] {
+  background: var(--brand-tint);
+}
+
+.table :is(button, input, a) {
+  scroll-margin-block: calc(2 * var(--line));
+}
+
+.cell-name button {
+  display: block;
+  max-width: 100%;
+  padding: 0;
+  outline: none;
+  font-weight: 600;
+  cursor: pointer;
+}
+
+.cell-name button::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+}
+
+.cell-name button:focus-visible::after {
+  outline: 2px solid var(--brand);
+  outline-offset: -2px;
+}
+
+.table .cell-tick {
+  width: 40px;
+  padding: 0;
+}
+
+.cell-tick .tick,
+.cell-actions .attention-actions {
+  position: relative;
+  z-index: 1;
+  min-height: var(--line);
+}
+
+.cell-tick .tick {
+  justify-content: center;
+}
+
+.cell-tick input {
+  width: 18px;
+  height: 18px;
+}
+
+.cell-problem {
+  width: 32%;
+}
+
+.cell-status {
+  width: 9.5rem;
+}
+
+.table .cell-money {
+  width: 8rem;
+  font-variant-numeric: tabular-nums;
+  text-align: end;
+}
+
+td.cell-money {
+  font-weight: 700;
+}
+
+.cell-actions {
+  width: 13rem;
+}
+
+.cell-actions .attention-actions {
+  --target: calc(var(--line) - 4px);
+  flex-wrap: nowrap;
+  align-items: center;
+  width: fit-content;
+  padding: 0;
+  font-size: inherit;
+}
+
+.cell-actions .attention-actions .button {
+  padding-block: 0;
+  border: 0;
+  border-radius: 8px;
+}
+
+@container (max-width: 800px) {
+  .table .spare {
+    display: none;
+  }
+}
+
+@container (max-width: 560px) {
+  .table .cell-money {
+    width: 5.5rem;
+  }
+
+  .cell-status {
+    width: 6rem;
+  }
+}
+
+@container (min-width: 880px) {
+  .screen-body:has(> .figures + .section + .section) {
+    display: grid;
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    align-items: start;
+    column-gap: 24px;
+  }
+
+  .screen-body:has(> .figures) > * {
+    grid-column: 1 / -1;
+  }
+
+  .screen-body:has(> .figures + .section + .section) > :is(.figures, .figures + .section) {
+    grid-column: auto;
+    margin-top: 0;
+  }
+}
