@@ -41,13 +41,18 @@ const atRest = (page: Page) =>
     document.getAnimations().every(({ playState }) => playState !== 'running'),
   );
 
-/** Checks what is on screen with axe in light and dark, and for overflow at 320 px. */
-export async function audit(page: Page, name: string) {
+/** Checks what is on screen with axe, in light and dark. */
+export async function auditAccess(page: Page, name: string) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await atRest(page);
     expect.soft(await seriousFaults(page), `${name}, ${colorScheme}`).toEqual([]);
   }
+}
+
+/** Also checks it for overflow at 320 px. */
+export async function audit(page: Page, name: string) {
+  await auditAccess(page, name);
   const usual = page.viewportSize();
   await page.setViewportSize({ ...usual, width: NARROWEST_PX });
   expect

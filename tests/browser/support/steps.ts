@@ -98,3 +98,11 @@ export async function chargesOf(server, mandate) {
   const { charges } = await server.ledger(mandate);
   return charges.map(({ status, amountPaise }) => [status, amountPaise]);
 }
+
+/** Drafts for Owner 101 of Flat 101, and so on. */
+export async function manyMandates(shop, count: number) {
+  for (let flat = 101; flat < 101 + count; flat++) {
+    const { id: customerId } = await shop.addCustomer({ name: `Owner ${flat}` });
+    await shop.draftMandate({ customerId, label: `Flat ${flat}` });
+  }
+}
