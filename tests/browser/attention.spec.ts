@@ -141,7 +141,8 @@ test('Send again carries the dues over, to be collected once', async ({
   await app.back(HOME);
   await expect(cardOf(app, 'Asha Verma')).toBeHidden();
 
-  await calendar.moveTo('04-01');
+  // It starts on the next agreed date, 5 February.
+  await calendar.moveTo('04-06');
   const [successor] = await shop.list('/mandates?status=completed');
   expect(await chargesOf(server, successor)).toEqual(Array(3).fill(['succeeded', 2500_00]));
   expect(await chargesOf(server, closed)).toEqual([['failed', 2500_00]]);

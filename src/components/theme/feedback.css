@@ -172,7 +172,7 @@ ion-alert.question.question {
   flex: none;
 }
 
-.question.question .alert-radio-group .alert-radio-label {
+.question.question .alert-radio-group [aria-checked] .alert-radio-label {
   color: var(--text);
   white-space: normal;
 }
