@@ -30,7 +30,7 @@ test('each figure opens the rows that add up to it', async ({ app, shop, server,
 
   await server.behave({ debits: 'fail', failureReason: 'payer_declined' });
   await calendar.moveTo('01-06');
-  await server.behave({ debits: 'succeed', bankDelayHours: 48 });
+  await server.behave({ debits: 'hold' });
   await calendar.moveTo('01-07');
   await app.visit();
   await expect(app.figures).toContainText('of ₹3,243 due');

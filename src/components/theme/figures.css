@@ -97,6 +97,7 @@
 }
 
 .figure-tiles .figure {
+  padding-block: 8px;
   padding-inline-end: 4px;
 }
 

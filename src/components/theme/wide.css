@@ -75,33 +75,34 @@ ion-app:has(.wide) .strip .strip-line {
 
 .wide > main ion-header {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   max-width: var(--column);
 }
 
 .wide > main .tools {
+  --target: 40px;
   display: flex;
+  flex: 1 1 27rem;
   justify-content: end;
-  order: 1;
-  padding-block: 0;
-  padding-inline-start: 0;
+  min-width: 0;
+  padding-block: 4px;
 }
 
 .wide > main .top-bar:has(+ .tools) {
   flex: none;
   gap: 12px;
   width: auto;
-}
-
-.wide > main .tools {
-  --target: 40px;
-  min-width: 0;
+  padding-inline-end: 0;
 }
 
 .wide > main .tools > * {
   flex: 0 1 22rem;
-  flex-wrap: nowrap;
   min-width: 0;
+}
+
+.wide > main .tools > .filters {
+  flex: 0 0 17.5rem;
   margin: 0;
 }
 
@@ -284,7 +285,7 @@ td.cell-money {
 @container (min-width: 880px) {
   .screen-body:has(> .figures + .section + .section) {
     display: grid;
-    grid-template-columns: repeat(2, minmax(0, 1fr));
+    grid-template-columns: minmax(0, 3fr) minmax(0, 2fr);
     align-items: start;
     column-gap: 24px;
   }
@@ -293,8 +294,14 @@ td.cell-money {
     grid-column: 1 / -1;
   }
 
-  .screen-body:has(> .figures + .section + .section) > :is(.figures, .figures + .section) {
-    grid-column: auto;
+  .screen-body > :is(.figures, .figures ~ .section):nth-child(n) {
+    grid-column: 1;
+  }
+
+  /* Needs attention, where the week follows it. */
+  .screen-body > .figures + .section:not(:last-child) {
+    grid-row: span 3;
+    grid-column: 2;
     margin-top: 0;
   }
 }
