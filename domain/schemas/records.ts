@@ -244,6 +244,8 @@ export const debit = z.object({
   skipReason: z.nullable(z.enum(words.SKIP_REASONS)),
   /** When the booked retry runs. */
   nextAttemptAt: z.nullable(instant),
+  /** The payer has a Pay now request open, and no attempt starts before this. */
+  payingUntil: z.nullable(instant),
   retryKind: z.nullable(z.enum(words.RETRY_KINDS)),
   canRetry: z.boolean(),
   /** Why a failed debit has no Retry. */

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { whyNoChange } from '../../../domain/book/changeable';
 import { standingOf } from '../../../domain/book/dues';
+import { isBeingPaid } from '../../../domain/book/pay-requests';
 import { whyNoRetry } from '../../../domain/book/retries';
 import { canRestore, whyNotSettled } from '../../../domain/book/skips';
 import { dayOf } from '../../../domain/calendar';
@@ -47,6 +48,7 @@ const COLUMNS = [
   'skipReason',
   'nextAttemptAt',
   'retryKind',
+  'payingUntil',
 ] as const;
 
 function selectRows(view: View, ids: string[]) {
@@ -83,6 +85,8 @@ function toDebit(row: DebitRow, { now, noticeLeadHours }: View): Debit {
     noticeSentAt: row.noticeSentAt?.toISOString() ?? null,
     settledAt: row.settledAt?.toISOString() ?? null,
     nextAttemptAt: row.nextAttemptAt?.toISOString() ?? null,
+    payingUntil:
+      isOpen && isBeingPaid({ now }, row) ? (row.payingUntil?.toISOString() ?? null) : null,
     standing,
     overdueSince: standing === 'overdue' ? row.overdueFrom : null,
     canRetry: failed && retryBar === null,
