@@ -13,6 +13,7 @@ const STATUSES: Partial<Record<ProblemCode, number>> = {
   file_too_large: 413,
   too_many_requests: 429,
   code_spent: 429,
+  daily_messages_used: 429,
   internal_error: 500,
   provider_refused: 502,
   provider_unreachable: 502,

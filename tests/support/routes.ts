@@ -107,6 +107,7 @@ export async function furnishMerchant(server: SandboxClient, name = 'Asha Verma'
     'GET /mandates/{id}/timeline': { id: pending.id, ...page },
     'POST /mandates/{id}/send': { id: (await merchant.draftMandate(own)).id },
     'POST /mandates/{id}/resend': { id: pending.id },
+    'POST /mandates/{id}/message': { id: pending.id },
     'POST /mandates/{id}/upi-request': { id: pending.id },
     'POST /mandates/{id}/pause': { id: (await merchant.activeMandate(own)).id },
     'POST /mandates/{id}/resume': { id: paused.id },

@@ -7,6 +7,7 @@ import { cancelMandate } from '../../actions/mandates/cancel-mandate';
 import { deleteDraft, editDraft } from '../../actions/mandates/change-draft';
 import { createMandate } from '../../actions/mandates/create-mandate';
 import { keepMandateDues } from '../../actions/mandates/keep-dues';
+import { messagePayer } from '../../actions/mandates/message-payer';
 import { proposeSuccessor } from '../../actions/mandates/propose-successor';
 import { requestApproval } from '../../actions/mandates/request-approval';
 import { resendMandate } from '../../actions/mandates/resend-mandate';
@@ -88,6 +89,16 @@ export function mandateRoutes(api: Api, { context }: HttpOptions): void {
       return findMandate(viewOf(context, request), request.params.id);
     });
   }
+
+  api.post(
+    '/mandates/:id/message',
+    { schema: { summary: 'Text the link: to approve, or as a reminder', ...one } },
+    async (request) => {
+      const { businessId, params } = request;
+      await messagePayer(context, businessId, params.id, newRecordId(context, request));
+      return findMandate(viewOf(context, request), params.id);
+    },
+  );
 
   api.post(
     '/mandates/:id/restore',

@@ -1,5 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { holdForRestore, resumeCollection } from '../../../server/actions/holds/operate-hold';
+import { messagePayer } from '../../../server/actions/mandates/message-payer';
 import { payNow } from '../../../server/actions/payments/pay-now';
+import { createMessenger } from '../../../server/collector/send-messages';
 import { newMobile } from '../../support/samples';
 import { HOUR } from '../collection/setting';
 import { messageSetting } from './setting';
@@ -176,5 +179,38 @@ describe("the SMS provider's answer", () => {
     await at.moveTo(4);
     expect(await at.texts(mandate)).toHaveLength(count);
     expect(await at.timeline(mandate)).toEqual([cause]);
+  });
+});
+
+describe('a restore', () => {
+  it('holds messages, and then drops those that may have gone in the time that it lost', async () => {
+    const { mandate } = await at.withFailedDebit();
+    await holdForRestore(at.server.context, await at.server.now());
+    await at.moveTo(4, '12:00');
+    await resumeCollection(at.server.context);
+    await at.moveTo(7);
+    expect(await at.times(mandate)).toEqual(['6 09:00']);
+  });
+});
+
+describe('a server without the templates', () => {
+  it('refuses to text, and keeps nothing back for later', async () => {
+    const { mandate } = await at.withFailedDebit();
+    const { providers } = at.server.context;
+    const without = { ...at.server.context, providers: { ...providers, sendMessage: null } };
+    await expect(
+      messagePayer(without, mandate.businessId, mandate.id, 'key'),
+    ).rejects.toMatchObject({
+      code: 'messages_unavailable',
+    });
+
+    const waiting = await without.db
+      .selectFrom('messages')
+      .selectAll()
+      .where('mandateId', '=', mandate.id)
+      .execute();
+    await Promise.all(waiting.map(createMessenger(without, (call) => call())));
+    await at.moveTo(30);
+    expect([waiting.length, await at.texts(mandate)]).toEqual([4, []]);
   });
 });

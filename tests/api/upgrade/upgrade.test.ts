@@ -141,3 +141,13 @@ test('collection goes on, and takes each debit once', async () => {
   expect(await server.ledger()).toMatchObject({ violations: [], refunds: [] });
   await expectSoundBooks();
 });
+
+test('nobody was texted about dues that may have been settled in the notebook', async () => {
+  const { messages } = await server.ledger();
+  expect(messages.filter(({ text }) => text.includes('/a?'))).toEqual([]);
+  expect((await shop.get('/business')).reminders).toBe(true);
+
+  await server.moveTo('2040-05-10', '10:00');
+  await shop.post(`/mandates/${named('revoked').id}/message`);
+  expect((await server.ledger()).messages.at(-1).text).toMatch(/^Rs 7,500\.00 is overdue/);
+});
