@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { formatRupees } from '../../domain/money';
 import type { Payment } from '../../domain/schemas/payments';
 import type { Mandate } from '../../domain/schemas/records';
 import { useDates } from '../components/wording/dates';
 import { receiptOf } from '../components/wording/payments';
-import { amountOf, subjectOf } from '../components/wording/phrases';
+import { amountOf, dotted, roomOf, subjectOf } from '../components/wording/phrases';
 import { copyText, shareText } from '../store/device/share';
 import { showToast } from './overlays';
 import { useOwnBusiness } from '../store/records/business';
@@ -26,6 +27,19 @@ export function useSharing(): Sharing {
     if (outcome === 'failed') showToast(t('share.failed'));
   }
 
+  function termsOf(mandate: Mandate): string {
+    const terms = t(`share.terms.${mandate.frequency === 'one_time' ? 'once' : 'repeated'}`, {
+      amount: amountOf(t, mandate),
+      times: mandate.periodCount,
+      frequency: t(`every.${mandate.frequency}`),
+      start: dates.day(mandate.startDate),
+    });
+    const lastPaise = mandate.lastAmountPaise;
+    const last = lastPaise ? t('share.last', { amount: formatRupees(lastPaise) }) : null;
+    const besides = dotted(last, roomOf(t, mandate));
+    return besides ? `${terms} (${besides})` : terms;
+  }
+
   return {
     shareLink: (mandate) =>
       share(
@@ -34,12 +48,7 @@ export function useSharing(): Sharing {
           customer: mandate.customerName,
           business,
           subject: subjectOf(t, mandate),
-          terms: t(`share.terms.${mandate.frequency === 'one_time' ? 'once' : 'repeated'}`, {
-            amount: amountOf(t, mandate),
-            frequency: t(`every.${mandate.frequency}`),
-            times: mandate.periodCount,
-            start: dates.day(mandate.startDate),
-          }),
+          terms: termsOf(mandate),
           deadline: dates.moment(mandate.approveBy ?? mandate.updatedAt),
           link: mandate.authUrl,
         }),

@@ -12,7 +12,7 @@ type Name = string | RegExp;
 interface Action {
   /** The button, tab or switch to tap twice. */
   tap: Name;
-  /** Buttons to tap and fields to fill first. */
+  /** Buttons to tap and fields to fill first. A value such as '01-12' is a day of the test's year. */
   after?: (Name | Record<string, string>)[];
   /** The screen that it leads to, where that is another. */
   opens?: string;
@@ -85,6 +85,12 @@ const SCREENS: Record<string, [(world) => Promise<string> | string, Action[]]> =
   'A debit to come': [
     async ({ shop }) => `/debits/${(await shop.debitsOf((await shop.activeMandate()).id))[0].id}`,
     [
+      { tap: 'Change amount', after: ['Menu'], asks: 'At most ₹2,500' },
+      {
+        tap: 'Save amount',
+        after: ['Menu', 'Change amount', { 'New amount': '2000' }],
+        writes: ['PUT /debits'],
+      },
       { tap: 'Skip', writes: ['POST /debits/skip'] },
       { tap: 'Restore', writes: ['POST /debits/restore'] },
       { tap: 'Undo', after: ['Skip'], writes: ['POST /debits/skip', 'POST /debits/restore'] },
@@ -105,6 +111,35 @@ const SCREENS: Record<string, [(world) => Promise<string> | string, Action[]]> =
         writes: ['POST /mandates/cancel'],
       },
       { tap: 'Send again', opens: 'Send again' },
+    ],
+  ],
+  'A mandate with room': [
+    async ({ shop }) => `/mandates/${(await shop.activeMandate({ maxAmountPaise: 5000_00 })).id}`,
+    [
+      { tap: 'Change amount', after: ['Menu'], asks: 'At most ₹5,000' },
+      { tap: 'Move date', after: ['Menu'], asks: 'New date' },
+      { tap: 'Add a bill', after: ['Menu'], asks: 'Room left in it' },
+      { tap: 'Pause until', after: ['Menu'], asks: 'Collect again from' },
+      {
+        tap: 'Save amount',
+        after: ['Menu', 'Change amount', { 'New amount': '3000' }],
+        writes: ['POST /mandates/change'],
+      },
+      {
+        tap: 'Save date',
+        after: ['Menu', 'Move date', { 'New date': '01-12' }],
+        writes: ['POST /mandates/change'],
+      },
+      {
+        tap: 'Add bill',
+        after: ['Menu', 'Add a bill', { Amount: '90', 'Bill label': 'Levy' }],
+        writes: ['POST /mandates/collect'],
+      },
+      {
+        tap: 'Pause mandate',
+        after: ['Menu', 'Pause until', { 'Collect again from': '02-01' }],
+        writes: ['POST /mandates/pause'],
+      },
     ],
   ],
   'A mandate that was resumed late': [
@@ -176,7 +211,7 @@ const SCREENS: Record<string, [(world) => Promise<string> | string, Action[]]> =
     async ({ shop }) =>
       `/mandates/${(await shop.activeMandate({ amountType: 'variable_max' })).id}`,
     [
-      { tap: 'Collect now', asks: 'At most ₹2,500' },
+      { tap: 'Collect now', asks: /Room left in it\s*₹2,500/ },
       {
         tap: 'Collect',
         after: ['Collect now', { Amount: '90' }],
@@ -210,6 +245,7 @@ const SCREENS: Record<string, [(world) => Promise<string> | string, Action[]]> =
     [
       { tap: /^Asha Verma/, opens: 'Mandate' },
       { tap: 'New mandate', opens: 'New mandate' },
+      { tap: /^More/, after: ['New mandate'], opens: 'New mandate' },
       { tap: /^Asha Verma \d/, after: ['New mandate'], opens: 'New mandate' },
       {
         tap: 'Send',
@@ -308,13 +344,15 @@ async function tapTwice(app: App, name: Name) {
   await Promise.all([tap(), new Promise((due) => setTimeout(due, BETWEEN_TAPS_MS)).then(tap)]);
 }
 
-async function tryAction(app: App, path: string, { tap, after = [], opens, asks }: Action) {
+async function tryAction(app: App, path: string, year: number, action: Action) {
+  const { tap, after = [], opens, asks } = action;
+  const dated = ([label, value]) => [label, value.replace(/^\d\d-\d\d$/, `${year}-$&`)];
   await app.visit(path);
   await control(app, (after[0] as Name) ?? tap).waitFor();
   const title = await app.title.innerText();
   for (const step of after) {
     if (typeof step === 'string' || step instanceof RegExp) await control(app, step).tap();
-    else await app.fill(step);
+    else await app.fill(Object.fromEntries(Object.entries(step).map(dated)));
     await calm(app);
   }
   await tapTwice(app, tap);
@@ -350,7 +388,7 @@ for (const [screen, [prepare, actions]] of Object.entries(SCREENS)) {
     const expected: string[] = [];
     for (const action of actions) {
       await test.step(String(action.tap), async () => {
-        await tryAction(app, path, action);
+        await tryAction(app, path, calendar.year, action);
         expected.push(...(action.writes ?? []));
         await expect.poll(writes).toEqual(expected);
       });

@@ -24,11 +24,17 @@ interface ControlProps {
   'aria-describedby': string;
 }
 
+/** Of fields that only the app has, so the API has no code for them. */
+const FORM_PROBLEMS = ['down_payment_too_large', 'total_too_small'] as const;
+
 export function FieldProblem({ code, id }: { code: string; id?: string }): ReactNode {
   const { t } = useTranslation();
+  const own = FORM_PROBLEMS.find((each) => each === code);
   return (
     <p id={id} className="field-problem" role="alert">
-      {t(`problems.${isProblemCode(code) ? code : 'invalid_value'}`)}
+      {own
+        ? t(`formProblem.${own}`)
+        : t(`problems.${isProblemCode(code) ? code : 'invalid_value'}`)}
     </p>
   );
 }

@@ -15,14 +15,14 @@ export function EmailField(props: Props): ReactNode {
   return <TextField label={t('field.email')} inputMode="email" autoCapitalize="none" {...props} />;
 }
 
-export function AmountField(props: Props): ReactNode {
+export function AmountField({ small, ...props }: Props & { small?: boolean }): ReactNode {
   const { t } = useTranslation();
   return (
     <TextField
       label={t('field.amount')}
       prefix="₹"
       inputMode="decimal"
-      className="amount-input"
+      className={small ? undefined : 'amount-input'}
       {...props}
     />
   );

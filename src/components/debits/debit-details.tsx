@@ -42,7 +42,7 @@ export function DebitSummary({ debit, onOpenCustomer, onOpenMandate }: SummaryPr
       <Row
         start={<Icon icon={documentTextOutline} className="row-icon" />}
         title={t('mandate.title')}
-        note={dotted(t(`purpose.${debit.purpose}`), debit.label)}
+        note={dotted(t(`purpose.${debit.purpose}`), debit.mandateLabel)}
         onOpen={onOpenMandate}
       />
     </div>

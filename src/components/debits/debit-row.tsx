@@ -4,7 +4,14 @@ import type { Debit } from '../../../domain/schemas/records';
 import { DebitPill } from '../feedback/status';
 import { MoneyRow } from '../lists/row';
 import { useDates } from '../wording/dates';
-import { amountAsked, amountOfDebit, dotted, leftOfDebit, subjectOf } from '../wording/phrases';
+import {
+  amountAsked,
+  amountOfDebit,
+  dotted,
+  leftOfDebit,
+  nameDebit,
+  subjectOf,
+} from '../wording/phrases';
 
 interface DebitRowProps {
   debit: Debit;
@@ -34,7 +41,7 @@ export function DebitRow({
   );
   const part = leftOfDebit(t, debit);
   const note = inSchedule
-    ? t('debit.numbered', { number: debit.sequenceNo })
+    ? nameDebit(t, debit)
     : dotted(!withoutName && dates.nearDay(runDate ?? scheduledDate), subjectOf(t, debit));
   return (
     <MoneyRow

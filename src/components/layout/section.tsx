@@ -4,14 +4,16 @@ interface SectionProps {
   title: string;
   /** Its place among the steps of a form. */
   step?: number;
+  /** Drawn like a step, without a number. */
+  isCard?: boolean;
   end?: ReactNode;
   children: ReactNode;
 }
 
-export function Section({ title, step, end, children }: SectionProps): ReactNode {
+export function Section({ title, step, isCard, end, children }: SectionProps): ReactNode {
   const id = useId();
   return (
-    <section aria-labelledby={id} className={step ? 'card padded step' : 'section'}>
+    <section aria-labelledby={id} className={step || isCard ? 'card padded step' : 'section'}>
       <div className="section-head">
         {step && <span className="step-number">{step}</span>}
         <h2 id={id} className="grow">

@@ -37,7 +37,8 @@ function Ending({ mandate }: Pick<Props, 'mandate'>): ReactNode {
 /** What the status word alone does not say. */
 export function MandateNotices({ mandate, onOpenMandate }: Props): ReactNode {
   const { t } = useTranslation();
-  const { status, processingDebits, replacedByMandateId: successorId } = mandate;
+  const dates = useDates();
+  const { status, pausedUntil, processingDebits, replacedByMandateId: successorId } = mandate;
   return (
     <>
       <Ending mandate={mandate} />
@@ -46,7 +47,13 @@ export function MandateNotices({ mandate, onOpenMandate }: Props): ReactNode {
         <OverpaidNotice paise={mandate.balance.overpaidPaise} />
       )}
       {status === 'draft' && <Notice>{t('mandate.draftNote')}</Notice>}
-      {status === 'paused' && <Notice tone="waiting">{t('mandate.pausedNote')}</Notice>}
+      {status === 'paused' && (
+        <Notice tone="waiting">
+          {pausedUntil
+            ? t('change.pause.note', { date: dates.day(pausedUntil) })
+            : t('mandate.pausedNote')}
+        </Notice>
+      )}
       {status === 'pending_authorisation' && mandate.awaitingBank && (
         <Notice tone="waiting">{t('approval.withBankNote')}</Notice>
       )}

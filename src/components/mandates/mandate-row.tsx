@@ -37,6 +37,8 @@ export function MandateRow({ mandate, withoutName, onOpen }: MandateRowProps): R
           {dotted(
             endedEarly && t(`cause.${endedEarly}`),
             hasBegun && progressOf(t, mandate),
+            mandate.pausedUntil &&
+              t('approved.pausedUntil', { day: dates.nearDay(mandate.pausedUntil) }),
             status !== 'paused' &&
               nextDebitDate &&
               t('mandate.next', { day: dates.nearDay(nextDebitDate) }),

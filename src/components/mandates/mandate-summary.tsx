@@ -7,7 +7,7 @@ import { MandatePill } from '../feedback/status';
 import { Facts } from '../layout/section';
 import { Avatar, Row } from '../lists/row';
 import { useDates } from '../wording/dates';
-import { amountOf, dotted, formatMobile, progressOf } from '../wording/phrases';
+import { amountOf, dotted, formatMobile, progressOf, roomOf } from '../wording/phrases';
 
 interface SummaryProps {
   mandate: Mandate;
@@ -20,6 +20,7 @@ export function MandateSummary({ mandate, onOpenCustomer }: SummaryProps): React
   const { status, balance, nextDebitDate, customerName } = mandate;
   const holdsDues =
     mandate.keepDues || !['draft', 'pending_authorisation', 'failed'].includes(status);
+  const room = roomOf(t, mandate);
   const shares = [
     [t('balance.paid'), balance.paidPaise],
     [t('balance.waived'), balance.waivedPaise],
@@ -43,6 +44,7 @@ export function MandateSummary({ mandate, onOpenCustomer }: SummaryProps): React
             mandate.label,
           )}
         </p>
+        {room && <p className="quiet">{room}</p>}
         {holdsDues && (
           <>
             <progress aria-hidden="true" value={mandate.paidDebits} max={mandate.periodCount} />
@@ -81,13 +83,17 @@ export function MandateSummary({ mandate, onOpenCustomer }: SummaryProps): React
 export function MandateTerms({ mandate }: { mandate: Mandate }): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
+  const { lastAmountPaise, totalPaise } = mandate;
   const fixed = mandate.amountType === 'fixed';
   return (
     <Facts
       facts={[
         [t('field.amountType'), t(`amountType.${mandate.amountType}`)],
+        [t('approved.instalment'), fixed && formatRupees(mandate.amountPaise)],
+        [t('approved.last'), lastAmountPaise && formatRupees(lastAmountPaise)],
+        [t('approved.maximum'), formatRupees(mandate.maxAmountPaise)],
         [t('field.totalDebits'), mandate.periodCount],
-        [t('mandate.total'), fixed && formatRupees(mandate.amountPaise * mandate.periodCount)],
+        [t('mandate.total'), totalPaise && formatRupees(totalPaise)],
         [t('balance.paid'), formatRupees(mandate.balance.paidPaise)],
         [t('field.startDate'), dates.day(mandate.startDate)],
         [t('mandate.validUntil'), dates.day(mandate.validUntil)],

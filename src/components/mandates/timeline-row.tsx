@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatRupees } from '../../../domain/money';
 import type { TimelineEntry } from '../../../domain/schemas/records';
+import type { HistoryChange } from '../../../domain/schemas/term-changes';
 import { useDates } from '../wording/dates';
-import { dotted } from '../wording/phrases';
+import { dotted, nameDebit } from '../wording/phrases';
 
 const TONES: Record<string, string> = {
   succeeded: 'good',
@@ -11,10 +13,30 @@ const TONES: Record<string, string> = {
   failed: 'bad',
 };
 
+function Figures({ change }: { change: HistoryChange }): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const [oldAmount, amount] = [change.oldPaise, change.newPaise].map(
+    (paise) => paise && formatRupees(paise),
+  );
+  const [oldDate, date] = [change.oldDate, change.newDate].map((day) => day && dates.day(day));
+  return (
+    <b>
+      {dotted(
+        oldAmount ? t('change.row.fromTo', { before: oldAmount, after: amount }) : null,
+        oldDate && t('change.row.fromTo', { before: oldDate, after: date }),
+        !oldAmount &&
+          !oldDate &&
+          (amount ? t('change.row.onDate', { amount, date }) : t('change.row.until', { date })),
+      )}
+    </b>
+  );
+}
+
 export function TimelineRow({ entry }: { entry: TimelineEntry }): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
-  const { cause, debitId, sequenceNo, to, at } = entry;
+  const { cause, debitId, sequenceNo, billLabel, change, to, at } = entry;
   const what = (): string => {
     if (to === 'removed') return t('timeline.removed');
     return debitId && cause === 'paused' ? t('debit.skippedInPause') : t(`cause.${cause}`);
@@ -24,9 +46,12 @@ export function TimelineRow({ entry }: { entry: TimelineEntry }): ReactNode {
       <span className={`dot text-${TONES[to] ?? 'quiet'}`} />
       <span className="grow lines">
         <span>{what()}</span>
+        {change && <Figures change={change} />}
         <span className="quiet">
           {dotted(
-            sequenceNo !== null && t('debit.numbered', { number: sequenceNo }),
+            sequenceNo !== null && nameDebit(t, { billLabel, sequenceNo }),
+            change?.firstSequenceNo !== undefined &&
+              t('change.row.fromDebit', { number: change.firstSequenceNo }),
             dates.moment(at),
           )}
         </span>

@@ -76,7 +76,7 @@
   padding-inline-start: calc(20px + 1.75rem);
 }
 
-.field-box[data-prefix='₹']::before,
+.field-box:has(.amount-input)::before,
 .field-box .amount-input {
   font-size: 1.75rem;
   font-variant-numeric: tabular-nums;
@@ -84,6 +84,10 @@
 }
 
 .field-box[data-prefix='₹'] input {
+  padding-inline-start: calc(16px + 0.75rem);
+}
+
+.field-box[data-prefix='₹'] .amount-input {
   padding-block: 6px;
   padding-inline-start: calc(16px + 1.125rem);
 }

@@ -21,6 +21,31 @@ export function amountOf(t: TFunction, terms: Pick<Mandate, 'amountPaise' | 'amo
   return terms.amountType === 'fixed' ? amount : t('mandate.upTo', { amount });
 }
 
+type Amounts = Pick<Mandate, 'amountPaise' | 'amountType' | 'lastAmountPaise'>;
+
+export function instalmentsOf(t: TFunction, terms: Amounts, count: number): string {
+  const amount = amountOf(t, terms);
+  if (!terms.lastAmountPaise) return t('approved.instalments', { amount, times: count });
+  const last = formatRupees(terms.lastAmountPaise);
+  return t('approved.uneven', { amount, times: count - 1, last });
+}
+
+/** What the payer approves above the instalment, if anything. */
+export function roomOf(
+  t: TFunction,
+  terms: Pick<Mandate, 'amountPaise' | 'frequency'> & { maxAmountPaise: number | null },
+): string | null {
+  const { amountPaise, maxAmountPaise, frequency } = terms;
+  if (!maxAmountPaise || maxAmountPaise <= amountPaise) return null;
+  const amount = formatRupees(maxAmountPaise);
+  return t('approved.room', { amount, per: t(`approved.per.${frequency}`) });
+}
+
+/** A bill is known by its label, and an instalment by its number. */
+export function nameDebit(t: TFunction, debit: Pick<Debit, 'billLabel' | 'sequenceNo'>): string {
+  return debit.billLabel ?? t('debit.numbered', { number: debit.sequenceNo });
+}
+
 export function progressOf(t: TFunction, { paidDebits, periodCount }: Mandate): string {
   return t('mandate.progress', { paid: paidDebits, total: periodCount });
 }

@@ -9,11 +9,13 @@ import { Screen } from '../../components/layout/screen';
 import { Section } from '../../components/layout/section';
 import { WaitingScreen } from '../../components/layout/waiting-screen';
 import { useDates } from '../../components/wording/dates';
-import { namesOfDebit } from '../../components/wording/phrases';
+import { nameDebit, namesOfDebit } from '../../components/wording/phrases';
 import { useTask } from '../../store/api/use-task';
 import { refreshShown } from '../../store/cache/query-client';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
+import { useDebitChanges } from '../changes/use-change-sheets';
+import { HeaderMenu } from '../header-menu';
 import { showToast } from '../overlays';
 import { actOnDebit, type DebitAction, useDebit } from '../../store/records/debits';
 import { hasReceipt, usePayments } from '../../store/records/payments';
@@ -30,6 +32,7 @@ function DebitScreen({ debit }: { debit: Debit }): ReactNode {
   const { open, back } = useNavigation();
   const dates = useDates();
   const task = useTask();
+  const changes = useDebitChanges(debit);
   const retry = useRetry();
   const { shareReceipt } = useSharing();
   const { id, customerId, canRetry, canSkip, canMarkPaid, canRestore } = debit;
@@ -62,8 +65,9 @@ function DebitScreen({ debit }: { debit: Debit }): ReactNode {
 
   return (
     <Screen
-      title={t('debit.numbered', { number: debit.sequenceNo })}
+      title={nameDebit(t, debit)}
       onBack={back}
+      headerEnd={<HeaderMenu title={debit.customerName} items={changes.items} />}
       onRefresh={refreshShown}
       footer={
         <ActionBar problem={task.problem} writes={writes}>
@@ -110,6 +114,7 @@ function DebitScreen({ debit }: { debit: Debit }): ReactNode {
           <PaymentList label={t('payment.list')} list={payments} empty={null} />
         </Section>
       )}
+      {changes.sheets}
     </Screen>
   );
 }

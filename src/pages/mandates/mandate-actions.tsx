@@ -14,6 +14,7 @@ import { earliestStart } from '../../../domain/terms';
 import { Button } from '../../components/controls/button';
 import { Notice } from '../../components/feedback/notice';
 import { ActionBar } from '../../components/layout/action-bar';
+import { Sheet } from '../../components/layout/sheet';
 import { useDates } from '../../components/wording/dates';
 import type { Task } from '../../store/api/use-task';
 import { usePageShown } from '../../store/navigation/page-shown';
@@ -21,11 +22,11 @@ import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { sendDraft } from '../../store/new-mandate/send-new-mandate';
 import { useConfig } from '../../store/records/config';
+import { BillForm } from '../changes/bill-form';
 import { useConfirmDuplicate } from '../new-mandate/use-confirm-duplicate';
 import { showToast } from '../overlays';
 import { actOnMandate } from '../../store/records/mandates';
 import { useSharing } from '../sharing';
-import { CollectSheet } from './collect-sheet';
 
 const ICONS = { send: sendOutline, pause: pauseOutline, resume: playOutline };
 const OPPOSITE = { pause: 'resume', resume: 'pause' } as const;
@@ -60,6 +61,7 @@ export function MandateActions({ mandate, task }: { mandate: Mandate; task: Task
   const isStale = useIsStale(mandate);
   const shown = usePageShown();
   const [collecting, setCollecting] = useState(false);
+  const close = (): void => setCollecting(false);
   const { shareLink } = useSharing();
   const { id, status, canSendAgain } = mandate;
   const canShare = mandateAllows(status, 'resend') && !mandate.awaitingBank;
@@ -117,11 +119,9 @@ export function MandateActions({ mandate, task }: { mandate: Mandate; task: Task
         )}
       </ActionBar>
       {isVariable && (
-        <CollectSheet
-          mandate={mandate}
-          open={collecting && canCollect && shown}
-          onClose={() => setCollecting(false)}
-        />
+        <Sheet title={t('collect.title')} open={collecting && canCollect && shown} onClose={close}>
+          <BillForm mandate={mandate} isBill={false} onClose={close} />
+        </Sheet>
       )}
     </>
   );

@@ -18,6 +18,7 @@ import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { forgetUnsentOf } from '../../store/new-mandate/unsent';
 import { deleteDraft } from '../../store/records/mandates';
+import { useMandateChanges } from '../changes/use-change-sheets';
 import { HeaderMenu } from '../header-menu';
 import { ask, showToast } from '../overlays';
 import { useSettleDues } from './use-settle-dues';
@@ -27,6 +28,7 @@ export function MandateMenu({ mandate, task }: { mandate: Mandate; task: Task })
   const dates = useDates();
   const { open, back } = useNavigation(paths.mandates);
   const { cancel, writeOff, keepDues } = useSettleDues(mandate);
+  const changes = useMandateChanges(mandate);
   const { id, status, customerName: name } = mandate;
 
   async function remove(): Promise<void> {
@@ -47,39 +49,43 @@ export function MandateMenu({ mandate, task }: { mandate: Mandate; task: Task })
     mandate.amountType === 'fixed' && !mandate.keepDues && !mandate.replacedByMandateId;
   const isDraft = status === 'draft';
   return (
-    <HeaderMenu
-      title={name}
-      items={[
-        isDraft && {
-          label: t('mandate.draft.edit'),
-          icon: createOutline,
-          onChoose: () => open(paths.editDraft(id)),
-        },
-        isDraft && {
-          label: t('mandate.draft.delete'),
-          icon: trashOutline,
-          danger: true,
-          onChoose: () => task.run(remove, 'delete'),
-        },
-        isUnapproved(mandate) &&
-          hasDuesToKeep && {
-            label: t('dues.keep.action'),
-            icon: handLeftOutline,
-            onChoose: () => task.run(keepDues, 'keep-dues'),
+    <>
+      {changes.sheets}
+      <HeaderMenu
+        title={name}
+        items={[
+          ...changes.items,
+          isDraft && {
+            label: t('mandate.draft.edit'),
+            icon: createOutline,
+            onChoose: () => open(paths.editDraft(id)),
           },
-        owedOf(mandate.balance) > 0 && {
-          label: t('dues.writeOff.action'),
-          icon: removeCircleOutline,
-          danger: true,
-          onChoose: () => task.run(writeOff, 'write-off'),
-        },
-        isLive(status) && {
-          label: t('mandate.action.cancel'),
-          icon: closeCircleOutline,
-          danger: true,
-          onChoose: () => task.run(cancel, 'cancel'),
-        },
-      ]}
-    />
+          isDraft && {
+            label: t('mandate.draft.delete'),
+            icon: trashOutline,
+            danger: true,
+            onChoose: () => task.run(remove, 'delete'),
+          },
+          isUnapproved(mandate) &&
+            hasDuesToKeep && {
+              label: t('dues.keep.action'),
+              icon: handLeftOutline,
+              onChoose: () => task.run(keepDues, 'keep-dues'),
+            },
+          owedOf(mandate.balance) > 0 && {
+            label: t('dues.writeOff.action'),
+            icon: removeCircleOutline,
+            danger: true,
+            onChoose: () => task.run(writeOff, 'write-off'),
+          },
+          isLive(status) && {
+            label: t('mandate.action.cancel'),
+            icon: closeCircleOutline,
+            danger: true,
+            onChoose: () => task.run(cancel, 'cancel'),
+          },
+        ]}
+      />
+    </>
   );
 }

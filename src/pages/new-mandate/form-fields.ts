@@ -1,6 +1,7 @@
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import type { FieldBinding } from '../../store/forms/use-api-form';
-import { type MandateForm, railOf } from '../../store/new-mandate/mandate-form';
+import { railOf } from '../../store/new-mandate/check-form';
+import type { Calendar, MandateForm } from '../../store/new-mandate/mandate-form';
 import type { RailName } from '../../../domain/vocabulary';
 
 type Name = keyof MandateForm;
@@ -29,6 +30,6 @@ export function useChoice<Key extends Name>(name: Key): ChoiceBinding<MandateFor
   };
 }
 
-export function useRail(): RailName {
-  return useWatch({ compute: (form: MandateForm) => railOf(form) });
+export function useRail(calendar: Calendar): RailName {
+  return useWatch({ compute: (form: MandateForm) => railOf(form, calendar) });
 }

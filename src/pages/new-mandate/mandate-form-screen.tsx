@@ -13,6 +13,7 @@ import type { KeptForm, MandateForm } from '../../store/new-mandate/mandate-form
 import { useMandateForm } from '../../store/new-mandate/use-mandate-form';
 import { showToast } from '../overlays';
 import { CustomerStep } from './customer-step';
+import { MoreTerms } from './more-terms';
 import { OldDues } from './old-dues';
 import { RailStep } from './rail-step';
 import { SendBar } from './send-bar';
@@ -30,7 +31,7 @@ interface Props {
   draftId: string | undefined;
 }
 
-/** Keeps the first two steps in sight once the page has scrolled to the amount. */
+/** Keeps the customer and the purpose in sight once the page has scrolled. */
 function ForWhom(): ReactNode {
   const { t } = useTranslation();
   const [name, purpose] = useWatch<MandateForm, ['name', 'purpose']>({ name: ['name', 'purpose'] });
@@ -79,11 +80,12 @@ export function MandateFormScreen({ title, config, proposal, ...start }: Props):
             formId={formId}
             fixed={proposal ? proposal.owedPaise > 0 : start.blank.replacesMandateId !== ''}
           />
+          <AmountStep calendar={config} />
           <PurposeStep />
-          <AmountStep />
           <FrequencyStep />
           <DatesStep calendar={config} />
-          <RailStep rails={config.rails} />
+          <MoreTerms owesAlready={Boolean(proposal?.owedPaise)} />
+          <RailStep config={config} />
         </Form>
       </Screen>
     </FormProvider>

@@ -5,7 +5,8 @@ import { formatRupees } from '../../../domain/money';
 import type { SuccessorProposal } from '../../../domain/schemas/successor';
 import { duesTakenOver } from '../../../domain/send-again';
 import { Notice } from '../../components/feedback/notice';
-import { type Calendar, checkTerms, type MandateForm } from '../../store/new-mandate/mandate-form';
+import { checkTerms } from '../../store/new-mandate/check-form';
+import type { Calendar, MandateForm } from '../../store/new-mandate/mandate-form';
 
 interface Props {
   proposal: SuccessorProposal;

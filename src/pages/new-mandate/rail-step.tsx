@@ -7,7 +7,8 @@ import { Choice } from '../../components/controls/choice';
 import { EmailField } from '../../components/controls/typed-fields';
 import { Notice } from '../../components/feedback/notice';
 import { Section } from '../../components/layout/section';
-import { isAboveUpiLimit, type MandateForm } from '../../store/new-mandate/mandate-form';
+import { isAboveUpiLimit } from '../../store/new-mandate/check-form';
+import type { MandateForm } from '../../store/new-mandate/mandate-form';
 import { useOwnBusiness } from '../../store/records/business';
 import { useChoice, useRail, useTextField } from './form-fields';
 
@@ -31,10 +32,11 @@ function EnachNeeds(): ReactNode {
   );
 }
 
-export function RailStep({ rails }: Pick<Config, 'rails'>): ReactNode {
+export function RailStep({ config }: { config: Config }): ReactNode {
+  const { rails } = config;
   const { t } = useTranslation();
-  const rail = useRail();
-  const upiIsOut = useWatch({ compute: (form: MandateForm) => isAboveUpiLimit(form) });
+  const rail = useRail(config);
+  const upiIsOut = useWatch({ compute: (form: MandateForm) => isAboveUpiLimit(form, config) });
   return (
     <Section step={6} title={t('field.rail')}>
       <Choice

@@ -1,20 +1,17 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { termsTotal } from '../../../domain/instalments';
 import { lastPeriodStart, periodCount } from '../../../domain/schedule';
 import type { Config } from '../../../domain/schemas/records';
 import { Button } from '../../components/controls/button';
 import { ActionBar } from '../../components/layout/action-bar';
 import { useDates } from '../../components/wording/dates';
-import { amountOf } from '../../components/wording/phrases';
+import { amountOf, instalmentsOf, roomOf } from '../../components/wording/phrases';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
-import {
-  checkTerms,
-  type FormTerms,
-  type MandateForm,
-  railOf,
-} from '../../store/new-mandate/mandate-form';
+import { checkTerms, railOf } from '../../store/new-mandate/check-form';
+import type { FormTerms, MandateForm } from '../../store/new-mandate/mandate-form';
 import { useOwnBusiness } from '../../store/records/business';
 
 function Summary({ terms }: { terms: FormTerms }): ReactNode {
@@ -35,15 +32,14 @@ function Summary({ terms }: { terms: FormTerms }): ReactNode {
     <>
       <strong>
         {t('newMandate.summary.repeated', {
-          amount,
-          times,
+          instalments: instalmentsOf(t, terms, times),
           frequency: t(`every.${terms.frequency}`),
         })}
       </strong>{' '}
       {t('newMandate.summary.span', {
         start,
         end: dates.day(lastPeriodStart(terms)),
-        total: amountOf(t, { ...terms, amountPaise: terms.amountPaise * times }),
+        total: amountOf(t, { ...terms, amountPaise: termsTotal(terms, times) }),
       })}
     </>
   );
@@ -72,7 +68,7 @@ export function SendBar({
   const { enachStatus } = useOwnBusiness();
   const form = useWatch<MandateForm>() as MandateForm;
   const { terms, problems } = checkTerms(form, config);
-  const rail = railOf(form);
+  const rail = railOf(form, config);
   const awaitsEnach = rail === 'enach' && config.rails.enach && enachStatus !== 'active';
 
   return (
@@ -81,7 +77,9 @@ export function SendBar({
       <div className="send-line">
         <p className="grow">
           {terms ? (
-            <Summary terms={terms} />
+            <>
+              <Summary terms={terms} /> <b className="lines">{roomOf(t, terms)}</b>
+            </>
           ) : (
             <span className="quiet">
               {problems.amountPaise === 'required'

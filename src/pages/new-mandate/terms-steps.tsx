@@ -1,13 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  MAX_DEBIT_PAISE,
-  formatRupees,
-  parseRupees,
-  UPI_PIN_THRESHOLD_PAISE,
-} from '../../../domain/money';
-import { day as dayRule } from '../../../domain/schemas/fields';
+import { needsPin } from '../../../domain/instalments';
+import { formatRupees, MAX_DEBIT_PAISE, parseRupees } from '../../../domain/money';
 import { earliestStart } from '../../../domain/terms';
 import {
   AMOUNT_TYPES,
@@ -17,17 +12,15 @@ import {
 } from '../../../domain/vocabulary';
 import { Button } from '../../components/controls/button';
 import { Choice } from '../../components/controls/choice';
+import { DateField } from '../../components/controls/date-field';
 import { optionsOf, TextField, type TextFieldProps } from '../../components/controls/fields';
 import { AmountField } from '../../components/controls/typed-fields';
 import { Notice } from '../../components/feedback/notice';
 import { Section } from '../../components/layout/section';
-import { useDates } from '../../components/wording/dates';
-import {
-  type Calendar,
-  isAboveUpiLimit,
-  type MandateForm,
-  startOf,
-} from '../../store/new-mandate/mandate-form';
+import { PinNotice } from '../../components/mandates/pin-notice';
+import { isAboveUpiLimit, splitAmountOf, startOf } from '../../store/new-mandate/check-form';
+import { type Calendar, isLong, type MandateForm } from '../../store/new-mandate/mandate-form';
+import { DateWarnings } from './date-warnings';
 import { useChoice, useRail, useTextField } from './form-fields';
 
 const USUAL_COUNTS: Record<Exclude<Frequency, 'one_time'>, string[]> = {
@@ -42,7 +35,7 @@ const USUAL_COUNTS: Record<Exclude<Frequency, 'one_time'>, string[]> = {
 export function PurposeStep(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Section step={2} title={t('field.purpose')}>
+    <Section step={3} title={t('field.purpose')}>
       <Choice
         {...useChoice('purpose')}
         label={t('field.purpose')}
@@ -58,40 +51,54 @@ export function PurposeStep(): ReactNode {
   );
 }
 
-function amountNoteOf(form: MandateForm): 'switched' | 'pin' | null {
+function amountNoteOf(form: MandateForm, calendar: Calendar): 'switched' | 'pin' | null {
   if (form.rail === 'enach') return null;
-  if (isAboveUpiLimit(form)) return 'switched';
-  return (parseRupees(form.amountPaise) ?? 0) > UPI_PIN_THRESHOLD_PAISE ? 'pin' : null;
+  if (isAboveUpiLimit(form, calendar)) return 'switched';
+  const eachPaise = parseRupees(splitAmountOf(form, calendar) ?? form.amountPaise) ?? 0;
+  return needsPin(form.rail, eachPaise) ? 'pin' : null;
 }
 
-export function AmountStep(): ReactNode {
+/** Shows the instalment that a total comes to, until another is typed over it. */
+function Amount({ calendar }: { calendar: Calendar }): ReactNode {
+  const { t } = useTranslation();
+  const { setValue } = useFormContext<MandateForm>();
+  const { field, fieldState } = useController<MandateForm, 'amountPaise'>({ name: 'amountPaise' });
+  const fromTotal = splitAmountOf(useWatch<MandateForm>() as MandateForm, calendar);
+  return (
+    <AmountField
+      {...field}
+      hideLabel
+      value={fromTotal ?? field.value}
+      hint={fromTotal === null ? undefined : t('more.fromTotal')}
+      problem={fieldState.error?.message}
+      onChange={(event) => {
+        field.onChange(event);
+        if (fromTotal === null) return;
+        for (const name of ['price', 'downPayment', 'lastAmountPaise'] as const) setValue(name, '');
+      }}
+    />
+  );
+}
+
+export function AmountStep({ calendar }: { calendar: Calendar }): ReactNode {
   const { t } = useTranslation();
   const amountType = useChoice('amountType');
   const rail = useChoice('rail');
-  const note = useWatch({ compute: amountNoteOf });
+  const note = useWatch({ compute: (form: MandateForm) => amountNoteOf(form, calendar) });
   const toEnach = (
     <Button look="plain" onClick={() => rail.onChange('enach')}>
       {t('newMandate.useEnach')}
     </Button>
   );
   return (
-    <Section step={3} title={t('newMandate.howMuch')}>
-      <AmountField
-        {...useTextField('amountPaise')}
-        hideLabel
-        // To the top, so that the keyboard hides neither the field nor a note that appears under it.
-        onFocus={(event) => event.target.closest('section')?.scrollIntoView()}
-      />
+    <Section step={2} title={t('newMandate.howMuch')}>
+      <Amount calendar={calendar} />
       {note === 'switched' && (
         <Notice tone="waiting">
           {t('newMandate.switched', { limit: formatRupees(MAX_DEBIT_PAISE.upi) })}
         </Notice>
       )}
-      {note === 'pin' && (
-        <Notice tone="waiting" action={toEnach}>
-          {t('newMandate.pinHint', { limit: formatRupees(UPI_PIN_THRESHOLD_PAISE) })}
-        </Notice>
-      )}
+      {note === 'pin' && <PinNotice action={toEnach} />}
       <Choice
         {...amountType}
         look="segments"
@@ -107,41 +114,44 @@ export function AmountStep(): ReactNode {
 
 export function FrequencyStep(): ReactNode {
   const { t } = useTranslation();
+  const frequency = useChoice('frequency');
   return (
     <Section step={4} title={t('field.frequency')}>
       <Choice
-        {...useChoice('frequency')}
+        {...frequency}
         look="segments"
         label={t('field.frequency')}
         options={optionsOf<Frequency>(USUAL_FREQUENCIES, (each) => t(`frequency.${each}`))}
       />
+      {isLong(frequency.value) && (
+        <p className="quiet">
+          {t('more.chosen', { frequency: t(`frequency.${frequency.value}`) })}
+        </p>
+      )}
     </Section>
   );
 }
 
-/** Spells the date out, because the browser's own field may show the month first. */
-function DateField({
+function FormDate({
   name,
   shown,
   ...props
 }: TextFieldProps & { name: 'startDate' | 'endDate'; shown?: string }): ReactNode {
-  const dates = useDates();
   const { field, fieldState } = useController<MandateForm, typeof name>({ name });
   // A half-typed date reads as blank, which must not bring the default back under the typist.
   const [halfTyped, setHalfTyped] = useState(false);
   const value = halfTyped ? '' : (shown ?? field.value);
   return (
-    <TextField
+    <DateField
       {...field}
       {...props}
-      type="date"
+      day={value}
       value={value}
       onChange={(event) => {
         setHalfTyped(event.target.value === '');
         field.onChange(event);
       }}
       onBlur={() => setHalfTyped(false)}
-      shownAs={dayRule.safeParse(value).success ? dates.day(value, 'fullDate') : undefined}
       problem={fieldState.error?.message}
     />
   );
@@ -173,10 +183,10 @@ export function DatesStep({ calendar }: { calendar: Calendar }): ReactNode {
     MandateForm,
     ['frequency', 'amountType', 'startDate']
   >({ name: ['frequency', 'amountType', 'startDate'] });
-  const start = startOf({ startDate, amountType, rail: useRail() }, calendar);
+  const start = startOf({ startDate, amountType, rail: useRail(calendar) }, calendar);
   return (
     <Section step={5} title={t('newMandate.when')}>
-      <DateField
+      <FormDate
         name="startDate"
         label={t('field.startDate')}
         shown={start}
@@ -196,10 +206,11 @@ export function DatesStep({ calendar }: { calendar: Calendar }): ReactNode {
           {endsBy.value === 'count' ? (
             <Count usual={USUAL_COUNTS[frequency]} />
           ) : (
-            <DateField name="endDate" label={t('field.endDate')} min={start} hideLabel />
+            <FormDate name="endDate" label={t('field.endDate')} min={start} hideLabel />
           )}
         </>
       )}
+      <DateWarnings calendar={calendar} />
     </Section>
   );
 }

@@ -2,13 +2,13 @@ import { type ReactNode, useId, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatRupees, parseRupees } from '../../../domain/money';
-import { day as dayRule } from '../../../domain/schemas/fields';
 import type { PaymentPreview } from '../../../domain/schemas/payment-requests';
 import type { Payment } from '../../../domain/schemas/payments';
 import { PAYMENT_METHODS } from '../../../domain/vocabulary';
 import { useAppStatus } from '../../components/app-status';
 import { Button } from '../../components/controls/button';
 import { Choice } from '../../components/controls/choice';
+import { DateField } from '../../components/controls/date-field';
 import { optionsOf, TextField } from '../../components/controls/fields';
 import { Form } from '../../components/controls/form';
 import { AmountField } from '../../components/controls/typed-fields';
@@ -104,16 +104,12 @@ export function RecordPaymentForm({ target, customerName, payable, onClose }: Pr
       {amountPaise <= payablePaise && <ClearedDues dues={payable.dues} amountPaise={amountPaise} />}
       {showsMore ? (
         <>
-          <TextField
+          <DateField
             {...field('receivedOn')}
-            type="date"
+            day={receivedOn}
+            blankAs={t('common.today')}
             label={t('record.receivedOn')}
             max={today}
-            shownAs={
-              dayRule.safeParse(receivedOn).success
-                ? dates.day(receivedOn!, 'fullDate')
-                : t('common.today')
-            }
           />
           <TextField {...field('note')} label={t('payment.note')} optional />
         </>

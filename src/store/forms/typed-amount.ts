@@ -13,7 +13,3 @@ export const typedAmount = fromRupees(amountPaise);
 export function typedRupees(paise: number): string {
   return decimalRupees(paise).replace(/\.00$/, '');
 }
-
-export function amountUpTo(maximumPaise: number): typeof typedAmount {
-  return typedAmount.check(z.refine((paise) => paise <= maximumPaise, 'amount_above_maximum'));
-}

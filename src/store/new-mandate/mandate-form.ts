@@ -1,17 +1,19 @@
-import * as z from 'zod/mini';
-import type { Day } from '../../../domain/calendar';
-import { MAX_DEBIT_PAISE, parseRupees } from '../../../domain/money';
-import { asciiDigits } from '../../../domain/normalise';
-import * as rule from '../../../domain/schemas/fields';
 import type { Config, Customer, Mandate } from '../../../domain/schemas/records';
-import { type MandateRequest, mandateRequest } from '../../../domain/schemas/requests';
+import type { MandateRequest } from '../../../domain/schemas/requests';
 import type { SuccessorProposal } from '../../../domain/schemas/successor';
-import { defaultStart, earliestStart, termsProblem } from '../../../domain/terms';
-import type { AmountType, Frequency, Purpose, RailName } from '../../../domain/vocabulary';
-import { typedAmount, typedRupees } from '../forms/typed-amount';
+import { earliestStart } from '../../../domain/terms';
+import {
+  type AmountType,
+  type Frequency,
+  LONG_FREQUENCIES,
+  type Purpose,
+  type RailName,
+} from '../../../domain/vocabulary';
+import { typedRupees } from '../forms/typed-amount';
+import { type TypedAmounts, typedAmounts } from './typed-instalments';
 
 /** New Mandate as it is typed. Fields have the API's names, so that its errors find them. */
-export interface MandateForm {
+export interface MandateForm extends TypedAmounts {
   customerId: string;
   isNewCustomer: boolean;
   name: string;
@@ -21,7 +23,8 @@ export interface MandateForm {
   seenEmail: string;
   purpose: Purpose;
   label: string;
-  amountPaise: string;
+  maxAmountPaise: string;
+  keepDues: boolean;
   amountType: AmountType;
   frequency: Frequency;
   /** Blank until the merchant picks one, so that the default follows the rail and the day. */
@@ -66,6 +69,11 @@ export function blankForm(presets: Presets, customer?: Customer): MandateForm {
     ...presets,
     label: '',
     amountPaise: '',
+    price: '',
+    downPayment: '',
+    lastAmountPaise: '',
+    maxAmountPaise: '',
+    keepDues: false,
     amountType: 'fixed',
     startDate: '',
     endsBy: 'count',
@@ -75,6 +83,10 @@ export function blankForm(presets: Presets, customer?: Customer): MandateForm {
   };
 }
 
+function typedRoom({ amountPaise, maxAmountPaise }: Mandate | SuccessorProposal): string {
+  return maxAmountPaise && maxAmountPaise > amountPaise ? typedRupees(maxAmountPaise) : '';
+}
+
 /** A start date that has become too early gives way to the default. */
 export function draftForm(draft: Mandate, customer: Customer, calendar: Calendar): MandateForm {
   const { purpose, frequency, amountType, rail, startDate, endDate } = draft;
@@ -82,7 +94,9 @@ export function draftForm(draft: Mandate, customer: Customer, calendar: Calendar
   return {
     ...blankForm({ purpose, frequency, totalDebits: String(draft.periodCount) }, customer),
     label: draft.label ?? '',
-    amountPaise: typedRupees(draft.amountPaise),
+    ...typedAmounts(draft, draft.periodCount),
+    maxAmountPaise: typedRoom(draft),
+    keepDues: draft.keepDues,
     amountType,
     rail,
     startDate: startDate < earliest ? '' : startDate,
@@ -93,11 +107,12 @@ export function draftForm(draft: Mandate, customer: Customer, calendar: Calendar
 }
 
 export function sendAgainForm(proposal: SuccessorProposal, customer: Customer): MandateForm {
-  const { purpose, amountPaise, amountType, frequency, rail, totalDebits } = proposal;
+  const { purpose, amountType, frequency, rail, totalDebits } = proposal;
   return {
     ...blankForm({ purpose, frequency, totalDebits: String(totalDebits) }, customer),
     label: proposal.label ?? '',
-    amountPaise: typedRupees(amountPaise),
+    ...typedAmounts(proposal, totalDebits),
+    maxAmountPaise: typedRoom(proposal),
     amountType,
     rail,
     startDate: proposal.startDate,
@@ -123,85 +138,12 @@ export function resumeForm({ form, blank: earlier }: KeptForm, blank: MandateFor
   return isEmailTyped ? { ...resumed, seenEmail: form.seenEmail ?? resumed.email } : resumed;
 }
 
-export function isAboveUpiLimit({ amountPaise }: Pick<MandateForm, 'amountPaise'>): boolean {
-  return (parseRupees(amountPaise) ?? 0) > MAX_DEBIT_PAISE.upi;
+export function isLong(frequency: Frequency): boolean {
+  return (LONG_FREQUENCIES as readonly Frequency[]).includes(frequency);
 }
 
-export function railOf(form: Pick<MandateForm, 'amountPaise' | 'rail'>): RailName {
-  return isAboveUpiLimit(form) ? 'enach' : form.rail;
-}
-
-export function startOf(
-  terms: Pick<MandateForm, 'startDate' | 'amountType' | 'rail'>,
-  { today, noticeLeadHours }: Calendar,
-): Day {
-  return terms.startDate || defaultStart(terms, today, noticeLeadHours);
-}
-
-function lengthOf({ frequency, endsBy, endDate, totalDebits }: MandateForm): object {
-  if (frequency === 'one_time') return {};
-  if (endsBy === 'date') return { endDate };
-  const digits = asciiDigits(totalDebits).trim();
-  return { totalDebits: /^\d+$/.test(digits) ? Number(digits) : 0 };
-}
-
-const typedTerms = z.extend(z.omit(mandateRequest, { customerId: true }), {
-  amountPaise: typedAmount,
-});
-
-type Problems = Partial<Record<keyof MandateForm, string>>;
-
-function problemsOf(error: z.core.$ZodError | undefined): Problems {
-  // The first issue of a field is the one to show, and later entries would overwrite it.
-  const issues = [...(error?.issues ?? [])].reverse();
-  return Object.fromEntries(issues.map(({ path, message }) => [path[0], message]));
-}
-
-export function checkTerms(
-  form: MandateForm,
-  calendar: Calendar,
-): { terms: FormTerms | null; problems: Problems } {
-  const { data, error } = typedTerms.safeParse({
-    ...form,
-    rail: railOf(form),
-    startDate: startOf({ ...form, rail: railOf(form) }, calendar),
-    endDate: null,
-    totalDebits: null,
-    ...lengthOf(form),
-  });
-  if (!data) return { terms: null, problems: problemsOf(error) };
-  const problem = termsProblem(data, calendar.today, calendar.noticeLeadHours);
-  if (!problem) return { terms: data, problems: {} };
-  return problem.code === 'end_date_or_count'
-    ? { terms: null, problems: { endDate: 'required' } }
-    : { terms: null, problems: { [problem.field]: problem.code } };
-}
-
-const typedCustomer = z.object({
-  name: rule.requiredLine(rule.MAX_NAME_LENGTH),
-  mobile: rule.mobile,
-  email: z.nullable(rule.email),
-});
-
-export function checkForm(
-  form: MandateForm,
-  calendar: Calendar,
-): { checked: CheckedForm | null; problems: Problems } {
-  const { terms, problems } = checkTerms(form, calendar);
-  if (!form.customerId && !form.isNewCustomer) {
-    return { checked: null, problems: { customerId: 'required', ...problems } };
-  }
-  const email = railOf(form) === 'enach' ? form.email : null;
-  const { data, error } = typedCustomer.safeParse({ ...form, email });
-  return {
-    checked:
-      data && terms
-        ? {
-            customer: { ...data, id: form.customerId || null },
-            seenEmail: form.seenEmail || null,
-            terms,
-          }
-        : null,
-    problems: { ...problemsOf(error), ...problems },
-  };
+/** Whether anything behind More is set. */
+export function hasRareTerms(form: MandateForm): boolean {
+  const typed = form.price + form.downPayment + form.maxAmountPaise;
+  return isLong(form.frequency) || (form.amountType === 'fixed' && (typed !== '' || form.keepDues));
 }

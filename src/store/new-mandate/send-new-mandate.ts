@@ -78,14 +78,11 @@ async function saveDraft(
   if (earlier?.status !== 'draft') {
     return write<Mandate>('/mandates', { body, keep: ({ id }) => steps.draft.write({ id }) });
   }
-  // The form does not show this choice, so an edit leaves it alone.
-  const edited = { ...body, keepDues: earlier.keepDues };
-  const isUnchanged = Object.entries(edited).every(
+  const asStored = { ...body, maxAmountPaise: body.maxAmountPaise ?? body.amountPaise };
+  const isUnchanged = Object.entries(asStored).every(
     ([name, value]) => earlier[name as keyof Mandate] === value,
   );
-  return isUnchanged
-    ? earlier
-    : write<Mandate>(`/mandates/${earlier.id}`, { method: 'PUT', body: edited });
+  return isUnchanged ? earlier : write<Mandate>(`/mandates/${earlier.id}`, { method: 'PUT', body });
 }
 
 /** From the draft's own page. */

@@ -4,10 +4,10 @@ import type { Customer } from '../../../domain/schemas/records';
 import { ApiError } from '../api/errors';
 import { useTask } from '../api/use-task';
 import { confirmTap } from '../device/haptics';
+import { checkForm } from './check-form';
 import {
   type Calendar,
   type CheckedForm,
-  checkForm,
   type KeptForm,
   type MandateForm,
   resumeForm,
@@ -37,7 +37,7 @@ interface MandateFormState {
 }
 
 /** The fields under which a refusal of the server's can be shown. */
-const SHOWN_FIELDS = ['amountPaise', 'startDate', 'label', 'email'] as const;
+const SHOWN_FIELDS = ['amountPaise', 'maxAmountPaise', 'startDate', 'label', 'email'] as const;
 
 export function useMandateForm(options: Options): MandateFormState {
   const { path, calendar, blank, unsent, draftId, confirmDuplicate, onSent } = options;
@@ -66,7 +66,7 @@ export function useMandateForm(options: Options): MandateFormState {
         formState: { values: true },
         callback({ values, name }) {
           if (!name) return;
-          const isWorthKeeping = values.amountPaise !== '' || values.isNewCustomer;
+          const isWorthKeeping = values.amountPaise + values.price !== '' || values.isNewCustomer;
           const kept = unsentAt(path).form;
           void (isWorthKeeping ? kept.write({ form: values, blank: startedFrom }) : kept.remove());
         },

@@ -32,12 +32,16 @@ export function useSkippedDebits(mandateId: string): List<Debit> {
   return useList(`/mandates/${mandateId}/debits`, { query: { status: 'skipped' } });
 }
 
+/** So that a bill stands among the instalments, and not after them. */
+export const BY_DATE = { sort: 'date' };
+
 export function useSchedule(mandateId: string): List<Debit> {
   return useList(`/mandates/${mandateId}/debits`, {
+    query: BY_DATE,
     fromCache: () =>
       firstOfEach(cachedDebits())
         .filter((debit) => debit.mandateId === mandateId)
-        .sort((first, second) => first.sequenceNo - second.sequenceNo),
+        .sort((first, second) => first.scheduledDate.localeCompare(second.scheduledDate)),
   });
 }
 

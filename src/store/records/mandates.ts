@@ -2,7 +2,6 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { MINUTE_MS } from '../../../domain/calendar';
 import type {
   AttentionRow,
-  Debit,
   Mandate,
   TimelineEntry,
   UpiRequest,
@@ -17,7 +16,7 @@ import { type Freshness, type Loaded, useRecord } from '../cache/use-record';
 import { firstOfEach } from './search';
 
 export type MandateAction =
-  'send' | 'pause' | 'resume' | 'cancel' | 'write-off' | 'keep-dues' | 'restore';
+  'send' | 'pause' | 'resume' | 'cancel' | 'write-off' | 'keep-dues' | 'restore' | 'change';
 
 export type MandateFilters = {
   status?: MandateStatus | '';
@@ -87,10 +86,6 @@ export async function actOnMandate(
 
 export function deleteDraft(id: string): Promise<void> {
   return deleteRecord(`/mandates/${id}`);
-}
-
-export function collectNow(id: string, amountPaise: number): Promise<Debit> {
-  return write(`/mandates/${id}/collect`, { body: { amountPaise } });
 }
 
 /** Under the five minutes that a request lives. */

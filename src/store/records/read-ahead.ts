@@ -7,6 +7,7 @@ import { prefetchList } from '../cache/use-list';
 import { prefetchRecord } from '../cache/use-record';
 import { currentSignIn } from '../session/token';
 import { figureLists } from './figures';
+import { BY_DATE } from './debits';
 
 /** Each takes three reads, of the merchant's own mobile data. */
 const MANDATES_READ_AHEAD = 12;
@@ -31,7 +32,7 @@ function readsBehindHome(dashboard: Dashboard, freshSince: number): (() => Promi
       .slice(0, MANDATES_READ_AHEAD)
       .flatMap(([mandateId, customerId]) => [
         () => prefetchRecord(`/mandates/${mandateId}`, freshSince),
-        () => prefetchList(`/mandates/${mandateId}/debits`, {}, freshSince),
+        () => prefetchList(`/mandates/${mandateId}/debits`, BY_DATE, freshSince),
         () => prefetchRecord(`/customers/${customerId}`, freshSince),
       ]),
   ];

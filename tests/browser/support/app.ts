@@ -118,7 +118,9 @@ export class App {
   /** Picks an item of the header's menu. */
   async choose(item: string, nextScreen?: string) {
     await this.tap('Menu');
-    const menu = this.page.locator('ion-modal').filter({ has: this.page.getByText(item) });
+    const menu = this.page
+      .locator('ion-modal')
+      .filter({ has: this.page.locator('.menu-item', { hasText: item }) });
     await this.button(item, menu).tap();
     await expect(menu).toBeHidden();
     if (nextScreen) await this.expectScreen(nextScreen);

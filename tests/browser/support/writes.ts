@@ -65,7 +65,14 @@ export const WRITES = {
     await openMandate(app, shop, await shop.activeMandate({ amountType: 'variable_max' }));
     await app.tap('Collect now');
     await app.fill({ Amount: '500' });
-    await app.field('Amount').press('Enter');
+    await app.tap('Collect');
+  },
+  async changeDebit({ app, shop }) {
+    const [{ id }] = await shop.debitsOf((await shop.activeMandate()).id);
+    await app.start(shop, `/debits/${id}`);
+    await app.choose('Change amount');
+    await app.fill({ 'New amount': '2000' });
+    await app.tap('Save amount');
   },
   async useUpiRequest({ app, shop }) {
     await openMandate(app, shop, await shop.pendingMandate());

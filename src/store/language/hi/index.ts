@@ -13,6 +13,7 @@ import sandbox from './sandbox.json' with { type: 'json' };
 import settings from './settings.json' with { type: 'json' };
 import sharing from './sharing.json' with { type: 'json' };
 import statement from './statement.json' with { type: 'json' };
+import terms from './terms.json' with { type: 'json' };
 import vocabulary from './vocabulary.json' with { type: 'json' };
 
 export default {
@@ -30,6 +31,7 @@ export default {
   ...settings,
   ...sharing,
   ...statement,
+  ...terms,
   ...vocabulary,
   purpose: words.purpose,
   rail: words.rail,

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatRupees, UPI_PIN_THRESHOLD_PAISE } from '../../../domain/money';
+import { Notice } from '../feedback/notice';
+
+export function PinNotice({ action }: { action?: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Notice tone="waiting" action={action}>
+      {t('newMandate.pinHint', { limit: formatRupees(UPI_PIN_THRESHOLD_PAISE) })}
+    </Notice>
+  );
+}
