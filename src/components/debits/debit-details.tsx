@@ -55,6 +55,11 @@ export function DebitNotices({ debit }: { debit: Debit }): ReactNode {
   const { status, failureReason, retryBar, nextAttemptAt, retryKind, skipReason } = debit;
   return (
     <>
+      {debit.payingUntil && (
+        <Notice tone="waiting" title={t('debit.beingPaid')}>
+          {t('debit.waitsForPayer', { time: dates.moment(debit.payingUntil) })}
+        </Notice>
+      )}
       {status === 'failed' && (
         <Notice
           tone="bad"
