@@ -5,7 +5,7 @@ import { expect, test } from './support/fixtures';
 import { failedMandates, manyMandates } from './support/steps';
 
 const rowsOf = (app, name) => app.page.getByRole('table', { name }).locator('tr[data-index]');
-const detail = (app) => app.page.getByRole('complementary');
+const detail = (app) => app.page.getByRole('complementary', { name: 'Details' });
 
 test.describe('on a desktop', () => {
   test.use({ viewport: { width: 1280, height: 800 }, isMobile: false, hasTouch: false });
