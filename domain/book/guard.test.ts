@@ -140,6 +140,12 @@ test('condition 6: a debit that was charged back never runs again', () => {
   expect(refusal({ debit: { failureReason: 'charged_back' } })).toBe('neverChargedBack');
 });
 
+test('condition 7: no attempt starts until the last instant of a pay request has passed', () => {
+  const [book, debit] = scene({});
+  const until = (ms) => guardRefusal(book, { ...debit, payingUntil: new Date(+book.now + ms) });
+  expect([until(1), until(0)]).toEqual(['noPayRequestOpen', null]);
+});
+
 test('an attempt in doubt is sent again only while conditions 1 to 3 hold', () => {
   const resend = (changes) => mayResend(...scene({ debit: { status: 'processing' }, ...changes }));
   expect(resend()).toBe(true);
