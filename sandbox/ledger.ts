@@ -24,6 +24,19 @@ function moneyRow(row: Taken & { at: number }): Dated<Taken> {
   return dated({ mandateRef, paymentRef, amountPaise, status, at });
 }
 
+export type ListedMessage = Dated<Message> & { id: string };
+
+const MESSAGES_LISTED = 20;
+
+/** Newest first. A message's key is its place in the order of sending. */
+export function latestMessages({ messages }: Books): ListedMessage[] {
+  const length = Math.min(MESSAGES_LISTED, messages.size);
+  return Array.from({ length }, (_, back) => {
+    const id = String(messages.size - 1 - back);
+    return { id, ...dated(messages.require(id)) };
+  });
+}
+
 export function readLedger(books: Books): Ledger {
   const { notices, charges, refunds, chargebacks, messages, tokens, violations } = books;
   return {

@@ -4,7 +4,7 @@ import { openBooks } from './books/books';
 import type { Change } from './books/journal';
 import { Courier, type Deliver } from './courier';
 import { performTask, sendEvent } from './events';
-import { type Ledger, readLedger } from './ledger';
+import { latestMessages, type Ledger, type ListedMessage, readLedger } from './ledger';
 import type { Answer, SandboxRequest } from './protocol';
 import { type LinkSummary, summariseLink } from './razorpay/registration';
 import { route } from './router';
@@ -33,6 +33,7 @@ export interface Sandbox {
   /** Fields left out keep their values. */
   setBehaviour(change: BehaviourChange): Behaviour;
   ledger(): Ledger;
+  latestMessages(): ListedMessage[];
   /** As CSV. */
   adyenReport(): string;
   /** What the bank's page shows for an eNACH link. */
@@ -76,6 +77,7 @@ export function createSandbox({
       return books.transact(() => books.behaviour.put('current', behaviour));
     },
     ledger: () => readLedger(books),
+    latestMessages: () => latestMessages(books),
     adyenReport: () => receivedPaymentsReport(world),
     link: (invoiceId) => summariseLink(world, invoiceId),
     now: () => new Date(world.now()),

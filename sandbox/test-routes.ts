@@ -105,6 +105,12 @@ export function testRoutes(sides: Sides): FastifyPluginAsync {
     );
 
     app.get(
+      '/test/messages',
+      { schema: { tags, summary: 'The latest SMS that payers got' } },
+      async () => ({ messages: await atRest(control.latestMessages) }),
+    );
+
+    app.get(
       '/test/adyen-report',
       { schema: { tags, summary: "Adyen's report of payments received, as CSV" } },
       async (_request, reply) =>

@@ -14,6 +14,7 @@ import { dotted } from '../components/wording/phrases';
 import { type Task, useTask } from '../store/api/use-task';
 import { paths } from '../store/navigation/paths';
 import { showToast } from './overlays';
+import { PayerTexts } from './sandbox-messages';
 import { useBusiness } from '../store/records/business';
 import { useConfig } from '../store/records/config';
 import { useMandate, useMandates } from '../store/records/mandates';
@@ -186,6 +187,7 @@ function Controls(): ReactNode {
         />
       </Section>
       <Clock task={task} />
+      <PayerTexts />
     </>
   );
 }

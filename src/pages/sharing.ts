@@ -13,6 +13,7 @@ interface Sharing {
   shareLink: (mandate: Mandate) => Promise<void>;
   copyLink: (link: string) => Promise<void>;
   shareReceipt: (payment: Payment) => Promise<void>;
+  shareReminder: (text: string) => Promise<void>;
 }
 
 /** The messages that a merchant sends to a customer, in the merchant's language. */
@@ -53,6 +54,7 @@ export function useSharing(): Sharing {
           link: mandate.authUrl,
         }),
       ),
+    shareReminder: (text) => share(t('remind.action'), text),
     copyLink: async (link) =>
       showToast((await copyText(link)) ? t('share.linkCopied') : t('share.failed')),
     shareReceipt: (payment) =>

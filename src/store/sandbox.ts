@@ -57,6 +57,12 @@ export function useDebitOutcome(): string | undefined {
   return useRecord<{ debits: string }>('/test/provider').data?.debits;
 }
 
+export type PayerText = Record<'id' | 'to' | 'text' | 'at', string>;
+
+export function usePayerTexts(): PayerText[] | undefined {
+  return useRecord<{ messages: PayerText[] }>('/test/messages').data?.messages;
+}
+
 export function setDebitOutcome(debits: DebitOutcome): Promise<unknown> {
   return tell('provider', { debits });
 }

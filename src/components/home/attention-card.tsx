@@ -29,6 +29,7 @@ export function AttentionSummary({ row, onOpen }: SummaryProps): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
   const { action, customerName, amountPaise, kind, failedDebits } = row;
+  const { lastTextedAt } = row.mandate;
   const about = dotted(
     row.label,
     failedDebits > 1 && t('attention.failures', { number: failedDebits }),
@@ -45,6 +46,11 @@ export function AttentionSummary({ row, onOpen }: SummaryProps): ReactNode {
       {action === 'call' && row.debit?.retryBar === 'attempts_exhausted' && (
         <span className="quiet">{t('attention.askToPay')}</span>
       )}
+      {lastTextedAt && (
+        <span className="quiet">
+          {t('texts.last', { time: dates.moment(lastTextedAt, 'shortMoment') })}
+        </span>
+      )}
     </MoneyRow>
   );
 }
@@ -54,22 +60,30 @@ interface ButtonsProps {
   running: string | null;
   onAct: () => void;
   onDismiss: () => void;
+  /** Comes after the row's own action, but before Call. */
+  remind: ReactNode;
 }
 
-export function AttentionButtons({ row, running, onAct, onDismiss }: ButtonsProps): ReactNode {
+export function AttentionButtons({
+  row,
+  running,
+  onAct,
+  onDismiss,
+  remind,
+}: ButtonsProps): ReactNode {
   const { t } = useTranslation();
   const { action, failedDebits } = row;
   return (
     <div className="attention-actions">
-      {action === 'call' ? (
-        <CallLink mobile={row.customerMobile} />
-      ) : (
+      {action !== 'call' && (
         <Button look="tonal" writes={action !== 'share'} busy={running === 'act'} onClick={onAct}>
           {action === 'retry' && failedDebits > 1
             ? t('attention.retryAll.action')
             : t(`attention.action.${action}`)}
         </Button>
       )}
+      {remind}
+      {action === 'call' && <CallLink mobile={row.customerMobile} />}
       {row.canDismiss && (
         <Button look="plain" writes busy={running === 'dismiss'} onClick={onDismiss}>
           {t('attention.dismiss')}

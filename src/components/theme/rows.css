@@ -312,6 +312,17 @@ li > .tick:has(:checked) {
   font-size: 0.9375rem;
 }
 
+.message-text {
+  overflow-wrap: anywhere;
+  user-select: text;
+  white-space: pre-line;
+}
+
+.message-list {
+  margin: 0;
+  padding: 0;
+}
+
 .notes {
   padding: 12px var(--gutter);
   user-select: text;

@@ -22,6 +22,7 @@ import { usePayments } from '../../store/records/payments';
 import { DebitList } from '../debits/debit-list';
 import { HeaderMenu } from '../header-menu';
 import { MandateList } from '../mandates/mandate-list';
+import { Remind } from '../mandates/remind';
 import { NewMandateBar } from '../new-mandate/new-mandate-bar';
 import { PaymentList } from '../payments/payment-list';
 import { RecordPayment } from '../payments/record-payment';
@@ -128,7 +129,9 @@ export function CustomerPage({ id }: { id: string }): ReactNode {
       {balance && <BalancePanel balance={balance} overdueSince={loaded.data.overdueSince} />}
       {!balance && loaded.problem && <Notice tone="waiting">{t('connection.noBalance')}</Notice>}
       {balance && balance.overpaidPaise > 0 && <OverpaidNotice paise={balance.overpaidPaise} />}
-      <RecordPayment customerName={name} offered target={{ customerId: id }} />
+      <RecordPayment customerName={name} offered target={{ customerId: id }}>
+        <Remind offered={loaded.data.overduePaise > 0} target={{ customerId: id }} />
+      </RecordPayment>
       <CustomerNotes customer={loaded.data} />
       {mandates}
       <Account id={id} />

@@ -19,6 +19,7 @@ import { HeaderMenu } from '../header-menu';
 import { showToast } from '../overlays';
 import { actOnDebit, type DebitAction, useDebit } from '../../store/records/debits';
 import { hasReceipt, usePayments } from '../../store/records/payments';
+import { Remind } from '../mandates/remind';
 import { PaymentList } from '../payments/payment-list';
 import { RecordPayment } from '../payments/record-payment';
 import { useConfirmCompletion } from '../payments/use-confirm-completion';
@@ -107,7 +108,9 @@ function DebitScreen({ debit }: { debit: Debit }): ReactNode {
         look="tonal"
         offered={canMarkPaid}
         target={{ customerId, debitId: id }}
-      />
+      >
+        <Remind offered={debit.standing === 'overdue'} target={{ mandateId: debit.mandateId }} />
+      </RecordPayment>
       <DebitFacts debit={debit} />
       {Boolean(payments.data?.length) && (
         <Section title={t('payment.list')}>

@@ -9,6 +9,7 @@ import { useNavigation } from '../../store/navigation/use-navigation';
 import { ask, showToast, toastProblem } from '../overlays';
 import { actOnAttention } from '../../store/records/home';
 import { reversePayment } from '../../store/records/payments';
+import { Remind } from '../mandates/remind';
 import { useSharing } from '../sharing';
 import { useRetryRow } from './use-retry-row';
 
@@ -28,6 +29,8 @@ export function AttentionActions({ row }: { row: AttentionRow }): ReactNode {
   const retry = useRetryRow();
   const { shareLink } = useSharing();
   const { action, debit, mandate, paymentId } = row;
+  const isPaidTwice = row.kind === 'overpaid' || row.kind === 'charged_twice';
+  const isAboutDues = !isPaidTwice && mandate.balance.overduePaise > 0;
   const named = { name: row.customerName, amount: formatRupees(row.amountPaise) };
 
   async function refund(id: string): Promise<void> {
@@ -57,6 +60,7 @@ export function AttentionActions({ row }: { row: AttentionRow }): ReactNode {
     <AttentionButtons
       row={row}
       running={task.running}
+      remind={<Remind withoutIcon offered={isAboutDues} target={{ mandateId: mandate.id }} />}
       onAct={act}
       onDismiss={() => task.run(dismiss, 'dismiss')}
     />

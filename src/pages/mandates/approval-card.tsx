@@ -12,6 +12,7 @@ import { problemText } from '../../store/api/problem-text';
 import { usePageShown } from '../../store/navigation/page-shown';
 import { useUpiRequest } from '../../store/records/mandates';
 import { useSharing } from '../sharing';
+import { TextPayer } from './text-payer';
 
 const QrCode = lazyPart(async () => (await import('../../components/mandates/qr-code')).QrCode);
 
@@ -76,6 +77,7 @@ export function ApprovalCard({ mandate, link }: { mandate: Mandate; link: string
         </a>
         <IconButton label={t('approval.copy')} icon={copyOutline} onClick={() => copyLink(link)} />
       </div>
+      <TextPayer mandate={mandate} label={t('texts.link')} />
     </section>
   );
 }

@@ -26,6 +26,7 @@ import { ApprovalCard } from './approval-card';
 import { MandateActions } from './mandate-actions';
 import { MandateMenu } from './mandate-menu';
 import { PausedDebits } from './paused-debits';
+import { Remind } from './remind';
 
 const VIEWS = ['schedule', 'timeline', 'terms'] as const;
 
@@ -105,7 +106,9 @@ export function MandatePage({ id }: { id: string }): ReactNode {
         look="tonal"
         offered={takesPayment}
         target={{ customerId: mandate.customerId, mandateId: id }}
-      />
+      >
+        <Remind offered={mandate.balance.overduePaise > 0} target={{ mandateId: id }} />
+      </RecordPayment>
       <PausedDebits mandate={mandate} />
       <Choice
         look="segments"

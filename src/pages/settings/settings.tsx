@@ -25,8 +25,9 @@ import { signOut } from '../../store/session/session';
 import { SupportLinks } from '../support';
 import { LanguageSection } from './language-section';
 
-function AutoRetry({ saved }: { saved: boolean }): ReactNode {
+function Switch({ setting }: { setting: 'autoRetry' | 'reminders' }): ReactNode {
   const { t } = useTranslation();
+  const saved = useOwnBusiness()[setting];
   const offline = useOffline();
   const task = useTask(toastProblem);
   const [wanted, setWanted] = useState(saved);
@@ -37,13 +38,13 @@ function AutoRetry({ saved }: { saved: boolean }): ReactNode {
       justify="space-between"
       onIonChange={({ detail: { checked } }) => {
         setWanted(checked);
-        void task.run(() => changeBusiness({ autoRetry: checked }));
+        void task.run(() => changeBusiness({ [setting]: checked }));
       }}
     >
       <span className="lines">
-        <span className="row-title">{t('settings.autoRetry')}</span>
+        <span className="row-title">{t(`settings.${setting}`)}</span>
         <span className="quiet">
-          {offline ? t('connection.needed') : t('settings.autoRetryNote')}
+          {offline ? t('connection.needed') : t(`settings.${setting}Note`)}
         </span>
       </span>
     </IonToggle>
@@ -54,7 +55,8 @@ export function SettingsPage(): ReactNode {
   const { t } = useTranslation();
   const { open } = useNavigation();
   const business = useOwnBusiness();
-  const hasEnach = useConfig().data?.rails.enach;
+  const config = useConfig().data;
+  const hasEnach = config?.rails.enach;
 
   async function confirmSignOut(): Promise<void> {
     const question = {
@@ -80,8 +82,15 @@ export function SettingsPage(): ReactNode {
       <Section title={t('settings.collecting')}>
         <div className="card rows">
           <div className="row">
-            <AutoRetry saved={business.autoRetry} />
+            <Switch setting="autoRetry" />
           </div>
+          {config?.messages === false ? (
+            <p className="row quiet">{t('settings.noMessages')}</p>
+          ) : (
+            <div className="row">
+              <Switch setting="reminders" />
+            </div>
+          )}
           {hasEnach === false ? (
             <p className="row quiet">
               {t('newMandate.railUnavailable', { rail: t('rail.enach') })}

@@ -16,7 +16,15 @@ import { type Freshness, type Loaded, useRecord } from '../cache/use-record';
 import { firstOfEach } from './search';
 
 export type MandateAction =
-  'send' | 'pause' | 'resume' | 'cancel' | 'write-off' | 'keep-dues' | 'restore' | 'change';
+  | 'send'
+  | 'pause'
+  | 'resume'
+  | 'cancel'
+  | 'write-off'
+  | 'keep-dues'
+  | 'restore'
+  | 'message'
+  | 'change';
 
 export type MandateFilters = {
   status?: MandateStatus | '';

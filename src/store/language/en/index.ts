@@ -6,6 +6,7 @@ import debits from './debits.json' with { type: 'json' };
 import holds from './holds.json' with { type: 'json' };
 import home from './home.json' with { type: 'json' };
 import mandates from './mandates.json' with { type: 'json' };
+import messages from './messages.json' with { type: 'json' };
 import newMandate from './new-mandate.json' with { type: 'json' };
 import payments from './payments.json' with { type: 'json' };
 import sandbox from './sandbox.json' with { type: 'json' };
@@ -23,6 +24,7 @@ export default {
   ...holds,
   ...home,
   ...mandates,
+  ...messages,
   ...newMandate,
   ...payments,
   ...sandbox,
