@@ -18,13 +18,13 @@ const adyen = await listenSandbox({ ...loopback, publicUrl: `http://127.0.0.1:${
 const sms = await listen(loopback, 'a free port');
 const texts = [];
 sms.serve(async (request, response) => {
-  texts.push(JSON.parse(await text(request)));
+  texts.push(...JSON.parse(await text(request)).recipients);
   response.end(JSON.stringify({ type: 'success', message: 'sent' }));
 });
 afterAll(() => Promise.all([adyen.close(), sms.close(0)]));
 
-const withoutEnach = Object.entries(sandboxSettings(adyen.url)).filter(
-  ([name]) => !name.startsWith('RAZORPAY'),
+const withoutEnachOrMessages = Object.entries(sandboxSettings(adyen.url)).filter(
+  ([name]) => !/^(RAZORPAY|MSG91_(APPROVE|FAILED|RETRY|REMINDER))/.test(name),
 );
 const server = await serverForFile({
   start: null,
@@ -38,7 +38,7 @@ const server = await serverForFile({
   overrides: {
     mode: 'live',
     secret: 's'.repeat(32),
-    env: { ...Object.fromEntries(withoutEnach), MSG91_URL: sms.url },
+    env: { ...Object.fromEntries(withoutEnachOrMessages), MSG91_URL: sms.url },
   },
 });
 
@@ -69,6 +69,14 @@ test('the code goes by SMS only', async () => {
     code: expect.stringMatching(/^\d{6}$/),
   });
   expect(reply).toEqual({ expiresInSeconds: 600 });
+});
+
+test('without the templates, the server says that it texts no payer', async () => {
+  expect((await server.get('/config')).messages).toBe(false);
+  const { merchant } = await activeMerchant();
+  const { id } = await merchant.pendingMandate();
+  const answer = await merchant.call('POST', `/mandates/${id}/message`);
+  expect(answer).toMatchObject({ status: 409, body: { code: 'messages_unavailable' } });
 });
 
 test('a rail without keys is unavailable', async () => {

@@ -55,7 +55,7 @@ test('once the attempts are used up, the action is Call', async ({
   await expect(call).toHaveAttribute('href', `tel:+91${mandate.customerMobile}`);
   await expect(cardOf(app, 'Asha Verma')).toContainText('Ask them to pay another way');
   await app.button(/^Asha Verma/, cardOf(app, 'Asha Verma')).tap();
-  await expect(app.text('Call Asha Verma and ask for the ₹2,500')).toBeVisible();
+  await expect(app.text('Remind Asha Verma of the ₹2,500')).toBeVisible();
 });
 
 test('an overpayment shows its label, and is refunded after a question', async ({

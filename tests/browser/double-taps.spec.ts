@@ -78,6 +78,14 @@ const SCREENS: Record<string, [(world) => Promise<string> | string, Action[]]> =
       { tap: 'Retry', asks: /Asha Verma.*₹2,500.*5\sJan/ },
       { tap: 'Retry debit', after: ['Retry'], writes: ['POST /debits/retry'] },
       { tap: 'Record payment', asks: 'Pay off everything' },
+      { tap: 'Remind', asks: 'Send on WhatsApp' },
+      { tap: 'Share another way', after: ['Remind'], asks: 'Send on WhatsApp' },
+      {
+        tap: 'Have us send an SMS',
+        after: ['Remind'],
+        asks: 'Send on WhatsApp',
+        writes: ['POST /mandates/message'],
+      },
       { tap: 'Paid outside', writes: ['POST /debits/paid-outside'] },
       { tap: 'Share receipt' },
     ],
@@ -226,6 +234,7 @@ const SCREENS: Record<string, [(world) => Promise<string> | string, Action[]]> =
       { tap: 'Send', writes: ['POST /mandates/send'] },
       { tap: 'Share link' },
       { tap: 'Copy link' },
+      { tap: 'Text the link', writes: ['POST /mandates/message'] },
     ],
   ],
   'A draft that is deleted': [
@@ -286,6 +295,7 @@ const SCREENS: Record<string, [(world) => Promise<string> | string, Action[]]> =
     () => '/tabs/settings',
     [
       { tap: /^Automatic retry/, writes: ['PUT /business'] },
+      { tap: /^Remind customers/, writes: ['PUT /business'] },
       { tap: new RegExp(`^${HOME}`), opens: 'Business profile' },
       { tap: /^eNACH/, opens: 'Turn on eNACH' },
       { tap: /^Statement/, opens: 'Statement' },
@@ -320,6 +330,7 @@ function attentionActions(): Action[] {
       writes: ['POST /attention/dismiss', 'POST /attention/restore'],
     },
     { tap: 'Retry', asks: /Tenant.*₹2,500.*5\sJan/ },
+    { tap: 'Remind', asks: 'Send on WhatsApp' },
     { tap: 'Not now', after: ['Retry'] },
     { tap: 'Retry debit', after: ['Retry'], writes: ['POST /debits/retry'] },
   ];
