@@ -22,6 +22,14 @@ describe('schedule', () => {
     ]);
   });
 
+  test.each([
+    ['quarterly', '2027-11-30', ['2027-11-30', '2028-02-29', '2028-05-30']],
+    ['half_yearly', '2027-08-31', ['2027-08-31', '2028-02-29', '2028-08-31']],
+    ['yearly', '2028-02-29', ['2028-02-29', '2029-02-28', '2030-02-28']],
+  ])('counts %s dates from %s as it does months', (frequency, startDate, dates) => {
+    expect(debitDates(fixed(frequency, startDate, { endDate: dates[2] }))).toEqual(dates);
+  });
+
   test('includes the end date', () => {
     expect(debitDates(fixed('weekly', '2027-02-01', { endDate: '2027-02-15' }))).toHaveLength(3);
     expect(debitDates(fixed('monthly', '2027-01-31', { endDate: '2027-02-28' }))).toHaveLength(2);

@@ -1,18 +1,20 @@
 // Whatever the merchant, the provider and time do to a book, in any order, it stays sound.
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addDays, dayOf, HOUR_MS, later, startOfDay } from '../calendar';
+import { addDays, dayOf, daysBetween, HOUR_MS, later, startOfDay } from '../calendar';
 import { sumPaise } from '../money';
 import { Refusal } from '../problems';
 import { awaitsResult, isWithBank } from './attempts';
 import { auditBook } from './audit';
+import { addBill } from './bills';
+import { changeOneDebit, changeRemaining } from './changes';
 import { startAttempt, unsendAttempt } from './charges';
 import { closeBook } from './close-book';
 import { addDebit } from './debits';
 import { endMandate } from './endings';
 import { isFromProvider } from './ledger';
-import { moveMandate } from './moves';
 import { acceptNotice, numberNotice } from './notices';
+import { endPauseIfDue, pause, resume } from './pauses';
 import { applyResult } from './payments';
 import { planDebit } from './plan';
 import { bookChargeback } from './receipts';
@@ -23,8 +25,9 @@ import { markPaidOutside, restoreDebit, skipByHand } from './skips';
 
 const START = '2040-01-05';
 const INSTALMENT = 2000_00;
+const MAXIMUM = 3000_00;
 
-function activeBook() {
+function activeBook(amountType = 'fixed') {
   const now = startOfDay(addDays(START, -2));
   const book = {
     now,
@@ -36,9 +39,10 @@ function activeBook() {
       id: 'M',
       status: 'active',
       rail: 'upi',
-      amountType: 'fixed',
+      amountType,
       frequency: 'weekly',
-      maxAmountPaise: INSTALMENT,
+      maxAmountPaise: MAXIMUM,
+      pausedUntil: null,
       startDate: START,
       validUntil: addDays(START, 22),
       periodCount: 2,
@@ -55,7 +59,7 @@ function activeBook() {
     cases: [],
     cancellations: [],
   };
-  for (const week of [0, 1]) {
+  for (const week of amountType === 'fixed' ? [0, 1] : []) {
     const fields = { id: `d${week}`, sequenceNo: week + 1, amountPaise: INSTALMENT };
     planDebit(book, addDebit(book, { ...fields, scheduledDate: addDays(START, 7 * week) }));
   }
@@ -74,6 +78,7 @@ function collect(book, debit) {
   const amountPaise = owedOn(book, debit);
   if (debit.status === 'notified') {
     expect(debit.noticeAmountPaise).toBe(amountPaise);
+    expect(book.today >= debit.scheduledDate).toBe(true);
     expect(startAttempt(book, debit)).toMatchObject({ amountPaise });
     debit.dueAt = null;
   } else {
@@ -87,12 +92,18 @@ function passTime(book, choice) {
   for (let hour = 0; hour < 12 * (1 + (choice % 6)); hour += 1) {
     book.now = later(book.now, HOUR_MS);
     book.today = dayOf(book.now);
+    const opening = { ...book.mandate };
+    endPauseIfDue(book);
+    if (book.mandate.status !== opening.status) closeBook(book, opening);
     const due = book.loadedDebits.filter(({ dueAt }) => dueAt && dueAt <= book.now);
     for (const debit of due) if (!isWithBank(book, debit)) collect(book, debit);
   }
 }
 
-const onDebit = (act) => (book, choice) => act(book, pick(book.loadedDebits, choice));
+const onDebit = (act) => (book, choice) => {
+  const debit = pick(book.loadedDebits, choice);
+  if (debit) act(book, debit, choice);
+};
 const on = (rowsIn, act) => (book, choice) => {
   const row = pick(rowsIn(book), choice);
   if (row) act({ book, debit: debitOf(book, row), attempt: row }, row, choice);
@@ -102,6 +113,10 @@ const result =
   (payment, { id, amountPaise }) =>
     applyResult(payment, { paymentRef: `paid-${id}`, amountPaise, ...fields }, payment.book.now);
 const nextId = (book) => `entry${book.payments.length}`;
+const someAmount = (choice) =>
+  pick([500_00, 1000_00, 1000_01, 2500_00, MAXIMUM, MAXIMUM + 1, null], choice);
+const someDay = (book, choice) =>
+  choice % 3 ? addDays(book.today, Math.floor(choice / 6) - 1) : null;
 
 const MERCHANT = {
   pay: (book, choice) => {
@@ -121,8 +136,25 @@ const MERCHANT = {
   restore: onDebit(restoreDebit),
   retry: onDebit(retryByHand),
   writeOff: (book, choice) => writeOff([book], pick(['future', 'all'], choice), nextId(book)),
-  pause: (book) => moveMandate(book, 'pause', 'paused'),
-  resume: (book) => moveMandate(book, 'resume', 'resumed'),
+  pause: (book, choice) => pause(book, someDay(book, choice)),
+  resume,
+  changeAll: (book, choice) =>
+    changeRemaining(book, {
+      amountPaise: someAmount(choice),
+      nextDate: someDay(book, choice),
+      fromDebitId: null,
+    }),
+  changeOne: onDebit((book, debit, choice) =>
+    changeOneDebit(book, debit, {
+      amountPaise: someAmount(choice),
+      scheduledDate: someDay(book, choice),
+    }),
+  ),
+  bill: (book, choice) => {
+    const id = `d${book.loadedDebits.length}`;
+    const bill = { amountPaise: someAmount(choice) ?? 1_00, date: someDay(book, choice) };
+    addBill(book, { ...bill, id, label: choice % 4 ? id : null });
+  },
   cancel: (book) => endMandate(book, 'cancelled_by_merchant'),
 };
 
@@ -130,6 +162,7 @@ const MERCHANT = {
 const WORLD = {
   passTime,
   succeed: on((book) => book.attempts, result({ kind: 'succeeded' })),
+  confirm: on((book) => book.attempts.filter(awaitsResult), result({ kind: 'succeeded' })),
   fail: on(
     (book) => book.attempts.filter(awaitsResult),
     result({ kind: 'failed', reason: 'insufficient_funds' }),
@@ -153,13 +186,16 @@ const WORLD = {
 };
 
 function takeStep(book, name, choice) {
-  const opening = { ...book.mandate };
+  const before = structuredClone(book);
   try {
     (WORLD[name] ?? MERCHANT[name])(book, choice);
   } catch (error) {
     if (name in WORLD || !(error instanceof Refusal)) throw error;
+    // As its transaction would be rolled back.
+    Object.assign(book, before);
   }
-  closeBook(book, opening);
+  // Time closes the book itself, when it ends a pause.
+  closeBook(book, name === 'passTime' ? { ...book.mandate } : before.mandate);
 }
 
 function unsoundnessOf(book, debit) {
@@ -192,3 +228,53 @@ test('any order of events leaves a book sound', () => {
   });
   fc.assert(property, { seed: 1, numRuns: 1000 });
 });
+
+/** The book's own reckoning of periods is not used: a debit's week is noted when it is first seen. */
+function watchTerms(book) {
+  const agreed = new Map();
+  const weekOf = (day) => Math.min(1, Math.max(0, Math.floor(daysBetween(START, day) / 7)));
+  return (askedFor) => {
+    for (const { id, scheduledDate } of book.loadedDebits) {
+      const { week = weekOf(askedFor ?? scheduledDate), date = START } = agreed.get(id) ?? {};
+      expect(scheduledDate >= date && scheduledDate <= book.mandate.validUntil).toBe(true);
+      agreed.set(id, { week, date: scheduledDate });
+    }
+    for (const debit of book.loadedDebits.filter(({ runDate }) => runDate)) {
+      expect(debit.runDate >= debit.scheduledDate).toBe(true);
+    }
+    for (const week of [0, 1]) {
+      const inWeek = (id) => agreed.get(id).week === week;
+      const debits = book.loadedDebits.filter(
+        ({ id, status }) => inWeek(id) && status !== 'skipped',
+      );
+      const taken = book.attempts.filter(
+        ({ debitId, state }) => inWeek(debitId) && state !== 'failed',
+      );
+      expect(sumPaise(taken)).toBeLessThanOrEqual(MAXIMUM);
+      expect(book.mandate.endedAt ? 0 : sumPaise(debits)).toBeLessThanOrEqual(MAXIMUM);
+    }
+  };
+}
+
+test.each(['fixed', 'variable_max'])(
+  'no changes, bills, pauses and part payments take a %s mandate past what was approved',
+  (amountType) => {
+    const terms = ['changeAll', 'changeOne', 'changeOne', 'bill', 'bill', 'pause', 'resume'];
+    const dues = ['pay', 'undo', 'skip', 'markPaid', 'restore', 'writeOff', 'retry', 'fail'];
+    const names = fc.constantFrom(...terms, ...dues, 'confirm', ...Array(5).fill('passTime'));
+    const lives = fc.array(fc.tuple(names, fc.nat(99)), { maxLength: 40, size: 'max' });
+    let attempts = 0;
+    const property = fc.property(lives, (steps) => {
+      const book = activeBook(amountType);
+      const check = watchTerms(book);
+      check();
+      for (const [name, choice] of steps) {
+        takeStep(book, name, choice);
+        check(name === 'bill' ? (someDay(book, choice) ?? book.today) : undefined);
+      }
+      attempts += book.attempts.length;
+    });
+    fc.assert(property, { seed: 1, numRuns: 300 });
+    expect(attempts).toBeGreaterThan(50);
+  },
+);
