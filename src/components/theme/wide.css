@@ -241,6 +241,7 @@ ion-app:has(.wide) .strip .strip-line {
   width: 8rem;
   font-variant-numeric: tabular-nums;
   text-align: end;
+  white-space: normal;
 }
 
 td.cell-money {
@@ -272,13 +273,14 @@ td.cell-money {
   }
 }
 
-@container (max-width: 560px) {
+/* Only beside a detail, which has the status and the actions. */
+@container (max-width: 600px) {
   .table .cell-money {
-    width: 5.5rem;
+    width: 6.25rem;
   }
 
-  .cell-status {
-    width: 6rem;
+  .table :is(.cell-status, .cell-actions) {
+    display: none;
   }
 }
 
