@@ -38,6 +38,7 @@ export const paymentPreview = z.object({
       mandateId: z.string(),
       purpose: z.enum(PURPOSES),
       label: z.nullable(z.string()),
+      billLabel: z.nullable(z.string()),
       sequenceNo: z.int(),
       scheduledDate: z.string(),
       outstandingPaise: z.int(),

@@ -1,8 +1,16 @@
+import type { Book } from '../../../domain/book/book';
 import { openDues } from '../../../domain/book/open-dues';
+import type { Schedule } from '../../../domain/schedule';
 import type { SuccessorProposal } from '../../../domain/schemas/successor';
 import { successorStart, successorTerms } from '../../../domain/send-again';
 import type { Context } from '../context';
 import { findPredecessor } from './find-predecessor';
+
+/** Once its dates were moved, the last instalment shows on which day they fall. */
+function agreedSchedule({ mandate, loadedDebits }: Book): Schedule {
+  const last = loadedDebits.find(({ sequenceNo }) => sequenceNo === mandate.periodCount);
+  return last?.countsOn ? { ...mandate, startDate: last.scheduledDate } : mandate;
+}
 
 /** The terms that Send again starts from. */
 export async function proposeSuccessor(
@@ -19,7 +27,11 @@ export async function proposeSuccessor(
     .sort();
   return {
     ...terms,
-    startDate: successorStart(mandate, terms, { oldestDueDate, today, noticeLeadHours }),
+    startDate: successorStart(agreedSchedule(book), terms, {
+      oldestDueDate,
+      today,
+      noticeLeadHours,
+    }),
     customerId: mandate.customerId,
     purpose: mandate.purpose,
     label: mandate.label,

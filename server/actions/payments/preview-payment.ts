@@ -38,6 +38,7 @@ export async function previewPayment(
     mandateId: debit.mandateId,
     purpose: book.mandate.purpose,
     label: book.mandate.label,
+    billLabel: debit.billLabel,
     sequenceNo: debit.sequenceNo,
     isOverdue: standingOf(debit, book.today) === 'overdue',
     clearsPaise: shares[place]?.amountPaise ?? 0,

@@ -23,6 +23,14 @@ describe('new terms', () => {
     expect(answer).toMatchObject({ status: 422, body: { field, code } });
   });
 
+  test('Send again starts on the day to which the dates were moved', async () => {
+    const { mandate } = await at.withFailedDebit({ frequency: 'weekly' });
+    await at.act(mandate, 'change', { nextDate: at.day(12) });
+    await at.moveTo(6);
+    await at.revoke(mandate);
+    expect((await at.shop.get(`/mandates/${mandate.id}/send-again`)).startDate).toBe(at.day(12));
+  });
+
   test('Send again covers a changed debt to the paisa, and keeps the room', async () => {
     const mandate = await at.roomy();
     await edit(await at.debit(mandate), { amountPaise: 2000_37 });
@@ -203,6 +211,12 @@ describe('is refused, and changes nothing,', () => {
     await at.shop.post(`/debits/${second.id}/skip`);
     expect((await at.refusedEdit(second, change)).code).toBe('wrong_debit_status');
     expect(await column(mandate, 'canChange')).toEqual([false, false, true]);
+  });
+
+  test('while the payer is paying it from their link', async () => {
+    const { mandate, debit } = await at.withFailedDebit();
+    await fetch(`${at.server.url}${new URL(mandate.authUrl).pathname}/pay`, { method: 'POST' });
+    expect((await at.refusedEdit(debit, { amountPaise: 2000_00 })).code).toBe('debit_being_paid');
   });
 
   test('before approval, on a variable mandate, and with nothing to change', async () => {
