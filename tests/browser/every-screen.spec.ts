@@ -91,6 +91,9 @@ for (const [language, t, name] of LANGUAGES) {
       await app.tap(new RegExp(name));
       await app.fill({ [t.field.amount]: '10,00,000', [t.field.totalDebits]: '360' });
       await look(app, 'New Mandate, filled in');
+      await app.tap(new RegExp(`^${t.more.title}`));
+      await app.fill({ [t.more.price]: '99,99,999', [t.more.maximum]: '10,00,000' });
+      await look(app, 'New Mandate, with More');
       await app.page.goBack();
       await app.expectScreen(name);
 
@@ -139,6 +142,32 @@ for (const [language, t, name] of LANGUAGES) {
       await look(app, 'Send again');
     });
 
+    test('changes to a mandate', async ({ app, server, calendar }) => {
+      const shop = await server.merchant({ enach: true, business: { name, language } });
+      const { id: customerId } = await shop.addCustomer({ name });
+      const room = { amountPaise: 5_00_000_00, maxAmountPaise: LARGEST.amountPaise };
+      const { id } = await shop.activeMandate({ ...LARGEST, ...room, customerId, totalDebits: 12 });
+      await app.start(shop, `/mandates/${id}`);
+      const { amount, date, bill, pause } = t.change;
+      for (const [sheet, typed] of [
+        [bill, { [t.field.amount]: '1,00,000', [bill.label]: name }],
+        [amount, { [amount.field]: '9,00,000' }],
+        [date, { [date.field]: calendar.day('01-12') }],
+        [pause, { [pause.field]: calendar.day('04-01') }],
+      ] as const) {
+        await app.tap(t.common.menu);
+        await app.tap(sheet.title);
+        await app.fill(typed);
+        await expect(app.button(sheet.confirm)).toBeEnabled();
+        await look(app, sheet.title);
+        await app.tap(sheet.confirm);
+        await expect(app.button(sheet.confirm)).toBeHidden();
+      }
+      await look(app, 'a mandate that was changed');
+      await app.radio(t.mandate.view.timeline).check();
+      await look(app, 'its timeline');
+    });
+
     test('mandates and debits', async ({ app, server, calendar }) => {
       const { shop, terms } = await busyShop(server, calendar);
       await shop.activeMandate({ ...terms, amountType: 'variable_max' });
@@ -184,6 +213,7 @@ for (const [language, t, name] of LANGUAGES) {
       );
       await app.tap(t.collect.title);
       await app.fill({ [t.field.amount]: '10,00,000' });
+      await expect(app.button(t.collect.confirm)).toBeEnabled();
       await look(app, 'Collect now');
     });
 

@@ -64,6 +64,32 @@ test('a kept form and an edited draft carry the terms behind More', async ({ app
   ]);
 });
 
+test('Send again offers the same room, period and last instalment', async ({
+  app,
+  shop,
+  server,
+}) => {
+  const terms = {
+    amountPaise: 2143_00,
+    lastAmountPaise: 2141_00,
+    maxAmountPaise: 3000_00,
+    frequency: 'quarterly',
+    totalDebits: 7,
+  };
+  const declined = await shop.pendingMandate(terms);
+  await server.event('declined', declined.providerMandateRef);
+  await openMandate(app, shop, declined);
+  await app.tap('Send again', 'Send again');
+  await app.tap('Send', 'Mandate');
+  await app.tap('Share link');
+  await expect
+    .poll(() => app.clipboard())
+    .toContain('(The last is ₹2,141 · Can go up to ₹3,000 a quarter)');
+  expect(await shop.list('/mandates')).toMatchObject([
+    { ...terms, replacesMandateId: declined.id },
+  ]);
+});
+
 test('a change past a limit gives the limit, keeps the typing and changes nothing', async ({
   app,
   shop,
@@ -111,4 +137,15 @@ test('a debit that was paid while its sheet was open is not changed', async ({ a
   await expect(app.text('This debit is paid, so it cannot be changed.')).toBeVisible();
   await expect(app.field('New amount')).toHaveValue('2000');
   expect(await shop.get(`/debits/${id}`)).toMatchObject({ amountPaise: 2500_00 });
+});
+
+test('a pause with no end can be given one', async ({ app, shop, calendar }) => {
+  const { id } = await shop.activeMandate();
+  await openMandate(app, shop, await shop.post(`/mandates/${id}/pause`));
+  await app.choose('Pause until');
+  await expect(app.button('Save')).toBeEnabled();
+  await expect(app.page.getByRole('alert')).toHaveCount(0);
+  await app.fill({ 'Collect again from': calendar.day('02-01') });
+  await app.tap('Save');
+  await expect(app.text(`Paused until 1 Feb ${calendar.year}.`)).toBeVisible();
 });

@@ -8,13 +8,19 @@ interface DateFieldProps extends TextFieldProps {
   day: string | null | undefined;
   /** What it says while it holds no date. */
   blankAs?: string;
+  /** In half a line there is no room for the weekday. */
+  short?: boolean;
 }
 
 /** Spells the date out, because the browser's own field may show the month first. */
-export function DateField({ day, blankAs, ...props }: DateFieldProps): ReactNode {
+export function DateField({ day, blankAs, short, ...props }: DateFieldProps): ReactNode {
   const dates = useDates();
   const { data } = dayRule.safeParse(day);
   return (
-    <TextField {...props} type="date" shownAs={data ? dates.day(data, 'fullDate') : blankAs} />
+    <TextField
+      {...props}
+      type="date"
+      shownAs={data ? dates.day(data, short ? 'date' : 'fullDate') : blankAs}
+    />
   );
 }

@@ -103,6 +103,11 @@
   color: transparent;
 }
 
+/* The part of a date that has the focus is drawn in colours of the browser's own. */
+.field-box[data-shown] input::-webkit-datetime-edit {
+  opacity: 0;
+}
+
 /* With a mouse, a date is typed into the field. On a phone it is picked, and stays spelt out. */
 @media (hover: hover) {
   .field-box[data-shown]:focus-within::before {
@@ -111,6 +116,10 @@
 
   .field-box[data-shown]:focus-within input {
     color: inherit;
+  }
+
+  .field-box[data-shown]:focus-within input::-webkit-datetime-edit {
+    opacity: 1;
   }
 }
 

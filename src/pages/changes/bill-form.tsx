@@ -81,6 +81,7 @@ export function BillForm({ mandate, isBill, onClose }: Props): ReactNode {
         <DateField
           {...form.field('date')}
           day={form.typed.date}
+          short
           blankAs={t('change.bill.soonest')}
           label={t('change.bill.date')}
           min={data?.earliestDate}

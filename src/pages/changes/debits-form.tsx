@@ -53,7 +53,6 @@ function Result({ preview, name }: { preview: ChangePreview; name: string }): Re
   );
   return (
     <>
-      <ChangedDebits debits={debits} />
       {newTotalPaise !== oldTotalPaise && debits.length > 1 && (
         <p>
           {t('change.total', {
@@ -66,6 +65,8 @@ function Result({ preview, name }: { preview: ChangePreview; name: string }): Re
         <Notice>{t('change.freshNotice', { name })}</Notice>
       )}
       {changed.some((debit) => debit.needsPin) && <PinNotice />}
+      <ChangedDebits debits={debits} />
+      <p className="quiet">{t('collect.explanation', { name })}</p>
     </>
   );
 }
