@@ -3,9 +3,9 @@ import { type Day, earliest, endOfDay, later } from '../calendar';
 import { hasEnded } from '../mandate-lifecycle';
 import type { Book, MandateState } from './book';
 import { carryOver } from './carry-over';
-import { setRunDate } from './debits';
+import { closeRun, setRunDate } from './debits';
 import { holdsDues, restate } from './dues';
-import { endIfOver, mayComplete } from './endings';
+import { endIfOver, mayComplete, mayExpire } from './endings';
 import { note } from './moves';
 import { pauseEnd } from './pauses';
 import { planDebit } from './plan';
@@ -18,7 +18,7 @@ export type Opening = Pick<MandateState, 'status' | 'approvedAt' | 'keepDues'>;
 export function needsAllDues(book: Book, opening: Opening): boolean {
   const { mandate } = book;
   const changed = mandate.status !== opening.status || holdsDues(mandate) !== holdsDues(opening);
-  return changed || mayComplete(book);
+  return changed || mayComplete(book) || mayExpire(book);
 }
 
 /** The mandate whose dues this one has just taken on. `closeBook` must be given its book. */
@@ -38,6 +38,7 @@ export function closeBook(book: Book, opening: Opening, predecessor?: Book): voi
     for (const debit of book.loadedDebits) planDebit(book, debit, opening.status);
   }
   endIfOver(book);
+  dropRemainders(book);
   if (mandate.status !== 'paused') mandate.pausedUntil = null;
   for (const debit of book.loadedDebits) restate(book, debit);
   mandate.nextDebitDate = nextRunDate(book);
@@ -53,6 +54,15 @@ function rescueFirstDebit(book: Book): void {
   if (!runDate || !first || runTime(book, first, runDate)) return;
   setRunDate(first, earliestRunDate({ ...book, rail: book.mandate.rail, lastFailedAt: null }));
   note(book, first, 'approved_late');
+}
+
+/** A debit with under ₹1 left has no run for an ending to close, yet leaves the schedule too. */
+function dropRemainders(book: Book): void {
+  const { endReason } = book.mandate;
+  if (!endReason) return;
+  for (const debit of book.loadedDebits) {
+    if (debit.status === 'scheduled') closeRun(book, debit, 'remove', endReason);
+  }
 }
 
 function nextRunDate({ loadedDebits }: Book): Day | null {

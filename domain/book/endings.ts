@@ -48,6 +48,10 @@ export function mayComplete(book: Book): boolean {
   return book.mandate.lastDebitPaid && hasNothingToRun(book);
 }
 
+export function mayExpire(book: Book): boolean {
+  return book.today > book.mandate.validUntil && hasNothingToRun(book);
+}
+
 export function endIfOver(book: Book): void {
   // Only a mandate with nothing failed completes without regard to the time.
   const isPaidUp =
@@ -56,7 +60,7 @@ export function endIfOver(book: Book): void {
   if (mayComplete(book)) {
     if (!book.loadedDebits.some((debit) => canBeRetried(book, debit)))
       endMandate(book, 'completed');
-  } else if (hasNothingToRun(book) && book.today > book.mandate.validUntil) {
+  } else if (mayExpire(book)) {
     endMandate(book, 'expired');
   }
 }

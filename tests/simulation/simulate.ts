@@ -24,7 +24,7 @@ function populate(world, sales) {
   const { random, scheduler, ours } = world;
   const servers = createServers(world, createNetwork(world, createBanks(world)));
   world.post = createPost(world, servers);
-  startBusinesses(world, servers);
+  startBusinesses(world, servers, sales);
   scheduler.after(HOUR_MS, () => {
     world.weather = drawWeather(random);
     startSales(world, servers, sales);
@@ -44,13 +44,11 @@ function populate(world, sales) {
 async function live(world, sales) {
   const { scheduler, sandbox, database } = world;
   const wakeWorkers = populate(world, sales);
-  let lastChangeId = 0;
   let sandboxAlarmAt = null;
 
   for (let steps = 0; !world.violation && (await scheduler.step()); steps += 1) {
     if (world.isDatabaseTouched) {
-      const changes = await database.changesAfter(lastChangeId);
-      lastChangeId = changes.at(-1)?.id ?? lastChangeId;
+      const changes = database.takeChanges();
       for (const { source, row } of changes) world.record(source, row);
       const isWrong = world.mustChangeNothing && changes.length > 0;
       world.check(
@@ -63,6 +61,7 @@ async function live(world, sales) {
     }
     world.isDatabaseTouched = world.mustChangeNothing = world.isRefundAsked = false;
     world.asked = null;
+    world.changed = [];
 
     const sandboxDueAt = sandbox.nextDueAt()?.getTime();
     if (sandboxDueAt <= scheduler.now) await sandbox.settle();

@@ -12,7 +12,15 @@ import { ProviderBooks } from './oracle/provider-books';
 /** Seeds start anywhere in these two years, which hold every kind of month's end. */
 const FIRST_DAY = '2027-01-01';
 const STORMY_DAYS = 60;
-const TRACED = ['charges', 'notices', 'tokens', 'linkPayments', 'refunds', 'chargebacks'];
+const TRACED = [
+  'charges',
+  'notices',
+  'tokens',
+  'linkPayments',
+  'refunds',
+  'chargebacks',
+  'messages',
+];
 
 /** What every part of one seed's run shares. */
 export class World {
@@ -37,6 +45,8 @@ export class World {
   /** Gives the payment rows that a merchant's tap should have written. */
   asked = null;
   isRefundAsked = false;
+  /** The debits whose terms a merchant's tap changed. */
+  changed = [];
 
   constructor(seed, database, log) {
     this.database = database;

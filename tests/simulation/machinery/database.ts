@@ -1,7 +1,9 @@
+import { tmpdir } from 'node:os';
+import { PGlite } from '@electric-sql/pglite';
 import { sql } from 'kysely';
 import pg from 'pg';
 import { databaseOn, PARSERS } from '../../../server/db/database';
-import { openEmbedded } from '../../../server/db/embedded';
+import { poolOfOne } from '../../../server/db/embedded';
 import { migrate } from '../../../server/db/migrate';
 import { startPostgres } from '../../support/postgres';
 
@@ -26,12 +28,14 @@ const WATCHED = {
   refunds: { on: 'state', also: 'id debitId=debit_id amountPaise=amount_paise' },
   pay_requests: { on: 'state', also: 'id mandate_id shares expires_at' },
   provider_events: { on: 'processed', also: "id event=payload->'event'" },
+  messages: { on: 'state', also: 'id mandate_id debit_id kind' },
   history: { also: 'mandate_id debit_id from_status to_status cause' },
   cancellations: { also: 'mandate_id token' },
   cases: { also: 'id kind subject debit_id detail' },
 };
 
-// Triggers see what was really committed, whatever the server's code meant to record.
+// A notification comes only with a commit, whatever the server's code meant to record. Two alike
+// would be folded into one, so each is numbered.
 function watchersOf([table, { on = '', also }]) {
   const watched = on.split(' ').filter(Boolean);
   const fields = [...also.split(/\s+/), ...watched].map((field) => {
@@ -42,7 +46,8 @@ function watchersOf([table, { on = '', also }]) {
   const execute = `execute function watch_${table}()`;
   return [
     `create function watch_${table}() returns trigger language plpgsql as $$ begin
-      insert into changes (source, row) values ('${table}', json_build_object(${fields.join()}));
+      perform pg_notify('changes',
+        json_build_array('${table}', json_build_object(${fields.join()}), nextval('changes'))::text);
       return null; end $$`,
     `create trigger added after insert on ${table} for each row ${execute}`,
     on &&
@@ -51,16 +56,29 @@ function watchersOf([table, { on = '', also }]) {
   ].filter(Boolean);
 }
 
-const WATCHERS = [
-  'create table changes (id bigint generated always as identity primary key, source text, row json)',
-  ...Object.entries(WATCHED).flatMap(watchersOf),
-];
+const WATCHERS = ['create sequence changes', ...Object.entries(WATCHED).flatMap(watchersOf)];
 
 /** One connection that plans each statement once: on books this small, planning is most of the work. */
-function preparedConnection(url) {
+async function startPrepared(onChange) {
+  const postgres = await startPostgres({
+    settings: {
+      // Vacuuming would reorder rows at times that no seed decides.
+      autovacuum: 'off',
+      jit: 'off',
+      plan_cache_mode: 'force_generic_plan',
+      enable_seqscan: 'off',
+      enable_bitmapscan: 'off',
+      synchronous_commit: 'off',
+      // A round trip costs far less than on TCP.
+      unix_socket_directories: tmpdir(),
+    },
+  });
   const getTypeParser = (oid) => PARSERS[oid] ?? pg.types.getTypeParser(oid);
-  const types = { getTypeParser };
-  const pool = new pg.Pool({ connectionString: url, max: 1, idleTimeoutMillis: 0, types });
+  const port = Number(new URL(postgres.url).port);
+  const address = { host: tmpdir(), port, user: 'postgres' };
+  const pool = new pg.Pool({ ...address, max: 1, idleTimeoutMillis: 0, types: { getTypeParser } });
+  pool.on('connect', (client) => client.on('notification', ({ payload }) => onChange(payload)));
+  await pool.query('listen changes');
   const names = new Map();
 
   async function connect() {
@@ -71,28 +89,22 @@ function preparedConnection(url) {
     }
     return { query, release: () => client.release() };
   }
-  return databaseOn({ connect, end: () => pool.end() });
+  return databaseOn({ connect, end: () => pool.end().then(postgres.stop) });
 }
 
-async function start(engine) {
-  if (engine === 'embedded') return { db: await openEmbedded() };
-  const postgres = await startPostgres({
-    settings: {
-      // Vacuuming would reorder rows at times that no seed decides.
-      autovacuum: 'off',
-      jit: 'off',
-      plan_cache_mode: 'force_generic_plan',
-      enable_seqscan: 'off',
-      enable_bitmapscan: 'off',
-      synchronous_commit: 'off',
-    },
-  });
-  return { db: preparedConnection(postgres.url), postgres };
+async function startEmbedded(onChange) {
+  const pglite = await PGlite.create({ parsers: PARSERS });
+  await pglite.listen('changes', onChange);
+  return databaseOn(poolOfOne(pglite, () => {}));
 }
 
 /** One database serves many seeds, one after another. */
 export async function openDatabase(engine = 'embedded') {
-  const { db, postgres } = await start(engine);
+  const changes = [];
+  const db = await (engine === 'embedded' ? startEmbedded : startPrepared)((payload) => {
+    const [source, row] = JSON.parse(payload);
+    changes.push({ source, row });
+  });
   await migrate(db);
   for (const statement of WATCHERS) await sql.raw(statement).execute(db);
   const { rows } = await sql`select tablename from pg_tables
@@ -103,13 +115,12 @@ export async function openDatabase(engine = 'embedded') {
 
   return {
     db,
-    empty: () => sql`truncate ${tables} restart identity`.execute(db),
-    async changesAfter(id) {
-      return (await sql`select * from changes where id > ${id} order by id`.execute(db)).rows;
+    async empty() {
+      await sql`truncate ${tables} restart identity`.execute(db);
+      changes.length = 0;
     },
-    async close() {
-      await db.destroy();
-      await postgres?.stop();
-    },
+    /** What was committed since the last call. */
+    takeChanges: () => changes.splice(0),
+    close: () => db.destroy(),
   };
 }

@@ -1,10 +1,11 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../sandbox/time';
-import { isEnachHour, isSendingHour } from '../oracle/rulebook';
 
 export const TIMEOUT_MS = 30 * SECOND_MS;
 /** Later than the caller's timeout, but within its lease. */
 export const SLOWEST_REQUEST_MS = 50 * SECOND_MS;
 const REPLY_MS = 400;
+/** All hours open and close on one. */
+const HALF_HOUR_MS = 30 * MINUTE_MS;
 
 const NEVER_SENT = { kind: 'never_sent', detail: 'Connection refused' };
 const TIMED_OUT = { kind: 'unknown', detail: 'No answer' };
@@ -22,9 +23,8 @@ export function createNetwork(world, banks) {
   });
 
   function travelMs() {
-    // No sender can help a request that the network holds until sending hours have closed.
-    const arrival = scheduler.now + SLOWEST_REQUEST_MS;
-    const hasRoom = isSendingHour(arrival) && isEnachHour(arrival) === isEnachHour(scheduler.now);
+    // No sender can help a request that the network holds until its hours have closed.
+    const hasRoom = HALF_HOUR_MS - (scheduler.now % HALF_HOUR_MS) > SLOWEST_REQUEST_MS;
     return hasRoom && world.strikes('slowRequest')
       ? random.between(SECOND_MS, SLOWEST_REQUEST_MS)
       : random.between(10, 150);

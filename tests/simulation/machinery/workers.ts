@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../sandbox/time';
+import { batched } from '../../../server/actions/batching';
 import { cancelAtProvider } from '../../../server/collector/cancel-at-provider';
 import { claimDebits } from '../../../server/collector/claim-debits';
 import { performJob } from '../../../server/collector/debit-jobs';
@@ -6,9 +7,26 @@ import { leaseEnd } from '../../../server/collector/lease';
 import { recordReports } from '../../../server/collector/record-reports';
 import { replayEvents } from '../../../server/collector/replay-events';
 import { pollMandate, reviewMandates } from '../../../server/collector/review-mandates';
+import { createMessenger } from '../../../server/collector/send-messages';
 import { sendRefund } from '../../../server/collector/send-refund';
 import { leaseDueRows, nextDueTimes } from '../../../server/db/books/due-work';
 import { judgeClaim } from '../oracle/guard-checks';
+
+const TAKEN_TOGETHER = ['messages', 'providerEvents'];
+
+/** A task can wait for only one thing, so the calls go one by one and are answered together. */
+function sendMessages(context, rows) {
+  const sendAll = batched(async (calls) => {
+    for (const call of calls) call.outcome = await context.providers.sendMessage(call.message);
+  });
+  async function sendMessage(message) {
+    const call = { message };
+    await sendAll(call);
+    return call.outcome;
+  }
+  const providers = { ...context.providers, sendMessage };
+  return Promise.all(rows.map(createMessenger({ ...context, providers }, (call) => call())));
+}
 
 /** The collector's own steps, each as a task of its own, so that anything can fall between two. */
 export function createWorkers(world, servers) {
@@ -37,6 +55,7 @@ export function createWorkers(world, servers) {
     mandates: (server, row) => async (context) => review(server, await pollMandate(context, row)),
     cancellations: (_, row) => (context) => cancelAtProvider(context, row),
     refunds: (_, row) => (context) => sendRefund(context, row),
+    messages: (_, rows) => (context) => sendMessages(context, rows),
     providerEvents: (_, rows) => (context) => replayEvents(context, rows),
   };
 
@@ -51,7 +70,7 @@ export function createWorkers(world, servers) {
     const now = context.clock.now();
     const lease = { now, leaseEnd: leaseEnd(context, now), limit };
     const rows = await leaseDueRows(context.db, { table: queue }, lease);
-    return queue === 'providerEvents' && rows.length > 0 ? [rows] : rows;
+    return TAKEN_TOGETHER.includes(queue) && rows.length > 0 ? [rows] : rows;
   }
 
   function work(queue) {

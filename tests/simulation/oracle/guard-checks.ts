@@ -12,6 +12,7 @@ import {
   NOTICE_MS,
   REST_MS,
 } from './rulebook';
+import { judgePeriod, maximumOf } from './terms';
 
 const CONDITION = {
   1: 'condition 1: the business and mandate are in force',
@@ -56,7 +57,8 @@ function judgeByProvider(world, debit, amountPaise, notice) {
   const isNoticed =
     notice?.mandateRef === mandate.row.provider_mandate_ref && now - notice.at >= NOTICE_MS;
   const isExact = amountPaise === notice?.amountPaise && amountPaise >= LEAST_DEBIT_PAISE;
-  world.check(isNoticed && isExact && amountPaise <= terms.amountPaise, CONDITION[3], id);
+  world.check(isNoticed && isExact && amountPaise <= maximumOf(mandate), CONDITION[3], id);
+  judgePeriod(world, debit, amountPaise);
   world.check(!notice?.isUsed && charges.every(({ failedAt }) => failedAt), CONDITION[5], id);
   const hasRested = charges.every(({ failedAt }) => now - failedAt >= REST_MS[terms.rail]);
   world.check(charges.length < 3 && hasRested, CONDITION[4], id);
@@ -85,6 +87,13 @@ export function judgeClaim(world, { kind, debitId, call }) {
   const wasAsked = debit.hasFailed ? debit.mayRetry : today === debit.date || debit.mayMove;
   world.check(wasAsked, 'no debit runs unasked on another day', debitId);
   world.check(today >= debit.date, 'no debit runs before its date', debitId);
+  // Only what the merchant has since added or brought back runs before the day that a pause named.
+  const isSpared = debit.hasFailed || !debit.isInstalment || debit.wasRestored;
+  world.check(
+    isSpared || !(today < debit.mandate.pausedUntil),
+    'a pause holds to its day',
+    debitId,
+  );
   if (!debit.hasFailed) return;
   const { retryDays } = debit.mandate;
   world.check((retryDays.get(today) ?? debit) === debit, 'one retry a mandate a day', debitId);

@@ -1,10 +1,11 @@
 // Follows the timeline: every move is legal, and some give a debit leave to run on another day.
 import { indianDay } from '../../../sandbox/time';
-import { MOVES, PASSING_FAILURES } from './rulebook';
+import { MOVES, PASSING_FAILURES, plusDays } from './rulebook';
 
 function followFailure(world, debit, from, cause) {
   const { terms, business } = debit.mandate;
   debit.hasFailed = true;
+  debit.failedOn ??= indianDay(world.scheduler.now);
   if (cause === 'notice_void') return;
   if (from === 'processing') debit.attemptFailedAt = world.scheduler.now;
   const isPassing = terms.rail === 'upi' && PASSING_FAILURES.includes(cause);
@@ -16,7 +17,7 @@ function followFailure(world, debit, from, cause) {
 }
 
 function followDebitMove(world, debit, from, to, cause) {
-  const { pausedOn, endedPaused, debits, row } = debit.mandate;
+  const { pausedOn, pausedUntil, endedPaused, debits, row } = debit.mandate;
   const { now } = world.scheduler;
   if (cause === 'approved_late') {
     const isFirst = debits.every((other) => other.date >= debit.date || !other.row.run_date);
@@ -29,9 +30,17 @@ function followDebitMove(world, debit, from, to, cause) {
     followFailure(world, debit, from, cause);
   } else if (to === 'removed' && from !== to && !debit.mayMove) {
     const wasPausedOver = endedPaused && pausedOn <= debit.date && debit.date < indianDay(now);
-    const wasSpared = debit.claim || debit.entries.length > 0;
+    const wasSpared =
+      debit.claim || (pausedUntil && pausedUntil <= debit.date) || debit.entries.length > 0;
     world.check(!wasPausedOver || wasSpared, 'a date that passes in a pause is skipped', debit.id);
   }
+}
+
+function followPauseEnd(world, mandate) {
+  const { pausedUntil, id } = mandate;
+  const isTime = pausedUntil && plusDays(indianDay(world.scheduler.now), 2) >= pausedUntil;
+  world.check(isTime, "a pause ends by itself only for its day's notice", id);
+  mandate.isPaused = false;
 }
 
 /** Returns the mandate or debit that the row is about. */
@@ -45,6 +54,7 @@ export function followHistory(world, { mandate_id, debit_id, from_status, to_sta
   record.recorded = to;
   world.hit(`${kind}: ${cause}`);
   if (to === 'succeeded' && cause === 'paid') world.hit(`success on a ${from} debit`);
+  if (cause === 'pause_ended') followPauseEnd(world, record);
   if (debit_id) followDebitMove(world, record, from, to, cause);
   else if (from === to) return record;
   else if (to === 'paused') record.pausedOn = indianDay(world.scheduler.now);

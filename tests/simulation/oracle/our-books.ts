@@ -2,6 +2,7 @@ import { indianDay } from '../../../sandbox/time';
 import { judgeEffect, judgeFailure, judgeMandateStatus } from './consequences';
 import { holdsDues } from './dues';
 import { followHistory } from './history';
+import { followMessage } from './messages';
 import { followPayRequest } from './pay-now';
 import {
   followPaymentRows,
@@ -10,7 +11,8 @@ import {
   judgeConservation,
   judgeEntry,
 } from './payment-rows';
-import { dateOfPeriod, lastValidDay, periodsBy, periodsIn } from './rulebook';
+import { lastValidDay } from './rulebook';
+import { agreedDebit, judgeTerms, totalOf } from './terms';
 
 /**
  * What the merchants asked for and were told was done, beside what the database has committed.
@@ -19,6 +21,8 @@ import { dateOfPeriod, lastValidDay, periodsBy, periodsIn } from './rulebook';
 export class OurBooks {
   businesses = new Map();
   mandates = new Map();
+  /** Mandates by the token of their link. */
+  byToken = new Map();
   debits = new Map();
   refunds = new Map();
   payRequests = new Map();
@@ -38,13 +42,16 @@ export class OurBooks {
       business: customer.business,
       terms,
       validUntil: lastValidDay(terms),
-      totalPaise: terms.amountType === 'fixed' ? terms.amountPaise * periodsIn(terms) : 0,
+      totalPaise: totalOf(terms),
       predecessor: this.mandates.get(terms.replacesMandateId),
       standsForPaise: 0,
       recorded: 'new',
       debits: [],
-      collects: new Map(),
+      bills: new Map(),
       retryDays: new Map(),
+      messages: new Map(),
+      messagesAsked: 0,
+      asksAnswered: 0,
     };
     this.mandates.set(id, mandate);
     customer.mandates.push(mandate);
@@ -55,7 +62,7 @@ export class OurBooks {
   follow(changes) {
     const world = this.#world;
     const rowsOf = (table) => changes.flatMap(({ source, row }) => (source === table ? row : []));
-    const moved = new Set();
+    const moved = new Set(world.changed);
     const approved = [];
     for (const { source, row } of changes) {
       if (source === 'businesses') this.businesses.get(row.id).status = row.status;
@@ -67,6 +74,7 @@ export class OurBooks {
     const entries = followPaymentRows(world, rowsOf('payments'), approved);
     for (const row of rowsOf('refunds')) followRefund(world, row);
     for (const row of rowsOf('pay_requests')) followPayRequest(world, row);
+    for (const row of rowsOf('messages')) followMessage(world, row);
     for (const entry of entries) {
       judgeEntry(world, entry);
       moved.add(entry.debit);
@@ -95,6 +103,7 @@ export class OurBooks {
     const mandate = this.mandates.get(row.id);
     const before = mandate.row;
     mandate.row = row;
+    this.byToken.set(row.approval_token, mandate);
     if (row.approved_at && !before.approved_at) approved.push(mandate);
     if (!before || (before.status === 'draft' && row.provider_mandate_ref)) {
       followSuccessor(mandate);
@@ -121,19 +130,12 @@ export class OurBooks {
 
   #addDebit(row) {
     const mandate = this.mandates.get(row.mandate_id);
-    const { terms, debits } = mandate;
-    const isFixed = terms.amountType === 'fixed';
-    const period = isFixed ? row.sequence_no : periodsBy(terms, row.scheduled_date);
-    const isFree = debits.every((other) => other.period !== period || other.recorded === 'skipped');
-    const isInTerm = period >= 1 && period <= periodsIn(terms);
-    this.#world.check(isFree && isInTerm, 'a debit is one that was agreed', row.id);
-
+    const agreed = agreedDebit(this.#world, mandate, row);
+    this.#world.check(agreed, 'a debit is one that was agreed', row.id);
     const debit = {
+      ...agreed,
       id: row.id,
       mandate,
-      period,
-      amountPaise: isFixed ? terms.amountPaise : mandate.collects.get(row.id),
-      date: isFixed ? dateOfPeriod(terms, period - 1) : row.scheduled_date,
       recorded: 'scheduled',
       attempts: [],
       charges: [],
@@ -141,7 +143,8 @@ export class OurBooks {
       refunds: [],
       payRequests: [],
     };
-    debits.push(debit);
+    mandate.debits.push(debit);
+    if (!debit.isInstalment) judgeTerms(this.#world, debit, { isLarger: true });
     this.debits.set(row.id, debit);
     return debit;
   }

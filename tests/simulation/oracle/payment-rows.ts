@@ -40,10 +40,11 @@ function judgeProvidersRow(world, entry) {
 }
 
 function judgeWaiver(world, { debit, reason, amountPaise, id }) {
-  const { pausedOn, business } = debit.mandate;
+  const { pausedOn, pausedUntil, business } = debit.mandate;
   const wasHeld =
     reason === 'paused'
-      ? pausedOn && (pausedOn <= debit.date || debit.mayMove || debit.claim)
+      ? (pausedOn <= debit.date || debit.mayMove || debit.claim) &&
+        !(pausedUntil && pausedUntil <= debit.date)
       : business.suspendedOn;
   const isDue = wasHeld && !debit.hasFailed && amountPaise === owedOn(debit);
   world.check(isDue, 'only a pause or a suspension waives a debit unasked', id);
@@ -70,6 +71,7 @@ function enter(world, entry) {
   world.hit(
     `row: ${entry.kind === entry.source ? entry.kind : `${entry.kind} of ${entry.source}`}`,
   );
+  if (entry.kind === 'undo') debit.wasRestored = true;
   if (owedOn(debit) < LEAST_DEBIT_PAISE) debit.mayRetry = debit.mayMove = false;
   else if (entry.amountPaise > 0 && debit.noticed) debit.mayMove = true;
 }

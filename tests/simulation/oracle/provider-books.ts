@@ -1,5 +1,6 @@
 import { sum } from './dues';
 import { judgeCharge } from './guard-checks';
+import { judgeText } from './messages';
 import { isSendingHour } from './rulebook';
 
 /** Follows the providers' own books row by row, and judges each notice and charge as it is entered. */
@@ -34,6 +35,7 @@ export class ProviderBooks {
     else if (table === 'linkPayments') this.#followLinkPayment(row);
     else if (table === 'refunds') this.#followRefund(row);
     else if (table === 'chargebacks') this.#followChargeback(row);
+    else if (table === 'messages') judgeText(this.#world, row);
     else if (table === 'notices') this.#followNotice({ ...row, isUsed: false });
     else if (table === 'violations') this.#followViolation(row);
     else if (table === 'tokens') {

@@ -37,13 +37,15 @@ export const isEnachHour = (at) => hourOf(at) >= 6 && hourOf(at) < 9;
 
 export const plusDays = (day, days) => indianDay(startOfIndianDay(day) + days * DAY_MS);
 
+const MONTHS = { monthly: 1, quarterly: 3, half_yearly: 6, yearly: 12 };
+
 /** The first day of a period, counted from 0. */
 export function dateOfPeriod({ frequency, startDate }, period) {
-  if (frequency !== 'monthly')
-    return plusDays(startDate, period * (frequency === 'weekly' ? 7 : 1));
+  const months = MONTHS[frequency] * period;
+  if (!MONTHS[frequency]) return plusDays(startDate, period * (frequency === 'weekly' ? 7 : 1));
   const [year, month, day] = startDate.split('-').map(Number);
-  const sameDay = Date.UTC(year, month - 1 + period, day);
-  const monthsEnd = Date.UTC(year, month + period, 0);
+  const sameDay = Date.UTC(year, month - 1 + months, day);
+  const monthsEnd = Date.UTC(year, month + months, 0);
   return indianDay(Math.min(sameDay, monthsEnd));
 }
 

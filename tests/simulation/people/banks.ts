@@ -60,6 +60,7 @@ export function createBanks(world) {
       return {
         refunds,
         linkPayments: calls,
+        messages: calls,
         debits: isHolding ? 'hold' : happens('failedDebit', risk) ? 'fail' : 'succeed',
         failureReason: random.pick(FAILURES),
         notices: calls,

@@ -6,16 +6,27 @@ import {
 import { merchant, progress } from '../../contract/fixtures';
 
 const BUSINESSES = 3;
-const CUSTOMERS = 4;
+const SALES_A_CUSTOMER = 3;
 const SWITCH_OFF_CHANCE = 0.008;
 
 /** Opens a business at both providers, whose approvals then come by webhook. */
-export async function openBusiness({ db, providers, clock, newId }, sandbox, number) {
+export async function openBusiness(
+  { db, providers, clock, newId },
+  sandbox,
+  number,
+  customers = 1,
+) {
   const [id, ownerUid] = [newId(), newId()];
   const details = { ...merchant(), businessId: id };
   const { value: providerMerchantId } = await providers.rails.upi.onboard(details, progress());
   const { value: enachMerchantId } = await providers.rails.enach.onboard(details, progress());
-  const business = { id, providerMerchantId, autoRetry: number > 0, customers: [] };
+  const business = {
+    id,
+    providerMerchantId,
+    autoRetry: number > 0,
+    reminders: number !== 1,
+    customers: [],
+  };
 
   const now = clock.now();
   const { name, category, pan, bankIfsc } = details;
@@ -40,12 +51,13 @@ export async function openBusiness({ db, providers, clock, newId }, sandbox, num
       enachStatus: 'pending',
       language: number % 2 ? 'hi' : 'en',
       autoRetry: business.autoRetry,
+      reminders: business.reminders,
       createdAt: now,
     })
     .execute();
   const dates = { lastUsedAt: now, createdAt: now, updatedAt: now };
-  for (let place = 0; place < CUSTOMERS; place += 1) {
-    const own = { id: newId(), mobile: `98765432${number}${place}` };
+  for (let place = 0; place < customers; place += 1) {
+    const own = { id: newId(), mobile: `9${number}${String(place).padStart(8, '0')}` };
     const payer = { ...own, name: 'Asha Rao', email: 'asha@example.com' };
     await db
       .insertInto('customers')
@@ -77,11 +89,12 @@ function suspendForAWhile(world, servers, business) {
 }
 
 /** Now and then the provider withdraws a business's approval, or the operator suspends it. */
-export function startBusinesses(world, servers) {
+export function startBusinesses(world, servers, sales) {
   const { random, sandbox, scheduler } = world;
+  const customers = Math.ceil(sales / BUSINESSES / SALES_A_CUSTOMER);
   for (let number = 0; number < BUSINESSES; number += 1) {
     servers.run(async (context) => {
-      const business = await openBusiness(context, sandbox, number);
+      const business = await openBusiness(context, sandbox, number, customers);
       world.ours.businesses.set(business.id, business);
       const tell = (type) => sandbox.sendEvent({ type, providerRef: business.providerMerchantId });
       world.daily(() => {

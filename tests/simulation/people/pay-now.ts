@@ -50,6 +50,7 @@ export function startPayingNow(world, servers) {
     if (random.chance(0.3)) tap(mandate, delayMs + random.pick([5, within(6 * MINUTE_MS)]));
   }
 
+  news.on('text', (mandate) => random.chance(0.1) && visit(mandate, within(DAY_MS)));
   news.on('debit failed', ({ mandate }) => {
     if (random.chance(0.08)) visit(mandate, within(5 * DAY_MS));
   });

@@ -4,23 +4,41 @@ import { proposeSuccessor } from '../../../server/actions/mandates/propose-succe
 import { sendMandate } from '../../../server/actions/mandates/send-mandate';
 import { owedUnder } from '../oracle/dues';
 import { dateOfPeriod, ENDED, plusDays } from '../oracle/rulebook';
+import { totalOf } from '../oracle/terms';
 
-const FREQUENCIES = [...Array(6).fill('daily'), 'weekly', 'weekly', 'monthly', 'one_time'];
-const PERIODS = { daily: [25, 60], weekly: [2, 7], monthly: [2, 3], one_time: [1, 1] };
+const FREQUENCIES = [
+  ...Array(14).fill('daily'),
+  ...['weekly', 'weekly', 'monthly', 'one_time'].flatMap((frequency) => [frequency, frequency]),
+  'quarterly',
+];
+const PERIODS = {
+  daily: [25, 60],
+  weekly: [2, 7],
+  monthly: [2, 3],
+  quarterly: [2, 2],
+  one_time: [1, 1],
+};
 const SEND_AGAIN_CHANCE = 0.4;
 
 function drawTerms(random, today) {
   const rail = random.chance(0.3) ? 'enach' : 'upi';
   const isFixed = random.chance(0.85);
+  const mostPaise = rail === 'upi' ? 1e7 : 1e8;
   const terms = {
     rail,
     amountType: isFixed ? 'fixed' : 'variable_max',
-    amountPaise: random.pick([100, 250_000, random.between(100, rail === 'upi' ? 1e7 : 1e8)]),
+    amountPaise: random.pick([100, 250_000, 250_000, random.between(100, mostPaise)]),
     frequency: random.pick(FREQUENCIES),
     keepDues: random.chance(0.1),
     startDate: plusDays(today, random.between(isFixed ? 1 : 0, 4)),
   };
   const periods = random.between(...PERIODS[terms.frequency]);
+  if (isFixed && random.chance(0.3)) {
+    terms.maxAmountPaise = Math.min(mostPaise, Math.round(terms.amountPaise * 1.5));
+  }
+  if (isFixed && periods > 1 && random.chance(0.3)) {
+    terms.lastAmountPaise = random.between(100, terms.amountPaise);
+  }
   return random.chance(0.7)
     ? { ...terms, totalDebits: periods }
     : { ...terms, endDate: plusDays(dateOfPeriod(terms, periods - 1), random.between(0, 5)) };
@@ -28,7 +46,8 @@ function drawTerms(random, today) {
 
 export function mandateRequest({ id: customerId }, terms) {
   const blanks = { label: null, endDate: null, totalDebits: null, replacesMandateId: null };
-  return { customerId, purpose: 'emi_credit', keepDues: false, ...blanks, ...terms };
+  const amounts = { maxAmountPaise: null, lastAmountPaise: null };
+  return { customerId, purpose: 'emi_credit', keepDues: false, ...amounts, ...blanks, ...terms };
 }
 
 /** New mandates, and Send again for the dues of ended ones. */
@@ -71,7 +90,7 @@ export function startSales(world, servers, count) {
       ['as a ceiling', { amountType: 'variable_max' }],
     ]);
     world.hit(`Send again ${name}`);
-    return { ...terms, ...change };
+    return { ...terms, maxAmountPaise: null, lastAmountPaise: null, ...change };
   }
 
   async function sendAgain(context, { id, business, customer }) {
@@ -79,8 +98,7 @@ export function startSales(world, servers, count) {
     const old = ours.mandates.get(terms.replacesMandateId);
     const check = 'Send again offers all that is owed';
     world.checkEqual(check, [id, owedPaise], [id, owedUnder(old)]);
-    const offeredPaise = terms.amountPaise * terms.totalDebits;
-    world.check(owedPaise === 0 || owedPaise - offeredPaise < terms.totalDebits, check, id);
+    world.check(owedPaise === 0 || owedPaise - totalOf(terms) < terms.totalDebits, check, id);
     await sell(context, customer, { ...bargain(terms), keepDues: random.chance(0.1) });
   }
 
