@@ -4,10 +4,14 @@ import type { App } from './support/app';
 import { expect, test } from './support/fixtures';
 import { fillEnach, beginMandate, chargesOf, setUpBusiness, signIn } from './support/steps';
 
-async function approveAsPayer(app: App, thanks: RegExp) {
+async function approveAsPayer(app: App, thanks: RegExp, { atBank = false } = {}) {
   const opened = app.page.context().waitForEvent('page');
   await app.page.getByRole('region', { name: 'Approval link' }).getByRole('link').tap();
   const payer = await opened;
+  if (atBank) {
+    await payer.getByRole('link', { name: 'Approve at your bank' }).tap();
+    await expect(payer.getByText('Approve this eNACH mandate?')).toBeVisible();
+  }
   await app.button('Approve', payer).tap();
   await expect(payer.getByText(thanks).first()).toBeVisible();
   await payer.close();
@@ -65,7 +69,7 @@ test('₹1,50,000 × 6 runs on eNACH, through a bounce and its retry', async ({
   await app.tap('Send', 'Mandate');
   const [mandate] = await shop.list('/mandates');
   expect(mandate).toMatchObject({ rail: 'enach', label: 'Shop 4', totalDebits: 6 });
-  await approveAsPayer(app, /approved/i);
+  await approveAsPayer(app, /Mandate approved/, { atBank: true });
 
   await server.behave({ debits: 'fail', failureReason: 'insufficient_funds' });
   await calendar.moveTo('01-10');
