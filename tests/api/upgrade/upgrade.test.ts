@@ -62,6 +62,22 @@ test('stored names and labels are found by the new search', async () => {
   expect(await shop.list(`/mandates?q=${q}`)).toMatchObject([{ id }]);
 });
 
+test('a UPI link still opens, and an eNACH mandate has gained a link of its own', async () => {
+  const sent = stored.mandates.filter(({ authUrl }) => authUrl !== null);
+  expect(new Set(sent.map(({ rail }) => rail))).toEqual(new Set(['upi', 'enach']));
+  for (const { id, rail, authUrl } of sent) {
+    const path = new URL((await shop.mandate(id)).authUrl).pathname;
+    expect(path).toMatch(rail === 'upi' ? new URL(authUrl).pathname : /^\/a\/\w{40}$/);
+    const { deletedAt } = await server.context.db
+      .selectFrom('customers')
+      .innerJoin('mandates', 'mandates.customerId', 'customers.id')
+      .select('deletedAt')
+      .where('mandates.id', '=', id)
+      .executeTakeFirstOrThrow();
+    expect((await server.call('GET', path)).status).toBe(deletedAt ? 404 : 200);
+  }
+});
+
 test("every mandate, debit and provider's record reads as it did", async () => {
   for (const { balance: _, owedPaise: __, canSendAgain: ___, ...mandate } of stored.mandates) {
     const { id, label, status, amountPaise, nextDebitDate, providerMandateRef, endedAt } = mandate;
