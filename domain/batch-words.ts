@@ -4,7 +4,14 @@ export const IMPORT_KINDS = ['mandates', 'bills'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
 /** What can be done to many mandates at once. */
-export const BULK_ACTIONS = ['retry', 'pause', 'resume', 'send_again'] as const;
+export const BULK_ACTIONS = [
+  'retry',
+  'pause',
+  'resume',
+  'send_again',
+  'message',
+  'change',
+] as const;
 export type BulkAction = (typeof BULK_ACTIONS)[number];
 
 export const BATCH_KINDS = [...IMPORT_KINDS, ...BULK_ACTIONS] as const;

@@ -64,6 +64,9 @@ export const PROBLEMS = {
   mobile_rounded: 'The spreadsheet rounded this number and lost its digits. Type it again.',
   date_order_unclear: 'Some dates in this column have the month first. Say which comes first.',
   duplicate_row: 'This repeats an earlier row. Give it its own label, or leave it out.',
+  invalid_percent:
+    'Enter a percentage such as 10 or 7.5: a rise of up to 1,000, or a cut below 100.',
+  figure_or_percent: 'Give either a new amount or a percentage.',
   party_not_found: 'No live mandate has this mobile, label or name.',
   party_unclear: 'It is not clear which mandate this bill is for. Choose it.',
 

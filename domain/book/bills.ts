@@ -30,7 +30,7 @@ export function placeBill(book: Book, date: Day | null): { countsOn: Day; schedu
 }
 
 /** "INV-12" and "inv 12" are one invoice. */
-const labelKey = (label: string): string => matchKey(label) || label;
+export const labelKey = (label: string): string => matchKey(label) || label;
 
 function requireNewLabel(book: Book, label: string): void {
   const key = labelKey(label);

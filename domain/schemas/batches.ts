@@ -6,6 +6,7 @@ import { MANDATE_STATUSES } from '../vocabulary';
 import * as field from './fields';
 import { mandateQuery, pageQuery } from './queries';
 import { customerRequest, mandateRequest } from './requests';
+import { pauseRequest, termsChange } from './term-changes';
 
 type Changes<Shape> = z.ZodMiniObject<{
   [Key in keyof Shape]: z.ZodMiniOptional<z.ZodMiniType<z.output<Shape[Key]>>>;
@@ -56,8 +57,23 @@ export const rowAddress = z.object({
   line: z.coerce.number().check(z.multipleOf(1), z.minimum(1), z.maximum(2 ** 20)),
 });
 
+const MAX_RISE_PERCENT = 1000;
+/** Negative for a cut. */
+export const percent = z
+  .number(field.because('invalid_percent'))
+  .check(
+    z.refine(
+      (value) => value > -100 && value !== 0 && value <= MAX_RISE_PERCENT,
+      'invalid_percent',
+    ),
+  );
+
 export const bulkRequest = z.object({
   action: field.oneOf(words.BULK_ACTIONS),
+  ...pauseRequest.shape,
+  ...z.omit(termsChange, { fromDebitId: true }).shape,
+  /** For `change`, in place of `amountPaise`. */
+  percent: field.orBlank(percent),
   mandateIds: z.optional(z.array(field.id).check(z.maxLength(MAX_ROWS, 'too_many_rows'))),
   /** In place of ids: all that `GET /mandates` finds, or with `attention` all that need it. */
   filter: z.optional(

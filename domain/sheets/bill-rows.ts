@@ -1,12 +1,11 @@
 // Bills: each entry put on the one mandate that it can be for, and never on one of two.
 import * as z from 'zod/mini';
 import type { Day } from '../calendar';
-import { mandateAllows } from '../mandate-lifecycle';
-import type { FieldProblem } from '../problems';
 import * as field from '../schemas/fields';
-import type { AmountType, MandateStatus } from '../vocabulary';
+import type { AmountType } from '../vocabulary';
 import { matchKey } from './cells';
 import type { Entry } from './entries';
+import { billKey } from './place-bills';
 import {
   firstProblem,
   groupBy,
@@ -22,26 +21,9 @@ export interface Party {
   name: string;
   mobile: string;
   label: string | null;
-  status: MandateStatus;
   amountType: AmountType;
   amountPaise: number;
-  startDate: Day;
-  validUntil: Day;
-}
-
-export interface Bill {
-  mandateId: string;
-  label: string | null;
-  amountPaise: number;
-  date: Day;
-}
-
-export interface BillRules {
-  parties: Party[];
-  billed: Bill[];
-  defaultDate: Day | null | undefined;
-  /** The first day that leaves time for a notice. */
-  soonest: Day;
+  maxAmountPaise: number;
 }
 
 const MAX_CANDIDATES_SHOWN = 10;
@@ -53,7 +35,8 @@ const billFields = z.object({
   date: field.orBlank(field.day),
 });
 
-const takesBills = (party: Party): boolean => party.amountType === 'variable_max';
+const takesBills = (party: Party): boolean =>
+  party.amountType === 'variable_max' || party.maxAmountPaise > party.amountPaise;
 
 type Matcher = (fields: Entry['fields'], mobile: string | null) => Party | RowProblem;
 
@@ -90,23 +73,13 @@ function matcherFor(parties: Party[]): Matcher {
   };
 }
 
-function billProblem(party: Party, { amountPaise, date }: Bill): FieldProblem | null {
-  if (!takesBills(party)) return { field: 'mandateId', code: 'not_variable' };
-  if (!mandateAllows(party.status, 'collect')) {
-    return { field: 'mandateId', code: 'mandate_not_active' };
-  }
-  if (amountPaise > party.amountPaise)
-    return { field: 'amountPaise', code: 'amount_above_maximum' };
-  return date > party.validUntil ? { field: 'date', code: 'past_validity' } : null;
-}
-
-/** A number is used once on a mandate. Without one, only the amount tells two bills apart. */
-const keyOf = ({ mandateId, label, amountPaise }: Bill): string =>
-  `${mandateId} ${matchKey(label) || `₹${amountPaise}`}`;
-
-export function planBillRows(entries: Entry[], rules: BillRules): PlannedRow[] {
-  const match = matcherFor(rules.parties);
-  const billed = new Set(rules.billed.map(keyOf));
+/** `placeBills` then tries the ready ones on their mandates. */
+export function matchBillRows(
+  entries: Entry[],
+  parties: Party[],
+  defaultDate: Day | null,
+): PlannedRow[] {
+  const match = matcherFor(parties);
   const seen = new Set<string>();
 
   return entries.map((entry): PlannedRow => {
@@ -121,26 +94,13 @@ export function planBillRows(entries: Entry[], rules: BillRules): PlannedRow[] {
 
     const { mandateId, name, mobile } = party;
     const { label, amountPaise } = read.data;
-    // A bill that is overdue already runs as soon as it can.
-    const date = [read.data.date ?? rules.defaultDate ?? '', party.startDate].reduce(
-      (latest, day) => (day > latest ? day : latest),
-      rules.soonest,
-    );
-    const bill = { mandateId, label, amountPaise, date };
+    const date = read.data.date ?? defaultDate;
     const values = { name, mobile, mandateLabel: party.label, label, amountPaise, date };
-    const key = keyOf(bill);
-    const isRepeat = seen.has(key);
+    const key = `${mandateId} ${billKey(read.data)}`;
+    const row = { line, values, mandateId };
+    if (seen.has(key))
+      return { ...row, status: 'problem', problem: { field: 'label', code: 'duplicate_row' } };
     seen.add(key);
-    if (!isRepeat && billed.has(key)) return { line, status: 'exists', values, mandateId };
-    const problem: FieldProblem | null = isRepeat
-      ? { field: 'label', code: 'duplicate_row' }
-      : billProblem(party, bill);
-    return {
-      line,
-      status: problem ? 'problem' : 'ready',
-      values,
-      problem: problem ?? undefined,
-      mandateId,
-    };
+    return { ...row, status: 'ready' };
   });
 }

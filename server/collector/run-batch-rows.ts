@@ -26,7 +26,7 @@ export function createRowRunner(context: Context): (row: StoredRow) => Promise<v
     const work = ROW_WORK[kind];
     let mandateId: string | null = null;
     try {
-      if (!work || !row.id) throw new Error(`A row of ${kind} is due that was never started`);
+      if (!row.id) throw new Error(`A row of ${kind} is due that was never started`);
       const job = {
         businessId,
         id: row.id,
@@ -36,15 +36,17 @@ export function createRowRunner(context: Context): (row: StoredRow) => Promise<v
         debitId: row.debitId ?? '',
       };
       mandateId = await inTurn(() => work.save(context, job));
-      if (mandateId) await work.call?.(context, businessId, mandateId);
-      return { status: 'done', problem: null, mandateId };
+      if (!mandateId) return { status: 'done', problem: null, mandateId };
+      await work.call?.(context, businessId, mandateId);
+      const problem = (await work.finish?.(context, { ...job, mandateId })) ?? null;
+      return { status: 'done', problem, mandateId };
     } catch (error) {
       if (!(error instanceof Refusal))
         log.error({ err: error, rowId: row.id }, "A batch's row failed");
       const { code, field = 'mandateId' } =
         error instanceof Refusal ? error : new Refusal('internal_error');
       if (MAY_PASS.includes(code) && row.tries < RETRY_WAITS_MS.length) return null;
-      if (mandateId) await work?.undo?.(context, businessId, mandateId).catch(keepDraft);
+      if (mandateId) await work.undo?.(context, businessId, mandateId).catch(keepDraft);
       return { status: 'failed', problem: { field, code }, mandateId: row.mandateId };
     }
   }

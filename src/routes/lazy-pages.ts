@@ -11,6 +11,12 @@ export const BusinessSetupPage = lazyPart(
   async () => (await import('../pages/business/business-setup')).BusinessSetupPage,
 );
 
+// These two are fetched only when they are opened.
+export const ImportPage = lazyPart(
+  async () => (await import('../pages/batches/import')).ImportPage,
+);
+export const BatchPage = lazyPart(async () => (await import('../pages/batches/batch')).BatchPage);
+
 /** In the order in which they are likely to be wanted, which is the order of preloading. */
 export const pages = {
   NewMandate: lazyPart(

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { FIGURES } from '../../domain/figures';
 import { paths } from '../store/navigation/paths';
-import { pages } from './lazy-pages';
+import { BatchPage, ImportPage, pages } from './lazy-pages';
 
 const ID = ':id';
 
@@ -23,6 +23,8 @@ export const PUSHED: Record<string, (id: string) => ReactNode> = {
   [paths.editDraft(ID)]: (id) => <pages.NewMandate draftId={id} />,
   [paths.mandate(ID)]: (id) => <pages.Mandate id={id} />,
   [paths.debit(ID)]: (id) => <pages.Debit id={id} />,
+  [paths.import]: () => <ImportPage />,
+  [paths.batch(ID)]: (id) => <BatchPage id={id} />,
   [paths.profile]: () => <pages.Profile />,
   [paths.enach]: () => <pages.Enach />,
   [paths.statement]: () => <pages.Statement />,

@@ -4,20 +4,22 @@ import { dayOf } from '../../../domain/calendar';
 import { Refusal } from '../../../domain/problems';
 import { whyNotOnRail } from '../../../domain/rail-standing';
 import type { Defaults, SheetFacts } from '../../../domain/schemas/batches';
-import { planBillRows } from '../../../domain/sheets/bill-rows';
+import { matchBillRows } from '../../../domain/sheets/bill-rows';
 import { type Entry, readEntries } from '../../../domain/sheets/entries';
 import { markExisting } from '../../../domain/sheets/find-existing';
 import { findLayout } from '../../../domain/sheets/layout';
 import { checkMandateRows, type MandateRules } from '../../../domain/sheets/mandate-rows';
-import type { PlannedRow } from '../../../domain/sheets/planned-row';
+import { placeBills } from '../../../domain/sheets/place-bills';
+import { groupBy, type PlannedRow } from '../../../domain/sheets/planned-row';
 import { MAX_ROWS, type Sheet } from '../../../domain/sheets/sheet';
 import { defaultStart } from '../../../domain/terms';
 import { usualPurpose } from '../../../domain/usual-purpose';
-import { billsMade, knownPeople, liveParties } from '../../db/batches/known-records';
+import { billsComing, knownPeople, liveParties } from '../../db/batches/known-records';
 import type { SheetChoices } from '../../db/batches/tables';
 import { found } from '../../db/reads/paging';
 import type { View } from '../../db/reads/view';
 import type { Context } from '../context';
+import { readWholeBooks } from '../read-books';
 
 export interface OpenSheets {
   kind: ImportKind;
@@ -26,6 +28,8 @@ export interface OpenSheets {
 }
 
 const USUAL_DEBITS = 12;
+/** How many whole books are in memory at once. */
+export const CHUNK_MANDATES = 500;
 
 export async function markWhatExists(view: View, rows: PlannedRow[]): Promise<void> {
   const ready = rows.filter((row) => row.status === 'ready');
@@ -36,6 +40,26 @@ export async function markWhatExists(view: View, rows: PlannedRow[]): Promise<vo
       ready.map((row) => String(row.values.mobile)),
     ),
   );
+}
+
+export async function tryBills(context: Context, view: View, rows: PlannedRow[]): Promise<void> {
+  const ready = groupBy(
+    rows.filter((row) => row.status === 'ready'),
+    (row) => row.mandateId ?? '',
+  );
+  // Read before the books, so that a bill made meanwhile is in one or the other.
+  const coming = groupBy(await billsComing(view), (row) => row.mandateId);
+  const ids = [...ready.keys()];
+  for (let from = 0; from < ids.length; from += CHUNK_MANDATES) {
+    for (const book of await readWholeBooks(
+      context,
+      view.db,
+      ids.slice(from, from + CHUNK_MANDATES),
+    )) {
+      const { id } = book.mandate;
+      placeBills(book, ready.get(id) ?? [], coming.get(id)?.map(({ fields }) => fields) ?? []);
+    }
+  }
 }
 
 type Planner = (
@@ -79,10 +103,10 @@ const planMandates: Planner = async ({ providers }, view, entries, choices) => {
   return { rows, defaults };
 };
 
-const planBills: Planner = async (_context, view, entries, { defaults: { date } }) => {
+const planBills: Planner = async (context, view, entries, { defaults: { date = null } }) => {
   const soonest = earliestRunDate({ ...view, rail: 'upi', lastFailedAt: null });
-  const [parties, billed] = [await liveParties(view), await billsMade(view)];
-  const rows = planBillRows(entries, { parties, billed, defaultDate: date, soonest });
+  const rows = matchBillRows(entries, await liveParties(view), date);
+  await tryBills(context, view, rows);
   return { rows, defaults: { date: date ?? soonest } };
 };
 

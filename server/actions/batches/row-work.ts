@@ -1,13 +1,18 @@
 // What Start does with one row of each kind, by the same actions as the single routes.
 import type { BatchKind } from '../../../domain/batch-words';
+import { type FieldProblem, PastLimit, Refusal } from '../../../domain/problems';
 import type { RowValues } from '../../../domain/schemas/batches';
 import { customerRequest, mandateRequest } from '../../../domain/schemas/requests';
+import { billRequest, pauseRequest, termsChange } from '../../../domain/schemas/term-changes';
 import type { MandateStatus } from '../../../domain/vocabulary';
 import { createCustomer } from '../accounts/create-customer';
 import type { Context } from '../context';
 import { retryDebit } from '../debits/retry-debit';
 import { deleteDraft } from '../mandates/change-draft';
+import { changeTerms } from '../mandates/change-terms';
+import { collectNow } from '../mandates/collect-now';
 import { createMandate } from '../mandates/create-mandate';
+import { messagePayer } from '../mandates/message-payer';
 import { pauseMandate } from '../mandates/pause-mandate';
 import { resumeMandate } from '../mandates/resume-mandate';
 import { sendMandate } from '../mandates/send-mandate';
@@ -23,12 +28,14 @@ export interface Job {
   debitId: string;
 }
 
-/** Both steps run again after a crash, so each does nothing the second time. */
+/** The steps run again after a crash, so each does nothing the second time. */
 export interface RowWork {
   /** The part that needs only the database. Returns the mandate that the row is now about. */
   save(context: Context, job: Job): Promise<string | null>;
   /** The part that waits for a provider. */
   call?(context: Context, businessId: string, mandateId: string): Promise<void>;
+  /** The part after the provider. What stopped it is noted on the row, which is done all the same. */
+  finish?(context: Context, job: Job): Promise<FieldProblem | null>;
   /** Removes what `save` made, once `call` has failed for good. */
   undo?(context: Context, businessId: string, mandateId: string): Promise<void>;
 }
@@ -56,17 +63,41 @@ async function addMissingEmail(
     .execute();
 }
 
-function moveTo(status: MandateStatus, move: typeof resumeMandate): RowWork {
-  return {
-    async save(context, { businessId, mandateId }) {
-      if ((await statusOf(context, mandateId)) !== status)
-        await move(context, businessId, mandateId);
-      return mandateId;
-    },
-  };
+async function textLink(
+  context: Context,
+  { businessId, mandateId, id }: Job,
+): Promise<FieldProblem | null> {
+  try {
+    await messagePayer(context, businessId, mandateId, id);
+    return null;
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    // The payer has answered already.
+    return error.code === 'nothing_to_tell' ? null : { field: 'mobile', code: error.code };
+  }
 }
 
-export const ROW_WORK: Partial<Record<BatchKind, RowWork>> = {
+async function bookBill(
+  context: Context,
+  { businessId, mandateId, id, values }: Job,
+): Promise<void> {
+  const bill = billRequest.parse(values);
+  try {
+    await collectNow(context, businessId, mandateId, bill, id);
+  } catch (error) {
+    // The time for its notice has passed since Start.
+    const date =
+      error instanceof PastLimit && error.code === 'date_too_early' && error.limits.nextDate;
+    if (!date) throw error;
+    await collectNow(context, businessId, mandateId, { ...bill, date }, id);
+  }
+}
+
+const onMandate = (act: (context: Context, job: Job) => Promise<unknown>): RowWork => ({
+  save: (context, job) => act(context, job).then(() => job.mandateId),
+});
+
+export const ROW_WORK: Record<BatchKind, RowWork> = {
   mandates: {
     async save(context, { businessId, id, values, customerId }) {
       const customer = customerRequest.parse(values);
@@ -77,22 +108,42 @@ export const ROW_WORK: Partial<Record<BatchKind, RowWork>> = {
       return id;
     },
     call: sendDraft,
+    finish: textLink,
     undo: deleteDraft,
   },
+  bills: onMandate(bookBill),
   send_again: {
-    async save(context, { businessId, id, values }) {
+    async save(context, { businessId, id, values, mandateId }) {
+      if (values.linkOnly)
+        return messagePayer(context, businessId, mandateId, id).then(() => mandateId);
       await createMandate(context, businessId, mandateRequest.parse(values), id);
       return id;
     },
     call: sendDraft,
+    finish: textLink,
     undo: deleteDraft,
   },
-  retry: {
-    async save(context, { businessId, mandateId, debitId }) {
-      await retryDebit(context, businessId, debitId);
-      return mandateId;
-    },
-  },
-  pause: moveTo('paused', pauseMandate),
-  resume: moveTo('active', resumeMandate),
+  retry: onMandate((context, { businessId, debitId }) => retryDebit(context, businessId, debitId)),
+  pause: onMandate(async (context, { businessId, mandateId, values }) => {
+    const { until } = pauseRequest.parse(values);
+    if (until || (await statusOf(context, mandateId)) !== 'paused')
+      await pauseMandate(context, businessId, mandateId, until);
+  }),
+  resume: onMandate(async (context, { businessId, mandateId }) => {
+    if ((await statusOf(context, mandateId)) !== 'active')
+      await resumeMandate(context, businessId, mandateId);
+  }),
+  message: onMandate((context, { businessId, mandateId, id }) =>
+    messagePayer(context, businessId, mandateId, id),
+  ),
+  change: onMandate((context, { businessId, mandateId, values }) => {
+    // A row that only moves dates shows the instalment, but must not level the debits to it.
+    const amountPaise = values.oldAmountPaise ? values.amountPaise : null;
+    return changeTerms(
+      context,
+      businessId,
+      mandateId,
+      termsChange.parse({ ...values, amountPaise }),
+    );
+  }),
 };

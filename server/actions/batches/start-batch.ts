@@ -4,9 +4,8 @@ import { personOf } from '../../../domain/sheets/find-existing';
 import { IS_TO_RUN, loadRows, replaceRows, type RowToSave } from '../../db/batches/rows';
 import type { View } from '../../db/reads/view';
 import type { Context } from '../context';
-import { markWhatExists } from './plan-sheet';
+import { markWhatExists, tryBills } from './plan-sheet';
 import { lockBatch, viewIn } from './previews';
-import { ROW_WORK } from './row-work';
 
 /**
  * Only this many of a batch's rows are due at a time, so a large batch stands in nobody's way. It is
@@ -43,7 +42,6 @@ export function startBatch(context: Context, businessId: string, id: string): Pr
     const view = viewIn(context, trx, businessId);
     const batch = await lockBatch(view, id);
     if (batch.startedAt) return;
-    if (!ROW_WORK[batch.kind]) throw new Refusal('invalid_value', 'kind');
     const [question] = batch.facts?.questions ?? [];
     if (question) throw new Refusal('column_needed', `columns.${question.field}`);
     await checkBusiness(view);
@@ -51,6 +49,7 @@ export function startBatch(context: Context, businessId: string, id: string): Pr
     const rows: RowToSave[] = await loadRows(trx, id);
     // Another import may have made some of them since the preview.
     if (batch.kind === 'mandates') await markWhatExists(view, rows);
+    if (batch.kind === 'bills') await tryBills(context, view, rows);
     const ready = rows.filter((row) => row.status === 'ready');
     if (batch.kind === 'mandates') nameNewCustomers(context, ready);
     ready.forEach((row, index) => {

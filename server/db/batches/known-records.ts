@@ -2,7 +2,8 @@
 import { sql } from 'kysely';
 import { dayOf } from '../../../domain/calendar';
 import { LIVE_STATUSES } from '../../../domain/mandate-lifecycle';
-import type { Bill, Party } from '../../../domain/sheets/bill-rows';
+import type { RowValues } from '../../../domain/schemas/batches';
+import type { Party } from '../../../domain/sheets/bill-rows';
 import type { Known } from '../../../domain/sheets/find-existing';
 import type { View } from '../reads/view';
 import { IS_TO_RUN } from './rows';
@@ -38,27 +39,21 @@ export function liveParties({ db, businessId }: View): Promise<Party[]> {
   return db
     .selectFrom('mandates')
     .innerJoin('customers', 'customers.id', 'mandates.customerId')
-    .select(['mandates.id as mandateId', 'name', 'mobile', 'label', 'status', 'amountType'])
-    .select(['amountPaise', 'startDate', 'validUntil'])
+    .select(['mandates.id as mandateId', 'name', 'mobile', 'label', 'amountType'])
+    .select(['amountPaise', 'maxAmountPaise'])
     .where('mandates.businessId', '=', businessId)
     .where('status', 'in', LIVE_STATUSES)
     .execute();
 }
 
-/** The debits still to come on variable mandates, which a bill with no number may be a repeat of. */
-export function billsMade({ db, businessId, now }: View): Promise<Bill[]> {
-  return db
-    .selectFrom('debits')
-    .innerJoin('mandates', 'mandates.id', 'debits.mandateId')
-    .select([
-      'mandateId',
-      'debits.amountPaise',
-      'scheduledDate as date',
-      sql<null>`null`.as('label'),
-    ])
-    .where('debits.businessId', '=', businessId)
-    .where('debits.status', 'in', ['scheduled', 'notified', 'processing'])
-    .where('scheduledDate', '>=', dayOf(now))
-    .where('amountType', '=', 'variable_max')
-    .execute();
+/** The bills that running imports have yet to make. */
+export async function billsComing({
+  db,
+  businessId,
+}: View): Promise<{ mandateId: string; fields: RowValues }[]> {
+  const { rows } = await sql<{ mandateId: string; fields: RowValues }>`
+    select mandate_id, fields from batches join batch_rows on batch_id = batches.id
+    where business_id = ${businessId} and kind = 'bills' and ${IS_TO_RUN}
+    order by created_at, line`.execute(db);
+  return rows;
 }

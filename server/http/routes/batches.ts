@@ -145,7 +145,8 @@ export function batchRoutes(api: Api, { context }: HttpOptions): void {
       const earlier = await findStoredBatch(view, request.params.id);
       const mandateIds = await unapprovedMandateIds(view, earlier.id);
       const id = newRecordId(context, request);
-      await previewBulk(context, request.businessId, { action: 'send_again', mandateIds }, id);
+      const again = schemas.bulkRequest.parse({ action: 'send_again', mandateIds });
+      await previewBulk(context, request.businessId, again, id);
       return findBatch(view, id);
     },
   );

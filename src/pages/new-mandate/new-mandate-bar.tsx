@@ -17,14 +17,21 @@ export function NewMandateBar({ customerId, problem, look }: Props): ReactNode {
   const { open } = useNavigation();
   return (
     <ActionBar problem={problem}>
-      <Button
-        look={look}
-        icon={add}
-        writes
-        onClick={() => open(customerId ? paths.newMandateFor(customerId) : paths.newMandate)}
-      >
-        {t('newMandate.title')}
-      </Button>
+      <div className="pair">
+        {!customerId && (
+          <Button look="tonal" onClick={() => open(paths.import)}>
+            {t('import.title')}
+          </Button>
+        )}
+        <Button
+          look={look}
+          icon={add}
+          writes
+          onClick={() => open(customerId ? paths.newMandateFor(customerId) : paths.newMandate)}
+        >
+          {t('newMandate.title')}
+        </Button>
+      </div>
     </ActionBar>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/button';
 import { ActionBar } from '../../components/layout/action-bar';
 import type { Selection } from '../../store/selection';
+import { BulkActions } from '../batches/bulk-actions';
 import { SelectAll } from './select-mandate';
 
 /** For a screen's `headerEnd`. */
@@ -27,7 +28,9 @@ export function SelectionBar({ selection }: { selection: Selection }): ReactNode
             {count === null ? t('selection.allFound') : t('selection.count', { number: count })}
           </strong>
         </div>
-        <fieldset className="selection-actions" disabled={count === 0}></fieldset>
+        <fieldset className="selection-actions" disabled={count === 0}>
+          <BulkActions chosen={selection.chosen} onDone={selection.stop} />
+        </fieldset>
       </div>
     </ActionBar>
   );

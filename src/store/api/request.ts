@@ -13,6 +13,7 @@ export type Query = Record<string, string | number | null | undefined>;
 export interface RequestOptions {
   method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
   query?: Query;
+  /** A Blob goes as it is, and anything else as JSON. */
   body?: unknown;
   idempotencyKey?: string;
   timeoutMs?: number;
@@ -33,6 +34,7 @@ async function exchange(
   { method = 'GET', query, body, idempotencyKey, timeoutMs, as = 'json' }: RequestOptions,
   { token, ended }: SignIn,
 ): Promise<{ response: Response; content: unknown }> {
+  const isFile = body instanceof Blob;
   const patience = new AbortController();
   const giveUp = (): void => patience.abort();
   ended.addEventListener('abort', giveUp);
@@ -45,10 +47,12 @@ async function exchange(
       method,
       headers: {
         ...(token && { Authorization: `Bearer ${token}` }),
-        ...(body !== undefined && { 'Content-Type': 'application/json' }),
+        ...(body !== undefined && {
+          'Content-Type': isFile ? 'application/octet-stream' : 'application/json',
+        }),
         ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
       },
-      body: JSON.stringify(body),
+      body: isFile ? body : JSON.stringify(body),
       signal: patience.signal,
     });
     // A page that is not JSON comes from a proxy or a Wi-Fi portal, so it is no answer of ours.

@@ -7,7 +7,10 @@ import { request, type RequestOptions } from './request';
 
 const REPEAT_AFTER_MS = [1000, 2000, 4000, 8000];
 
-interface WriteOptions<Answer> extends Pick<RequestOptions, 'method' | 'body' | 'signIn'> {
+interface WriteOptions<Answer> extends Pick<
+  RequestOptions,
+  'method' | 'body' | 'signIn' | 'timeoutMs'
+> {
   /** Runs before the key is dropped, so that a restart finds either the key or what this saved. */
   keep?: (answer: Answer) => Promise<void>;
 }
@@ -58,11 +61,12 @@ export async function write<Answer>(
   path: string,
   options: WriteOptions<Answer> = {},
 ): Promise<Answer> {
-  const { method = 'POST', body = method === 'DELETE' ? undefined : {}, keep } = options;
+  const { method = 'POST', body = method === 'DELETE' ? undefined : {}, keep, timeoutMs } = options;
   const { signIn = currentSignIn() } = options;
   if (signIn.token === null) throw new SignedOut();
   const idempotencyKey = await openKey(path);
-  const send = (): Promise<Answer> => request(path, { method, body, idempotencyKey, signIn });
+  const send = (): Promise<Answer> =>
+    request(path, { method, body, idempotencyKey, signIn, timeoutMs });
   try {
     const answer = await send().catch((error: unknown) => {
       if (isInDoubt(error)) return check(send, signIn);

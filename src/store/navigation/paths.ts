@@ -17,6 +17,8 @@ export const paths = {
   editDraft: (id: string): string => `/mandates/${id}/edit`,
   sendAgain: (id: string): string => `/mandates/${id}/send-again`,
   debit: (id: string): string => `/debits/${id}`,
+  import: '/import',
+  batch: (id: string): string => `/batches/${id}`,
   profile: '/profile',
   enach: '/enach',
   statement: '/statement',

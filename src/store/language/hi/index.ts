@@ -1,5 +1,6 @@
 import words from '../../../../domain/words/hi.json' with { type: 'json' };
 import accounts from './accounts.json' with { type: 'json' };
+import batches from './batches.json' with { type: 'json' };
 import common from './common.json' with { type: 'json' };
 import customers from './customers.json' with { type: 'json' };
 import debits from './debits.json' with { type: 'json' };
@@ -19,6 +20,7 @@ import vocabulary from './vocabulary.json' with { type: 'json' };
 
 export default {
   ...accounts,
+  ...batches,
   ...common,
   ...customers,
   ...debits,
