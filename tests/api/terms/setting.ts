@@ -6,19 +6,30 @@ import { booksForFile } from '../dues/setting';
 /** The books' setting, with the steps of a merchant who changes terms. */
 export function termsForFile() {
   const at = booksForFile();
-  const dump = () => dumpDatabase(at.server.context.db, BOOKKEEPING);
+  // The clock runs on, so other mandates' debits may fall due meanwhile.
+  const rowsOf = async (mandateId: string) =>
+    (await dumpDatabase(at.server.context.db, BOOKKEEPING))
+      .split('\n')
+      .filter((row) => row.includes(mandateId));
   const path = (mandate, step: string) => `/mandates/${mandate.id}/${step}`;
   const queryOf = (fields) => new URLSearchParams(fields).toString();
 
   /** The error, once it is known that the preview foretold it and that nothing changed. */
-  async function refusedWrite(method: string, url: string, preview: string, fields) {
+  async function refusedWrite(
+    mandateId: string,
+    method: string,
+    url: string,
+    preview: string,
+    fields,
+  ) {
     await at.server.now();
-    const before = await dump();
+    const before = await rowsOf(mandateId);
+    expect(before).not.toEqual([]);
     const { refusal } = await at.shop.get(`${preview}?${queryOf(fields)}`);
     const { status, body } = await at.shop.call(method, url, fields);
     expect(refusal).toMatchObject({ code: body.code });
     expect(body).toMatchObject(refusal);
-    expect(await dump()).toBe(before);
+    expect(await rowsOf(mandateId)).toEqual(before);
     return { status, ...body };
   }
 
@@ -41,9 +52,15 @@ export function termsForFile() {
     preview: (mandate, step: string, fields = {}) =>
       at.shop.get(`${path(mandate, step)}/preview?${queryOf(fields)}`),
     refused: (mandate, step: string, fields) =>
-      refusedWrite('POST', path(mandate, step), `${path(mandate, step)}/preview`, fields),
-    refusedEdit: ({ id }, fields) =>
-      refusedWrite('PUT', `/debits/${id}`, `/debits/${id}/change/preview`, fields),
+      refusedWrite(
+        mandate.id,
+        'POST',
+        path(mandate, step),
+        `${path(mandate, step)}/preview`,
+        fields,
+      ),
+    refusedEdit: ({ id, mandateId }, fields) =>
+      refusedWrite(mandateId, 'PUT', `/debits/${id}`, `/debits/${id}/change/preview`, fields),
     /** What the provider took, in order, as [day, paise]. */
     ledger: async (mandate) =>
       (await at.charges(mandate))
