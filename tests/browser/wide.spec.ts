@@ -72,6 +72,20 @@ test.describe('on a desktop', () => {
     await expect(rowsOf(app, 'Mandates')).toContainText(['Asha Rao']);
   });
 
+  test("Home's week is a table, and a problem's row has room for its buttons", async ({
+    app,
+    shop,
+    server,
+    calendar,
+  }) => {
+    await shop.activeMandate({ startDate: calendar.day('01-09') });
+    await failedMandates({ server, shop, calendar }, ['Bina Shah']);
+    await app.start(shop);
+    await expect(rowsOf(app, 'Upcoming debits')).toContainText(['Asha Verma']);
+    await app.visit('/attention');
+    await expect(app.button('Dismiss')).toBeInViewport({ ratio: 1 });
+  });
+
   for (const [language, t] of [
     ['en', english],
     ['hi', hindi],

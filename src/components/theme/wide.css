@@ -249,7 +249,7 @@ td.cell-money {
 }
 
 .cell-actions {
-  width: 13rem;
+  width: 19rem;
 }
 
 .cell-actions .attention-actions {
@@ -262,7 +262,8 @@ td.cell-money {
 }
 
 .cell-actions .attention-actions .button {
-  padding-block: 0;
+  min-width: 4.5rem;
+  padding: 0 8px;
   border: 0;
   border-radius: 8px;
 }
