@@ -168,6 +168,11 @@ ion-header[data-scrolled='true'] .top-bar-note {
   min-width: 0;
 }
 
+/* For a long label beside a short one. */
+.pair.uneven > * {
+  flex-basis: auto;
+}
+
 .pair:empty {
   display: none;
 }

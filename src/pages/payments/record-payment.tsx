@@ -45,7 +45,7 @@ export function RecordPayment({
   const close = (): void => setOpen(false);
   return (
     <>
-      <div className="pair">
+      <div className="pair uneven">
         {offered && (
           <Button look={look} icon={walletOutline} writes onClick={() => setOpen(true)}>
             {t('record.title')}
