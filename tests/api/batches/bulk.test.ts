@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
+import { addDays } from '../../../domain/calendar';
 import { serverForFile } from '../../support/shared-server';
-import { rowsOf, runBatch } from '../../support/sheets';
+import { pasted, preview, rowsOf, runBatch, society } from '../../support/sheets';
 
 const server = await serverForFile();
 const idsOf = (mandates) => mandates.map(({ id }) => id);
@@ -57,4 +58,105 @@ test('Retry for all that need attention books each failed debit once', async () 
 test('a request that selects nothing is refused', async () => {
   const answer = await (await server.merchant()).call('POST', '/batches', { action: 'pause' });
   expect(answer).toMatchObject({ status: 422, body: { field: 'mandateIds', code: 'required' } });
+});
+
+const outcomes = async (merchant, batch) =>
+  (await rowsOf(merchant, batch)).map((row) => row.problem?.code ?? row.status);
+const act = (merchant, action, mandates, fields = {}) =>
+  merchant.post('/batches', { action, mandateIds: idsOf(mandates), ...fields });
+
+test('Pause until shows what it skips, and the pause ends by itself', async () => {
+  const merchant = await server.merchant();
+  const mandate = await merchant.activeMandate({ frequency: 'weekly', totalDebits: 4 });
+  const short = await merchant.activeMandate({ frequency: 'daily', totalDebits: 1 });
+  const until = addDays(mandate.startDate, 14);
+  const batch = await act(merchant, 'pause', [mandate, short], { until: addDays(until, 200) });
+  expect(await outcomes(merchant, batch)).toEqual(['past_validity', 'past_validity']);
+
+  const pause = await act(merchant, 'pause', [mandate], { until });
+  expect((await rowsOf(merchant, pause))[0].values).toMatchObject({ until, skippedPaise: 5000_00 });
+  await runBatch(merchant, pause);
+  expect(await outcomes(merchant, await act(merchant, 'pause', [mandate], { until }))).toEqual([
+    'exists',
+  ]);
+  await server.moveTo(until, '09:00');
+  const statuses = (await merchant.debitsOf(mandate.id)).map(({ status }) => status);
+  expect(statuses).toEqual(['skipped', 'skipped', 'succeeded', 'scheduled']);
+});
+
+test('Change amount goes to a figure or by a percentage, and never past a maximum', async () => {
+  const merchant = await server.merchant();
+  const mandates = [
+    await merchant.activeMandate({ amountPaise: 2499_00, maxAmountPaise: 3000_00 }),
+    await merchant.activeMandate({ amountPaise: 2000_00 }),
+    await merchant.activeMandate({ amountType: 'variable_max' }),
+  ];
+  const amounts = async (index) =>
+    (await merchant.debitsOf(mandates[index].id)).map((debit) => debit.amountPaise);
+
+  // 2,499 and 7.5% of it is 2,686.425.
+  const rise = await act(merchant, 'change', mandates, { percent: 7.5 });
+  expect(rise.totalPaise).toBe(2686_00);
+  await runBatch(merchant, rise);
+  await runBatch(merchant, rise);
+  expect(await outcomes(merchant, rise)).toEqual(['done', 'amount_above_maximum', 'not_fixed']);
+  expect(await amounts(0)).toEqual([2686_00, 2686_00, 2686_00]);
+
+  const level = await act(merchant, 'change', mandates.slice(0, 2), { amountPaise: 2000_00 });
+  await runBatch(merchant, level);
+  expect(await outcomes(merchant, level)).toEqual(['done', 'exists']);
+  await runBatch(merchant, await act(merchant, 'change', [mandates[1]], { percent: -10 }));
+  expect([(await amounts(0))[0], (await amounts(1))[0]]).toEqual([2000_00, 1800_00]);
+});
+
+test.each([
+  ['change', {}, 'amountPaise', 'nothing_to_change'],
+  ['change', { amountPaise: 100_00, percent: 5 }, 'percent', 'figure_or_percent'],
+  ['change', { percent: -100 }, 'percent', 'invalid_percent'],
+  ['pause', { until: '2039-12-31' }, 'until', 'date_not_future'],
+])('%s with %o is refused', async (action, fields, field, code) => {
+  const answer = await (
+    await server.merchant()
+  ).call('POST', '/batches', { action, mandateIds: [], ...fields });
+  expect(answer).toMatchObject({ status: 422, body: { field, code } });
+});
+
+const textsTo = async (mobile) =>
+  (await server.ledger()).messages.filter(({ to }) => to.endsWith(mobile)).length;
+
+test('Remind texts those who owe or have yet to approve, once', async () => {
+  const merchant = await server.merchant();
+  await merchant.put('/business', { reminders: false });
+  const owing = await merchant.activeMandate();
+  await server.behave({ debits: 'fail', failureReason: 'payer_declined' });
+  await server.moveTo(owing.startDate, '11:00');
+  await server.behave({ debits: 'succeed' });
+  const mandates = [owing, await merchant.pendingMandate(), await merchant.activeMandate()];
+
+  const batch = await act(merchant, 'message', mandates);
+  await runBatch(merchant, batch);
+  expect(await outcomes(merchant, batch)).toEqual(['done', 'done', 'nothing_to_tell']);
+  await server.moveTo(owing.startDate, '11:05');
+  expect(await Promise.all(mandates.map((each) => textsTo(each.customerMobile)))).toEqual([
+    1, 1, 0,
+  ]);
+  expect((await act(merchant, 'message', mandates)).counts.ready).toBe(0);
+});
+
+test('an import texts each link, and Send again texts an open one after three days', async () => {
+  const merchant = await server.merchant();
+  const batch = await preview(merchant, pasted(society(1)));
+  const today = await server.today();
+  await merchant.put(`/batches/${batch.id}`, { defaults: { startDate: addDays(today, 20) } });
+  await runBatch(merchant, batch);
+  await server.moveTo(today, '12:00');
+  expect(await textsTo('9800000001')).toBe(1);
+  const sendAgain = () => merchant.post(`/batches/${batch.id}/send-again`);
+  expect(await outcomes(merchant, await sendAgain())).toEqual(['told_recently']);
+
+  await server.moveTo(addDays(today, 3), '13:00');
+  await runBatch(merchant, await sendAgain());
+  await server.moveTo(addDays(today, 3), '13:05');
+  expect(await textsTo('9800000001')).toBe(2);
+  expect(await merchant.list('/mandates')).toHaveLength(1);
 });
