@@ -102,6 +102,8 @@ export const PROBLEMS = {
   past_validity: 'The mandate ends before this debit could run.',
   attempts_exhausted: 'All 3 attempts have been used.',
   collection_held: 'Collection is on hold, so nothing can be debited now.',
+  payments_unchecked:
+    'This may already be paid. Support is still checking payments after a restore, so retry later.',
   retry_booked: 'A retry is already booked.',
   nothing_owed: 'Nothing is owed on the old mandate.',
   charged_back: "The customer's bank took this payment back, so it cannot be debited again.",
