@@ -1,6 +1,7 @@
 // Two quick taps on anything do what one tap does. A new action is one more line in SCREENS.
 import type { Request } from '@playwright/test';
 import { newMobile } from '../support/samples';
+import { pasted, preview, runBatch, society } from '../support/sheets';
 import { type App, HOME } from './support/app';
 import { expect, test } from './support/fixtures';
 import { failedMandates } from './support/steps';
@@ -36,6 +37,7 @@ const SCREENS: Record<string, [(world) => Promise<string> | string, Action[]]> =
       { tap: /^See all/, opens: 'Needs attention' },
       { tap: /^Tenant/, opens: 'Debit 1' },
       { tap: 'New mandate', opens: 'New mandate' },
+      { tap: 'Import', opens: 'Import' },
       { tap: 'Customers', opens: 'Customers' },
       { tap: /Controls$/, asks: 'Sandbox controls' },
       { tap: 'Close', after: [/Controls$/] },
@@ -88,6 +90,57 @@ const SCREENS: Record<string, [(world) => Promise<string> | string, Action[]]> =
       },
       { tap: 'Paid outside', writes: ['POST /debits/paid-outside'] },
       { tap: 'Share receipt' },
+    ],
+  ],
+  Import: [
+    () => '/import',
+    [
+      { tap: 'Sample sheet' },
+      {
+        tap: 'Preview',
+        after: ['Sample sheet', { 'Or paste cells from a sheet': pasted(society(2)) }],
+        opens: 'Import customers',
+        writes: ['POST /batches/import'],
+      },
+    ],
+  ],
+  "An import's preview": [
+    async ({ shop }) => `/batches/${(await preview(shop, pasted(society(2)))).id}`,
+    [
+      { tap: /^Terms/, asks: 'wherever the sheet does not say' },
+      { tap: 'Save', after: [/^Terms/], writes: ['PUT /batches'] },
+      { tap: /^Columns/, asks: 'are not kept' },
+      { tap: /^These dues stand/, writes: ['PUT /batches'] },
+      { tap: /^Owner 1/, asks: 'Line 2' },
+      { tap: 'Leave out', after: [/^Owner 1/], writes: ['PUT /batches/rows/2'] },
+      { tap: /^Start/, writes: ['POST /batches/start'] },
+    ],
+  ],
+  "An import's result": [
+    async ({ shop }) =>
+      `/batches/${(await runBatch(shop, await preview(shop, pasted(society(2))))).id}`,
+    [
+      { tap: 'Download' },
+      { tap: /^Owner 1/, opens: 'Mandate' },
+      { tap: /^Send again to all/, opens: 'Send again', writes: ['POST /batches/send-again'] },
+    ],
+  ],
+  'A selection': [
+    ({ shop }) => shop.activeMandate().then(() => '/tabs/mandates'),
+    [
+      ...['Retry', 'Resume', 'Send again', 'Remind'].map((tap) => ({
+        tap,
+        after: ['Select', 'Select all'],
+        opens: tap,
+        writes: ['POST /batches'],
+      })),
+      { tap: 'Change amount', after: ['Select', 'Select all'], asks: 'Raise by %' },
+      {
+        tap: 'Preview',
+        after: ['Select', 'Select all', 'Pause until'],
+        opens: 'Pause until',
+        writes: ['POST /batches'],
+      },
     ],
   ],
   'A debit to come': [
@@ -338,7 +391,7 @@ function attentionActions(): Action[] {
 
 function control({ page }: App, name: Name) {
   const named = (role) => page.getByRole(role, { name, exact: true });
-  return named('button').or(named('tab')).or(named('switch')).first();
+  return named('button').or(named('tab')).or(named('switch')).or(named('checkbox')).first();
 }
 
 const overlays = ({ page }: App) => page.locator('ion-alert, ion-modal').filter({ visible: true });

@@ -3,6 +3,7 @@ import { TEXTS } from '../../server/http/payer/texts/texts';
 import english from '../../src/store/language/en';
 import hindi from '../../src/store/language/hi';
 import { BUSINESS, newMobile } from '../support/samples';
+import { pasted, preview } from '../support/sheets';
 import type { App } from './support/app';
 import { audit } from './support/audit';
 import { expect, test } from './support/fixtures';
@@ -215,6 +216,43 @@ for (const [language, t, name] of LANGUAGES) {
       await app.fill({ [t.field.amount]: '10,00,000' });
       await expect(app.button(t.collect.confirm)).toBeEnabled();
       await look(app, 'Collect now');
+    });
+
+    test('Import, and actions on many', async ({ app, page, server }) => {
+      const shop = await server.merchant({ enach: true, business: { name, language } });
+      const cells = [
+        ['Name', 'Mobile', 'Flat', 'Amount'],
+        [name, newMobile(), name, '10,00,000'],
+        [name, '9.88E+09', name, '10,00,000'],
+      ];
+      const { id } = await preview(shop, pasted(cells));
+      await shop.put(`/batches/${id}`, { defaults: { rail: 'enach' } });
+      await shop.put(`/batches/${id}/rows/2`, { email: 'owner@example.com' });
+      async function lookInSheet(button: string | RegExp) {
+        await app.tap(button);
+        await expect(app.button(t.common.close)).toBeVisible();
+        await look(app, String(button));
+        await app.tap(t.common.close);
+        await expect(app.button(t.common.close)).toBeHidden();
+      }
+
+      await app.start(shop, `/batches/${id}`);
+      await expect(app.rows(t.batch.rows.problem)).toHaveCount(1);
+      await look(app, 'a preview');
+      for (const row of [name, t.batch.termsTitle, t.batch.columns])
+        await lookInSheet(new RegExp(`^${row}`));
+      await app.tap(new RegExp(t.batch.start.replace('{{rows}}', '')));
+      await expect(app.rows(t.batch.rows.done)).toHaveCount(1);
+      await look(app, 'a result');
+      await app.visit('/import');
+      await expect(app.rows(t.import.recent)).toHaveCount(1);
+      await look(app, 'Import');
+
+      await app.visit('/tabs/mandates');
+      await app.tap(t.selection.start);
+      await page.getByRole('checkbox', { name: t.selection.all }).tap();
+      await look(app, 'a selection');
+      for (const action of [t.batch.title.pause, t.batch.title.change]) await lookInSheet(action);
     });
 
     test('Settings and the sandbox panel', async ({ app, server, context }) => {

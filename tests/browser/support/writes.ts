@@ -2,6 +2,7 @@
 // name, and ends on the tap that sends it. The write itself is never answered.
 import { Merchant } from '../../support/merchant';
 import { BUSINESS, newMobile } from '../../support/samples';
+import { pasted, preview, society } from '../../support/sheets';
 import {
   beginMandate,
   failedMandates,
@@ -94,6 +95,26 @@ export const WRITES = {
     await app.start(shop, path);
     await app.tap(/^Cash/);
     await app.tap('Undo this entry');
+  },
+  async importSheet({ app, shop }) {
+    await app.start(shop, '/import');
+    await app.fill({ 'Or paste cells from a sheet': pasted(society(1)) });
+    await app.tap('Preview');
+  },
+  async previewAction({ app, shop }) {
+    await shop.activeMandate();
+    await app.start(shop, '/tabs/mandates');
+    await app.tap('Select');
+    await app.page.getByRole('checkbox', { name: 'Select all' }).tap();
+    await app.tap('Resume');
+  },
+  async changePreview({ app, shop }) {
+    await app.start(shop, `/batches/${(await preview(shop, pasted(society(1)))).id}`);
+    await app.page.getByRole('checkbox', { name: /^These dues stand/ }).tap();
+  },
+  async actOnBatch({ app, shop }) {
+    await app.start(shop, `/batches/${(await preview(shop, pasted(society(1)))).id}`);
+    await app.tap(/^Start/);
   },
   async actOnAttention({ app, ...books }) {
     await failedMandates(books, ['Asha Verma']);
