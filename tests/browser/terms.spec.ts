@@ -169,6 +169,9 @@ test('a distributor collects two invoices in a week, and a third in the next', a
 
   await calendar.moveTo('01-12');
   await expectLedger({ shop, server }, mandate, [16_250.75, 9000, 5000]);
+  await app.openRow('Schedule', 'INV-102', 'INV-102');
+  await app.tap('Share receipt');
+  await expect.poll(() => app.clipboard()).toContain(`INV-102, due 6 Jan ${year}`);
 });
 
 test("a tutor's summer break ends by itself", async ({ app, shop, server, calendar }) => {

@@ -30,7 +30,7 @@ export function ClearedDues({ dues, amountPaise }: Props): ReactNode {
         <li key={due.id} className="row">
           <span className="grow lines">
             <span className="one-line">
-              {dotted(dates.nearDay(due.scheduledDate), subjectOf(t, due))}
+              {dotted(dates.nearDay(due.scheduledDate), due.billLabel ?? subjectOf(t, due))}
             </span>
             <span className="quiet">
               {leftPaise > 0

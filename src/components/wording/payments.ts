@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { formatRupees } from '../../../domain/money';
 import type { Cover, Payment } from '../../../domain/schemas/payments';
 import type { Dates } from './dates';
-import { subjectOf } from './phrases';
+import { dotted, subjectOf } from './phrases';
 
 /** How the money came, or what else the entry is. */
 export function kindOf(t: TFunction, { kind, source, method, reason }: Payment): string {
@@ -22,14 +22,14 @@ export function kindOf(t: TFunction, { kind, source, method, reason }: Payment):
 export function coverOf(t: TFunction, dates: Dates, cover: Cover): string {
   const subject = subjectOf(t, cover);
   const date = dates.day(cover.firstDate);
-  return cover.debits === 1
-    ? t('payment.cover.single', { subject, number: cover.firstSequenceNo, date })
-    : t('payment.cover.several', {
-        subject,
-        number: cover.debits,
-        date,
-        last: dates.day(cover.lastDate),
-      });
+  const { debits, billLabels: bill } = cover;
+  if (debits > 1) {
+    const last = dates.day(cover.lastDate);
+    return dotted(t('payment.cover.several', { subject, number: debits, date, last }), bill);
+  }
+  return bill
+    ? t('payment.cover.bill', { subject, bill, date })
+    : t('payment.cover.single', { subject, number: cover.firstSequenceNo, date });
 }
 
 /** What a question or a toast about a payment must name. */
