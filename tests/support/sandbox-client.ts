@@ -45,7 +45,8 @@ export class SandboxClient extends Client {
   /** With a mandate, its own notices and charges only. */
   async ledger(mandate?: { providerMandateRef: string }) {
     const { notices, charges, ...rest } = await this.get('/test/ledger');
-    const its = (entry) => !mandate || entry.mandateRef === mandate.providerMandateRef;
+    const its = (entry: { mandateRef: string }) =>
+      !mandate || entry.mandateRef === mandate.providerMandateRef;
     return { ...rest, notices: notices.filter(its), charges: charges.filter(its) };
   }
 }
