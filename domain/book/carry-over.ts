@@ -21,7 +21,8 @@ export function fixSuccession(mandate: MandateState, atSend: Succession): void {
 /** Both books hold all their dues. */
 export function carryOver(successor: Book, predecessor: Book): void {
   const { id, takesOverPaise } = successor.mandate;
-  const taken = allocate(openDues([predecessor]), takesOverPaise);
+  // Up to its own total, since an undo or a chargeback may have added to the dues meanwhile.
+  const taken = allocate(openDues([predecessor]), sumPaise(successor.loadedDebits));
   for (const { due, amountPaise } of taken) {
     addRow(predecessor, due.debit, { source: 'carried_over', amountPaise, paymentId: `${id}C` });
     followOutstanding(predecessor, due.debit, 'carried_over');

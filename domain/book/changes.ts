@@ -143,12 +143,15 @@ function applyTo(
   const newPaise = amountPaise ?? debit.amountPaise;
   if (!isMoved && newPaise === debit.amountPaise) return;
   debit.amountPaise = newPaise;
+  // Also when the new amount is all paid, since an undo would bring the debit back on this date.
+  if (isMoved) {
+    debit.countsOn ??= debit.scheduledDate;
+    debit.scheduledDate = date;
+  }
   if (outstanding(debit) === 0) return followOutstanding(book, debit, 'amount_changed');
   requireFreshNotice(book, debit, { isMoved });
   if (!isMoved) return collectTheRest(book, debit, 'amount_changed');
 
-  debit.countsOn ??= debit.scheduledDate;
-  debit.scheduledDate = date;
   voidNotice(book, debit, date);
   if (debit.status === 'failed') retryOn(book, debit, date);
   else planDebit(book, debit);

@@ -10,13 +10,21 @@ import { saveCases } from '../db/books/loaded-books';
 import type { ProviderEventRow } from '../db/tables';
 
 const SHORTEST_WAIT_MS = 5000;
-/** After this an event is raised and looked at again only when its reference becomes known. */
-const GIVE_UP_AFTER_MS = DAY_MS;
+/** After this an event is raised, and most are looked at again only when their reference is known. */
+const RAISE_AFTER_MS = DAY_MS;
+/** Nothing wakes a chargeback that overtook its payment, whose result can be weeks late. */
+const CHARGEBACK_WAITS_MS = 90 * DAY_MS;
 
-/** Each wait is as long as the event has waited so far. */
-function nextLook({ receivedAt }: ProviderEventRow, now: Date): Date | null {
-  const ageMs = now.getTime() - receivedAt.getTime();
-  return ageMs >= GIVE_UP_AFTER_MS ? null : later(now, Math.max(SHORTEST_WAIT_MS, ageMs));
+const ageOf = ({ receivedAt }: ProviderEventRow, now: Date): number =>
+  now.getTime() - receivedAt.getTime();
+
+/** Each wait is as long as the event has waited so far, up to a day. */
+function nextLook(row: ProviderEventRow, now: Date): Date | null {
+  const ageMs = ageOf(row, now);
+  const { kind } = row.payload.event;
+  const isChargeback = kind === 'chargeback' || kind === 'link_charged_back';
+  if (ageMs >= (isChargeback ? CHARGEBACK_WAITS_MS : RAISE_AFTER_MS)) return null;
+  return later(now, Math.min(DAY_MS, Math.max(SHORTEST_WAIT_MS, ageMs)));
 }
 
 function unmatchedCase(row: ProviderEventRow, now: Date): RaisedCase {
@@ -51,10 +59,10 @@ export async function replayEvents(
           row.dueAt = row.processed ? null : nextLook(row, now);
         }
         await updateRows(trx, 'providerEvents', ['processed', 'dueAt'], rows);
-        const givenUp = applied.waiting.filter((row) => row.dueAt === null);
+        const unmatched = applied.waiting.filter((row) => ageOf(row, now) >= RAISE_AFTER_MS);
         await saveCases(
           trx,
-          givenUp.map((row) => unmatchedCase(row, now)),
+          unmatched.map((row) => unmatchedCase(row, now)),
         );
         return applied.learnt;
       });

@@ -1,105 +1,22 @@
 // Orders of events that are easy to get wrong, each as the shortest story that shows it.
-import pino from 'pino';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { Random } from '../../bench/support/random';
 import { applyResult } from '../../domain/book/payments';
-import { createSandbox } from '../../sandbox/sandbox';
-import { sandboxSettings } from '../../sandbox/settings';
-import { changeDebit } from '../../server/actions/change-books';
-import { retryDebit } from '../../server/actions/debits/retry-debit';
-import { createWebhookInbox } from '../../server/actions/events/webhook-inbox';
-import { cancelMandate } from '../../server/actions/mandates/cancel-mandate';
-import { createMandate } from '../../server/actions/mandates/create-mandate';
-import { pauseMandate } from '../../server/actions/mandates/pause-mandate';
-import { sendMandate } from '../../server/actions/mandates/send-mandate';
+import { changeDebitTerms } from '../../server/actions/debits/change-debit-terms';
+import { payNow } from '../../server/actions/payments/pay-now';
 import { claimDebits } from '../../server/collector/claim-debits';
-import { createCollector } from '../../server/collector/collector';
 import { performJob } from '../../server/collector/debit-jobs';
 import { recordReports } from '../../server/collector/record-reports';
-import { embeddedWatch } from '../../server/actions/holds/watch';
-import { createProviders } from '../../server/providers/providers';
-import { readProviderSettings } from '../../server/providers/settings';
 import { openDatabase } from './machinery/database';
-import { openBusiness } from './people/businesses';
-import { mandateRequest } from './people/sales';
+import { approvedMandate } from './story';
 
+const TURNS_OVERDUE = new Date('2027-03-11T00:00+05:30');
 let database;
 beforeAll(async () => (database = await openDatabase()));
 afterAll(() => database.close());
 
-/** An approved mandate whose first debit is due on 10 March. Nothing happens until it is told to. */
-async function approvedMandate(rail) {
-  await database.empty();
-  const { db } = database;
-  const random = new Random(1);
-  const publicUrl = 'http://server.invalid';
-  const sandbox = createSandbox({
-    publicUrl,
-    realNow: () => Date.parse('2027-03-01T08:00+05:30'),
-    deliver: async ({ url, ...webhook }) =>
-      (await inbox({ ...webhook, endpoint: url.split('/webhooks/')[1] })) === 'accepted',
-  });
-  const transport = async (request) => ({ kind: 'answered', ...(await sandbox.handle(request)) });
-  const settings = readProviderSettings(sandboxSettings('http://sandbox.invalid'));
-  const context = {
-    db,
-    providers: createProviders(settings, { transport, now: sandbox.now }),
-    clock: { now: sandbox.now, sync: async () => {} },
-    watch: embeddedWatch(db),
-    newId: () => random.id(),
-    log: pino(),
-    publicUrl,
-    noticeLeadHours: 24,
-    providerTimeoutMs: 30_000,
-  };
-  const inbox = createWebhookInbox(context);
-  const collector = createCollector(context, { callsInFlight: 1 });
-  const goTo = (time) => sandbox.setClock(new Date(`2027-03-${time}+05:30`));
-  async function work() {
-    for (let round = 0; round < 2; round += 1) {
-      await collector.drain();
-      await sandbox.settle();
-    }
-  }
-
-  const business = await openBusiness(context, sandbox, 0);
-  await work();
-  const id = random.id();
-  const terms = { amountType: 'fixed', amountPaise: 250_000, frequency: 'monthly', totalDebits: 2 };
-  const request = mandateRequest(business.customers[0], {
-    ...terms,
-    rail,
-    startDate: '2027-03-10',
-  });
-  await createMandate(context, business.id, request, id);
-  await sendMandate(context, business.id, id);
-  const mandate = await db.selectFrom('mandates').selectAll().executeTakeFirstOrThrow();
-  sandbox.sendEvent({ type: 'authorised', providerRef: mandate.providerMandateRef });
-  await work();
-
-  const debit = () => db.selectFrom('debits').selectAll().orderBy('sequenceNo').executeTakeFirst();
-  return {
-    context,
-    sandbox,
-    goTo,
-    debit,
-    work,
-    async workAt(...times) {
-      for (const time of times) {
-        goTo(time);
-        await work();
-      }
-    },
-    cancel: () => cancelMandate(context, business.id, id),
-    pause: () => pauseMandate(context, business.id, id),
-    retry: async () => retryDebit(context, business.id, (await debit()).id),
-    change: async (change) => changeDebit(context, business.id, (await debit()).id, change),
-  };
-}
-
 describe.each(['upi', 'enach'])('on %s', (rail) => {
   test('Retry after a refused notice never collects before the agreed date', async () => {
-    const { sandbox, workAt, retry, debit } = await approvedMandate(rail);
+    const { sandbox, workAt, retry, debit } = await approvedMandate(database, rail);
     sandbox.setBehaviour({ notices: 'refuse' });
     await workAt('08T06:00');
     expect(await debit()).toMatchObject({ status: 'failed', failureReason: 'notice_refused' });
@@ -113,10 +30,13 @@ describe.each(['upi', 'enach'])('on %s', (rail) => {
   });
 
   test.each([
-    { call: 'notice', before: [], day: '08', status: 'removed' },
-    { call: 'charge', before: ['08T06:00'], day: '10', status: 'succeeded' },
+    { call: 'notice', before: [], day: '08', status: 'removed', dueAt: TURNS_OVERDUE },
+    { call: 'charge', before: ['08T06:00'], day: '10', status: 'succeeded', dueAt: null },
   ])('Cancel keeps the token until a $call on its way has arrived', async (story) => {
-    const { context, sandbox, goTo, work, workAt, cancel, debit } = await approvedMandate(rail);
+    const { context, sandbox, goTo, work, workAt, cancel, debit } = await approvedMandate(
+      database,
+      rail,
+    );
     await workAt(...story.before);
     goTo(`${story.day}T06:00`);
     const [job] = (await claimDebits(context, 10)).jobs;
@@ -128,20 +48,21 @@ describe.each(['upi', 'enach'])('on %s', (rail) => {
     await recordReports(context, [await performJob(context, job)]);
     await workAt(`${story.day}T06:01`);
     expect(sandbox.ledger()).toMatchObject({ violations: [], tokens: [{ status: 'cancelled' }] });
-    expect(await debit()).toMatchObject({ status: story.status, leasedUntil: null, dueAt: null });
+    const { status, dueAt } = story;
+    expect(await debit()).toMatchObject({ status, leasedUntil: null, dueAt });
   });
 });
 
 describe('while the collector is behind', () => {
   test('Pause does not forgive a debit whose date was already lost', async () => {
-    const { goTo, pause, debit } = await approvedMandate('upi');
+    const { goTo, pause, debit } = await approvedMandate(database, 'upi');
     goTo('11T09:00');
     await pause();
     expect(await debit()).toMatchObject({ status: 'failed', failureReason: 'missed' });
   });
 
   test('Cancel does not make a debit owed whose date passed in a pause', async () => {
-    const { goTo, pause, cancel, debit } = await approvedMandate('upi');
+    const { goTo, pause, cancel, debit } = await approvedMandate(database, 'upi');
     await pause();
     goTo('11T09:00');
     await cancel();
@@ -150,7 +71,10 @@ describe('while the collector is behind', () => {
 });
 
 test('a debit with any attempt in dispute stays processing when a later one is never sent', async () => {
-  const { context, sandbox, goTo, workAt, retry, change, debit } = await approvedMandate('upi');
+  const { context, sandbox, goTo, workAt, retry, change, debit } = await approvedMandate(
+    database,
+    'upi',
+  );
   sandbox.setBehaviour({ debits: 'fail' });
   await workAt('08T06:00', '10T06:00');
   await retry();
@@ -167,4 +91,61 @@ test('a debit with any attempt in dispute stays processing when a later one is n
   });
   await recordReports(context, [{ ...job, outcome: { kind: 'never_sent', detail: 'Refused' } }]);
   expect(await debit()).toMatchObject({ status: 'processing', attempts: 2 });
+});
+
+test('a debit with under ₹1 left leaves the schedule when its mandate ends', async () => {
+  const { pay, cancel, debit } = await approvedMandate(database, 'upi');
+  await pay(249_950);
+  await cancel();
+  expect(await debit()).toMatchObject({ status: 'removed', outstandingPaise: 50 });
+});
+
+describe('a chargeback that is told days before its payment is booked', () => {
+  const TAKEN_BACK = { failureReason: 'charged_back', paidPaise: 0, paymentRows: 2 };
+
+  async function overtake(story, type, paymentRef) {
+    const deliver = await story.holdingWebhooks(() => story.tell(type, paymentRef));
+    await story.tell('chargeback', paymentRef);
+    await story.workAt('11T07:00', '12T07:00', '13T07:00');
+    await deliver();
+    await story.workAt('14T07:00');
+    return story.debit();
+  }
+
+  test('on a debit', async () => {
+    const story = await approvedMandate(database, 'upi');
+    story.sandbox.setBehaviour({ debits: 'hold' });
+    await story.workAt('08T06:00', '10T06:00');
+    const [{ paymentRef }] = story.sandbox.ledger().charges;
+    expect(await overtake(story, 'debit_succeeded', paymentRef)).toMatchObject(TAKEN_BACK);
+  });
+
+  test('on Pay now', async () => {
+    const story = await approvedMandate(database, 'enach');
+    story.sandbox.setBehaviour({ debits: 'fail' });
+    await story.workAt('08T06:00', '10T06:00');
+    await payNow(story.context, story.id, { choice: 'overdue', form: 'qr' });
+    const [{ paymentRef }] = story.sandbox.ledger().linkPayments;
+    expect(await overtake(story, 'paid_by_link', paymentRef)).toMatchObject(TAKEN_BACK);
+  });
+});
+
+test('a successor takes over what came to be owed while its link waited, up to its total', async () => {
+  const { id, pay, undo, cancel, send, approve, balance } = await approvedMandate(database, 'upi');
+  const cash = await pay(100_000);
+  await cancel();
+  const successor = await send({ replacesMandateId: id, amountPaise: 225_000 });
+  await undo(cash);
+  await approve(successor);
+  expect(await balance()).toMatchObject({ toComePaise: 450_000, uncollectedPaise: 50_000 });
+});
+
+test('a debit that is moved, and lowered to what was paid, keeps its new date for an undo', async () => {
+  const { context, pay, undo, debit } = await approvedMandate(database, 'upi');
+  const cash = await pay(100_000);
+  const { businessId, id } = await debit();
+  const change = { amountPaise: 100_000, scheduledDate: '2027-03-20' };
+  await changeDebitTerms(context, businessId, id, change);
+  await undo(cash);
+  expect(await debit()).toMatchObject({ runDate: '2027-03-20', outstandingPaise: 100_000 });
 });
