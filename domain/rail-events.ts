@@ -43,7 +43,12 @@ export type PaymentEvent = AttemptNames & (PaymentResult | ({ kind: 'chargeback'
 /** A bank can send a refund back, so `not_refunded` may follow `refunded`. It is the last word. */
 export type RefundResult = { kind: 'refunded' } | { kind: 'not_refunded'; detail: string };
 
-export type RefundEvent = { refundId: string; amountPaise: number } & RefundResult;
+export type RefundEvent = RefundResult & {
+  refundId: string;
+  amountPaise: number;
+  /** Only from the provider's listing, where the books may lack the refund. */
+  refundOf?: string;
+};
 
 /** What became of a one-off payment that the payer asked for on their page. */
 export type LinkPaymentEvent = { payRequestId: string; paymentRef: string } & (

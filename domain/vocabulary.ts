@@ -156,6 +156,7 @@ export const NO_RETRY_REASONS = [
   'past_validity',
   'charged_back',
   'nothing_to_debit',
+  'notices_exhausted',
   'retry_booked',
 ] as const;
 export type NoRetryReason = (typeof NO_RETRY_REASONS)[number];

@@ -60,8 +60,8 @@ function chargebackEvent(world: World, event: TestEvent, at: number): Webhook[] 
   const { providerRef, reason = DEFAULT_DISPUTE } = event;
   const taken = world.books.charges.get(providerRef) ?? world.books.linkPayments.get(providerRef);
   if (!taken) return undefined;
-  const claim = { amountPaise: bookChargeback(world, taken, event.amountPaise), reason };
-  return (isEnach(world, providerRef) ? dispute : chargeBack)(world, providerRef, claim, at);
+  const chargeback = bookChargeback(world, taken, event.amountPaise);
+  return (isEnach(world, providerRef) ? dispute : chargeBack)(world, chargeback, reason, at);
 }
 
 /** It names a payment, and decides that payment's latest refund. */

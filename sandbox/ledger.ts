@@ -10,7 +10,7 @@ export interface Ledger {
   charges: Dated<Omit<Charge, 'token' | 'noticeId' | 'failure'>>[];
   linkPayments: Dated<Taken>[];
   refunds: Dated<Taken>[];
-  chargebacks: Dated<Chargeback>[];
+  chargebacks: Dated<Omit<Chargeback, 'id'>>[];
   /** Every SMS but sign-in codes. */
   messages: Dated<Message>[];
   tokens: { mandateRef: string; token: string; status: Token['status'] }[];
@@ -49,7 +49,7 @@ export function readLedger(books: Books): Ledger {
     charges: charges.all().map((charge) => ({ ...moneyRow(charge), reference: charge.reference })),
     linkPayments: books.linkPayments.all().map(moneyRow),
     refunds: refunds.all().map(moneyRow),
-    chargebacks: chargebacks.all().map(dated),
+    chargebacks: chargebacks.all().map(({ id: _id, ...chargeback }) => dated(chargeback)),
     messages: messages.all().map(dated),
     tokens: tokens.all().map(({ mandateRef, id, status }) => ({ mandateRef, token: id, status })),
     violations: violations.all().map(dated),

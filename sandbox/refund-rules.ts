@@ -1,5 +1,5 @@
 // What both providers ask of a refund, and how the script decides one.
-import type { Refund, Taken } from './books/records';
+import type { Chargeback, Refund, Taken } from './books/records';
 import { enforce, Refusal } from './protocol';
 import type { Behaviour } from './script';
 import type { World } from './world';
@@ -40,19 +40,13 @@ export function bookRefundResult(world: World, refund: Refund, status: RefundRes
   if (refund.status !== 'failed') world.books.refunds.update(refund.id, { status });
 }
 
-/** Returns the chargeback's amount. */
 export function bookChargeback(
   world: World,
   taken: Taken,
   amountPaise = taken.amountPaise,
-): number {
-  const { chargebacks } = world.books;
+): Chargeback {
+  const { chargebacks, payments } = world.books;
   const { paymentRef, mandateRef } = taken;
-  chargebacks.put(String(chargebacks.size), {
-    paymentRef,
-    mandateRef,
-    amountPaise,
-    at: world.now(),
-  });
-  return amountPaise;
+  const id = payments.get(paymentRef) ? world.newId('disp') : world.newReference();
+  return chargebacks.put(id, { id, paymentRef, mandateRef, amountPaise, at: world.now() });
 }

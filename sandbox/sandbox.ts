@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { receivedPaymentsReport } from './adyen/report';
+import { accountingReport, receivedPaymentsReport } from './adyen/report';
 import { openBooks } from './books/books';
 import type { Change } from './books/journal';
 import { Courier, type Deliver } from './courier';
@@ -36,6 +36,7 @@ export interface Sandbox {
   latestMessages(): ListedMessage[];
   /** As CSV. */
   adyenReport(): string;
+  adyenAccountingReport(): string;
   /** What the bank's page shows for an eNACH link. */
   link(invoiceId: string): LinkSummary | null;
   now(): Date;
@@ -78,6 +79,7 @@ export function createSandbox({
     },
     ledger: () => readLedger(books),
     latestMessages: () => latestMessages(books),
+    adyenAccountingReport: () => accountingReport(world),
     adyenReport: () => receivedPaymentsReport(world),
     link: (invoiceId) => summariseLink(world, invoiceId),
     now: () => new Date(world.now()),

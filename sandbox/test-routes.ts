@@ -117,6 +117,13 @@ export function testRoutes(sides: Sides): FastifyPluginAsync {
         reply.type('text/csv; charset=utf-8').send(await atRest(control.adyenReport)),
     );
 
+    app.get(
+      '/test/adyen-accounting-report',
+      { schema: { tags, summary: "Adyen's report of refunds and chargebacks, as CSV" } },
+      async (_request, reply) =>
+        reply.type('text/csv; charset=utf-8').send(await atRest(control.adyenAccountingReport)),
+    );
+
     await app.register(bankRoutes(sides));
   };
 }

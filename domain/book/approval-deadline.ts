@@ -27,7 +27,7 @@ export function watchApproval(book: Book, { polled }: { polled: boolean }): void
       book,
       'unresolved_registration',
       mandate,
-      "The payer's bank has not answered in a week.",
+      "The payer's bank has not answered in a week, or the business's account has no balance for the fee.",
     );
     mandate.dueAt = later(now, DAY_MS);
   }

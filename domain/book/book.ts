@@ -273,6 +273,8 @@ export interface Book {
   readonly hold: 'restore' | 'suspension' | null;
   /** When the last restore's hold was lifted. */
   readonly resumedAt: Date | null;
+  /** What Adyen took in the time that the restore lost is not known yet. */
+  readonly upiUnchecked: boolean;
   /** The time, or what has happened by now, is in doubt, so time ends no mandate. */
   readonly endingsWait: boolean;
   /** As it is now, which is where messages go. `mandate.payer` is what the provider was told. */

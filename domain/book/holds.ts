@@ -4,6 +4,7 @@ import type { Book, DebitState } from './book';
 import { failDebit } from './debits';
 import { planDebit, postponeDebit } from './plan';
 import { retryAfterOutage } from './retries';
+import { mayBePaidUnseen } from './unchecked';
 
 /** A debit that was due for longer than this had no collector, so we cannot say what happened. */
 const UNATTENDED_AFTER_MS = HOUR_MS;
@@ -26,14 +27,12 @@ function rebookingIfLost(
 }
 
 /** The merchant may have paused or settled it in the time that the restore lost. */
-function fellInRestore(
-  { hold, resumedAt, mandate }: Book,
-  debit: DebitState,
-  dueAt: Date,
-): boolean {
+function fellInRestore(book: Book, debit: DebitState, dueAt: Date): boolean {
+  const { hold, resumedAt, mandate } = book;
   const wasToRun =
     mandate.status === 'active' && debit.runDate !== null && debit.status !== 'processing';
-  return wasToRun && (hold === 'restore' || (resumedAt !== null && dueAt < resumedAt));
+  const fellDueMeanwhile = hold === 'restore' || (resumedAt !== null && dueAt < resumedAt);
+  return wasToRun && (fellDueMeanwhile || mayBePaidUnseen(book, debit));
 }
 
 /** Plans a debit whose next step has fallen due, at `dueAt`. */

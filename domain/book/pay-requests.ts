@@ -8,6 +8,7 @@ import type { Book, DebitState } from './book';
 import { standingOf } from './dues';
 import { openDues } from './open-dues';
 import { runTime } from './timing';
+import { mayBePaidUnseen } from './unchecked';
 
 /** A payment made in a request's last second may take this long to be reported. */
 const RESULT_WITHIN_MS = 15 * MINUTE_MS;
@@ -75,6 +76,7 @@ export function payableNow(book: Book, choice: PayChoice): PayShare[] {
     ({ debit, holdsDues }) =>
       holdsDues &&
       (choice === 'all' || standingOf(debit, book.today) === 'overdue') &&
+      !mayBePaidUnseen(book, debit) &&
       !wouldCostItsDate(book, debit, expiresAt),
   );
   if (sumOutstanding(dues) < MIN_DEBIT_PAISE) return [];

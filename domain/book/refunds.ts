@@ -2,7 +2,7 @@
 import { DAY_MS, HOUR_MS, later } from '../calendar';
 import { formatRupees, sumPaise } from '../money';
 import { Refusal } from '../problems';
-import type { RefundResult } from '../rail-events';
+import type { RefundEvent, RefundResult } from '../rail-events';
 import type { RailName } from '../vocabulary';
 import type { Book, DebitState, PaymentRow, Refund } from './book';
 import { overpaid } from './dues';
@@ -18,6 +18,13 @@ const LONGEST_WAIT_MS = 6 * HOUR_MS;
 const RESULT_WITHIN_MS = 14 * DAY_MS;
 
 export const isUnderWay = ({ state }: Refund): boolean => state === 'due' || state === 'accepted';
+
+const REFUND_ID = /^(\w+)R(\d+)$/;
+
+export const debitOfRefund = (refundId: string): string | null =>
+  REFUND_ID.exec(refundId)?.[1] ?? null;
+
+const numberOf = ({ id }: Refund): number => Number(REFUND_ID.exec(id)?.[2]);
 
 /** Pay now goes through UPI, whichever rail holds the mandate. */
 function takenBy(book: Book, row: PaymentRow): { rail: RailName; account?: string | null } {
@@ -43,7 +50,7 @@ function askRefund(book: Book, debit: DebitState, row: PaymentRow): void {
   if (amountPaise <= 0 || !paymentRef || !account) return;
 
   book.refunds.push({
-    id: `${debit.id}R${earlier.length + 1}`,
+    id: `${debit.id}R${Math.max(0, ...earlier.map(numberOf)) + 1}`,
     mandateId: debit.mandateId,
     debitId: debit.id,
     paymentId: row.paymentId,
@@ -63,6 +70,38 @@ function askRefund(book: Book, debit: DebitState, row: PaymentRow): void {
 /** Beside a merchant's own entry it may be the same money, so only two of the providers' count. */
 export function refundDoubleCharge(book: Book, debit: DebitState, latest: PaymentRow): void {
   if (standingRows(book, debit).filter(isFromProvider).length > 1) askRefund(book, debit, latest);
+}
+
+/**
+ * A double charge that comes to light after a restore may have been refunded in the gap, from either
+ * payment. So its refund is not sent: the provider's records settle it, or else the operator.
+ */
+export function doubtRefund(refund: Refund): void {
+  if (refund.state === 'due') refund.state = 'accepted';
+}
+
+/** Makes the books' refund the one that the provider lists. False while its payment is not booked. */
+export function recallRefund(
+  book: Book,
+  debit: DebitState,
+  { refundId: id, refundOf: paymentRef, amountPaise }: RefundEvent,
+  { rail, account }: Pick<Refund, 'rail' | 'account'>,
+): boolean {
+  const row = rowsOf(book, debit).find(({ providerRef }) => providerRef === paymentRef);
+  if (!row || !paymentRef) return false;
+  const listed = { paymentId: row.paymentId, rail, account, paymentRef, amountPaise };
+  const known = book.refunds.find((refund) => refund.id === id);
+  if (known && !isUnderWay(known)) return true;
+
+  debit.refundingPaise += amountPaise - (known?.amountPaise ?? 0);
+  if (known) {
+    Object.assign(known, listed);
+  } else {
+    const { mandateId, id: debitId } = debit;
+    const times = { askedAt: book.now, dueAt: null, waits: 0 };
+    book.refunds.push({ id, mandateId, debitId, ...listed, state: 'accepted', ...times });
+  }
+  return true;
 }
 
 /** A second tap changes nothing. */

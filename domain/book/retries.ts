@@ -11,6 +11,7 @@ import { note } from './moves';
 import { hasNoticeToSpare } from './notices';
 import { planDebit } from './plan';
 import { earliestRunDate, MAX_ATTEMPTS, type RunConditions } from './timing';
+import { mayBePaidUnseen } from './unchecked';
 
 /** Long enough for a salary or a day's takings to come in. */
 const AUTOMATIC_RETRY_DAYS = 3;
@@ -24,6 +25,7 @@ const PASSING_FAILURES: readonly FailureReason[] = [
 export interface RetryConditions extends Omit<RunConditions, 'lastFailedAt'> {
   mandateStatus: MandateStatus;
   validUntil: Day;
+  noticeToSpare: boolean;
   debit: Pick<
     DebitState,
     | 'attempts'
@@ -50,19 +52,24 @@ export function whyNoRetry(conditions: RetryConditions): NoRetryReason | null {
   if (conditions.mandateStatus !== 'active') return 'mandate_not_active';
   if (debit.outstandingPaise < MIN_DEBIT_PAISE) return 'nothing_to_debit';
   if (debit.retryKind === 'manual') return 'retry_booked';
+  if (!conditions.noticeToSpare) return 'notices_exhausted';
   return earliestRetryDate(conditions) > conditions.validUntil ? 'past_validity' : null;
 }
 
-function conditionsOf({ mandate, now, noticeLeadHours }: Book, debit: DebitState): RetryConditions {
+function conditionsOf(book: Book, debit: DebitState): RetryConditions {
+  const { mandate, now, noticeLeadHours } = book;
   const { status: mandateStatus, validUntil, rail } = mandate;
   const owing = { ...debit, outstandingPaise: outstanding(debit) };
-  return { mandateStatus, validUntil, rail, debit: owing, now, noticeLeadHours };
+  const noticeToSpare = hasNoticeToSpare(book);
+  return { mandateStatus, validUntil, noticeToSpare, rail, debit: owing, now, noticeLeadHours };
 }
 
 /** A pause does not stand in the way, since it can be lifted. */
 export function canBeRetried(book: Book, debit: DebitState): boolean {
   if (debit.status !== 'failed') return false;
-  return whyNoRetry({ ...conditionsOf(book, debit), mandateStatus: 'active' }) === null;
+  // Notice numbers that are kept for periods to come are freed as those pass.
+  const conditions = { ...conditionsOf(book, debit), noticeToSpare: true };
+  return whyNoRetry({ ...conditions, mandateStatus: 'active' }) === null;
 }
 
 /** The first date from `from` on that no other retry of the mandate has. */
@@ -95,7 +102,7 @@ export function retryByHand(book: Book, debit: DebitState): void {
   const conditions = conditionsOf(book, debit);
   const bar = whyNoRetry(conditions);
   if (bar) throw new Refusal(bar);
-  if (!hasNoticeToSpare(book)) throw new Refusal('notices_exhausted');
+  if (mayBePaidUnseen(book, debit)) throw new Refusal('payments_unchecked');
   if (!bookRetry(book, debit, 'manual', earliestRetryDate(conditions))) {
     throw new Refusal('past_validity');
   }

@@ -50,7 +50,11 @@ export function messagesAfterChange(
     const id = `${debitId}F${debit.attempts}`;
     messages.push(newMessage(book, { id, kind: 'failure', debitId, wantedAt: now }));
   }
-  if (isLeftUnpaid(debit) && !(before && isLeftUnpaid(before))) {
+  // The payer may have paid the merchant in the time that a restore lost.
+  const fellInRestore =
+    book.hold === 'restore' ||
+    (!!book.resumedAt && !!before?.dueAt && before.dueAt < book.resumedAt);
+  if (isLeftUnpaid(debit) && !(before && isLeftUnpaid(before)) && !fellInRestore) {
     for (const days of REMINDER_DAYS) {
       const id = `${debitId}R${days}T${now.getTime()}`;
       const wantedAt = startOfDay(addDays(today, days));

@@ -1,6 +1,6 @@
 // Money going back to the payer: by the merchant's refund, or by the payer's dispute.
 import { z } from 'zod';
-import type { Refund, Taken, Webhook } from '../books/records';
+import type { Chargeback, Refund, Taken, Webhook } from '../books/records';
 import { type Answer, type Call, enforce, readBody, reply } from '../protocol';
 import {
   bookRefundResult,
@@ -16,7 +16,7 @@ import { type PaymentItem, standardWebhook } from './webhooks';
 
 const refundSchema = z.object({ merchantAccount: z.string(), reference, amount: amountFrom(1) });
 
-function findPayment(world: World, paymentRef: string): { taken: Taken; item: PaymentItem } {
+export function findPayment(world: World, paymentRef: string): { taken: Taken; item: PaymentItem } {
   const oneOff = world.books.linkPayments.get(paymentRef);
   if (oneOff) return { taken: oneOff, item: linkPaymentItem(oneOff) };
   const charge = world.books.charges.get(paymentRef);
@@ -79,10 +79,10 @@ export function decideAdyenRefund(
 
 export function chargeBack(
   world: World,
-  paymentRef: string,
-  { amountPaise, reason }: { amountPaise: number; reason: string },
+  { id, paymentRef, amountPaise }: Chargeback,
+  reason: string,
   at: number,
 ): Webhook[] {
-  const item = modificationItem(world, paymentRef, world.newReference(), amountPaise);
+  const item = modificationItem(world, paymentRef, id, amountPaise);
   return [standardWebhook({ ...item, reason, eventCode: 'CHARGEBACK', success: 'true' }, at)];
 }

@@ -6,6 +6,7 @@ import { indianTime } from '../time';
 import type { World } from '../world';
 import { debitItem } from './debits';
 import { linkPaymentItem } from './link-payments';
+import { findPayment } from './refunds';
 
 const HEADER = [
   'Company Account',
@@ -53,4 +54,38 @@ export function receivedPaymentsReport(world: World): string {
     ];
   });
   return stringify([HEADER, ...rows]);
+}
+
+const ACCOUNTING_HEADER = [
+  'Merchant Account',
+  'Psp Reference',
+  'Merchant Reference',
+  'Booking Date',
+  'TimeZone',
+  'Main Amount',
+  'Record Type',
+  'Modification Psp Reference',
+  'Modification Merchant Reference',
+];
+
+/** The Payment accounting report's refunds and chargebacks. */
+export function accountingReport(world: World): string {
+  const { refunds, chargebacks, payments } = world.books;
+  const decided = refunds.all().filter(({ status }) => status !== 'pending');
+  const rows = [
+    ...decided.map((refund) => ({
+      ...refund,
+      type: refund.status === 'failed' ? 'RefundFailed' : 'SentForRefund',
+    })),
+    ...chargebacks
+      .all()
+      .map((chargeback) => ({ ...chargeback, type: 'Chargeback', reference: '' })),
+  ]
+    .filter(({ paymentRef }) => !payments.get(paymentRef))
+    .map(({ paymentRef, at, amountPaise, type, id, reference }) => {
+      const { item } = findPayment(world, paymentRef);
+      const names = [item.merchantAccountCode, paymentRef, item.merchantReference];
+      return [...names, indianTime(at), 'IST', (amountPaise / 100).toFixed(2), type, id, reference];
+    });
+  return stringify([ACCOUNTING_HEADER, ...rows]);
 }

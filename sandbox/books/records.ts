@@ -65,6 +65,8 @@ export interface Refund extends Taken {
 }
 
 export interface Chargeback extends Omit<Taken, 'status'> {
+  /** The dispute's own reference. */
+  id: string;
   at: number;
 }
 

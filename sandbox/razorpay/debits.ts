@@ -25,6 +25,7 @@ import { HOUR_MS, indianDay, startOfIndianDay, unixSeconds } from '../time';
 import type { World } from '../world';
 import { captureWebhooks, collection, orderEntity, paymentEntity, webhook } from './entities';
 import { accountOf, contact, currency, email, findOwn, NO_SUCH_ID, notes, receipt } from './fields';
+import { disputeEntity, refundEntity } from './refunds';
 
 /** Later requests join the banks' next day. */
 const CUT_OFF_MS = 9 * HOUR_MS;
@@ -185,14 +186,25 @@ const pageSchema = z.object({
   skip: z.coerce.number().int().min(0).default(0),
 });
 
-function listAccountPayments(world: World, call: Call): Answer {
+/** A page of the account's entries, newest first. */
+function listOf<Entry extends { at: number }>(
+  call: Call,
+  entries: Entry[],
+  entity: (entry: Entry) => object,
+): Answer {
   const query = JSON.stringify(Object.fromEntries(call.query));
   const { from, count, skip } = readBody({ ...call, body: query }, pageSchema);
-  const since = world.books.payments
-    .group(accountOf(call))
-    .filter(({ at }) => unixSeconds(at) >= from);
-  const page = since.reverse().slice(skip, skip + count);
-  return reply(collection(page.map((payment) => paymentEntity(world, payment))));
+  const since = entries.filter(({ at }) => unixSeconds(at) >= from).reverse();
+  return reply(collection(since.slice(skip, skip + count).map(entity)));
+}
+
+function onAccount<Entry extends { paymentRef: string }>(
+  { books }: World,
+  call: Call,
+  entries: Entry[],
+): Entry[] {
+  const account = accountOf(call);
+  return entries.filter(({ paymentRef }) => books.payments.get(paymentRef)?.account === account);
 }
 
 export const debitRoutes: Record<string, Handler> = {
@@ -205,7 +217,12 @@ export const debitRoutes: Record<string, Handler> = {
   'GET /v1/orders/:id': (world, call, id) =>
     reply(orderEntity(world, findOwn(world.books.orders, call, id))),
   'GET /v1/orders/:id/payments': listPayments,
-  'GET /v1/payments': listAccountPayments,
+  'GET /v1/payments': (world, call) =>
+    listOf(call, world.books.payments.group(accountOf(call)), (one) => paymentEntity(world, one)),
+  'GET /v1/refunds': (world, call) =>
+    listOf(call, onAccount(world, call, world.books.refunds.all()), refundEntity),
+  'GET /v1/disputes': (world, call) =>
+    listOf(call, onAccount(world, call, world.books.chargebacks.all()), disputeEntity),
   'GET /v1/payments/:id': (world, call, id) =>
     reply(paymentEntity(world, findOwn(world.books.payments, call, id))),
 };

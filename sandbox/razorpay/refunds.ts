@@ -1,7 +1,7 @@
 // Money going back to the payer: by the merchant's refund, or by the payer's dispute.
 import { z } from 'zod';
 import { groupName } from '../books/books';
-import type { Refund, Webhook } from '../books/records';
+import type { Chargeback, Refund, Webhook } from '../books/records';
 import { type Answer, type Call, enforce, readBody, reply } from '../protocol';
 import {
   bookRefundResult,
@@ -19,7 +19,7 @@ const STATUSES = { pending: 'pending', succeeded: 'processed', failed: 'failed' 
 /** Razorpay refunds no less than a rupee. */
 const refundSchema = z.object({ amount: z.int().min(100), receipt, notes });
 
-function refundEntity(refund: Refund): object {
+export function refundEntity(refund: Refund): object {
   return {
     id: refund.id,
     entity: 'refund',
@@ -90,23 +90,27 @@ export function decideRazorpayRefund(
   return announce(world, refund.paymentRef, `refund.${STATUSES[status]}`, parts, at);
 }
 
-export function dispute(
-  world: World,
-  paymentRef: string,
-  { amountPaise, reason }: { amountPaise: number; reason: string },
-  at: number,
-): Webhook[] {
-  const entity = {
-    id: world.newId('disp'),
+export function disputeEntity({ id, paymentRef, amountPaise, at }: Chargeback): object {
+  return {
+    id,
     entity: 'dispute',
     payment_id: paymentRef,
     amount: amountPaise,
     currency: 'INR',
     reason_code: 'chargeback',
-    reason_description: reason,
     phase: 'chargeback',
     status: 'open',
     created_at: unixSeconds(at),
   };
-  return announce(world, paymentRef, 'payment.dispute.created', { dispute: { entity } }, at);
+}
+
+export function dispute(
+  world: World,
+  chargeback: Chargeback,
+  reason: string,
+  at: number,
+): Webhook[] {
+  const entity = { ...disputeEntity(chargeback), reason_description: reason };
+  const parts = { dispute: { entity } };
+  return announce(world, chargeback.paymentRef, 'payment.dispute.created', parts, at);
 }

@@ -29,7 +29,8 @@ const HELP = `Usage: upi-autopay admin <job>
   unlock-bank <business>               Let the owner enter a new bank account, for both rails
   transfer <business> <mobile>         Give it to another number, and sign the old one out
   unlock-sign-in <mobile>              Clear that number's limits on codes and tries
-  reconcile [--adyen-report FILE]      After a restore, book what the providers took meanwhile
+  reconcile [--adyen-report FILE] [--adyen-accounting-report FILE]
+                                       After a restore, book what the providers took meanwhile
   resume                               Lift the hold on everyone, after a restore or a clock's jump
   hold --since TIME                    Start that hold, for a disk snapshot taken at TIME
   cases [--all]                        The open cases
@@ -51,6 +52,7 @@ const OPTIONS = {
   result: { type: 'string' },
   repair: { type: 'boolean', default: false },
   'adyen-report': { type: 'string' },
+  'adyen-accounting-report': { type: 'string' },
   since: { type: 'string' },
   help: { type: 'boolean', short: 'h' },
 } as const;
@@ -120,7 +122,7 @@ function chooseJob([name, subject, target]: string[], values: Values): Job {
     case 'check':
       return (context) => checkBooks(context, values);
     case 'reconcile':
-      return reconciling(values['adyen-report']);
+      return reconciling(values['adyen-report'], values['adyen-accounting-report']);
     case 'resume':
       return resuming;
     case 'hold':

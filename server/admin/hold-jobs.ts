@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { startOfDay } from '../../domain/calendar';
 import { holdForRestore, type Resumed, resumeCollection } from '../actions/holds/operate-hold';
 import { reconcile } from '../actions/holds/reconcile';
+import { readAccountingReport } from '../providers/adyen/accounting-report';
 import { readAdyenReport } from '../providers/adyen/report';
 import { given, type Job } from './job';
 
@@ -11,6 +12,8 @@ const RESUMED: Record<Resumed, string> = {
   clock: 'The clock is trusted, and collection goes on.',
   clock_only: 'The clock is trusted. The hold for the restore stays: reconcile, and resume again.',
   restore: 'Collection goes on.',
+  restore_upi_unchecked:
+    'Collection goes on, but debits that are due by now have no Retry or Pay now until you reconcile with --adyen-report.',
   restore_unreconciled:
     'Collection goes on, but debits that were collected since the backup show as missed until you reconcile.',
 };
@@ -33,17 +36,24 @@ export function holding(since: string | undefined): Job {
   };
 }
 
-export function reconciling(reportFile: string | undefined): Job {
-  const report = reportFile === undefined ? undefined : readAdyenReport(readFileSync(reportFile));
+export function reconciling(received: string | undefined, accounting: string | undefined): Job {
+  const adyen = {
+    payments: received === undefined ? undefined : readAdyenReport(readFileSync(received)),
+    reversals:
+      accounting === undefined ? undefined : readAccountingReport(readFileSync(accounting)),
+  };
   return async (context) => {
-    const { payments, failures, unmatched, unlisted } = await reconcile(context, report ?? []);
+    const { payments, failures, reversals, unmatched, unlisted } = await reconcile(context, adyen);
+    const hasUpi = context.providers.rails.upi !== undefined;
     const lines = [
       `Booked ${counted(payments, 'payment')} and ${counted(failures, 'failure')}.`,
-      ...unmatched.map((ref) => `Payment ${ref} matches nothing in the books.`),
-      ...(!report && context.providers.rails.upi
-        ? ['UPI is not checked without --adyen-report.']
-        : []),
-    ];
+      reversals > 0 && `Booked ${counted(reversals, 'reversal')}: refunds and chargebacks.`,
+      ...unmatched.map((entry) => `${entry} matches nothing in the books.`),
+      hasUpi && !adyen.payments && 'UPI is not checked without --adyen-report.',
+      hasUpi &&
+        !adyen.reversals &&
+        "UPI's refunds and chargebacks are not checked without --adyen-accounting-report.",
+    ].filter((line) => line !== false);
     if (unlisted.length === 0) return lines;
     throw new Error([...lines, ...unlisted, 'Run this again before you resume.'].join('\n'));
   };

@@ -22,6 +22,8 @@ export interface WatchRow {
   restoreSeenAt: Date | null;
   reconciledAt: Date | null;
   resumedAt: Date | null;
+  /** Adyen's report has not been read since the latest restore. */
+  upiUnchecked: boolean;
 }
 
 export interface Reading {

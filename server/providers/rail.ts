@@ -32,9 +32,16 @@ export type ListedDebit = PaymentState & {
   amountPaise: number;
   /** Adyen's records name the mandate, and Razorpay's its token. */
   drawnOn: { mandateRef: string | null; token: string | null };
+  /** Where the rail can look a payment up: what it needs for that. */
+  noticeRef?: string;
 };
 
 export type ListedPayment = ListedDebit | (RailEvent & { kind: 'link_paid' });
+
+/** Money that went back to the payer. */
+export type ListedReversal = RailEvent & {
+  kind: 'refunded' | 'not_refunded' | 'chargeback' | 'link_charged_back';
+};
 
 export interface Merchant {
   businessId: string;
@@ -212,6 +219,8 @@ export interface Rail {
   refund(call: RefundCall): Promise<RefundState | Setback>;
   /** Present where the provider lists the payments that were started since a time. */
   listPayments?(account: string, since: Date): Promise<Outcome<ListedPayment[]>>;
+  /** Present with `listPayments`: the refunds and chargebacks since a time. */
+  listReversals?(account: string, since: Date): Promise<Outcome<ListedReversal[]>>;
   /** Ends the token, or the unapproved registration. Something already gone counts as `ok`. */
   cancel(mandate: RegisteredMandate): Promise<Outcome<null>>;
   readWebhook(webhook: Webhook): ReceivedEvent[] | 'bad_signature' | 'malformed';

@@ -5,8 +5,9 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { sql } from 'kysely';
-import { afterEach, beforeEach, expect, test } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { findPostgres } from '../../scripts/find-programs';
+import { payerOf } from '../support/payer';
 import { startPostgres } from '../support/postgres';
 import { activeMandates, day, days, totalPaise } from './books';
 import { Cluster } from './cluster';
@@ -51,24 +52,39 @@ async function runRetryDay(date: string) {
   await cluster.rest();
 }
 
-async function reconcile() {
-  const report = join(scratch, 'report.csv');
-  await writeFile(
-    report,
-    await (await fetch(`${cluster.servers[0].url}/test/adyen-report`)).text(),
-  );
-  return cluster.admin('reconcile', '--adyen-report', report);
+async function reconcile(reports = ['adyen-report', 'adyen-accounting-report']) {
+  const options = [];
+  for (const name of reports) {
+    const file = join(scratch, `${name}.csv`);
+    await writeFile(file, await (await fetch(`${cluster.servers[0].url}/test/${name}`)).text());
+    options.push(`--${name}`, file);
+  }
+  return cluster.admin('reconcile', ...options);
 }
+
+/** Takes a dump, and gives the step that restores it. */
+async function backUp() {
+  await cluster.rest();
+  await config();
+  const dump = join(scratch, 'autopay.dump');
+  await client('pg_dump', '--format=custom', `--file=${dump}`);
+  return async () => {
+    await whileStopped(() => client('pg_restore', '--clean', '--single-transaction', dump));
+    await cluster.rest();
+  };
+}
+
+const firstDebit = async ({ id }) => (await shop().debitsOf(id))[0];
+const retry = async (mandate) =>
+  shop().call('POST', `/debits/${(await firstDebit(mandate)).id}/retry`);
 
 test("a restored dump holds by itself, and ends equal to the providers' books", async () => {
   const terms = { frequency: 'weekly', totalDebits: 2, startDate: day(4) };
   const [enach, upi, bounced, paused, paidInCash] = await activeMandates(cluster, owner, 5, terms);
   const variable = await shop().activeMandate({ amountType: 'variable_max', startDate: day(4) });
   await cluster.runDays([day(1)]);
-  await config();
+  const restore = await backUp();
   const dumpedAt = await cluster.sandbox.now();
-  const dump = join(scratch, 'autopay.dump');
-  await client('pg_dump', '--format=custom', `--file=${dump}`);
 
   await shop().post(`/mandates/${paused.id}/pause`);
   await shop().post(`/debits/${(await shop().debitsOf(paidInCash.id))[0].id}/paid-outside`);
@@ -85,14 +101,12 @@ test("a restored dump holds by itself, and ends equal to the providers' books", 
   await cluster.rest();
   expect(await charges()).toHaveLength(4);
 
-  await whileStopped(() => client('pg_restore', '--clean', '--single-transaction', dump));
+  await restore();
   const held = await config();
   expect(held.collectionHeld).toBe(true);
   expect(Math.abs(Date.parse(held.restoredTo) - dumpedAt.getTime())).toBeLessThan(10_000);
   expect(cluster.errors().join()).toContain('restored copy');
   await cluster.runDays([day(5)]);
-  const retry = async ({ id }) =>
-    shop().call('POST', `/debits/${(await shop().debitsOf(id))[0].id}/retry`);
   expect(await retry(upi)).toMatchObject({ status: 409, body: { code: 'collection_held' } });
 
   expect((await reconcile()).stdout).toContain('Booked 3 payments and 1 failure');
@@ -120,6 +134,114 @@ test("a restored dump holds by itself, and ends equal to the providers' books", 
   );
   expect((await shop().get('/dashboard')).collectedThisMonthPaise).toBe(totalPaise(taken));
   expect(ledger.violations).toEqual([]);
+});
+
+describe('a restore that loses more than collections', () => {
+  let undecided, disputed, paidByLink, refunded, refundedByHand, paidInCash;
+
+  async function tell(type, mandates, more = {}) {
+    for (const { providerMandateRef } of mandates) {
+      const charge = (await charges()).find(({ mandateRef }) => mandateRef === providerMandateRef);
+      await cluster.sandbox.sendEvent({ type, providerRef: charge.paymentRef, ...more });
+    }
+    await cluster.rest();
+  }
+
+  const collected = async () => (await shop().get('/dashboard')).collectedThisMonthPaise;
+  const cases = async (kind) =>
+    (await cluster.db.selectFrom('cases').selectAll().execute()).filter((row) => row.kind === kind);
+
+  // Each is a pair of ₹1,000 mandates, one on each rail.
+  beforeEach(async () => {
+    const terms = { amountPaise: 1000_00, totalDebits: 2, startDate: day(4) };
+    const pair = () =>
+      Promise.all(['upi', 'enach'].map((rail) => shop().activeMandate({ ...terms, rail })));
+    [undecided, disputed, paidByLink, refunded, refundedByHand, paidInCash] = [
+      await pair(),
+      await pair(),
+      await pair(),
+      await pair(),
+      await pair(),
+      await pair(),
+    ];
+    const restore = await backUp();
+
+    const payOutside = async (mandate) =>
+      shop().post(`/debits/${(await firstDebit(mandate)).id}/paid-outside`);
+    await Promise.all(paidInCash.map(payOutside));
+    await cluster.sandbox.setBehaviour({ debits: 'hold' });
+    await cluster.runDays(days(1, 4));
+    await cluster.sandbox.setBehaviour({ debits: 'succeed' });
+    await tell('debit_succeeded', disputed);
+    await tell('chargeback', disputed);
+    const bounced = [...paidByLink, ...refunded, ...refundedByHand];
+    await tell('debit_failed', bounced, { reason: 'payer_declined' });
+    await cluster.sandbox.setClock(new Date(`${day(4)}T08:00:00+05:30`));
+    for (const mandate of [...paidByLink, ...refunded]) {
+      await payerOf(cluster.visitor(), mandate).pay();
+    }
+    await Promise.all(refundedByHand.map(payOutside));
+    await tell('debit_succeeded', [...refunded, ...refundedByHand]);
+    for (const { customerId } of refundedByHand) {
+      const payments = await shop().list(`/customers/${customerId}/payments`);
+      await shop().post(`/payments/${payments.find(({ kind }) => kind === 'autopay').id}/refund`);
+    }
+    await cluster.rest();
+    await restore();
+  });
+
+  test("ends equal to the providers' books, with no second charge, refund or demand", async () => {
+    const before = await cluster.sandbox.ledger();
+    expect((await reconcile()).stdout).toContain('Booked 6 reversals');
+    expect((await reconcile()).stdout).toMatch(/Booked 0 payments and 0 failures.\n$/);
+    await cluster.admin('resume');
+    expect(await collected()).toBe(4000_00);
+    for (const mandate of undecided) {
+      expect(await firstDebit(mandate)).toMatchObject({
+        status: 'processing',
+        standing: 'to_come',
+      });
+    }
+    for (const mandate of disputed) {
+      expect(await firstDebit(mandate)).toMatchObject({ failureReason: 'charged_back' });
+    }
+    for (const mandate of [...undecided, ...disputed, ...paidByLink, ...refunded]) {
+      expect((await retry(mandate)).status).toBe(409);
+    }
+
+    await cluster.runDays([day(5)]);
+    await tell('debit_succeeded', undecided);
+    await cluster.sandbox.setClock(new Date(`${day(7)}T12:00:00+05:30`));
+    await cluster.rest();
+    const after = await cluster.sandbox.ledger();
+    expect(await collected()).toBe(6000_00);
+    expect(after.charges).toHaveLength(10);
+    expect(after.refunds).toHaveLength(4);
+    expect(after.messages).toEqual(before.messages);
+    expect(after.violations).toEqual([]);
+    expect(await cases('unresolved_refund')).toEqual([]);
+    expect((await cluster.admin('check')).code).toBe(0);
+  });
+
+  test("takes and returns nothing twice while Adyen's reports are unread", async () => {
+    await reconcile([]);
+    expect((await cluster.admin('resume')).stdout).toContain('no Retry or Pay now until');
+    for (const mandate of paidByLink) {
+      expect((await retry(mandate)).body.code).toBe('payments_unchecked');
+      await payerOf(cluster.visitor(), mandate).tapPay();
+    }
+    expect((await cluster.sandbox.ledger()).linkPayments).toHaveLength(4);
+
+    await reconcile(['adyen-report']);
+    await cluster.rest();
+    expect((await cluster.sandbox.ledger()).refunds).toHaveLength(4);
+    expect(await cases('unresolved_refund')).toMatchObject([{ mandateId: refunded[0].id }]);
+    expect((await retry(paidInCash[0])).status).toBe(200);
+
+    await reconcile();
+    expect(await collected()).toBe(4000_00);
+    expect((await cluster.admin('check')).code).toBe(0);
+  });
 });
 
 test('a disk snapshot goes unnoticed, and yet Retry charges nobody twice', async () => {

@@ -3,7 +3,7 @@ import { bookForgottenAttempt } from '../../../domain/book/forgotten-attempts';
 import { applyLinkEvent } from '../../../domain/book/link-payments';
 import { applyResult } from '../../../domain/book/payments';
 import { bookChargeback } from '../../../domain/book/receipts';
-import { applyRefundResult } from '../../../domain/book/refunds';
+import { applyRefundResult, doubtRefund, recallRefund } from '../../../domain/book/refunds';
 import { lockMandates } from '../../db/books/locks';
 import type { Database } from '../../db/database';
 import type { ProviderEventRow } from '../../db/tables';
@@ -18,6 +18,9 @@ import {
   isAboutRefund,
   type Subject,
 } from './find-subjects';
+
+/** The type of an event that comes from a provider's records, and not from its webhook. */
+export const LISTED = 'listed';
 
 export interface Applied {
   /** Events whose record is not known yet. */
@@ -56,7 +59,12 @@ export async function applyEvents(
   await changeLockedBooks(context, trx, keys, (open) => {
     for (const { row, subject } of matched) {
       const { event } = row.payload;
-      if (!applyToBook(open, subject, row)) applied.waiting.push(row);
+      const { refunds, hold } = open.book(subject.mandateId);
+      const askedBefore = refunds.length;
+      const isApplied = applyToBook(open, subject, row);
+      if (row.type === LISTED || hold === 'restore')
+        refunds.slice(askedBefore).forEach(doubtRefund);
+      if (!isApplied) applied.waiting.push(row);
       else if (event.kind === 'approved' || event.kind === 'payer_finished') {
         applied.learnt.push(event.token, event.mandateRef ?? event.token);
       }
@@ -69,6 +77,10 @@ function applyToBook(open: OpenBooks, subject: Subject, row: ProviderEventRow): 
   const { event } = row.payload;
   const book = open.book(subject.mandateId);
   if (isAboutLink(event)) return row.rail === 'upi' && applyLinkEvent(book, event);
+  if (isAboutRefund(event) && event.refundOf && event.account && subject.debitId) {
+    const { debit } = open.debit(subject.mandateId, subject.debitId);
+    if (!recallRefund(book, debit, event, { rail: row.rail, account: event.account })) return false;
+  }
   const refund = book.refunds.find(({ id }) => id === row.providerRef);
   const { rail, account } = refund ?? { ...book.mandate, account: book.mandate.providerAccount };
   if (row.rail !== rail || (event.account ?? account) !== account) return false;

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { readAttemptRef } from '../../../domain/book/attempts';
 import { firstDebitOf } from '../../../domain/book/pay-requests';
+import { debitOfRefund } from '../../../domain/book/refunds';
 import type {
   LinkPaymentEvent,
   MandateEvent,
@@ -71,10 +72,13 @@ async function mandatesBy(
   return rows;
 }
 
+/** By their debit, so that a refund which a restore lost is found too. */
 async function refundsBy(db: Database, ids: string[]): Promise<Found[]> {
   if (ids.length === 0) return [];
   const { rows } = await sql<Found>`
-    select id as ref, mandate_id, debit_id from refunds where id = any(${ids})`.execute(db);
+    select ref, mandate_id, debit_id
+    from unnest(${ids}::text[], ${ids.map(debitOfRefund)}::text[]) as named(ref, debit_id)
+    join debits on debits.id = named.debit_id collate "C"`.execute(db);
   return rows;
 }
 

@@ -26,6 +26,7 @@ export function restoreHold(stored: WatchRow, restoredTo: Date, now: Date): Part
     restoreSeenAt: now,
     reconciledAt: null,
     resumedAt: null,
+    upiUnchecked: true,
   };
 }
 

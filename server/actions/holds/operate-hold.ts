@@ -44,8 +44,11 @@ async function passUsedNoticeNumbers(row: WatchRow, trx: Database, now: Date): P
   await trx.updateTable('watch').set({ reconciledAt: now }).execute();
 }
 
-export function noteReconciled(context: Context): Promise<void> {
-  return changeWatch(context, (row, trx) => passUsedNoticeNumbers(row, trx, context.clock.now()));
+export function noteReconciled(context: Context, upiChecked: boolean): Promise<void> {
+  return changeWatch(context, async (row, trx) => {
+    await passUsedNoticeNumbers(row, trx, context.clock.now());
+    if (upiChecked) await trx.updateTable('watch').set({ upiUnchecked: false }).execute();
+  });
 }
 
 /** For a restore that kept the database's identity, as a disk snapshot does. */
@@ -62,7 +65,8 @@ export function holdForRestore(context: Context, restoredTo: Date): Promise<void
   });
 }
 
-export type Resumed = 'nothing' | 'clock' | 'clock_only' | 'restore' | 'restore_unreconciled';
+export type Resumed =
+  'nothing' | 'clock' | 'clock_only' | 'restore' | 'restore_unreconciled' | 'restore_upi_unchecked';
 
 /** Lifts one hold, the clock's first: a restore cannot be reconciled while the clock is in doubt. */
 export function resumeCollection(context: Context): Promise<Resumed> {
@@ -75,7 +79,9 @@ export function resumeCollection(context: Context): Promise<Resumed> {
     }
     if (!isHeldForRestore(row)) return 'nothing';
     await passUsedNoticeNumbers(row, trx, now);
-    await watch.set({ resumedAt: latest(now, row.beatOnBooks ?? now) }).execute();
+    const upiUnchecked = row.upiUnchecked && context.providers.rails.upi !== undefined;
+    await watch.set({ resumedAt: latest(now, row.beatOnBooks ?? now), upiUnchecked }).execute();
+    if (upiUnchecked) return 'restore_upi_unchecked';
     return row.reconciledAt ? 'restore' : 'restore_unreconciled';
   });
 }

@@ -3,16 +3,18 @@ import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import { readAttemptRef } from '../../../domain/book/attempts';
 import { addDebit } from '../../../domain/book/debits';
+import { awaitForgottenAttempt } from '../../../domain/book/forgotten-attempts';
 import { DAY_MS, dayOf, later } from '../../../domain/calendar';
-import type { RailEvent } from '../../../domain/rail-events';
+import { formatRupees } from '../../../domain/money';
 import type { RailName } from '../../../domain/vocabulary';
 import { readWatch } from '../../db/watch';
-import type { ListedDebit, ListedPayment } from '../../providers/rail';
+import type { ListedDebit, ListedPayment, ListedReversal } from '../../providers/rail';
 import { changeBooks } from '../change-books';
 import type { Context } from '../context';
-import { isAboutLink } from '../events/find-subjects';
+import { LISTED } from '../events/apply-events';
 import { receiveEvents } from '../events/receive-events';
 import { refuseWhileClockInDoubt } from './clock-in-doubt';
+import { type Decided, isDebit, paymentsNotBooked, reversalsNotBooked } from './not-yet-booked';
 import { noteReconciled } from './operate-hold';
 
 /** Before the gap too, since a bank takes days to decide a payment that was started then. */
@@ -20,49 +22,29 @@ const LOOK_BACK_MS = 10 * DAY_MS;
 const PAYMENTS_AT_ONCE = 500;
 const ACCOUNTS_AT_ONCE = 4;
 
-type Decided = ListedPayment & RailEvent;
-
 export interface Reconciled {
   payments: number;
   failures: number;
-  /** The providers' references of payments that name no record of ours. */
+  reversals: number;
+  /** What names no record of ours, in words. */
   unmatched: string[];
   /** Why an account's payments could not be listed. */
   unlisted: string[];
 }
 
-const isDebit = (payment: Decided): payment is ListedDebit & RailEvent => 'attemptRef' in payment;
-
-/** A listed failure may since have turned into a success, so it never reopens a closed attempt. */
-async function notYetBooked({ db }: Context, listed: Decided[]): Promise<Decided[]> {
-  const attempts = await db
-    .selectFrom('attempts')
-    .select(['id', 'state', 'paymentRef'])
-    .where('id', '=', sql<string>`any(${listed.filter(isDebit).map((each) => each.attemptRef)})`)
-    .where('closedAt', 'is not', null)
-    .execute();
-  const closed = new Map(attempts.map((attempt) => [attempt.id, attempt]));
-  const linkRefs = listed.filter(isAboutLink).map(({ paymentRef }) => paymentRef);
-  const links = await db
-    .selectFrom('payments')
-    .select('providerRef')
-    .where('providerRef', '=', sql<string>`any(${linkRefs})`)
-    .execute();
-  const paidLinks = new Set(links.map(({ providerRef }) => providerRef));
-  return listed.filter((payment) => {
-    if (paidLinks.has(payment.paymentRef)) return false;
-    const attempt = isDebit(payment) && closed.get(payment.attemptRef);
-    if (!attempt) return true;
-    const isBooked = attempt.state !== 'failed' && attempt.paymentRef === payment.paymentRef;
-    return payment.kind === 'succeeded' && !isBooked;
-  });
+/** Each is absent where the operator gave no such report. */
+export interface AdyenReports {
+  payments?: ListedPayment[];
+  reversals?: ListedReversal[];
 }
+
+type Entry = Decided | ListedReversal;
 
 /** A debit that the merchant asked for in the gap is itself missing from the books. */
 async function bringBackDebit(context: Context, payment: ListedDebit): Promise<void> {
   const { drawnOn, account, amountPaise, at } = payment;
   const id = readAttemptRef(payment.attemptRef)?.debitId;
-  if (!id || payment.kind !== 'succeeded') return;
+  if (!id || payment.kind === 'failed') return;
   const mandate = await context.db
     .selectFrom('mandates')
     .select('id')
@@ -83,56 +65,99 @@ async function bringBackDebit(context: Context, payment: ListedDebit): Promise<v
   });
 }
 
+async function awaitUndecided(context: Context, payment: ListedDebit): Promise<void> {
+  const { attemptRef: id, amountPaise, paymentRef, noticeRef = id } = payment;
+  await bringBackDebit(context, payment);
+  const debit = await context.db
+    .selectFrom('debits')
+    .select(['id as debitId', 'mandateId'])
+    .where('id', '=', readAttemptRef(id)?.debitId ?? '')
+    .where(sql<boolean>`not exists (select from attempts where id = ${id})`)
+    .executeTakeFirst();
+  if (!debit) return;
+  await changeBooks(context, [debit], (open) => {
+    const { book, debit: state } = open.debit(debit.mandateId, debit.debitId);
+    const startedAt = new Date(payment.at);
+    awaitForgottenAttempt(book, state, { id, amountPaise, paymentRef, noticeRef, startedAt });
+  });
+}
+
+function referenceOf(entry: Entry): string {
+  if ('refundId' in entry) return entry.refundId;
+  return 'chargebackRef' in entry ? entry.chargebackRef : String(entry.paymentRef);
+}
+
+function counterOf(entry: Entry): 'payments' | 'failures' | 'reversals' {
+  if ('refundId' in entry || 'chargebackRef' in entry) return 'reversals';
+  return entry.kind === 'failed' ? 'failures' : 'payments';
+}
+
+/** With enough for the operator to tell the right merchant. */
+function describe(entry: Entry): string {
+  const what = counterOf(entry) === 'reversals' ? 'Reversal' : 'Payment';
+  const outcome = entry.kind === 'failed' ? 'failed' : formatRupees(entry.amountPaise);
+  return `${what} ${referenceOf(entry)} (${outcome}, ${dayOf(new Date(entry.at))}, ${entry.account})`;
+}
+
 /** As events, so that each has the effect that its webhook had, and one that fits nothing is raised. */
-async function bookSome(
+async function bookEntries(
   context: Context,
   rail: RailName,
-  some: Decided[],
+  entries: Entry[],
   tally: Reconciled,
 ): Promise<void> {
-  const idOf = ({ kind, paymentRef }: Decided): string => `listed:${rail}:${paymentRef}:${kind}`;
-  const missing = await notYetBooked(context, some);
+  const missing = new Map(
+    entries.map((entry) => [`${LISTED}:${rail}:${referenceOf(entry)}:${entry.kind}`, entry]),
+  );
   const stored = async (): Promise<Map<string, boolean>> => {
     const rows = await context.db
       .selectFrom('providerEvents')
       .select(['id', 'processed'])
-      .where('id', '=', sql<string>`any(${missing.map(idOf)})`)
+      .where('id', '=', sql<string>`any(${[...missing.keys()]})`)
       .execute();
     return new Map(rows.map(({ id, processed }) => [id, processed]));
   };
 
   const before = await stored();
-  for (const payment of missing.filter(isDebit)) await bringBackDebit(context, payment);
   await receiveEvents(
     context,
-    missing.map((event) => ({ id: idOf(event), rail, type: 'listed', event, original: null })),
+    [...missing].map(([id, event]) => ({ id, rail, type: LISTED, event, original: null })),
   );
   const after = await stored();
-  for (const payment of missing) {
-    if (!after.get(idOf(payment))) tally.unmatched.push(String(payment.paymentRef));
-    else if (!before.has(idOf(payment)))
-      tally[payment.kind === 'failed' ? 'failures' : 'payments'] += 1;
+  for (const [id, entry] of missing) {
+    if (!after.get(id)) tally.unmatched.push(describe(entry));
+    else if (!before.has(id)) tally[counterOf(entry)] += 1;
   }
 }
 
-export async function reconcile(
+const oldestFirst = <Item extends { at: string }>(items: Item[]): Item[] =>
+  items.toSorted((first, second) => first.at.localeCompare(second.at));
+
+async function bookPayments(
   context: Context,
-  adyenReport: ListedPayment[],
-): Promise<Reconciled> {
+  rail: RailName,
+  listed: ListedPayment[],
+  tally: Reconciled,
+): Promise<void> {
+  const decided = oldestFirst(listed).filter((each): each is Decided => each.kind !== 'pending');
+  for (let from = 0; from < decided.length; from += PAYMENTS_AT_ONCE) {
+    const some = decided.slice(from, from + PAYMENTS_AT_ONCE);
+    const missing = await paymentsNotBooked(context.db, some);
+    for (const payment of missing.filter(isDebit)) await bringBackDebit(context, payment);
+    await bookEntries(context, rail, missing, tally);
+  }
+  for (const payment of listed.filter(isDebit)) {
+    if (payment.kind === 'pending') await awaitUndecided(context, payment);
+  }
+}
+
+export async function reconcile(context: Context, adyen: AdyenReports): Promise<Reconciled> {
   refuseWhileClockInDoubt(context);
   const { db, providers, clock } = context;
-  const tally: Reconciled = { payments: 0, failures: 0, unmatched: [], unlisted: [] };
+  const tally: Reconciled = { payments: 0, failures: 0, reversals: 0, unmatched: [], unlisted: [] };
+  const reversals: [RailName, ListedReversal[]][] = [['upi', adyen.reversals ?? []]];
 
-  async function book(rail: RailName, listed: ListedPayment[]): Promise<void> {
-    const decided = listed
-      .filter((payment): payment is Decided => payment.kind !== 'pending')
-      .toSorted((first, second) => first.at.localeCompare(second.at));
-    for (let from = 0; from < decided.length; from += PAYMENTS_AT_ONCE) {
-      await bookSome(context, rail, decided.slice(from, from + PAYMENTS_AT_ONCE), tally);
-    }
-  }
-
-  await book('upi', adyenReport);
+  await bookPayments(context, 'upi', adyen.payments ?? [], tally);
   const since = later((await readWatch(db)).restoredTo ?? clock.now(), -LOOK_BACK_MS);
   const accounts = await db
     .selectFrom('mandates')
@@ -142,13 +167,19 @@ export async function reconcile(
     .where('providerAccount', 'is not', null)
     .$narrowType<{ providerAccount: string }>()
     .execute();
-  await pLimit(ACCOUNTS_AT_ONCE).map(accounts, async ({ providerAccount }) => {
-    const listed = await providers.rails.enach?.listPayments?.(providerAccount, since);
-    if (listed?.kind === 'ok') return book('enach', listed.value);
-    tally.unlisted.push(
-      `${providerAccount} was not listed: ${listed?.detail ?? 'eNACH has no keys'}`,
-    );
+  await pLimit(ACCOUNTS_AT_ONCE).map(accounts, async ({ providerAccount: account }) => {
+    const { enach } = providers.rails;
+    const paid = await enach?.listPayments?.(account, since);
+    if (paid?.kind === 'ok') await bookPayments(context, 'enach', paid.value, tally);
+    const reversed = paid?.kind === 'ok' ? await enach?.listReversals?.(account, since) : paid;
+    if (reversed?.kind === 'ok') reversals.push(['enach', reversed.value]);
+    else
+      tally.unlisted.push(`${account} was not listed: ${reversed?.detail ?? 'eNACH has no keys'}`);
   });
-  await noteReconciled(context);
+  // Last, since a debit that was paid twice may have one payment on each rail.
+  for (const [rail, listed] of reversals) {
+    await bookEntries(context, rail, await reversalsNotBooked(db, oldestFirst(listed)), tally);
+  }
+  await noteReconciled(context, adyen.payments !== undefined);
   return tally;
 }

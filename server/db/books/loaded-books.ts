@@ -22,7 +22,7 @@ import { TrackedRows } from './tracked-rows';
 interface LoadedMandate extends MandateState {
   customerMobile: string;
   business: Omit<Book['business'], 'active'> & Verdicts & { suspended: boolean };
-  watch: Pick<Book, 'endingsWait'> & { held: boolean; resumedAt: string | null };
+  watch: Pick<Book, 'endingsWait' | 'upiUnchecked'> & { held: boolean; resumedAt: string | null };
 }
 
 export async function saveCases(db: Database, cases: RaisedCase[]): Promise<void> {
@@ -61,7 +61,8 @@ export class LoadedBooks {
             'suspended', b.suspended)
           from businesses b where b.id = m.business_id) as business,
         (select json_build_object('held', restored_to is not null and resumed_at is null,
-            'resumedAt', resumed_at, 'endingsWait', coalesce(endings_wait_until > ${now}, false))
+            'resumedAt', resumed_at, 'upiUnchecked', upi_unchecked,
+            'endingsWait', coalesce(endings_wait_until > ${now}, false))
           from watch) as watch
       from mandates m where m.id = any(${mandateIds})`.execute(this.trx);
 
@@ -76,6 +77,7 @@ export class LoadedBooks {
         business: { ...business, active: !whyNotOnRail(business, mandate.rail) },
         hold: watch.held ? 'restore' : suspension,
         resumedAt: watch.resumedAt === null ? null : new Date(watch.resumedAt),
+        upiUnchecked: watch.upiUnchecked,
         endingsWait: watch.held || watch.endingsWait,
         customerMobile: mandate.customerMobile,
         mandate: this.mandates.track(mandate),

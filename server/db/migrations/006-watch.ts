@@ -9,6 +9,7 @@ export const watch: string[] = [
     restored_to timestamptz,
     restore_seen_at timestamptz,
     reconciled_at timestamptz,
+    upi_unchecked boolean not null default false,
     resumed_at timestamptz
   )`,
   `create unique index watch_has_one_row on watch ((true))`,

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { whyNoChange } from '../../../domain/book/changeable';
 import { standingOf } from '../../../domain/book/dues';
+import { leavesNoticeToSpare } from '../../../domain/book/notices';
 import { isBeingPaid } from '../../../domain/book/pay-requests';
 import { whyNoRetry } from '../../../domain/book/retries';
 import { canRestore, whyNotSettled } from '../../../domain/book/skips';
@@ -21,6 +22,11 @@ const COLUMNS = [
   'billLabel',
   'rail',
   'validUntil',
+  'startDate',
+  'frequency',
+  'amountType',
+  'periodCount',
+  'noticesSent',
   'mandates.status as mandateStatus',
   'approvedAt',
   'takesOverPaise',
@@ -51,12 +57,21 @@ const COLUMNS = [
   'payingUntil',
 ] as const;
 
+/** What `hasNoticeToSpare` counts in a book. Only a failed debit's Retry depends on it. */
+const EXTRAS_BOOKED = sql<number>`
+  case when debits.status = 'failed' and rail = 'upi' then (
+    select count(*) from debits extra
+    where extra.mandate_id = debits.mandate_id and extra.run_date is not null
+      and extra.notice_no is null and (extra.retry_kind is not null or extra.counts_on is not null))
+  else 0 end`.as('extrasBooked');
+
 function selectRows(view: View, ids: string[]) {
   return view.db
     .selectFrom('debits')
     .innerJoin('mandates', 'mandates.id', 'debits.mandateId')
     .innerJoin('customers', 'customers.id', 'mandates.customerId')
     .select(COLUMNS)
+    .select(EXTRAS_BOOKED)
     .where(ownedBy(view, 'debits'))
     .where(sql<boolean>`debits.id = any(${ids})`)
     .execute();
@@ -71,11 +86,16 @@ export async function readDebitRows(view: View, ids: string[]): Promise<DebitRow
 export const isCarriedOver = (debit: DebitRow): boolean =>
   debit.carriedPaise > 0 && debit.outstandingPaise === 0 && debit.status !== 'succeeded';
 
+function whyNoRetryOf(row: DebitRow, now: Date, noticeLeadHours: number): Debit['retryBar'] {
+  const noticeToSpare = leavesNoticeToSpare(row, dayOf(now), row.extrasBooked);
+  return whyNoRetry({ ...row, debit: row, noticeToSpare, now, noticeLeadHours });
+}
+
 /** The route's schema drops the columns that are not part of the record. */
 function toDebit(row: DebitRow, { now, noticeLeadHours }: View): Debit {
   const { status } = row;
   const failed = status === 'failed';
-  const retryBar = failed ? whyNoRetry({ ...row, debit: row, now, noticeLeadHours }) : null;
+  const retryBar = failed ? whyNoRetryOf(row, now, noticeLeadHours) : null;
   const isOpen = row.outstandingPaise > 0 && !whyNotSettled(row);
   const standing = standingOf(row, dayOf(now));
 

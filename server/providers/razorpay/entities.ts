@@ -36,6 +36,7 @@ export const Payment = z.object({
   captured: z.catch(z.optional(z.boolean()), undefined),
   created_at: z.catch(z.number(), 0),
   invoice_id: optionalId,
+  order_id: optionalId,
   token_id: optionalId,
   error_reason: optionalText,
   error_description: optionalText,

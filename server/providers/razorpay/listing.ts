@@ -1,36 +1,89 @@
+import * as z from 'zod/mini';
 import { ok } from '../gateway';
-import type { ListedDebit, Outcome } from '../rail';
+import { providerId } from '../json';
+import type { ListedDebit, ListedReversal, Outcome } from '../rail';
 import type { Api } from './api';
 import { listOf, Payment, seconds, stateOf } from './entities';
+import { Refund, refundState } from './refunds';
 
 /** The most that Razorpay gives at once. */
 const PAGE_SIZE = 100;
 
-const Payments = listOf(Payment);
+const OF_PAYMENT = { payment_id: providerId, created_at: z.number() };
+const ListedRefund = z.extend(Refund, OF_PAYMENT);
+const Dispute = z.object({ id: providerId, amount: z.int(), ...OF_PAYMENT });
 
-/** The list is newest first, so a payment made meanwhile repeats a row, and never hides one. */
+const timeOf = (item: { created_at: number }): string =>
+  new Date(item.created_at * 1000).toISOString();
+
+/** Oldest first. Razorpay's is newest first, so an entry made meanwhile repeats a row, and hides none. */
+async function listAll<Item extends { id: string }>(
+  api: Api,
+  account: string,
+  pathAndQuery: string,
+  item: z.ZodMiniType<Item>,
+): Promise<Outcome<Item[]>> {
+  const found = new Map<string, Item>();
+  for (let skip = 0; ; skip += PAGE_SIZE) {
+    const path = `${pathAndQuery}count=${PAGE_SIZE}&skip=${skip}`;
+    const page = await api({ method: 'GET', path, account, reply: listOf(item) });
+    if (page.kind !== 'ok') return page;
+    for (const each of page.value.items) found.set(each.id, each);
+    if (page.value.items.length < PAGE_SIZE) return ok([...found.values()].reverse());
+  }
+}
+
 export async function listPayments(
   api: Api,
   account: string,
   since: Date,
 ): Promise<Outcome<ListedDebit[]>> {
-  const found = new Map<string, ListedDebit>();
-  for (let skip = 0; ; skip += PAGE_SIZE) {
-    const path = `/v1/payments?from=${seconds(since)}&count=${PAGE_SIZE}&skip=${skip}`;
-    const page = await api({ method: 'GET', path, account, reply: Payments });
-    if (page.kind !== 'ok') return page;
-    for (const payment of page.value.items) {
+  const payments = await listAll(api, account, `/v1/payments?from=${seconds(since)}&`, Payment);
+  if (payments.kind !== 'ok') return payments;
+  return ok(
+    payments.value.flatMap((payment) => {
       const attemptRef = payment.notes?.attempt;
-      if (!attemptRef) continue;
-      found.set(payment.id, {
+      if (!attemptRef) return [];
+      return {
         ...stateOf(payment),
         account,
-        at: new Date(payment.created_at * 1000).toISOString(),
+        at: timeOf(payment),
         attemptRef,
         amountPaise: payment.amount,
         drawnOn: { mandateRef: null, token: payment.token_id ?? null },
-      });
-    }
-    if (page.value.items.length < PAGE_SIZE) return ok([...found.values()].reverse());
-  }
+        // The order has seen this payment, so a look-up never finds it absent.
+        noticeRef: `${payment.order_id}:0`,
+      };
+    }),
+  );
+}
+
+/** Razorpay documents no `from` for disputes, so all of them are listed. */
+export async function listReversals(
+  api: Api,
+  account: string,
+  since: Date,
+): Promise<Outcome<ListedReversal[]>> {
+  const refunds = await listAll(api, account, `/v1/refunds?from=${seconds(since)}&`, ListedRefund);
+  if (refunds.kind !== 'ok') return refunds;
+  const disputes = await listAll(api, account, '/v1/disputes?', Dispute);
+  if (disputes.kind !== 'ok') return disputes;
+
+  const refunded = refunds.value.flatMap((refund): ListedReversal | [] => {
+    const [state, refundId] = [refundState(refund, refund.status), refund.notes?.refund];
+    if (!refundId || state.kind === 'pending') return [];
+    const { amount: amountPaise, payment_id: refundOf } = refund;
+    return { ...state, account, at: timeOf(refund), refundId, refundOf, amountPaise };
+  });
+  const disputed = disputes.value.map((dispute): ListedReversal => ({
+    kind: 'chargeback',
+    account,
+    at: timeOf(dispute),
+    attemptRef: null,
+    paymentRef: dispute.payment_id,
+    chargebackRef: dispute.id,
+    amountPaise: dispute.amount,
+    detail: 'Disputed by the payer',
+  }));
+  return ok([...refunded, ...disputed]);
 }

@@ -12,7 +12,7 @@ export const Refund = z.object({
 });
 type Refund = z.infer<typeof Refund>;
 
-function refundState({ id }: Refund, status: string): RefundState {
+export function refundState({ id }: Refund, status: string): RefundState {
   if (status === 'processed') return { kind: 'refunded' };
   if (status !== 'failed') return { kind: 'pending' };
   return { kind: 'not_refunded', detail: `Razorpay could not make refund ${id}` };

@@ -24,6 +24,7 @@ describe('on UPI', () => {
     const { mandate, debit } = await at.withFailedDebit({ totalDebits: 12 });
     const { db } = at.server.context;
     await db.updateTable('mandates').set({ noticesSent }).where('id', '=', mandate.id).execute();
+    expect((await at.debit(mandate)).canRetry).toBe(noticesSent === 985);
     expect(await at.refusal(`/debits/${debit.id}/retry`)).toBe(answer);
   });
 });

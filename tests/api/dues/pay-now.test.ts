@@ -247,8 +247,11 @@ describe('Pay now', () => {
     const links = readAdyenReport(Buffer.from(report.body)).filter(
       ({ kind }) => kind === 'link_paid',
     );
-    expect(await reconcile(context, links)).toMatchObject({ payments: 1, unmatched: [] });
-    expect(await reconcile(context, links)).toMatchObject({ payments: 0 });
+    expect(await reconcile(context, { payments: links })).toMatchObject({
+      payments: 1,
+      unmatched: [],
+    });
+    expect(await reconcile(context, { payments: links })).toMatchObject({ payments: 0 });
     expect(await at.entries(mandate)).toEqual(['pay_link 7500']);
     expect(await at.balance(mandate)).toEqual({ paid: 7500 });
   });
