@@ -4,9 +4,13 @@ import { resolve } from 'node:path';
 
 const ROOT = resolve(import.meta.dirname, '../..');
 
-/** Only `env` reaches the process, so no setting of the developer's shell does. */
+/**
+ * Only `env` reaches the process, so no setting of the developer's shell does. CLI_PATH, there or in
+ * the shell, names a built command to run in place of the source.
+ */
 export function spawnCommand(args: string[], env: Record<string, string | number>) {
-  const { CLI_PATH, PATH, TMPDIR } = process.env;
+  const { PATH, TMPDIR } = process.env;
+  const CLI_PATH = String(env.CLI_PATH ?? process.env.CLI_PATH ?? '');
   const entry = CLI_PATH ? [resolve(CLI_PATH)] : ['--import', 'tsx', 'server/cli.ts'];
   const child = spawn(process.execPath, [...entry, ...args], {
     cwd: ROOT,
