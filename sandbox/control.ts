@@ -6,10 +6,13 @@ import { withoutTrailingSlash } from './settings';
 
 export const CONTROL_PATH = '/control/';
 
+const changesSchema = z.array(z.tuple([z.string(), z.string(), z.unknown()]));
+
 /** Each operation as it is served over HTTP, with its argument checked. */
 const OPERATIONS = {
   sendEvent: (sandbox, event) => sandbox.sendEvent(testEventSchema.parse(event)),
   setBehaviour: (sandbox, change) => sandbox.setBehaviour(behaviourChangeSchema.parse(change)),
+  adopt: (sandbox, changes) => sandbox.adopt(changesSchema.parse(changes)),
   ledger: (sandbox) => sandbox.ledger(),
   latestMessages: (sandbox) => sandbox.latestMessages(),
   adyenAccountingReport: (sandbox) => sandbox.adyenAccountingReport(),
@@ -48,6 +51,7 @@ export function localControl(sandbox: Sandbox): SandboxControl {
   return {
     sendEvent: async (event) => sandbox.sendEvent(event),
     setBehaviour: async (change) => sandbox.setBehaviour(change),
+    adopt: async (changes) => sandbox.adopt(changes),
     ledger: async () => sandbox.ledger(),
     latestMessages: async () => sandbox.latestMessages(),
     adyenAccountingReport: async () => sandbox.adyenAccountingReport(),
@@ -86,6 +90,7 @@ export function remoteControl(url: string): SandboxControl {
   return {
     sendEvent: (event) => call('sendEvent', event),
     setBehaviour: (change) => call('setBehaviour', change),
+    adopt: (changes) => call('adopt', changes),
     ledger: () => call('ledger'),
     latestMessages: () => call('latestMessages'),
     adyenAccountingReport: () => call('adyenAccountingReport'),

@@ -1,5 +1,6 @@
 import type { Books } from './books/books';
 import type { Charge, Chargeback, Message, Notice, Taken, Token, Violation } from './books/records';
+import type { Table } from './books/table';
 import { iso } from './time';
 
 type Dated<Row> = Omit<Row, 'at'> & { at: string };
@@ -37,21 +38,29 @@ export function latestMessages({ messages }: Books): ListedMessage[] {
   });
 }
 
+/** A sample shop's past joins the books after rows that are younger. */
+function byTime<Row extends { at: number }>(table: Table<Row>): Row[] {
+  return table.all().sort((a, b) => a.at - b.at);
+}
+
 export function readLedger(books: Books): Ledger {
   const { notices, charges, refunds, chargebacks, messages, tokens, violations } = books;
   return {
-    notices: notices.all().map(({ mandateRef, amountPaise, billingDate, at }) => ({
+    notices: byTime(notices).map(({ mandateRef, amountPaise, billingDate, at }) => ({
       mandateRef,
       amountPaise,
       billingDate,
       at: iso(at),
     })),
-    charges: charges.all().map((charge) => ({ ...moneyRow(charge), reference: charge.reference })),
-    linkPayments: books.linkPayments.all().map(moneyRow),
-    refunds: refunds.all().map(moneyRow),
-    chargebacks: chargebacks.all().map(({ id: _id, ...chargeback }) => dated(chargeback)),
-    messages: messages.all().map(dated),
-    tokens: tokens.all().map(({ mandateRef, id, status }) => ({ mandateRef, token: id, status })),
-    violations: violations.all().map(dated),
+    charges: byTime(charges).map((charge) => ({
+      ...moneyRow(charge),
+      reference: charge.reference,
+    })),
+    linkPayments: byTime(books.linkPayments).map(moneyRow),
+    refunds: byTime(refunds).map(moneyRow),
+    chargebacks: byTime(chargebacks).map(({ id: _id, ...chargeback }) => dated(chargeback)),
+    messages: byTime(messages).map(dated),
+    tokens: byTime(tokens).map(({ mandateRef, id, status }) => ({ mandateRef, token: id, status })),
+    violations: byTime(violations).map(dated),
   };
 }

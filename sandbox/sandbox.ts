@@ -32,6 +32,8 @@ export interface Sandbox {
   sendEvent(event: TestEvent): SentEvent | null;
   /** Fields left out keep their values. */
   setBehaviour(change: BehaviourChange): Behaviour;
+  /** Takes on the history that another sandbox reported to its `onChange`. */
+  adopt(changes: Change[]): void;
   ledger(): Ledger;
   latestMessages(): ListedMessage[];
   /** As CSV. */
@@ -77,6 +79,7 @@ export function createSandbox({
       const behaviour = { ...world.behaviour, ...Object.fromEntries(given) };
       return books.transact(() => books.behaviour.put('current', behaviour));
     },
+    adopt: (changes) => books.transact(() => books.adopt(changes)),
     ledger: () => readLedger(books),
     latestMessages: () => latestMessages(books),
     adyenAccountingReport: () => accountingReport(world),

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { z } from 'zod';
-import { groupName } from '../books/books';
+import { groupName, KEY_LIFE_MS } from '../books/books';
 import {
   type Answer,
   type Call,
@@ -13,7 +13,6 @@ import {
   reply,
 } from '../protocol';
 import { CREDENTIALS } from '../settings';
-import { DAY_MS } from '../time';
 import type { World } from '../world';
 import { debit, notifyShopper } from './debits';
 import { requestPayment } from './link-payments';
@@ -22,8 +21,6 @@ import { onboardingRoutes } from './onboarding';
 import { refundPayment } from './refunds';
 
 const MAX_KEY_LENGTH = 64;
-/** The least that Adyen promises. */
-const KEY_LIFE_MS = 7 * DAY_MS;
 
 const interactionSchema = z.object({
   shopperInteraction: z.enum(['Ecommerce', 'ContAuth']),

@@ -45,6 +45,8 @@ export interface HttpOptions {
   testRoutes: FastifyPluginAsync | undefined;
   /** The sandbox's made-up application for eNACH. */
   sampleEnach?: EnachRequestFor;
+  /** Gives an owner's business the sandbox's sample trade. */
+  fillWithSample?: (ownerUid: string) => Promise<void>;
 }
 
 export const byId = z.object({ id: field.id });

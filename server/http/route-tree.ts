@@ -4,7 +4,7 @@ import { payerRoutes } from './payer/payer-routes';
 import { addressOf, limitRate, SESSIONS_PER_ADDRESS } from './request-rate';
 import { requireBusiness, requireSignIn } from './require-sign-in';
 import { batchFileRoutes, batchRoutes, importRoute } from './routes/batches';
-import { businessRoutes, enachRoutes } from './routes/business';
+import { businessRoutes, enachRoutes, sampleRoutes } from './routes/business';
 import { customerRoutes } from './routes/customers';
 import { debitRoutes } from './routes/debits';
 import { feedbackRoute } from './routes/feedback';
@@ -54,7 +54,7 @@ export function routeTree(root: Api, options: HttpOptions): void {
   function withBusiness(scope: Api): void {
     requireBusiness(scope);
     add(scope, termChangeRoutes, termPreviewRoutes);
-    add(scope, paymentWriteRoutes);
+    add(scope, paymentWriteRoutes, sampleRoutes);
     add(scope, enachRoutes, customerRoutes, mandateRoutes, debitRoutes);
     add(scope, overviewRoutes, paymentRoutes, statementRoutes, feedbackRoute);
     add(scope, batchRoutes, batchFileRoutes, importRoute);

@@ -1,10 +1,11 @@
 // The sandbox as start-up sees it. The entry file hands it in, and live mode never loads it.
 import { join } from 'node:path';
 import type { FastifyPluginAsync } from 'fastify';
+import type { Language } from '../../domain/vocabulary';
 import type { EnachRequestFor } from '../actions/accounts/turn-on-enach';
 import type { Clock } from '../actions/context';
 import { lockDirectory } from '../db/directory-lock';
-import type { Transport } from '../providers/transport';
+import type { HttpRequest, Transport } from '../providers/transport';
 import type { OnClose } from './parts';
 import type { Settings } from './settings';
 
@@ -20,6 +21,30 @@ interface Work {
   backlog(): Promise<{ due: number; claimed: number; nextDueAt: Date | null }>;
 }
 
+interface Sale {
+  customerId: string;
+  mandateId: string;
+  mandateRef: string;
+}
+
+export interface SampleShop {
+  sell(
+    sale: { name: Record<Language, string>; mobile: string; terms: object },
+    startDate: string,
+  ): Promise<Sale>;
+  textLink(sale: Sale): Promise<void>;
+  takeCash(sale: Sale, amountPaise: number): Promise<void>;
+  openPayNow(sale: Sale): Promise<void>;
+  nextDueAt(): Promise<Date | null>;
+  collect(): Promise<void>;
+  receive(webhook: Omit<Required<HttpRequest>, 'method'>): Promise<boolean>;
+}
+
+interface SampleStage {
+  publicUrl: string;
+  openShop(providers: { now(): Date; transport: Transport }): SampleShop;
+}
+
 export interface SimulatorKit<Control = unknown> {
   listenSandbox(
     options: Address & { journalDir?: string },
@@ -29,6 +54,8 @@ export interface SimulatorKit<Control = unknown> {
   simulateNetwork(transport: Transport): Transport;
   sandboxClock(control: Control): Clock;
   sampleEnach: EnachRequestFor;
+  approveBusiness(control: Control, account: string): Promise<void>;
+  playSample(control: Control, stage: SampleStage): Promise<void>;
   testRoutes(sides: { control: Control; work: Work }): FastifyPluginAsync;
 }
 
@@ -37,6 +64,8 @@ export interface Simulator {
   clock: Clock;
   sampleEnach: EnachRequestFor;
   simulateNetwork(transport: Transport): Transport;
+  approveBusiness(account: string): Promise<void>;
+  playSample(stage: SampleStage): Promise<void>;
   testRoutes(work: Work): FastifyPluginAsync;
 }
 
@@ -79,6 +108,8 @@ export async function openSimulator(
     clock,
     sampleEnach: kit.sampleEnach,
     simulateNetwork: kit.simulateNetwork,
+    approveBusiness: (account) => kit.approveBusiness(control, account),
+    playSample: (stage) => kit.playSample(control, stage),
     testRoutes: (work) => kit.testRoutes({ control, work }),
   };
 }

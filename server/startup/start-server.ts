@@ -41,6 +41,10 @@ export function startServer(
       wake: () => collector?.wake(),
       onAnswered: (request) => metrics?.onAnswered(request),
       sampleEnach: simulator?.sampleEnach,
+      fillWithSample:
+        simulator &&
+        (async (ownerUid) =>
+          (await import('./sample-shop')).fillWithSample(context, simulator, ownerUid)),
       testRoutes: simulator?.testRoutes({
         drain: collector && (() => collector.drain()),
         backlog: () => measureBacklog(context),

@@ -46,6 +46,25 @@ function Control({ task, name, work, children }: ControlProps): ReactNode {
   );
 }
 
+function Sample({ task, onFilled }: PartProps & { onFilled: () => void }): ReactNode {
+  const { t } = useTranslation();
+
+  async function fill(): Promise<void> {
+    await sandbox.fillWithSample();
+    onFilled();
+    showToast(t('sandbox.sample.filled'));
+  }
+
+  return (
+    <Section title={t('sandbox.sample.title')}>
+      <p className="quiet">{t('sandbox.sample.explanation')}</p>
+      <Control task={task} name="sample" work={fill}>
+        {t('sandbox.sample.fill')}
+      </Control>
+    </Section>
+  );
+}
+
 function Reviews({ task, business }: PartProps & { business: Business }): ReactNode {
   const { t } = useTranslation();
   const { status, enachStatus } = business;
@@ -157,7 +176,7 @@ function Clock({ task }: PartProps): ReactNode {
   );
 }
 
-function Controls(): ReactNode {
+function Controls({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const task = useTask();
   const business = useBusiness().data;
@@ -169,6 +188,7 @@ function Controls(): ReactNode {
     <>
       <p className="quiet">{t('sandbox.explanation')}</p>
       {task.problem && <Notice tone="bad">{task.problem}</Notice>}
+      <Sample task={task} onFilled={onClose} />
       <Reviews task={task} business={business} />
       <Section title={t('sandbox.payer')}>
         {openId ? <OpenPayer task={task} id={openId} /> : <WaitingPayers task={task} />}
@@ -197,7 +217,7 @@ export function SandboxPanel(props: { open: boolean; onClose: () => void }): Rea
   const { t } = useTranslation();
   return (
     <Sheet title={t('sandbox.title')} {...props}>
-      <Controls />
+      <Controls onClose={props.onClose} />
     </Sheet>
   );
 }

@@ -43,6 +43,10 @@ export async function approveEnach(business: Business): Promise<void> {
   await tell('events', { type: 'enach_approved', providerRef: enachMerchantId });
 }
 
+export function fillWithSample(): Promise<unknown> {
+  return tell('sample', {});
+}
+
 export function playPayer(mandate: Mandate, type: PayerEvent): Promise<unknown> {
   return tell('events', { type, providerRef: mandate.providerMandateRef });
 }

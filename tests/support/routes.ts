@@ -167,6 +167,7 @@ export async function furnishMerchant(server: SandboxClient, name = 'Asha Verma'
   const others: Record<string, RouteRequest> = {
     'POST /business': { body: BUSINESS },
     'POST /test/enach': {},
+    'POST /test/sample': {},
     'POST /auth/sign-out': {},
   };
 

@@ -50,7 +50,7 @@ export function businessRoutes(api: Api, { context }: HttpOptions): void {
   );
 }
 
-export function enachRoutes(api: Api, { context, sampleEnach }: HttpOptions): void {
+export function enachRoutes(api: Api, { context }: HttpOptions): void {
   api.get(
     '/business/enach/terms',
     { schema: { summary: 'The pages to accept for eNACH', response: answers(enachTerms) } },
@@ -65,13 +65,28 @@ export function enachRoutes(api: Api, { context, sampleEnach }: HttpOptions): vo
       return ownBusiness(context, request);
     },
   );
+}
 
-  if (!sampleEnach) return;
+/** The /test routes that need sign-in. */
+export function sampleRoutes(
+  api: Api,
+  { context, sampleEnach, fillWithSample }: HttpOptions,
+): void {
+  if (!sampleEnach || !fillWithSample) return;
   api.post(
     '/test/enach',
     { schema: { summary: 'Apply for eNACH with sample details', response } },
     async (request) => {
       await applyForEnach(context, submitter(request), sampleEnach);
+      return ownBusiness(context, request);
+    },
+  );
+
+  api.post(
+    '/test/sample',
+    { schema: { summary: 'Fill the business with sample trade', response } },
+    async (request) => {
+      await fillWithSample(request.session.ownerUid);
       return ownBusiness(context, request);
     },
   );
