@@ -111,6 +111,8 @@ export interface DebitState {
   payingUntil: Date | null;
   /** The day on which it first failed. A retry does not clear it. */
   failedOn: Day | null;
+  /** The last day on which it was to run and was found missed. That day still expected it. */
+  missedOn: Day | null;
 
   // Stored by `restate` for reads, and out of date until then. Rules call `outstanding` instead.
   outstandingPaise: number;

@@ -30,6 +30,7 @@ export function addDebit(book: Book, fields: NewDebit): DebitState {
     refundingPaise: 0,
     payingUntil: null,
     failedOn: null,
+    missedOn: null,
     outstandingPaise: fields.amountPaise,
     overpaidPaise: 0,
     holdsDues: false,
@@ -87,6 +88,8 @@ export function failDebit(
   detail: string | null,
   cause: HistoryCause = reason,
 ): void {
+  const neverLeft = cause === 'missed' && debit.status !== 'processing';
+  if (neverLeft && debit.runDate === book.today) debit.missedOn = book.today;
   closeRun(book, debit, 'fail', cause);
   debit.failedOn ??= book.today;
   // Whatever else befalls it, a debit that the payer has disputed is never debited again.

@@ -52,8 +52,7 @@ export function countDebit(debit: DebitState, add: AddToDay): void {
   if (debit.overdueFrom) add(debit.overdueFrom, 'overduePaise', outstandingPaise);
   if (failedOn) add(scheduledDate, 'failedPaise', outstandingPaise);
 
-  const missedOnItsDay = failedOn === scheduledDate && debit.failureReason === 'missed';
-  if (missedOnItsDay) add(scheduledDate, 'expectedPaise', outstandingPaise);
+  if (debit.missedOn) add(debit.missedOn, 'expectedPaise', outstandingPaise);
   if (runDate && debit.status === 'processing') {
     add(runDate, 'processingPaise', debit.noticeAmountPaise ?? outstandingPaise);
     add(runDate, 'processingDebits', 1);

@@ -149,3 +149,16 @@ test('a debit that is moved, and lowered to what was paid, keeps its new date fo
   await undo(cash);
   expect(await debit()).toMatchObject({ runDate: '2027-03-20', outstandingPaise: 100_000 });
 });
+
+test('Expected today does not shrink when a retry misses its morning', async () => {
+  const { sandbox, workAt, goTo, retry, debit, home } = await approvedMandate(database, 'enach');
+  sandbox.setBehaviour({ debits: 'fail' });
+  await workAt('08T06:00', '10T06:00');
+  await retry();
+  await workAt('11T06:00');
+  goTo('13T05:00');
+  expect(await home()).toMatchObject({ todayExpectedPaise: 250_000 });
+  await workAt('13T09:30');
+  expect(await debit()).toMatchObject({ failureReason: 'missed' });
+  expect(await home()).toMatchObject({ todayExpectedPaise: 250_000 });
+});

@@ -56,13 +56,15 @@ function failedAndOwed({ businessId }: View, filter: DebitFilter): Listing {
 function expectedToday({ businessId, now }: View): Listing {
   const [today, own] = [dayOf(now), sql`business_id = ${businessId}`];
   const triedOn = sql`(attempted_at at time zone interval '05:30')::date`;
-  const ranOrMissed = sql`(${triedOn} = ${today}
-    or (failed_on = ${today} and failure_reason = 'missed' and outstanding_paise > 0))`;
+  const missed = sql`missed_on = ${today} and outstanding_paise > 0`;
+  const ranOrMissed = sql`(${triedOn} = ${today} or (${missed}))`;
   const sources = [
     ...DEBIT_STATUSES.map((status) =>
       shownAmong(allOf(own, ranOrMissed), { status, from: today, to: today }),
     ),
     sql`debits where ${own} and ${triedOn} = ${today} and ${triedOn} <> scheduled_date`,
+    sql`debits where ${own} and ${missed} and missed_on <> scheduled_date
+      and (${triedOn} = ${today}) is not true`,
     sql`debits where ${own} and ${IS_UPCOMING} and run_date = ${today}
       and ${ranOrMissed} is not true`,
   ];

@@ -122,7 +122,8 @@ export class OurBooks {
     const debit = this.debits.get(row.id) ?? this.#addDebit(row);
     const today = indianDay(this.#world.scheduler.now);
     const isMissed = row.failure_reason === 'missed' && row.status === 'failed';
-    if (isMissed && !debit.hasFailed && debit.date === today) debit.missedOn = today;
+    const wasToRun = debit.row?.run_date === today && debit.row.status !== 'processing';
+    if (isMissed && wasToRun && row.run_date !== today) debit.missedOn = today;
     // An attempt whose only call never left is not spent.
     debit.attempts.length = Math.min(debit.attempts.length, row.attempts);
     return Object.assign(debit, { row });
