@@ -2,9 +2,11 @@
 import { accessSync, constants, existsSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
 import { sql } from 'kysely';
-import { MAX_SKEW_MS } from '../actions/holds/watch';
+import { judgeReading } from '../actions/holds/judge-reading';
+import { HOLD_WARNINGS, MAX_SKEW_MS, standingOf } from '../actions/holds/watch';
 import { VERDICT_COLUMNS } from '../db/account-tables';
 import type { Database } from '../db/database';
+import { takeReading } from '../db/watch';
 import { type Accounts, checkProviders } from '../providers/check-providers';
 import { type Finding, fine, type Verdict, wrong } from '../providers/findings';
 import { createHttpTransport } from '../providers/http-transport';
@@ -57,6 +59,19 @@ function checkDataDir(dataDir: string, tell: Tell): void {
   tell('Database', fine('It is the embedded one, and DATA_DIR can be written.'));
 }
 
+/** Also a hold that the next start would find. A database from 1.0.0 has no heartbeat to go by. */
+async function checkHold(db: Database, tell: Tell): Promise<void> {
+  const { rows } = await sql`select from pg_class where oid = to_regclass('watch')`.execute(db);
+  if (rows.length === 0) return;
+  const reading = await takeReading(db);
+  const row = { ...reading.stored, ...judgeReading(reading, reading.databaseNow, null) };
+  const { hold } = standingOf(row);
+  if (hold) tell('Collection', wrong(HOLD_WARNINGS[hold]));
+  else if (row.upiUnchecked) {
+    tell('Collection', wrong('Since the restore, nobody has run: admin reconcile --adyen-report'));
+  }
+}
+
 async function checkDatabase(
   { settings, log }: Launch,
   tell: Tell,
@@ -82,6 +97,7 @@ async function checkDatabase(
     );
   }
   tell('Database', fine('PostgreSQL answers.'));
+  await checkHold(db, tell);
   return newestAccounts(db);
 }
 

@@ -33,6 +33,11 @@ test('doctor passes an empty database without migrating it, and names a wrong mo
   try {
     await (await startCommand(['worker'], shared)).stop();
     expect((await runCommand(['doctor'], shared)).stdout).toMatch(/^ok +Database: PostgreSQL/m);
+    await run("update watch set identity = 'the database that was dumped'");
+    expect(await runCommand(['doctor'], shared)).toMatchObject({
+      code: 1,
+      stdout: expect.stringContaining('wrong  Collection: This database is a restored copy'),
+    });
     await run("update installation set mode = 'live', secret = null");
     expect(await runCommand(['doctor'], shared)).toMatchObject({
       code: 1,

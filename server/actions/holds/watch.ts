@@ -9,7 +9,7 @@ export const MAX_SKEW_MS = 5000;
 
 type Hold = NonNullable<Standing['hold']>;
 
-const WARNINGS: Record<Hold, string> = {
+export const HOLD_WARNINGS: Record<Hold, string> = {
   own_clock:
     "This process's clock disagrees with the database's, so it does no work. Put the wrong one right",
   clock:
@@ -20,7 +20,7 @@ const WARNINGS: Record<Hold, string> = {
     'Run upi-autopay admin reconcile, and then upi-autopay admin resume',
 };
 
-function standingOf(row: WatchRow): Standing {
+export function standingOf(row: WatchRow): Standing {
   if (row.clockDoubtedAt) return { ...row, hold: 'clock' };
   return { ...row, hold: isHeldForRestore(row) ? 'restore' : null };
 }
@@ -44,7 +44,7 @@ export function postgresWatch(db: Database, clock: Clock, log: Logger): Watch {
 
   function conclude(standing: Standing, details: object): Standing {
     const found = standing.hold;
-    if (found && found !== hold) log.error(details, WARNINGS[found]);
+    if (found && found !== hold) log.error(details, HOLD_WARNINGS[found]);
     if (hold && !found) log.warn('Collection is no longer on hold');
     hold = found;
     return standing;
