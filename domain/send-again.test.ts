@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { successorStart, successorTerms } from './send-again';
 
@@ -44,6 +45,26 @@ test('an uneven debt never makes a larger instalment, or asks for more than is o
     amountPaise: 2000_00,
     totalDebits: 3,
   });
+});
+
+test('whole rupees that are owed become whole-rupee instalments that add up to them', () => {
+  const rupees = (max) => fc.integer({ min: 1, max }).map((whole) => whole * 100);
+  fc.assert(
+    fc.property(
+      rupees(20_000),
+      fc.integer({ min: 1, max: 60 }),
+      rupees(20_000),
+      (amountPaise, whole, part) => {
+        const owedPaise = amountPaise * (whole - 1) + Math.min(part, amountPaise);
+        const terms = successorTerms({ ...ended, amountPaise, periodCount: 60, owedPaise });
+        const lastPaise = terms.lastAmountPaise ?? terms.amountPaise;
+        expect(terms.amountPaise * (terms.totalDebits - 1) + lastPaise).toBe(owedPaise);
+        expect([terms.amountPaise % 100, lastPaise % 100]).toEqual([0, 0]);
+        expect(terms.amountPaise).toBeLessThanOrEqual(amountPaise);
+      },
+    ),
+    { seed: 1 },
+  );
 });
 
 test('cash paid on a mandate that was never approved is not asked for again', () => {

@@ -31,7 +31,13 @@ export function carryOver(successor: Book, predecessor: Book): void {
   // What was paid or written off while the link waited is in the new terms too: never collect it.
   const settledPaise = takesOverPaise - sumPaise(taken);
   for (const { due, amountPaise } of allocate(openDues([successor]), settledPaise)) {
-    addRow(successor, due.debit, { source: 'carried_over', amountPaise, paymentId: `${id}S` });
-    if (outstanding(due.debit) === 0) skipDebit(successor, due.debit, 'settled_earlier');
+    const reason = 'settled_earlier';
+    addRow(successor, due.debit, {
+      source: 'carried_over',
+      reason,
+      amountPaise,
+      paymentId: `${id}S`,
+    });
+    if (outstanding(due.debit) === 0) skipDebit(successor, due.debit, reason);
   }
 }

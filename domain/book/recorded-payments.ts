@@ -90,7 +90,11 @@ export function recordPayment(
 
 /** `future` spares what is overdue. Returns whether there was anything to write off. */
 export function writeOff(books: readonly Book[], scope: WriteOffScope, paymentId: string): boolean {
-  const dues = openDues(books).filter(
+  return writeOffDues(openDues(books), scope, paymentId);
+}
+
+export function writeOffDues(open: OpenDue[], scope: WriteOffScope, paymentId: string): boolean {
+  const dues = open.filter(
     (due) =>
       due.holdsDues && (scope === 'all' || standingOf(due.debit, due.book.today) !== 'overdue'),
   );

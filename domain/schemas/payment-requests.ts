@@ -7,6 +7,8 @@ export const MAX_PAYMENT_NOTE_LENGTH = 200;
 /** Where a payment goes. With neither, it goes to the customer's oldest dues. */
 const choice = { mandateId: field.orBlank(field.id), debitId: field.orBlank(field.id) };
 
+const writeOff = field.orBlank(field.oneOf(['future', 'all']));
+
 export const paymentRequest = z.object({
   amountPaise: z.int(field.because('invalid_amount')).check(z.minimum(1, 'amount_not_positive')),
   method: field.oneOf(PAYMENT_METHODS),
@@ -21,6 +23,8 @@ export const previewQuery = z.object({
   amountPaise: z.optional(
     z.coerce.number('invalid_amount').check(z.multipleOf(1), z.minimum(1, 'amount_not_positive')),
   ),
+  /** Tries a Skip or a write-off of those dues, in place of a payment. */
+  writeOff,
   ...choice,
 });
 export type PreviewQuery = z.output<typeof previewQuery>;
@@ -29,7 +33,7 @@ export const paymentPreview = z.object({
   /** The most that can be recorded: "Pay off everything". */
   payablePaise: z.int(),
   overduePaise: z.int(),
-  /** How many mandates `amountPaise` would complete. An undo does not bring one back. */
+  /** How many mandates `amountPaise` or `writeOff` would complete. An undo does not bring one back. */
   completesMandates: z.int(),
   /** Every due that a payment can go to, in the order in which it would. */
   dues: z.array(
@@ -51,9 +55,7 @@ export const paymentPreview = z.object({
 });
 export type PaymentPreview = z.output<typeof paymentPreview>;
 
-export const writeOffRequest = z.object({
-  writeOff: field.orBlank(field.oneOf(['future', 'all'])),
-});
+export const writeOffRequest = z.object({ writeOff });
 export type WriteOffScope = NonNullable<z.output<typeof writeOffRequest>['writeOff']>;
 
 export const restoreRequest = z.object({ from: field.orBlank(field.day) });

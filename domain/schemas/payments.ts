@@ -48,5 +48,10 @@ export const payment = z.object({
   covers: z.array(cover),
   /** What is owed now on the mandates that it covers. */
   leftPaise: paise,
+  /** What it left owed on them. Null once an amount was changed or a bill added there. */
+  leftAfterPaise: z.nullable(paise),
 });
 export type Payment = z.output<typeof payment>;
+
+/** A statement has no use for what each payment left. */
+export type ListedPayment = Omit<Payment, 'leftAfterPaise'>;

@@ -123,7 +123,10 @@ export const balance = z.object({
 });
 export type Balance = z.output<typeof balance>;
 
-export const customerDetail = z.extend(customer, { balance });
+/** The part of what is overpaid that is on its way back. */
+const refundingPaise = paise;
+
+export const customerDetail = z.extend(customer, { balance, refundingPaise });
 export type CustomerDetail = z.output<typeof customerDetail>;
 
 export const mandate = z.object({
@@ -168,6 +171,7 @@ export const mandate = z.object({
   carriedOverPaise: paise,
   /** The part of what is waived that `POST /mandates/{id}/restore` makes owed again. */
   skippedInPausePaise: paise,
+  refundingPaise,
   /** What is still owed on it once it has ended, which Send again would cover. */
   owedPaise: paise,
   canSendAgain: z.boolean(),
@@ -228,6 +232,7 @@ export const debit = z.object({
   paidPaise: paise,
   waivedPaise: paise,
   overpaidPaise: paise,
+  refundingPaise,
   /** Where its outstanding counts in a balance. Null when nobody owes anything on it. */
   standing: z.nullable(z.enum(['overdue', 'to_come', 'uncollected'])),
   overdueSince: z.nullable(day),

@@ -1,5 +1,5 @@
 import type { Period } from '../../domain/calendar';
-import type { Payment } from '../../domain/schemas/payments';
+import type { ListedPayment } from '../../domain/schemas/payments';
 import type { StatementTotals } from '../../domain/schemas/statement';
 import type { Language } from '../../domain/vocabulary';
 import { WORDS } from '../../domain/words/words';
@@ -78,7 +78,7 @@ function paymentsSheet(view: View, period: Period, language: Language): Sheet {
     bills: 22,
   });
   // A row for each mandate that the payment went to, so that a label's rows add up.
-  const rowsOf = (payment: Payment): Cell[][] =>
+  const rowsOf = (payment: ListedPayment): Cell[][] =>
     payment.covers.map((cover) => [
       { day: payment.receivedOn },
       payment.customerName,

@@ -63,7 +63,7 @@ test('a paid debit has its reference, and a receipt to share', async ({
       'Receipt from Sharma Electronics',
       `Received ₹2,500 from Asha Verma on 5 Jan ${calendar.year} (Autopay).`,
       `For: Flat 12, payment 1, due 5 Jan ${calendar.year}`,
-      'Left to pay on this: ₹5,000',
+      'Left after this payment: ₹5,000',
       `Reference: ${paymentRef}`,
       'Thank you.',
     ]);

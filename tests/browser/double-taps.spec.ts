@@ -1,10 +1,10 @@
 // Two quick taps on anything do what one tap does. A new action is one more line in SCREENS.
 import type { Request } from '@playwright/test';
-import { newMobile } from '../support/samples';
+import { BUSINESS, newMobile } from '../support/samples';
 import { pasted, preview, runBatch, society } from '../support/sheets';
 import { type App, HOME } from './support/app';
 import { expect, test } from './support/fixtures';
-import { failedMandates } from './support/steps';
+import { failedMandates, fillBusiness, fillEnach } from './support/steps';
 
 const BETWEEN_TAPS_MS = 250;
 
@@ -19,7 +19,7 @@ interface Action {
   opens?: string;
   /** The question or sheet that it leaves open, by some of its words. */
   asks?: Name;
-  /** Every request that changes something, those of `after` too, with ids left out. */
+  /** Every request that changes something or fetches a file, and every share, those of `after` too, with ids left out. */
   writes?: string[];
 }
 
@@ -81,7 +81,7 @@ const SCREENS: Record<string, [(world) => Promise<string> | string, Action[]]> =
       { tap: 'Retry debit', after: ['Retry'], writes: ['POST /debits/retry'] },
       { tap: 'Record payment', asks: 'Pay off everything' },
       { tap: 'Remind', asks: 'Send on WhatsApp' },
-      { tap: 'Share another way', after: ['Remind'], asks: 'Send on WhatsApp' },
+      { tap: 'Share another way', after: ['Remind'], asks: 'Send on WhatsApp', writes: ['share'] },
       {
         tap: 'Have us send an SMS',
         after: ['Remind'],
@@ -89,7 +89,7 @@ const SCREENS: Record<string, [(world) => Promise<string> | string, Action[]]> =
         writes: ['POST /mandates/message'],
       },
       { tap: 'Paid outside', writes: ['POST /debits/paid-outside'] },
-      { tap: 'Share receipt' },
+      { tap: 'Share receipt', writes: ['share'] },
     ],
   ],
   Import: [
@@ -248,6 +248,7 @@ const SCREENS: Record<string, [(world) => Promise<string> | string, Action[]]> =
         writes: ['POST /customers/payments'],
       },
       { tap: /^Cash/, asks: 'Share receipt' },
+      { tap: 'Share receipt', after: [/^Cash/], asks: 'Share receipt', writes: ['share'] },
       { tap: 'Undo this entry', after: [/^Cash/], writes: ['POST /payments/undo'] },
     ],
   ],
@@ -285,8 +286,8 @@ const SCREENS: Record<string, [(world) => Promise<string> | string, Action[]]> =
     [
       { tap: 'Edit draft', after: ['Menu'], opens: 'Edit draft' },
       { tap: 'Send', writes: ['POST /mandates/send'] },
-      { tap: 'Share link' },
-      { tap: 'Copy link' },
+      { tap: 'Share link', writes: ['share'] },
+      { tap: 'Copy link', writes: ['share'] },
       { tap: 'Text the link', writes: ['POST /mandates/message'] },
     ],
   ],
@@ -344,6 +345,29 @@ const SCREENS: Record<string, [(world) => Promise<string> | string, Action[]]> =
       },
     ],
   ],
+  "The sandbox's controls": [
+    async ({ shop }) => {
+      await shop.pendingMandate();
+      return `/mandates/${(await shop.pendingMandate()).id}`;
+    },
+    [
+      inSandbox('Turn on eNACH', 'POST /test/enach', 'POST /test/events'),
+      inSandbox('Type a wrong PIN', 'POST /test/events'),
+      inSandbox('Approve', 'POST /test/events'),
+      inSandbox('Fail debits', 'POST /test/provider'),
+      inSandbox('To next debit', 'POST /test/clock'),
+      inSandbox('Pay by link', 'POST /a/pay', 'POST /test/events'),
+      inSandbox('+1 day', 'POST /test/clock'),
+      inSandbox('Revoke', 'POST /test/events'),
+    ],
+  ],
+  "The sandbox's payer who declines": [
+    async ({ shop }) => {
+      await shop.pendingMandate();
+      return shop.pendingMandate().then(() => '/');
+    },
+    [inSandbox('Decline', 'POST /test/events')],
+  ],
   Settings: [
     () => '/tabs/settings',
     [
@@ -352,7 +376,23 @@ const SCREENS: Record<string, [(world) => Promise<string> | string, Action[]]> =
       { tap: new RegExp(`^${HOME}`), opens: 'Business profile' },
       { tap: /^eNACH/, opens: 'Turn on eNACH' },
       { tap: /^Statement/, opens: 'Statement' },
-      { tap: 'Excel file', after: [/^Statement/], opens: 'Statement' },
+      {
+        tap: 'Excel file',
+        after: [/^Statement/],
+        opens: 'Statement',
+        writes: ['GET /statement.xlsx'],
+      },
+      {
+        tap: 'CSV file',
+        after: [/^Statement/],
+        opens: 'Statement',
+        writes: ['GET /statement.csv'],
+      },
+      {
+        tap: 'Save',
+        after: [new RegExp(`^${HOME}`), { 'Business name': `${BUSINESS.name} and Sons` }],
+        writes: ['PUT /business'],
+      },
       {
         tap: 'Send feedback',
         after: [/^Feedback/, { 'Your message': 'It works well.' }],
@@ -389,9 +429,18 @@ function attentionActions(): Action[] {
   ];
 }
 
+function inSandbox(tap: Name, ...writes: string[]): Action {
+  return { tap, after: [/Controls$/], asks: 'Sandbox controls', writes };
+}
+
 function control({ page }: App, name: Name) {
   const named = (role) => page.getByRole(role, { name, exact: true });
-  return named('button').or(named('tab')).or(named('switch')).or(named('checkbox')).first();
+  return named('button')
+    .or(named('tab'))
+    .or(named('switch'))
+    .or(named('radio'))
+    .or(named('checkbox'))
+    .first();
 }
 
 const overlays = ({ page }: App) => page.locator('ion-alert, ion-modal').filter({ visible: true });
@@ -429,16 +478,23 @@ async function tryAction(app: App, path: string, year: number, action: Action) {
 }
 
 /** Gives a way to list the writes so far, once each has been answered. */
-function watchWrites({ page }: App) {
+async function watchWrites({ page }: App) {
+  const names: string[] = [];
   const writes: Request[] = [];
-  page.on('request', (request) => request.method() !== 'GET' && writes.push(request));
-  const nameOf = (request: Request) =>
-    `${request.method()} ${new URL(request.url()).pathname.replace(/\/\w{16,}/, '')}`;
+  page.on('request', (request) => {
+    const path = new URL(request.url()).pathname.replace(/\/[\w-]{16,}/, '');
+    if (request.method() === 'GET' && !path.startsWith('/statement.')) return;
+    writes.push(request);
+    names.push(`${request.method()} ${path}`);
+  });
+  // With no share sheet here, sharing copies the text.
+  await page.exposeFunction('noteShare', () => void names.push('share'));
+  await page.addInitScript('navigator.clipboard.writeText = noteShare');
   return async () => {
     // Whatever a second tap set off has left by the time that a later call is back.
     await page.evaluate(() => fetch('/config').then(({ status }) => status));
     await Promise.all(writes.map((request) => request.response()));
-    return writes.map(nameOf);
+    return names;
   };
 }
 
@@ -448,7 +504,7 @@ for (const [screen, [prepare, actions]] of Object.entries(SCREENS)) {
   test(screen, async ({ app, shop, server, calendar }) => {
     const path = await prepare({ shop, server, calendar });
     await app.start(shop, path);
-    const writes = watchWrites(app);
+    const writes = await watchWrites(app);
     const expected: string[] = [];
     for (const action of actions) {
       await test.step(String(action.tap), async () => {
@@ -461,13 +517,38 @@ for (const [screen, [prepare, actions]] of Object.entries(SCREENS)) {
 }
 
 test('Sign in', async ({ app }) => {
-  const writes = watchWrites(app);
+  const writes = await watchWrites(app);
   await app.visit();
   await app.fill({ 'Mobile number': newMobile() });
   for (const button of ['Get code', 'Fill in', 'Sign in']) await tapTwice(app, button);
   await app.expectScreen('Set up your business');
   await expect(app.page.locator('.field-problem')).toHaveCount(0);
   expect(await writes()).toEqual(['POST /auth/otp', 'POST /auth/verify']);
+});
+
+test('Business Setup, and its review', async ({ app, server }) => {
+  const writes = await watchWrites(app);
+  await app.start(await server.signIn());
+  await fillBusiness(app);
+  await tapTwice(app, 'Save');
+  await app.expectScreen(HOME);
+  await app.tap(/Controls$/);
+  for (const verdict of ['Reject KYC', 'Approve KYC']) {
+    await tapTwice(app, verdict);
+    await expect(app.button(verdict)).toBeHidden();
+  }
+  await calm(app);
+  expect(await writes()).toEqual(['POST /business', 'POST /test/events', 'POST /test/events']);
+});
+
+test('Turn on eNACH', async ({ app, shop }) => {
+  const writes = await watchWrites(app);
+  await app.start(shop, '/enach');
+  await fillEnach(app, shop);
+  await tapTwice(app, 'Turn on');
+  await app.expectScreen('Settings');
+  await calm(app);
+  expect(await writes()).toEqual(['POST /business/enach']);
 });
 
 test.describe('on a slow connection', () => {

@@ -110,3 +110,45 @@ test('a mistyped mandate that was never approved is free to correct', async ({ a
     { customerId: bina.id, amountPaise: 2500_00, replacesMandateId: null },
   ]);
 });
+
+test('Skip and Write off ask again where they would complete the mandate', async ({
+  app,
+  shop,
+}) => {
+  const mandate = await shop.activeMandate({ totalDebits: 2 });
+  const [first, last] = await shop.debitsOf(mandate.id);
+  await shop.post(`/debits/${last.id}/paid-outside`);
+  const warning = app.text('Without this ₹2,500, Asha Verma has nothing left to be debited');
+  await app.start(shop, `/debits/${first.id}`);
+  await app.tap('Skip');
+  await expect(warning).toBeVisible();
+  await app.answer('Not now');
+
+  await app.tap(/^Mandate/, 'Mandate');
+  await app.choose('Write off');
+  await app.tap('Write off');
+  await expect(warning).toBeVisible();
+  expect(await shop.mandate(mandate.id)).toMatchObject({
+    status: 'active',
+    balance: { waivedPaise: 0 },
+  });
+  await app.answer('Close the mandate');
+  await expect(app.status).toHaveText('Completed');
+});
+
+test('what was paid while a successor waited is not shown as moved', async ({
+  app,
+  shop,
+  server,
+}) => {
+  const old = await shop.activeMandate();
+  await shop.post(`/mandates/${old.id}/cancel`);
+  const successor = await shop.pendingMandate(await shop.get(`/mandates/${old.id}/send-again`));
+  await shop.post(`/customers/${old.customerId}/payments`, { amountPaise: 500_00, method: 'cash' });
+  await server.event('authorised', successor.providerMandateRef);
+  await openMandate(app, shop, successor);
+  await expect(app.text('Already settled on the old mandate ₹500')).toBeVisible();
+  await app.tap(/^Asha Verma/, 'Customer');
+  await expect(app.rows('Payments').filter({ hasText: 'Moved' })).toHaveText([/₹7,000/]);
+  await expect(app.rows('Payments').filter({ hasText: 'Already settled' })).toHaveText([/₹500/]);
+});

@@ -56,3 +56,17 @@ test('Send times out, and finishes by itself once replies come', async ({ app, s
   await app.page.clock.fastForward(MINUTE_MS);
   await expectOneMandate(app, shop);
 });
+
+test('Send again goes through unanswered; a reload opens that mandate', async ({ app, shop }) => {
+  const old = await shop.activeMandate();
+  await shop.post(`/mandates/${old.id}/cancel`);
+  await app.start(shop, `/mandates/${old.id}/send-again`);
+  await app.page.route('**/send', (route) => route.fetch());
+  await app.tap('Send');
+  await expect.poll(() => shop.list('/mandates?status=pending_authorisation')).toHaveLength(1);
+  await app.page.reload();
+  await app.expectScreen('Mandate');
+  await app.expectToast('Your earlier Send had gone through.');
+  await expect(app.status).toHaveText('Waiting for approval');
+  expect(await app.saved()).not.toContain('unsent-');
+});

@@ -2,20 +2,26 @@ import { allocate, sumOutstanding } from '../../../domain/allocation';
 import type { Book } from '../../../domain/book/book';
 import { closeBook } from '../../../domain/book/close-book';
 import { standingOf } from '../../../domain/book/dues';
-import { type Choice, payableDues, recordPayment } from '../../../domain/book/recorded-payments';
+import { payableDues, recordPayment, writeOffDues } from '../../../domain/book/recorded-payments';
 import { isLive } from '../../../domain/mandate-lifecycle';
 import type { PaymentPreview, PreviewQuery } from '../../../domain/schemas/payment-requests';
 import type { Context } from '../context';
 import { readBooks } from '../read-books';
 import { mandateIdsOf } from './customer-books';
 
-/** Tries the payment on books that are never saved. */
-function countCompleted(books: Book[], payment: Choice & { amountPaise: number }): number {
+/** Tries the entry on books that are never saved. */
+function countCompleted(books: Book[], query: PreviewQuery): number {
+  const { amountPaise = 0, writeOff } = query;
   const live = books.flatMap((book) =>
     isLive(book.mandate.status) ? [{ book, opening: { ...book.mandate } }] : [],
   );
-  const trial = { ...payment, method: 'cash', receivedOn: null, note: null } as const;
-  recordPayment(books, trial, { paymentId: 'trial', today: books[0]!.today });
+  const dues = payableDues(books, query);
+  if (writeOff) {
+    writeOffDues(dues, writeOff, 'trial');
+  } else if (amountPaise > 0 && amountPaise <= sumOutstanding(dues)) {
+    const trial = { ...query, amountPaise, method: 'cash', receivedOn: null, note: null } as const;
+    recordPayment(books, trial, { paymentId: 'trial', today: books[0]!.today });
+  } else return 0;
   for (const { book, opening } of live) closeBook(book, opening);
   return live.filter(({ book }) => book.mandate.status === 'completed').length;
 }
@@ -45,8 +51,6 @@ export async function previewPayment(
   }));
   const overduePaise = sumOutstanding(dues.filter((due) => due.isOverdue));
   const payablePaise = sumOutstanding(dues);
-  const { amountPaise = 0 } = query;
-  const isPayable = amountPaise > 0 && amountPaise <= payablePaise;
-  const completesMandates = isPayable ? countCompleted(books, { ...query, amountPaise }) : 0;
+  const completesMandates = countCompleted(books, query);
   return { payablePaise, overduePaise, completesMandates, dues };
 }

@@ -50,8 +50,9 @@ async function loadCustomers(view: View, ids: string[]): Promise<Customer[]> {
 
 export async function findCustomer(view: View, id: string): Promise<CustomerDetail> {
   const customer = found(await loadCustomers(view, [id]));
-  const { rows } = await sql<{ balance: Balance }>`
-    select ${balanceSql(dayOf(view.now))} as balance from debits
+  const { rows } = await sql<{ balance: Balance; refundingPaise: number }>`
+    select ${balanceSql(dayOf(view.now))} as balance, ${sumOf('refundingPaise')} as refunding_paise
+    from debits
     where mandate_id = any(array(select id from mandates where customer_id = ${id}))`.execute(
     view.db,
   );

@@ -39,6 +39,7 @@ const COLUMNS = [
   'waivedPaise',
   'carriedPaise',
   'overpaidPaise',
+  'refundingPaise',
   'holdsDues',
   'overdueFrom',
   'failedOn',
@@ -83,8 +84,9 @@ export async function readDebitRows(view: View, ids: string[]): Promise<DebitRow
   return ids.length > 0 ? selectRows(view, ids) : [];
 }
 
-export const isCarriedOver = (debit: DebitRow): boolean =>
-  debit.carriedPaise > 0 && debit.outstandingPaise === 0 && debit.status !== 'succeeded';
+/** A successor's own debit has such a row too, for what was settled while its link waited. */
+export const isCarriedOver = ({ carriedPaise, outstandingPaise, status }: DebitRow): boolean =>
+  carriedPaise > 0 && outstandingPaise === 0 && (status === 'failed' || status === 'removed');
 
 function whyNoRetryOf(row: DebitRow, now: Date, noticeLeadHours: number): Debit['retryBar'] {
   const noticeToSpare = leavesNoticeToSpare(row, dayOf(now), row.extrasBooked);

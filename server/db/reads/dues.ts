@@ -33,17 +33,20 @@ export interface DebitSums {
   unsettledPaise: number;
   carriedOverPaise: number;
   skippedInPausePaise: number;
+  refundingPaise: number;
 }
 
 /** To join laterally to `mandates`. */
 export function debitSums(today: Day): AliasedRawBuilder<DebitSums, 'sums'> {
+  const wasMoved = sql`carried_paise > 0 and status in ('failed', 'removed')`;
   const isInstalment = sql`sequence_no <= period_count`;
   return sql<DebitSums>`(
     select ${balanceSql(today)} as balance,
-      count(*) filter (where outstanding_paise = 0 and paid_paise > 0
+      count(*) filter (where outstanding_paise = 0 and paid_paise > 0 and not (${wasMoved})
         and (amount_type <> 'fixed' or ${isInstalment})) as paid_debits,
       ${sumOf('debits.amountPaise', isInstalment)} as instalments_paise,
       count(*) filter (where status = 'processing') as processing_debits,
+      ${sumOf('refundingPaise')} as refunding_paise,
       ${sumOf('carriedPaise')} as carried_over_paise,
       ${sumOf('waivedPaise', sql`status = 'skipped' and skip_reason = 'paused'`)}
         as skipped_in_pause_paise,

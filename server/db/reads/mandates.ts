@@ -126,6 +126,7 @@ function toMandate(
     balance: row.balance,
     carriedOverPaise: row.carriedOverPaise,
     skippedInPausePaise: row.skippedInPausePaise,
+    refundingPaise: row.refundingPaise,
     owedPaise: owedOn(row),
     canSendAgain: canSendAgain(predecessor ?? row),
     lastTextedAt: row.lastTextedAt?.toISOString() ?? null,

@@ -2,7 +2,7 @@
 import { sql } from 'kysely';
 import { isByMerchant, isFromProvider } from '../../../domain/book/ledger';
 import { sumPaise } from '../../../domain/money';
-import type { Cover, Payment } from '../../../domain/schemas/payments';
+import type { Cover, ListedPayment, Payment } from '../../../domain/schemas/payments';
 import type {
   CustomerPaymentQuery,
   PageQuery,
@@ -11,6 +11,7 @@ import type {
 import type { Page } from '../../../domain/schemas/records';
 import { requireCustomer } from './customers';
 import { IS_OWED, sumOf } from './dues';
+import { readLeftAfter } from './left-after';
 import { allOf, found, type Listing, readPage, type Sql } from './paging';
 import { ownedBy, type View } from './view';
 
@@ -20,7 +21,7 @@ export const SOURCES = {
 };
 
 type WorkedOut = 'covers' | 'reversed' | 'canUndo' | 'canRefund' | 'refundablePaise';
-type Entry = Omit<Payment, 'recordedAt' | WorkedOut>;
+type Entry = Omit<ListedPayment, 'recordedAt' | WorkedOut>;
 
 interface Share extends Entry, Cover {
   recordedAt: Date;
@@ -60,7 +61,7 @@ async function readShares(view: View, ids: string[]): Promise<Share[]> {
 }
 
 /** The route's schema drops the columns that are not part of the record. */
-function toPayment(shares: Share[]): Payment {
+function toPayment(shares: Share[]): ListedPayment {
   const first = found(shares);
   const standing = first.reversesId === null ? shares.filter((each) => each.standingPaise > 0) : [];
   const refundablePaise = isFromProvider(first)
@@ -79,7 +80,7 @@ function toPayment(shares: Share[]): Payment {
   };
 }
 
-export async function loadPayments(view: View, ids: string[]): Promise<Payment[]> {
+export async function loadPayments(view: View, ids: string[]): Promise<ListedPayment[]> {
   const sharesOf = new Map<string, Share[]>();
   for (const share of await readShares(view, ids)) {
     sharesOf.set(share.id, [...(sharesOf.get(share.id) ?? []), share]);
@@ -87,8 +88,17 @@ export async function loadPayments(view: View, ids: string[]): Promise<Payment[]
   return [...sharesOf.values()].map(toPayment);
 }
 
+async function loadForReceipts(view: View, ids: string[]): Promise<Payment[]> {
+  const payments = await loadPayments(view, ids);
+  const left = await readLeftAfter(
+    view,
+    payments.map(({ id }) => id),
+  );
+  return payments.map((each) => ({ ...each, leftAfterPaise: left.get(each.id) ?? null }));
+}
+
 export async function findPayment(view: View, id: string): Promise<Payment> {
-  return found(await loadPayments(view, [id]));
+  return found(await loadForReceipts(view, [id]));
 }
 
 export const BY_DAY_RECEIVED: Listing['keys'] = [
@@ -108,7 +118,7 @@ export function paymentsWhere(...conditions: Parameters<typeof allOf>): Listing 
 }
 
 function newestFirst(view: View, listing: Listing, query: PageQuery): Promise<Page<Payment>> {
-  const load = (ids: string[]): Promise<Payment[]> => loadPayments(view, ids);
+  const load = (ids: string[]): Promise<Payment[]> => loadForReceipts(view, ids);
   return readPage(view.db, { ...listing, descending: true }, query, load);
 }
 

@@ -2,7 +2,7 @@
 // reader holds no connection and a long period no memory.
 import { sql } from 'kysely';
 import { addDays, type Day, dayOf, type Period } from '../../../domain/calendar';
-import type { Payment } from '../../../domain/schemas/payments';
+import type { ListedPayment } from '../../../domain/schemas/payments';
 import type { StatementTotals } from '../../../domain/schemas/statement';
 import type { Purpose } from '../../../domain/vocabulary';
 import { BY_NAME } from './customers';
@@ -61,7 +61,7 @@ export async function readStatementTotals(view: View, period: Period): Promise<S
 const IS_MONEY = sql`(${SOURCES.collected} or ${SOURCES.paid_outside})`;
 
 /** Oldest first, with their reversals, and without waivers and carry-overs. */
-export function paymentChunks(view: View, { from, to }: Period): AsyncIterable<Payment[]> {
+export function paymentChunks(view: View, { from, to }: Period): AsyncIterable<ListedPayment[]> {
   const listing = paymentsWhere(receivedBetween(view, from, to), IS_MONEY);
   return readChunks(view.db, listing, (ids) => loadPayments(view, ids));
 }

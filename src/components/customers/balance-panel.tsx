@@ -20,10 +20,23 @@ export function useOverdueFor(): (since: Day) => string {
   };
 }
 
-export function OverpaidNotice({ paise }: { paise: number }): ReactNode {
+type Overpaid = Record<'overpaidPaise' | 'refundingPaise', number>;
+
+/** Asks for a decision only on what is not on its way back already. */
+export function OverpaidNotice({ overpaidPaise, refundingPaise }: Overpaid): ReactNode {
   const { t } = useTranslation();
+  const undecidedPaise = overpaidPaise - refundingPaise;
   return (
-    <Notice tone="waiting">{t('balance.overpaidNote', { amount: formatRupees(paise) })}</Notice>
+    <>
+      {undecidedPaise > 0 && (
+        <Notice tone="waiting">
+          {t('balance.overpaidNote', { amount: formatRupees(undecidedPaise) })}
+        </Notice>
+      )}
+      {refundingPaise > 0 && (
+        <Notice>{t('balance.refundingNote', { amount: formatRupees(refundingPaise) })}</Notice>
+      )}
+    </>
   );
 }
 

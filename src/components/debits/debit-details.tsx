@@ -91,7 +91,7 @@ export function DebitNotices({ debit }: { debit: Debit }): ReactNode {
         </Notice>
       )}
       {status === 'removed' && debit.standing && <Notice>{t('debit.removedNote')}</Notice>}
-      {debit.overpaidPaise > 0 && <OverpaidNotice paise={debit.overpaidPaise} />}
+      <OverpaidNotice {...debit} />
       {debit.carriedOver && <Notice>{t('problems.already_replaced')}</Notice>}
     </>
   );
@@ -109,7 +109,7 @@ export function DebitFacts({ debit }: { debit: Debit }): ReactNode {
       facts={[
         [t('balance.paid'), share(paidPaise)],
         [t('balance.waived'), share(waivedPaise)],
-        [t('balance.carried'), share(carriedPaise)],
+        [debit.carriedOver ? t('balance.carried') : t('balance.onAnother'), share(carriedPaise)],
         [t('debit.scheduledDate'), dates.day(debit.scheduledDate)],
         [t('debit.noticeSent'), noticeSentAt ? dates.moment(noticeSentAt) : t('debit.notSent')],
         [t('debit.attempts'), String(debit.attempts)],

@@ -43,9 +43,10 @@ export function MandateNotices({ mandate, onOpenMandate }: Props): ReactNode {
     <>
       <Ending mandate={mandate} />
       {mandate.keepDues && isUnapproved(mandate) && <Notice>{t('dues.keep.note')}</Notice>}
-      {mandate.balance.overpaidPaise > 0 && (
-        <OverpaidNotice paise={mandate.balance.overpaidPaise} />
-      )}
+      <OverpaidNotice
+        overpaidPaise={mandate.balance.overpaidPaise}
+        refundingPaise={mandate.refundingPaise}
+      />
       {status === 'draft' && <Notice>{t('mandate.draftNote')}</Notice>}
       {status === 'paused' && (
         <Notice tone="waiting">

@@ -24,7 +24,10 @@ export function MandateSummary({ mandate, onOpenCustomer }: SummaryProps): React
   const shares = [
     [t('balance.paid'), balance.paidPaise],
     [t('balance.waived'), balance.waivedPaise],
-    [t('balance.carried'), mandate.carriedOverPaise],
+    [
+      mandate.replacedByMandateId ? t('balance.carried') : t('cause.settled_earlier'),
+      mandate.carriedOverPaise,
+    ],
     [t('payment.left'), owedOf(balance)],
   ] as const;
   return (

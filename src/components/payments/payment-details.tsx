@@ -18,7 +18,8 @@ interface Props {
 export function PaymentDetails({ payment, onOpenCustomer }: Props): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
-  const name = payment.customerName;
+  const { customerName: name, leftPaise, leftAfterPaise } = payment;
+  const hasChanged = leftAfterPaise !== null && leftAfterPaise !== leftPaise;
   return (
     <>
       <div className="card rows">
@@ -41,7 +42,8 @@ export function PaymentDetails({ payment, onOpenCustomer }: Props): ReactNode {
       </div>
       <Facts
         facts={[
-          [t('payment.left'), formatRupees(payment.leftPaise)],
+          [t('payment.leftAfter'), hasChanged && formatRupees(leftAfterPaise)],
+          [t('payment.left'), formatRupees(leftPaise)],
           [t('payment.note'), payment.note],
           [t('debit.reference'), payment.reference],
         ]}

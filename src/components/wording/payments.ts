@@ -9,9 +9,10 @@ export function kindOf(t: TFunction, { kind, source, method, reason }: Payment):
   if (kind === 'undo') {
     // Only a chargeback or a refund is ever undone on a provider's payment.
     const isProviders = source === 'autopay' || source === 'pay_link';
-    return isProviders ? t('payment.returned') : t('payment.kind.undo');
+    if (isProviders) return t('payment.returned');
+    return source === 'waived' ? t('payment.owedAgain') : t('payment.kind.undo');
   }
-  if (kind === 'waived' && reason) {
+  if ((kind === 'waived' || kind === 'carried_over') && reason) {
     return reason === 'paused' ? t('debit.skippedInPause') : t(`cause.${reason}`);
   }
   return kind === 'paid_outside' && method
@@ -45,7 +46,9 @@ export function namesOfPayment(
 }
 
 export function receiptOf(t: TFunction, dates: Dates, payment: Payment, business: string): string {
-  const { covers, leftPaise } = payment;
+  const { covers, leftAfterPaise } = payment;
+  const leftPaise = leftAfterPaise ?? payment.leftPaise;
+  const left = { amount: formatRupees(leftPaise) };
   const lines = [
     t('receipt.from', { business }),
     t('receipt.received', { ...namesOfPayment(dates, payment), how: kindOf(t, payment) }),
@@ -53,7 +56,8 @@ export function receiptOf(t: TFunction, dates: Dates, payment: Payment, business
       const line = t('receipt.for', { what: coverOf(t, dates, cover) });
       return covers.length > 1 ? `${line}: ${formatRupees(cover.amountPaise)}` : line;
     }),
-    leftPaise > 0 && t('receipt.left', { amount: formatRupees(leftPaise) }),
+    leftPaise > 0 &&
+      (leftAfterPaise === null ? t('receipt.leftNow', left) : t('receipt.left', left)),
     t('receipt.reference', { reference: payment.reference ?? payment.id }),
     t('receipt.thanks'),
   ];

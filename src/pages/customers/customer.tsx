@@ -84,7 +84,7 @@ export function CustomerPage({ id }: { id: string }): ReactNode {
     );
   }
   if (!loaded.data) return <WaitingScreen title={title} onBack={back} awaited={loaded} />;
-  const { name, balance } = loaded.data;
+  const { name, balance, refundingPaise = 0 } = loaded.data;
 
   const menu = [
     {
@@ -128,7 +128,9 @@ export function CustomerPage({ id }: { id: string }): ReactNode {
       <CustomerCard customer={loaded.data} />
       {balance && <BalancePanel balance={balance} overdueSince={loaded.data.overdueSince} />}
       {!balance && loaded.problem && <Notice tone="waiting">{t('connection.noBalance')}</Notice>}
-      {balance && balance.overpaidPaise > 0 && <OverpaidNotice paise={balance.overpaidPaise} />}
+      {balance && (
+        <OverpaidNotice overpaidPaise={balance.overpaidPaise} refundingPaise={refundingPaise} />
+      )}
       <RecordPayment customerName={name} offered target={{ customerId: id }}>
         <Remind offered={loaded.data.overduePaise > 0} target={{ customerId: id }} />
       </RecordPayment>

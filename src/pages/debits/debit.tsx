@@ -23,6 +23,7 @@ import { Remind } from '../mandates/remind';
 import { PaymentList } from '../payments/payment-list';
 import { RecordPayment } from '../payments/record-payment';
 import { useConfirmCompletion } from '../payments/use-confirm-completion';
+import { useConfirmWaiver } from '../payments/use-confirm-waiver';
 import { useSharing } from '../sharing';
 import { useRetry } from './use-retry';
 
@@ -39,11 +40,14 @@ function DebitScreen({ debit }: { debit: Debit }): ReactNode {
   const { id, customerId, canRetry, canSkip, canMarkPaid, canRestore } = debit;
   const payments = usePayments(customerId, id);
   const confirmCompletion = useConfirmCompletion({ customerId, debitId: id }, debit.customerName);
+  const confirmWaiver = useConfirmWaiver({ customerId, debitId: id }, debit.customerName);
   const paid = debit.outstandingPaise === 0 ? payments.data?.find(hasReceipt) : undefined;
   const writes = canRetry || canSkip || canMarkPaid || canRestore;
 
   async function settle(action: Settling): Promise<void> {
     if (action === 'paid-outside' && !(await confirmCompletion(debit.outstandingPaise))) return;
+    if (action === 'skip' && !(await confirmWaiver('all', namesOfDebit(dates, debit).amount)))
+      return;
     const changed = await actOnDebit(id, action);
     if (action === 'restore')
       return showToast(t('debit.done.restore', namesOfDebit(dates, changed)));

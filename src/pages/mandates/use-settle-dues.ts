@@ -11,6 +11,7 @@ import { forgetUnsentOf } from '../../store/new-mandate/unsent';
 import { actOnMandate } from '../../store/records/mandates';
 import { readPayableDues, undoWriteOff } from '../../store/records/payments';
 import { ask, askWhich, showToast } from '../overlays';
+import { useConfirmWaiver } from '../payments/use-confirm-waiver';
 
 type SettleDues = Record<'cancel' | 'writeOff' | 'keepDues', () => Promise<void>>;
 
@@ -19,6 +20,7 @@ export function useSettleDues(mandate: Mandate): SettleDues {
   const dates = useDates();
   const { id, customerId, customerName: name, nextDebitDate, processingDebits } = mandate;
   const named = nameMandate(t, dates, mandate);
+  const confirmWaiver = useConfirmWaiver({ customerId, mandateId: id }, name);
   const readDues = () => readPayableDues({ customerId, mandateId: id });
 
   /** Read anew, and without a debit that is with the bank, which no write-off touches. */
@@ -80,7 +82,7 @@ export function useSettleDues(mandate: Mandate): SettleDues {
       label: t(`dues.writeOff.${value}`, amounts),
     }));
     const scope = await askWhich(question, options);
-    if (!scope) return;
+    if (!scope || !(await confirmWaiver(scope, amounts[scope]))) return;
     await actOnMandate(id, 'write-off', { writeOff: scope });
     showToast(t('dues.writeOff.done', { name, amount: amounts[scope] }), () =>
       undoWriteOff(mandate),

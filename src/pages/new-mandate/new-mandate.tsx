@@ -1,4 +1,4 @@
-import { type ReactNode, startTransition, useEffect, useState } from 'react';
+import { type ReactNode, startTransition, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocation } from 'react-router-dom';
 import type { Customer, Mandate } from '../../../domain/schemas/records';
@@ -17,11 +17,13 @@ import {
   type Presets,
   sendAgainForm,
 } from '../../store/new-mandate/mandate-form';
+import { finishLostSend } from '../../store/new-mandate/send-new-mandate';
 import { type FormStart, readFormStart } from '../../store/new-mandate/unsent';
 import { useOwnBusiness } from '../../store/records/business';
 import { useConfig } from '../../store/records/config';
 import { useCustomer } from '../../store/records/customers';
 import { useMandate, useSuccessorProposal } from '../../store/records/mandates';
+import { showToast } from '../overlays';
 import { MandateFormScreen } from './mandate-form-screen';
 
 /** The mandate that the form starts from, if any. */
@@ -88,8 +90,21 @@ function ForCustomer({ id, ...source }: Source & { id: string }): ReactNode {
 
 function SendAgain({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
-  const { back } = useNavigation();
+  const { back, replace } = useNavigation();
   const proposal = useSuccessorProposal(id);
+
+  // A Send that went through unanswered is itself the reason why there is nothing to propose.
+  const isRefused = !proposal.data && proposal.problem !== null;
+  const openSent = useEffectEvent((sent: Mandate | null) => {
+    if (!sent) return;
+    showToast(t('newMandate.sentEarlier'));
+    replace(paths.mandate(sent.id));
+  });
+  useEffect(() => {
+    // If this read fails too, the screen already says that the server cannot be reached.
+    if (isRefused) finishLostSend(paths.sendAgain(id)).then(openSent, () => undefined);
+  }, [isRefused, id]);
+
   if (proposal.data) return <ForCustomer id={proposal.data.customerId} proposal={proposal.data} />;
   return (
     <WaitingScreen title={t('attention.action.send_again')} onBack={back} awaited={proposal} />

@@ -1,4 +1,3 @@
-import { walletOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/button';
@@ -47,7 +46,7 @@ export function RecordPayment({
     <>
       <div className="pair uneven">
         {offered && (
-          <Button look={look} icon={walletOutline} writes onClick={() => setOpen(true)}>
+          <Button look={look} writes onClick={() => setOpen(true)}>
             {t('record.title')}
           </Button>
         )}

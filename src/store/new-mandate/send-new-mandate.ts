@@ -10,7 +10,7 @@ import { addCustomer, changeCustomer } from '../records/customers';
 import { actOnMandate, keepMandate } from '../records/mandates';
 import type { Saved } from '../saved';
 import type { CheckedForm } from './mandate-form';
-import { forgetUnsentOf, type UnsentDraft } from './unsent';
+import { forgetUnsent, forgetUnsentOf, unsentAt, type UnsentDraft } from './unsent';
 
 export type ConfirmDuplicate = (existing: Mandate) => Promise<boolean>;
 
@@ -61,13 +61,24 @@ async function isWanted(
 }
 
 /** Null where there was none, or it has been deleted since. */
-async function readEarlier({ draft, draftId }: SendSteps): Promise<Mandate | null> {
+async function readEarlier({
+  draft,
+  draftId,
+}: Pick<SendSteps, 'draft' | 'draftId'>): Promise<Mandate | null> {
   const id = (await draft.read())?.id ?? draftId;
   if (!id) return null;
   return request<Mandate>(`/mandates/${id}`).catch((error: unknown) => {
     if (isRefusal(error, 'not_found')) return null;
     throw error;
   });
+}
+
+/** The mandate that a Send from this address made, though its answer was lost. Its form is done. */
+export async function finishLostSend(path: string): Promise<Mandate | null> {
+  const earlier = await readEarlier({ draft: unsentAt(path).draft, draftId: undefined });
+  if (!earlier || !isLive(earlier.status)) return null;
+  await forgetUnsent(path);
+  return keepMandate(earlier);
 }
 
 async function saveDraft(

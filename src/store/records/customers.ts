@@ -1,6 +1,6 @@
 import { normaliseMobile } from '../../../domain/normalise';
 import type { CustomerEdit } from '../../../domain/schemas/edits';
-import type { Balance, Customer } from '../../../domain/schemas/records';
+import type { Customer, CustomerDetail } from '../../../domain/schemas/records';
 import type { CustomerRequest } from '../../../domain/schemas/requests';
 import { matchesSearch } from '../../../domain/search/search';
 import { deleteRecord, write } from '../api/write';
@@ -10,7 +10,7 @@ import { type Freshness, type LoadedRecord, useRecord } from '../cache/use-recor
 import { firstOfEach } from './search';
 
 /** A row of a list has no balance. */
-export type KnownCustomer = Customer & { balance?: Balance };
+export type KnownCustomer = Customer & Partial<CustomerDetail>;
 
 export const BY_OVERDUE = { sort: 'overdue' };
 export const RECENT_CUSTOMERS = { sort: 'recent', limit: 4 };

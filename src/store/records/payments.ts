@@ -1,5 +1,9 @@
 import { type Day, dayOf } from '../../../domain/calendar';
-import type { PaymentPreview, PaymentRequest } from '../../../domain/schemas/payment-requests';
+import type {
+  PaymentPreview,
+  PaymentRequest,
+  WriteOffScope,
+} from '../../../domain/schemas/payment-requests';
 import type { Payment } from '../../../domain/schemas/payments';
 import { MAX_PAGE_SIZE } from '../../../domain/schemas/queries';
 import type { Mandate, Page } from '../../../domain/schemas/records';
@@ -34,6 +38,15 @@ export function readPayableDues(
   amountPaise?: number,
 ): Promise<PaymentPreview> {
   return request(previewPath(customerId), { query: { ...choice, amountPaise } });
+}
+
+/** Undo would bring back the dues, but not the mandate. */
+export async function completesIfWaived(
+  { customerId, ...choice }: PaymentTarget,
+  writeOff: WriteOffScope,
+): Promise<boolean> {
+  const query = { ...choice, writeOff };
+  return (await request<PaymentPreview>(previewPath(customerId), { query })).completesMandates > 0;
 }
 
 async function readLatestPayments(customerId: string): Promise<Payment[]> {

@@ -48,3 +48,18 @@ test('a preview says when a payment would complete a mandate, and saves nothing'
   await at.pay(mandate, 7500);
   expect((await at.shop.mandate(mandate.id)).status).toBe('completed');
 });
+
+test('a preview says when a Skip or a write-off would complete a mandate', async () => {
+  const mandate = await at.shop.activeMandate();
+  const path = `/customers/${mandate.customerId}/payments/preview?writeOff=all`;
+  const completes = async (query) => (await at.shop.get(`${path}&${query}`)).completesMandates;
+  const [first, second, last] = await at.shop.debitsOf(mandate.id);
+  expect(await completes(`mandateId=${mandate.id}`)).toBe(0);
+
+  await at.pay(mandate, 2500, { debitId: last.id });
+  expect(await completes(`mandateId=${mandate.id}`)).toBe(1);
+  expect(await completes(`debitId=${first.id}`)).toBe(0);
+  await at.shop.post(`/debits/${first.id}/skip`);
+  expect(await completes(`debitId=${second.id}`)).toBe(1);
+  expect(await at.balance(mandate)).toEqual({ paid: 2500, waived: 2500, toCome: 2500 });
+});
