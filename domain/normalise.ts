@@ -22,7 +22,7 @@ export function asciiDigits(text: string): string {
   return text
     .normalize('NFKC')
     .replace(INVISIBLE, '')
-    .replace(/\p{Nd}/gu, (digit) => {
+    .replace(/[^\P{Nd}0-9]/gu, (digit) => {
       const code = digit.codePointAt(0) ?? 0;
       const zero = ZEROS.find((candidate) => code >= candidate && code <= candidate + 9);
       return zero === undefined ? digit : String(code - zero);

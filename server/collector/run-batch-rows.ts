@@ -2,13 +2,14 @@ import pLimit from 'p-limit';
 import { later } from '../../domain/calendar';
 import { type ProblemCode, Refusal } from '../../domain/problems';
 import { ROW_WORK } from '../actions/batches/row-work';
+import { changingTogether } from '../actions/change-together';
 import type { Context } from '../actions/context';
 import { finishRow, type RowResult } from '../db/batches/rows';
 import type { StoredBatch, StoredRow } from '../db/batches/tables';
 import { leaseEnd } from './lease';
 
 /** Rows that wait for a provider cost nothing, but those at the database slow everyone's requests. */
-const ROWS_SAVING_AT_ONCE = 2;
+const ROWS_SAVING_AT_ONCE = 4;
 /** After this long a worker gives the next row back to the queue, so that it can stop promptly. */
 const TURN_MS = 3000;
 /** Someone is watching the progress bar, so a row that keeps failing is given up within minutes. */
@@ -17,6 +18,7 @@ const MAY_PASS: ProblemCode[] = ['provider_unreachable', 'internal_error', 'cloc
 
 export function createRowRunner(context: Context): (row: StoredRow) => Promise<void> {
   const { db, clock, log } = context;
+  const change = changingTogether(context);
   const inTurn = pLimit(ROWS_SAVING_AT_ONCE);
 
   const keepDraft = (err: unknown): void => log.warn({ err }, "A failed row's mandate was kept");
@@ -34,10 +36,11 @@ export function createRowRunner(context: Context): (row: StoredRow) => Promise<v
         customerId: row.customerId ?? '',
         mandateId: row.mandateId ?? '',
         debitId: row.debitId ?? '',
+        change,
       };
       mandateId = await inTurn(() => work.save(context, job));
       if (!mandateId) return { status: 'done', problem: null, mandateId };
-      await work.call?.(context, businessId, mandateId);
+      await work.call?.(context, { ...job, mandateId });
       const problem = (await work.finish?.(context, { ...job, mandateId })) ?? null;
       return { status: 'done', problem, mandateId };
     } catch (error) {

@@ -1,5 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
-import { preview, society, xlsx } from '../support/sheets';
+import { preview, rowsOf, society, xlsx } from '../support/sheets';
 import { Cluster, passOn } from './cluster';
 
 const cluster = new Cluster();
@@ -9,7 +9,7 @@ const ROWS = 2000;
 const KILL_AT_CALL = 1000;
 
 test(
-  'a kill in the middle of 2,000 rows leaves exactly 2,000 mandates',
+  'a kill in the middle of 2,000 rows leaves exactly 2,000 mandates and one message each',
   { timeout: 600_000 },
   async () => {
     await cluster.start({ servers: 0, workers: 0 });
@@ -41,6 +41,7 @@ test(
     await expect
       .poll(() => owner.get(`/batches/${batch.id}`), { timeout: 500_000, interval: 500 })
       .toMatchObject({ status: 'done' });
+    expect((await rowsOf(owner, batch, 'failed')).map(({ problem }) => problem)).toEqual([]);
     expect(await owner.get(`/batches/${batch.id}`)).toMatchObject({
       counts: { done: ROWS },
       approvals: { waiting: ROWS },
@@ -50,6 +51,12 @@ test(
       ROWS,
       ROWS,
     ]);
+    const textedNumbers = async () =>
+      (await cluster.visitor().ledger()).messages.map(({ to }) => to);
+    await expect
+      .poll(async () => new Set(await textedNumbers()).size, { timeout: 300_000, interval: 1000 })
+      .toBeGreaterThanOrEqual(ROWS);
+    expect([await count('messages'), (await textedNumbers()).length]).toEqual([ROWS, ROWS]);
     expect(cluster.errors()).toEqual([]);
   },
 );

@@ -6,6 +6,7 @@ import { customerRequest, mandateRequest } from '../../../domain/schemas/request
 import { billRequest, pauseRequest, termsChange } from '../../../domain/schemas/term-changes';
 import type { MandateStatus } from '../../../domain/vocabulary';
 import { createCustomer } from '../accounts/create-customer';
+import type { changeMandate } from '../change-books';
 import type { Context } from '../context';
 import { retryDebit } from '../debits/retry-debit';
 import { deleteDraft } from '../mandates/change-draft';
@@ -26,6 +27,8 @@ export interface Job {
   customerId: string;
   mandateId: string;
   debitId: string;
+  /** Shares its transaction with the other rows that are under way. */
+  change: typeof changeMandate;
 }
 
 /** The steps run again after a crash, so each does nothing the second time. */
@@ -33,7 +36,7 @@ export interface RowWork {
   /** The part that needs only the database. Returns the mandate that the row is now about. */
   save(context: Context, job: Job): Promise<string | null>;
   /** The part that waits for a provider. */
-  call?(context: Context, businessId: string, mandateId: string): Promise<void>;
+  call?(context: Context, job: Job): Promise<void>;
   /** The part after the provider. What stopped it is noted on the row, which is done all the same. */
   finish?(context: Context, job: Job): Promise<FieldProblem | null>;
   /** Removes what `save` made, once `call` has failed for good. */
@@ -45,9 +48,13 @@ async function statusOf({ db }: Context, mandateId: string): Promise<MandateStat
   return (await mandate.executeTakeFirst())?.status;
 }
 
-async function sendDraft(context: Context, businessId: string, mandateId: string): Promise<void> {
-  if ((await statusOf(context, mandateId)) === 'draft')
-    await sendMandate(context, businessId, mandateId);
+async function sendDraft(context: Context, { businessId, mandateId, change }: Job): Promise<void> {
+  try {
+    await sendMandate(context, businessId, mandateId, change);
+  } catch (error) {
+    // An earlier run of this row has sent it, or one that outlived its lease.
+    if (!(error instanceof Refusal && error.code === 'wrong_mandate_status')) throw error;
+  }
 }
 
 /** eNACH needs one. Nothing else of a customer who exists already is changed by an import. */
@@ -65,10 +72,10 @@ async function addMissingEmail(
 
 async function textLink(
   context: Context,
-  { businessId, mandateId, id }: Job,
+  { businessId, mandateId, id, change }: Job,
 ): Promise<FieldProblem | null> {
   try {
-    await messagePayer(context, businessId, mandateId, id);
+    await messagePayer(context, businessId, mandateId, id, change);
     return null;
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;

@@ -10,8 +10,9 @@ export async function messagePayer(
   businessId: string,
   mandateId: string,
   id: string,
+  change: typeof changeMandate = changeMandate,
 ): Promise<void> {
-  await changeMandate(
+  await change(
     context,
     businessId,
     mandateId,

@@ -20,8 +20,9 @@ export async function sendMandate(
   context: Context,
   businessId: string,
   mandateId: string,
+  change: typeof changeMandate = changeMandate,
 ): Promise<void> {
-  const { rail, sent, proposal, draft } = await changeMandate(
+  const { rail, sent, proposal, draft } = await change(
     context,
     businessId,
     mandateId,
@@ -46,7 +47,7 @@ export async function sendMandate(
 
   try {
     // No lock was held during the call, so everything is checked again.
-    await changeMandate(context, businessId, mandateId, async (book, trx, predecessor) => {
+    await change(context, businessId, mandateId, async (book, trx, predecessor) => {
       moveMandate(book, 'send', 'sent');
       if (wasEdited(draft, book.mandate)) throw new Refusal('draft_changed');
       const { succession } = await checkMandate(context, trx, book.mandate);
@@ -58,7 +59,7 @@ export async function sendMandate(
     });
   } catch (error) {
     if (error instanceof Refusal && registration.link) {
-      await changeMandate(context, businessId, mandateId, (book) =>
+      await change(context, businessId, mandateId, (book) =>
         withdraw(book, draft.rail, sent, registration),
       );
     }

@@ -54,7 +54,7 @@ export function BatchSummary({ batch }: { batch: Batch }): ReactNode {
       {status === 'running' && <Progress counts={batch.counts} />}
       {status === 'done' && approvals && (
         <p className="row-tags">
-          {APPROVALS.map((each) => (
+          {APPROVALS.filter((each) => approvals[each] > 0).map((each) => (
             <ApprovalPill key={each} of={each} count={formatCount(approvals[each])} />
           ))}
         </p>

@@ -69,7 +69,7 @@ ion-app:has(.wide) .strip .strip-line {
   margin-inline: 0;
 }
 
-.wide > main .screen-body:not(:has(.table, .figures, .filters, .empty)) {
+.wide > main .screen-body:not(:has(.table, .figures, .filters, .empty, .batch-top)) {
   max-width: 800px;
 }
 

@@ -31,6 +31,9 @@ export function BatchRows({ batch }: { batch: Batch }): ReactNode {
   const statuses = (isPreview ? BEFORE_START : AFTER_START).filter((each) => batch.counts[each]);
   const status = statuses.find((each) => each === chosen) ?? statuses[0] ?? 'ready';
   const list = useBatchRows(batch.id, status);
+  // It may have been tapped just before a correction to the whole sheet changed it.
+  const toMend =
+    mending && (list.data?.find(({ line }) => line === mending.row.line) ?? mending.row);
   const close = (): void => setMending((last) => last && { ...last, isOpen: false });
 
   function openerOf(row: BatchRow): (() => void) | undefined {
@@ -58,17 +61,17 @@ export function BatchRows({ batch }: { batch: Batch }): ReactNode {
       >
         {(row) => <BatchRowView batch={batch} row={row} onOpen={openerOf(row)} />}
       </LongList>
-      {mending && (
+      {toMend && (
         <Sheet
           title={
             batch.sheet === undefined
-              ? String(mending.row.values.name)
-              : t('batch.line', { line: mending.row.line })
+              ? String(toMend.values.name)
+              : t('batch.line', { line: toMend.line })
           }
           open={mending.isOpen && shown}
           onClose={close}
         >
-          <MendRow key={mending.row.line} batch={batch} row={mending.row} onClose={close} />
+          <MendRow key={JSON.stringify(toMend)} batch={batch} row={toMend} onClose={close} />
         </Sheet>
       )}
     </>

@@ -41,7 +41,9 @@ function fieldsOf({ kind, columns = {} }: Batch, { problem }: BatchRow): RowFiel
 function RowForm({ batch, row, onClose, children }: Props & { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const id = useId();
-  const names = fieldsOf(batch, row);
+  // The sheet puts the cursor in the first field.
+  const isFaulty = (name: RowField): number => Number(name === row.problem?.field);
+  const names = [...fieldsOf(batch, row)].sort((one, other) => isFaulty(other) - isFaulty(one));
   const form = useValuesForm({
     names,
     values: { rail: batch.defaults?.rail ?? null, ...row.values },

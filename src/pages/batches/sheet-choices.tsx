@@ -169,10 +169,12 @@ function Terms({ batch, onClose }: { batch: Batch; onClose: () => void }): React
           hint={name === 'maxAmountPaise' ? t('batch.roomNote') : undefined}
         />
       ))}
-      {form.problem && <Notice tone="bad">{form.problem}</Notice>}
-      <Button submits={id} writes busy={form.busy}>
-        {t('common.save')}
-      </Button>
+      <div className="sheet-action">
+        {form.problem && <Notice tone="bad">{form.problem}</Notice>}
+        <Button submits={id} writes busy={form.busy}>
+          {t('common.save')}
+        </Button>
+      </div>
     </Form>
   );
 }
