@@ -188,7 +188,7 @@ export interface PaymentRow {
   recordedAt: Date;
   method: PaymentMethod | null;
   note: string | null;
-  reason: WaiverReason | null;
+  reason: WaiverReason | 'settled_earlier' | null;
   providerRef: string | null;
   attemptId: string | null;
 }
