@@ -2,6 +2,7 @@ import react from '@vitejs/plugin-react';
 import { defineConfig, loadEnv } from 'vite';
 import manifest from './package.json' with { type: 'json' };
 import { readBuildSettings } from './scripts/vite/build-settings.js';
+import { compileAhead } from './scripts/vite/compile-ahead.js';
 import { installable } from './scripts/vite/installable.js';
 import { precompress } from './scripts/vite/precompress.js';
 import { splitIonic } from './scripts/vite/split-ionic.js';
@@ -16,7 +17,12 @@ export default defineConfig(({ mode }) => {
     base: native ? '/' : WEB_BASE,
     // public/ holds the web app's icons; the phone projects have their own.
     publicDir: native ? false : 'public',
-    plugins: [react(), splitIonic(), !native && [installable(WEB_BASE), precompress()]],
+    plugins: [
+      react(),
+      splitIonic(),
+      compileAhead(),
+      !native && [installable(WEB_BASE), precompress()],
+    ],
     define: {
       'import.meta.env.VITE_API_URL': JSON.stringify(apiAddress),
       'import.meta.env.VITE_RELEASE': JSON.stringify(`upi-autopay@${manifest.version}`),

@@ -1,9 +1,7 @@
 import * as z from 'zod/mini';
+import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from '../paging';
 import { DEBIT_STATUSES, LANGUAGES, MANDATE_STATUSES, PURPOSES } from '../vocabulary';
 import * as field from './fields';
-
-export const DEFAULT_PAGE_SIZE = 50;
-export const MAX_PAGE_SIZE = 200;
 
 export const pageQuery = z.object({
   limit: z._default(

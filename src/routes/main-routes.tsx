@@ -2,18 +2,15 @@ import { IonRouterOutlet, useIonRouter } from '@ionic/react';
 import { type ReactNode, Suspense, useEffect } from 'react';
 import { Route, useHistory, useLocation } from 'react-router-dom';
 import { lazyPart } from '../components/lazy-part';
+import { afterDrawing } from '../store/device/after-drawing';
 import { fitLayout, useWide } from '../store/device/layout';
 import { paths } from '../store/navigation/paths';
-import { prefetchTabs } from '../store/records/home';
 import { preloadPages } from './lazy-pages';
 import { PageFrame } from './page-frame';
 import { PUSHED, PushedPage } from './pushed-pages';
 import { TABS, Tabs } from './tabs';
 
 const WideRoutes = lazyPart(async () => (await import('./wide-routes')).WideRoutes);
-
-/** Leaves the network and the processor to the first screen. */
-const PRELOAD_AFTER_MS = 400;
 
 export const MAIN_PATHS = [...TABS.map((tab) => tab.path), ...Object.keys(PUSHED)];
 
@@ -40,6 +37,28 @@ function useAddressAsTruth(): void {
   }, [history, routeInfo]);
 }
 
+/** The data and code of other screens, once the first has had the network and the processor. */
+function useGetAhead(): void {
+  useEffect(() => {
+    let isLeft = false;
+    let stopReading: (() => void) | undefined;
+    async function getAhead(): Promise<void> {
+      await afterDrawing();
+      const { prefetchTabs, readAheadOfHome } = await import('../store/records/read-ahead');
+      if (isLeft) return;
+      void prefetchTabs();
+      stopReading = readAheadOfHome();
+      await preloadPages();
+    }
+    // What cannot be fetched now is asked for again when its page is opened.
+    getAhead().catch(() => undefined);
+    return () => {
+      isLeft = true;
+      stopReading?.();
+    };
+  }, []);
+}
+
 function PhoneRoutes(): ReactNode {
   useAddressAsTruth();
   return (
@@ -53,19 +72,7 @@ function PhoneRoutes(): ReactNode {
 export function MainRoutes(): ReactNode {
   const { pathname } = useLocation();
   useEffect(fitLayout, [pathname]);
-  useEffect(() => {
-    // A page whose code cannot be fetched now is asked for again when it is opened.
-    void prefetchTabs().then(() =>
-      setTimeout(() => preloadPages().catch(() => undefined), PRELOAD_AFTER_MS),
-    );
-  }, []);
-  useEffect(() => {
-    const following = import('../store/records/read-ahead').then(
-      ({ readAheadOfHome }) => readAheadOfHome(),
-      () => undefined,
-    );
-    return () => void following.then((stop) => stop?.());
-  }, []);
+  useGetAhead();
 
   return useWide() ? (
     <Suspense>

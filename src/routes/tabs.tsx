@@ -1,4 +1,4 @@
-import { IonLabel, IonRouterOutlet, IonTabBar, IonTabButton, IonTabs } from '@ionic/react';
+import { IonRouterOutlet, IonTabBar, IonTabButton, IonTabs } from '@ionic/react';
 import { documentTextOutline, homeOutline, peopleOutline, settingsOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +34,7 @@ export function Tabs(): ReactNode {
           {TABS.map(({ name, path, icon }) => (
             <IonTabButton key={name} tab={name} href={path}>
               <Icon icon={icon} />
-              <IonLabel>{t(`tab.${name}`)}</IonLabel>
+              <span className="tab-name one-line">{t(`tab.${name}`)}</span>
             </IonTabButton>
           ))}
         </IonTabBar>

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { type DayTotals, NO_TOTALS } from '../../../domain/book/totals';
 import { addDays, type Day, dayOf, monthOf } from '../../../domain/calendar';
-import { DEFAULT_PAGE_SIZE } from '../../../domain/schemas/queries';
+import { DEFAULT_PAGE_SIZE } from '../../../domain/paging';
 import type { Dashboard } from '../../../domain/schemas/records';
 import { totalsOver } from './day-totals';
 import { listUpcoming, UPCOMING_DAYS } from './debits';

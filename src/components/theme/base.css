@@ -47,10 +47,29 @@ a {
   color: var(--brand);
 }
 
-ion-icon {
+.icon {
+  display: inline-block;
   flex: none;
+  box-sizing: content-box;
+  width: 1em;
+  height: 1em;
   font-size: 1.25rem;
   pointer-events: none;
+}
+
+.icon svg {
+  display: block;
+  fill: currentColor;
+  stroke: currentColor;
+}
+
+/* Ionicons' drawings rely on these two. */
+.ionicon-fill-none {
+  fill: none;
+}
+
+.ionicon-stroke-width {
+  stroke-width: 32px;
 }
 
 :focus-visible {

@@ -53,11 +53,11 @@
   border-radius: 50%;
 }
 
-.icon-button ion-icon {
+.icon-button .icon {
   font-size: 1.5rem;
 }
 
-.menu-item ion-icon {
+.menu-item .icon {
   font-size: 1.5rem;
 }
 

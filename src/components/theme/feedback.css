@@ -39,7 +39,7 @@
   font-size: 0.9375rem;
 }
 
-.notice > ion-icon {
+.notice > .icon {
   margin-top: 1px;
 }
 
@@ -98,7 +98,7 @@ button.strip:active {
   background: var(--hairline);
 }
 
-.strip ion-icon {
+.strip .icon {
   font-size: 1rem;
 }
 
@@ -115,7 +115,7 @@ button.strip:active {
   text-align: center;
 }
 
-.empty > ion-icon {
+.empty > .icon {
   margin-bottom: 4px;
   padding: 16px;
   border-radius: 50%;

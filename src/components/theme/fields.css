@@ -132,7 +132,7 @@
   font-size: 0.875rem;
 }
 
-.search-box > ion-icon {
+.search-box > .icon {
   position: absolute;
   left: 12px;
   color: var(--quiet);

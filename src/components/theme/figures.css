@@ -28,7 +28,7 @@
   max-width: 100%;
 }
 
-.figure-name ion-icon {
+.figure-name .icon {
   margin-inline-start: 2px;
   font-size: 0.75rem;
   vertical-align: -1px;

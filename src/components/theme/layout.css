@@ -221,19 +221,23 @@ ion-tab-button {
   letter-spacing: 0;
 }
 
-ion-tab-button ion-icon {
-  box-sizing: content-box;
-  margin: 2px 0 0;
+ion-tab-button .icon {
+  margin: 2px 0;
   padding: 4px 16px;
   border-radius: 16px;
   font-size: 1.25rem;
+}
+
+.tab-name {
+  max-width: 100%;
+  margin-bottom: 2px;
 }
 
 ion-tab-button.tab-selected {
   font-weight: 700;
 }
 
-ion-tab-button.tab-selected ion-icon {
+ion-tab-button.tab-selected .icon {
   background: var(--brand-tint);
 }
 

@@ -6,10 +6,14 @@ import { DebitRow } from '../../components/debits/debit-row';
 import { WeekBars } from '../../components/home/week-bars';
 import { Section } from '../../components/layout/section';
 import { lazyPart } from '../../components/lazy-part';
+import { afterDrawing } from '../../store/device/after-drawing';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 
-const Upcoming = lazyPart(async () => (await import('./upcoming')).Upcoming);
+const Upcoming = lazyPart(async () => {
+  await afterDrawing();
+  return (await import('./upcoming')).Upcoming;
+});
 
 /** As many as a tall phone has room for under the figures. */
 const FIRST_ROWS = 3;

@@ -1,4 +1,5 @@
 import { Capacitor } from '@capacitor/core';
+import { afterDrawing } from './after-drawing';
 
 function registerServiceWorker(): void {
   // Browsers offer none on plain http, and may refuse one in a private window. The app still works
@@ -11,8 +12,7 @@ export function startShell(): void {
   if (Capacitor.isNativePlatform()) {
     void import('./phone-shell').then(({ startPhoneShell }) => startPhoneShell());
   } else if (import.meta.env.PROD) {
-    // After load, so that fetching the whole app does not slow the first screen.
-    if (document.readyState === 'complete') registerServiceWorker();
-    else window.addEventListener('load', registerServiceWorker);
+    // It fetches the whole app, which must not slow the first screen.
+    void afterDrawing().then(registerServiceWorker);
   }
 }

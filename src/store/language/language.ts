@@ -1,4 +1,4 @@
-import i18next, { type ResourceKey } from 'i18next';
+import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { PROBLEMS } from '../../../domain/problems';
 import type { Language } from '../../../domain/vocabulary';
@@ -15,12 +15,10 @@ declare module 'i18next' {
 
 const chosenLanguage = saved<Language>('language');
 
-async function loadTexts(language: Language): Promise<ResourceKey> {
-  return language === 'hi' ? (await import('./hi')).default : ENGLISH;
-}
-
 async function showLanguage(language: Language): Promise<void> {
-  i18next.addResourceBundle(language, 'translation', await loadTexts(language));
+  if (language === 'hi') {
+    i18next.addResourceBundle(language, 'translation', (await import('./hi')).default);
+  }
   await i18next.changeLanguage(language);
   document.documentElement.lang = language;
 }

@@ -1,5 +1,5 @@
 import { isLive } from '../../../domain/mandate-lifecycle';
-import { MAX_PAGE_SIZE } from '../../../domain/schemas/queries';
+import { MAX_PAGE_SIZE } from '../../../domain/paging';
 import type { Customer, Mandate, Page } from '../../../domain/schemas/records';
 import type { MandateRequest } from '../../../domain/schemas/requests';
 import { isRefusal } from '../api/errors';

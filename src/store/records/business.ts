@@ -31,6 +31,10 @@ async function readBusiness(): Promise<Business | null> {
   }
 }
 
+export function prefetchBusiness(): Promise<void> {
+  return queryClient.prefetchQuery({ queryKey: recordKey(PATH), queryFn: readBusiness });
+}
+
 /** Null until the business is set up. */
 export function useBusiness(): Loaded<Business | null> {
   return useRecord(PATH, {

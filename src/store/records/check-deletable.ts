@@ -1,6 +1,6 @@
 import { isLive } from '../../../domain/mandate-lifecycle';
 import { PROBLEMS } from '../../../domain/problems';
-import { MAX_PAGE_SIZE } from '../../../domain/schemas/queries';
+import { MAX_PAGE_SIZE } from '../../../domain/paging';
 import type { Balance, Mandate, Page } from '../../../domain/schemas/records';
 import { ApiError } from '../api/errors';
 import { request } from '../api/request';

@@ -8,9 +8,8 @@ import type {
 } from '../../../domain/schemas/records';
 import { request } from '../api/request';
 import { write } from '../api/write';
-import { type List, prefetchList, useList } from '../cache/use-list';
+import { type List, useList } from '../cache/use-list';
 import { type Loaded, useRecord } from '../cache/use-record';
-import { BY_OVERDUE, RECENT_CUSTOMERS } from './customers';
 
 /** `month` is YYYY-MM, for the figures of an earlier one. */
 export function useDashboard(month?: string): Loaded<Dashboard> {
@@ -53,13 +52,4 @@ export function actOnAttention(
   action: 'dismiss' | 'restore',
 ): Promise<Mandate> {
   return write(`/attention/${action}`, { body: { kind, mandateId, debitId } });
-}
-
-/** So that the other tabs and New Mandate open at once, and offline. */
-export async function prefetchTabs(): Promise<void> {
-  await Promise.all([
-    prefetchList('/customers', BY_OVERDUE),
-    prefetchList('/mandates'),
-    prefetchList('/customers', RECENT_CUSTOMERS),
-  ]);
 }

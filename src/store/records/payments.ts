@@ -5,7 +5,7 @@ import type {
   WriteOffScope,
 } from '../../../domain/schemas/payment-requests';
 import type { Payment } from '../../../domain/schemas/payments';
-import { MAX_PAGE_SIZE } from '../../../domain/schemas/queries';
+import { MAX_PAGE_SIZE } from '../../../domain/paging';
 import type { Mandate, Page } from '../../../domain/schemas/records';
 import { request } from '../api/request';
 import { write } from '../api/write';

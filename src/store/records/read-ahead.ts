@@ -6,6 +6,7 @@ import { cachedRows, listKey, queryClient, recordKey } from '../cache/query-clie
 import { prefetchList } from '../cache/use-list';
 import { prefetchRecord } from '../cache/use-record';
 import { currentSignIn } from '../session/token';
+import { BY_OVERDUE, RECENT_CUSTOMERS } from './customers';
 import { figureLists } from './figures';
 import { BY_DATE } from './debits';
 
@@ -13,6 +14,15 @@ import { BY_DATE } from './debits';
 const MANDATES_READ_AHEAD = 12;
 /** Sooner where Home's own rows have changed. */
 const READ_AGAIN_MS = 30 * MINUTE_MS;
+
+/** So that the other tabs and New Mandate open at once, and offline. */
+export async function prefetchTabs(): Promise<void> {
+  await Promise.all([
+    prefetchList('/customers', BY_OVERDUE),
+    prefetchList('/mandates'),
+    prefetchList('/customers', RECENT_CUSTOMERS),
+  ]);
+}
 
 function readsBehindHome(dashboard: Dashboard, freshSince: number): (() => Promise<void>)[] {
   const linked = [
