@@ -178,6 +178,8 @@ export const mandate = z.object({
   /** The last SMS: of the link while it waits for approval, and after that about its dues. */
   lastTextedAt: z.nullable(instant),
   replacesMandateId: maybeText,
+  /** Something is owed on it, or it is the latest try at a sale that is not approved. */
+  takesPayment: z.boolean(),
   /** The successor that is waiting for approval, or was approved. */
   replacedByMandateId: maybeText,
   endedAt: z.nullable(instant),

@@ -1,9 +1,12 @@
 import type { Book } from '../../../domain/book/book';
+import { holdsDues } from '../../../domain/book/dues';
 import { openDues } from '../../../domain/book/open-dues';
 import type { Schedule } from '../../../domain/schedule';
 import type { SuccessorProposal } from '../../../domain/schemas/successor';
 import { successorStart, successorTerms } from '../../../domain/send-again';
+import { wasTriedAgain } from '../../db/reads/successors';
 import type { Context } from '../context';
+import { readOwnBook } from '../read-books';
 import { findPredecessor } from './find-predecessor';
 
 /** Once its dates were moved, the last instalment shows on which day they fall. */
@@ -12,13 +15,32 @@ function agreedSchedule({ mandate, loadedDebits }: Book): Schedule {
   return last?.countsOn ? { ...mandate, startDate: last.scheduledDate } : mandate;
 }
 
+/** Of a sale that was never approved. It has the merchant's corrections, and the last cash. */
+async function readLatestTry(context: Context, { mandate }: Book): Promise<Book> {
+  const latest = await context.db
+    .selectFrom('mandates')
+    .select('id')
+    .where('replacesMandateId', '=', mandate.id)
+    .where('providerMandateRef', 'is not', null)
+    .where('endedAt', 'is not', null)
+    .where((where) => where.not(wasTriedAgain))
+    .executeTakeFirst();
+  return readOwnBook(context, mandate.businessId, latest?.id ?? mandate.id);
+}
+
 /** The terms that Send again starts from. */
 export async function proposeSuccessor(
   context: Context,
   businessId: string,
   mandateId: string,
 ): Promise<SuccessorProposal> {
-  const { book, owedPaise } = await findPredecessor(context, context.db, businessId, mandateId);
+  const { book: old, owedPaise } = await findPredecessor(
+    context,
+    context.db,
+    businessId,
+    mandateId,
+  );
+  const book = holdsDues(old.mandate) ? old : await readLatestTry(context, old);
   const { mandate, today, noticeLeadHours } = book;
   const paidPaise = book.loadedDebits.reduce((sum, debit) => sum + debit.paidPaise, 0);
   const terms = successorTerms({ ...mandate, owedPaise, balance: { paidPaise } });
@@ -35,7 +57,7 @@ export async function proposeSuccessor(
     customerId: mandate.customerId,
     purpose: mandate.purpose,
     label: mandate.label,
-    replacesMandateId: mandate.id,
+    replacesMandateId: old.mandate.id,
     owedPaise,
   };
 }

@@ -1,6 +1,7 @@
 import type { Book } from '../../../domain/book/book';
 import { Refusal } from '../../../domain/problems';
 import type { Database } from '../../db/database';
+import { wasTriedAgain } from '../../db/reads/successors';
 import { changeBooks } from '../change-books';
 import type { Context } from '../context';
 
@@ -12,6 +13,16 @@ export async function requireCustomer(db: Database, businessId: string, id: stri
     .where((where) => where.and({ id, businessId, deletedAt: null }))
     .executeTakeFirst();
   if (!customer) throw new Refusal('not_found');
+}
+
+/** Money entered on an earlier try at a sale would be debited again under the later one. */
+export async function requireLatestTry(db: Database, mandateId: string): Promise<void> {
+  const earlier = db
+    .selectFrom('mandates')
+    .select('id')
+    .where('id', '=', mandateId)
+    .where(wasTriedAgain);
+  if (await earlier.executeTakeFirst()) throw new Refusal('already_replaced');
 }
 
 export async function mandateIdsOf(

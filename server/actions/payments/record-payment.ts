@@ -3,7 +3,7 @@ import { dayOf } from '../../../domain/calendar';
 import { Refusal } from '../../../domain/problems';
 import type { PaymentRequest } from '../../../domain/schemas/payment-requests';
 import type { Context } from '../context';
-import { changeCustomerBooks } from './customer-books';
+import { changeCustomerBooks, requireLatestTry } from './customer-books';
 
 async function requireOwn(
   { db }: Context,
@@ -33,6 +33,11 @@ export async function recordPayment(
   return changeCustomerBooks(context, whose, async (books, trx) => {
     const earlier = trx.selectFrom('payments').select('id').where('paymentId', '=', paymentId);
     if (await earlier.executeTakeFirst()) return;
+    const chosen = books.find(
+      ({ mandate, loadedDebits }) =>
+        mandate.id === payment.mandateId || loadedDebits.some(({ id }) => id === payment.debitId),
+    );
+    if (chosen) await requireLatestTry(trx, chosen.mandate.id);
     recordInBooks(books, payment, { paymentId, today: dayOf(context.clock.now()) });
   });
 }

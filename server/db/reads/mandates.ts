@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { holdsDues } from '../../../domain/book/dues';
+import { whyNotSettled } from '../../../domain/book/skips';
 import { dayOf } from '../../../domain/calendar';
 import { termsTotal } from '../../../domain/instalments';
 import { hasEnded } from '../../../domain/mandate-lifecycle';
@@ -38,6 +39,7 @@ const COLUMNS = [
   'approvalToken',
   'approveBy',
   'approvedAt',
+  'takesOverPaise',
   'awaitingBank',
   'providerMandateRef',
   'nextDebitDate',
@@ -59,7 +61,7 @@ function readRows(view: View, ids: string[]) {
     .crossJoinLateral(debitSums(dayOf(view.now)))
     .select(COLUMNS)
     .selectAll('sums')
-    .select(lastTextedAt.as('lastTextedAt'))
+    .select([lastTextedAt.as('lastTextedAt'), wasTriedAgain.as('wasTriedAgain')])
     .select([successorId.as('replacedByMandateId'), successorFacts.as('successors')])
     .where(ownedBy(view, 'mandates'))
     .where(sql<boolean>`mandates.id = any(${ids})`)
@@ -82,6 +84,9 @@ function canSendAgain(row: MandateRow): boolean {
   const facts = { wasSent: wasSent(row), holdsDues: holdsDues(row), owedPaise: owedOn(row) };
   return !row.customerDeletedAt && !whyNoSendAgain({ ...row, ...row.successors, ...facts });
 }
+
+const takesPayment = (row: MandateRow): boolean =>
+  row.unsettledPaise > 0 && !row.customerDeletedAt && !row.wasTriedAgain && !whyNotSettled(row);
 
 /** A draft has no debits to add up. */
 const totalOf = (row: MandateRow): number | null =>
@@ -130,6 +135,7 @@ function toMandate(
     owedPaise: owedOn(row),
     canSendAgain: canSendAgain(predecessor ?? row),
     lastTextedAt: row.lastTextedAt?.toISOString() ?? null,
+    takesPayment: takesPayment(row),
     replacesMandateId: row.replacesMandateId,
     replacedByMandateId: row.replacedByMandateId,
     endedAt: row.endedAt?.toISOString() ?? null,

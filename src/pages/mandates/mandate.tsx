@@ -4,8 +4,6 @@ import type { Mandate } from '../../../domain/schemas/records';
 import type { MandateStatus } from '../../../domain/vocabulary';
 import { Choice } from '../../components/controls/choice';
 import { optionsOf } from '../../components/controls/fields';
-import { owedOf } from '../../components/customers/balance-panel';
-import { isUnapproved } from '../../components/mandates/is-unapproved';
 import { Screen } from '../../components/layout/screen';
 import { WaitingScreen } from '../../components/layout/waiting-screen';
 import { byId, LongList } from '../../components/lists/long-list';
@@ -80,10 +78,6 @@ export function MandatePage({ id }: { id: string }): ReactNode {
   usePayerAnswer(mandate?.status);
   if (!mandate) return <WaitingScreen title={t('mandate.title')} onBack={back} awaited={loaded} />;
 
-  // Cash counts even if the mandate is never approved.
-  const takesPayment =
-    owedOf(mandate.balance) > 0 ||
-    (isUnapproved(mandate) && mandate.amountType === 'fixed' && !mandate.replacesMandateId);
   const awaitsPayer = mandate.status === 'pending_authorisation' && !mandate.awaitingBank;
   return (
     <Screen
@@ -104,7 +98,7 @@ export function MandatePage({ id }: { id: string }): ReactNode {
       <RecordPayment
         customerName={mandate.customerName}
         look="tonal"
-        offered={takesPayment}
+        offered={mandate.takesPayment}
         target={{ customerId: mandate.customerId, mandateId: id }}
       >
         <Remind offered={mandate.balance.overduePaise > 0} target={{ mandateId: id }} />
