@@ -8,6 +8,7 @@ export const BULK_ACTIONS = [
   'retry',
   'pause',
   'resume',
+  'restore',
   'send_again',
   'message',
   'change',

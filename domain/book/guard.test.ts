@@ -26,6 +26,7 @@ function scene({
       validUntil: '2027-02-05',
       ...mandate,
     },
+    loadedDebits: [],
     attempts: attempts.map((attempt) => ({ debitId: 'x', ...attempt })),
   };
   const notified = {

@@ -7,6 +7,7 @@ import { Refusal } from '../problems';
 import type { Book, DebitState } from './book';
 import { outstanding } from './dues';
 import { isBeingPaid } from './pay-requests';
+import { takenBeside } from './periods';
 import { debitHours, MAX_ATTEMPTS, noticeLeadMs, retryGapMs } from './timing';
 
 type Condition = (book: Book, debit: DebitState) => boolean;
@@ -49,6 +50,10 @@ const neverChargedBack: Condition = (_, debit) => debit.failureReason !== 'charg
 
 const noPayRequestOpen: Condition = (book, debit) => !isBeingPaid(book, debit);
 
+// Room is checked as a debit is added, but a bank can take back its word that another had failed.
+const withinPeriodsMaximum: Condition = (book, debit) =>
+  takenBeside(book, debit) + outstanding(debit) <= book.mandate.maxAmountPaise;
+
 const PAYERS_TERMS = { mandateInForce, onNoticedDateInSendingHours, noticeOldEnoughForThisAmount };
 const CONDITIONS = Object.entries({
   ...PAYERS_TERMS,
@@ -56,6 +61,7 @@ const CONDITIONS = Object.entries({
   freshNoticeNothingInFlight,
   neverChargedBack,
   noPayRequestOpen,
+  withinPeriodsMaximum,
 });
 
 /** The name of the first condition that bars a new attempt, or null when one may start. */

@@ -1,4 +1,4 @@
-// The payer's maximum is for a period. Every rule here needs a book that holds every debit.
+// The payer's maximum is for a period. The rules for room need a book that holds every debit.
 import { addDays, type Day, type Period } from '../calendar';
 import { formatRupees, sumPaise } from '../money';
 import { PastLimit, Refusal } from '../problems';
@@ -27,10 +27,27 @@ export function daysOfPeriod(mandate: MandateState, period: number): Period {
   return { from: periodStart(mandate, period), to };
 }
 
+const takenOn = (book: Book, debit: DebitState): number =>
+  sumPaise(attemptsOf(book, debit).filter(({ state }) => state !== 'failed'));
+
+/** The day from which its period's other debits are dated. Null for an instalment that fills it. */
+export function sharesPeriodFrom(mandate: MandateState, debit: DebitState): Day | null {
+  if (isInstalment(mandate, debit) && debit.amountPaise >= mandate.maxAmountPaise) return null;
+  return periodStart(mandate, periodOfDebit(mandate, debit));
+}
+
+/** What autopay has taken on the period's other debits. A second taking of one is refunded. */
+export function takenBeside(book: Book, debit: DebitState): number {
+  const { mandate, loadedDebits } = book;
+  return loadedDebits
+    .filter((other) => other.id !== debit.id && other.attempts > 0)
+    .filter((other) => periodOfDebit(mandate, other) === periodOfDebit(mandate, debit))
+    .reduce((sum, other) => sum + Math.min(other.amountPaise, takenOn(book, other)), 0);
+}
+
 /** A part payment frees nothing, since it can be undone. A skipped debit keeps what autopay took. */
 function usedBy(book: Book, debit: DebitState): number {
-  if (debit.status !== 'skipped') return debit.amountPaise;
-  return sumPaise(attemptsOf(book, debit).filter(({ state }) => state !== 'failed'));
+  return debit.status === 'skipped' ? takenOn(book, debit) : debit.amountPaise;
 }
 
 export interface PeriodUse {

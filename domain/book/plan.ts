@@ -33,9 +33,9 @@ export function planDebit(book: Book, debit: DebitState, before = book.mandate.s
   const isSuspended = book.hold === 'suspension' || debit.stalledBy === 'suspension';
 
   if (isTooSmall) return debit.retryKind ? dropRetry(book, debit) : setRunDate(debit, null);
-  if (swallowedByPause) return waive(book, debit, 'paused');
+  if (swallowedByPause) return passOver(book, debit, 'paused');
   if (missedWhileActive && isSuspended) {
-    return debit.retryKind ? dropRetry(book, debit) : waive(book, debit, 'suspended');
+    return debit.retryKind ? dropRetry(book, debit) : passOver(book, debit, 'suspended');
   }
   if (missedWhileActive) return failDebit(book, debit, 'missed', null);
   if (hasEnded(status)) return closeRun(book, debit, 'remove', book.mandate.endReason ?? 'expired');
@@ -55,8 +55,12 @@ export function isSwallowedBy(pausedUntil: Day, { runDate }: DebitState): boolea
   return runDate !== null && runDate < pausedUntil;
 }
 
-/** The payer was not asked for it, so is not overdue. The merchant can undo this. */
-function waive(book: Book, debit: DebitState, reason: 'paused' | 'suspended'): void {
+/** A break lets off a period's fee. An invoice or a levy is owed whenever it is collected. */
+export const outlivesBreak = ({ billLabel }: DebitState): boolean => billLabel !== null;
+
+/** A bill waits for Retry. Anything else is waived, which the merchant can undo. */
+function passOver(book: Book, debit: DebitState, reason: 'paused' | 'suspended'): void {
+  if (outlivesBreak(debit)) return failDebit(book, debit, 'missed', null);
   addRow(book, debit, { source: 'waived', amountPaise: outstanding(debit), reason });
   skipDebit(book, debit, reason);
 }

@@ -26,7 +26,7 @@ import {
 import { outstanding } from './dues';
 import { pause } from './pauses';
 import { daysOfPeriod, periodOn, periodUses } from './periods';
-import { isSwallowedBy } from './plan';
+import { isSwallowedBy, outlivesBreak } from './plan';
 
 function tryRule(rule: () => unknown): PreviewedRefusal {
   const refusal = refusalOf(rule);
@@ -108,7 +108,8 @@ export function previewPause(book: Book, until: Day | null): PausePreview {
     .filter(({ runDate, status, retryKind }) => runDate && status !== 'processing' && !retryKind)
     .sort((one, other) => ((one.runDate ?? '') < (other.runDate ?? '') ? -1 : 1));
   const inPause = until && !refusal ? waiting.filter((debit) => isSwallowedBy(until, debit)) : [];
-  const skipped = inPause.map(({ id, sequenceNo, billLabel, scheduledDate, outstandingPaise }) => ({
+  const waived = inPause.filter((debit) => !outlivesBreak(debit));
+  const skipped = waived.map(({ id, sequenceNo, billLabel, scheduledDate, outstandingPaise }) => ({
     id,
     sequenceNo,
     billLabel,
@@ -119,6 +120,7 @@ export function previewPause(book: Book, until: Day | null): PausePreview {
     refusal,
     skipped,
     skippedPaise: sumOutstanding(skipped),
+    stillOwedPaise: sumOutstanding(inPause.filter(outlivesBreak)),
     nextDebitDate: until && !refusal ? (waiting[inPause.length]?.runDate ?? null) : null,
     lastDate: book.mandate.validUntil,
   };

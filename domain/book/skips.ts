@@ -55,14 +55,15 @@ export function restoreDebit(book: Book, debit: DebitState): void {
   undoRow(book, debit, row);
 }
 
-/** Undoes every skip that a pause caused, from a day on. The book holds every debit. */
-export function restorePaused(book: Book, from: Day | null): void {
+/** Undoes every skip that a pause caused, from a day on. Gives the paise owed again. */
+export function restorePaused(book: Book, from: Day | null): number {
   const paused = book.loadedDebits.filter(
     ({ status, skipReason, scheduledDate }) =>
       status === 'skipped' && skipReason === 'paused' && (!from || scheduledDate >= from),
   );
   if (paused.length === 0) throw new Refusal('nothing_to_restore');
   for (const debit of paused) restoreDebit(book, debit);
+  return paused.reduce((sum, debit) => sum + outstanding(debit), 0);
 }
 
 /** The book holds every debit. */

@@ -4,9 +4,10 @@ import * as words from '../batch-words';
 import { MAX_ROWS } from '../sheets/sheet';
 import { MANDATE_STATUSES } from '../vocabulary';
 import * as field from './fields';
+import { restoreRequest } from './payment-requests';
 import { mandateQuery, pageQuery } from './queries';
 import { customerRequest, mandateRequest } from './requests';
-import { pauseRequest, termsChange } from './term-changes';
+import { limits, pauseRequest, termsChange } from './term-changes';
 
 type Changes<Shape> = z.ZodMiniObject<{
   [Key in keyof Shape]: z.ZodMiniOptional<z.ZodMiniType<z.output<Shape[Key]>>>;
@@ -68,13 +69,18 @@ export const percent = z
     ),
   );
 
+const mandateIds = z.optional(z.array(field.id).check(z.maxLength(MAX_ROWS, 'too_many_rows')));
+
 export const bulkRequest = z.object({
   action: field.oneOf(words.BULK_ACTIONS),
   ...pauseRequest.shape,
+  ...restoreRequest.shape,
   ...z.omit(termsChange, { fromDebitId: true }).shape,
   /** For `change`, in place of `amountPaise`. */
   percent: field.orBlank(percent),
-  mandateIds: z.optional(z.array(field.id).check(z.maxLength(MAX_ROWS, 'too_many_rows'))),
+  mandateIds,
+  /** Left out of those that are named or found. */
+  exceptIds: mandateIds,
   /** In place of ids: all that `GET /mandates` finds, or with `attention` all that need it. */
   filter: z.optional(
     z.extend(z.omit(mandateQuery, { limit: true, cursor: true }), {
@@ -132,6 +138,7 @@ export const batchRow = z.object({
     z.object({
       field: text,
       code: text,
+      ...limits.shape,
       /** For `party_unclear`: some of the mandates that the bill could be for. */
       mandateIds: z.optional(z.array(text)),
     }),

@@ -95,6 +95,8 @@ export const pausePreview = z.object({
   refusal,
   skipped: z.array(z.object({ ...debitName, scheduledDate: day, outstandingPaise: paise })),
   skippedPaise: paise,
+  /** The bills dated in the pause. They turn overdue, and wait for Retry. */
+  stillOwedPaise: paise,
   /** The first debit after the pause. */
   nextDebitDate: z.nullable(day),
   lastDate: day,

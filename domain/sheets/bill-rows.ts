@@ -1,6 +1,6 @@
 // Bills: each entry put on the one mandate that it can be for, and never on one of two.
 import * as z from 'zod/mini';
-import type { Day } from '../calendar';
+import type { Defaults } from '../schemas/batches';
 import * as field from '../schemas/fields';
 import type { AmountType } from '../vocabulary';
 import { matchKey } from './cells';
@@ -77,7 +77,7 @@ function matcherFor(parties: Party[]): Matcher {
 export function matchBillRows(
   entries: Entry[],
   parties: Party[],
-  defaultDate: Day | null,
+  defaults: Pick<Defaults, 'label' | 'date'>,
 ): PlannedRow[] {
   const match = matcherFor(parties);
   const seen = new Set<string>();
@@ -93,10 +93,11 @@ export function matchBillRows(
     if ('code' in party) return problemRow(entry, party);
 
     const { mandateId, name, mobile } = party;
-    const { label, amountPaise } = read.data;
-    const date = read.data.date ?? defaultDate;
+    const { amountPaise } = read.data;
+    const label = read.data.label ?? defaults.label ?? null;
+    const date = read.data.date ?? defaults.date ?? null;
     const values = { name, mobile, mandateLabel: party.label, label, amountPaise, date };
-    const key = `${mandateId} ${billKey(read.data)}`;
+    const key = `${mandateId} ${billKey(values)}`;
     const row = { line, values, mandateId };
     if (seen.has(key))
       return { ...row, status: 'problem', problem: { field: 'label', code: 'duplicate_row' } };

@@ -11,6 +11,7 @@ import {
   readDate,
   readFrequency,
 } from './cells';
+import { meaningOf } from './headings';
 import { isMobile, type Layout, rowsUnder } from './layout';
 import type { Sheet, SheetRow } from './sheet';
 
@@ -97,6 +98,12 @@ function notARecord({ cells }: SheetRow, texts: Texts, layout: Layout): LeftOutR
   return cells.some(saysTotal) && !isMobile(texts.mobile ?? '') ? 'total' : undefined;
 }
 
+/** Tally writes "Pending Amount" on two lines. */
+function continuesHeader(kind: ImportKind, texts: Texts): boolean {
+  const { amountPaise: text = '' } = texts;
+  return !namesSomeone(texts) && !/\p{N}/u.test(text) && meaningOf(kind, text) === 'amountPaise';
+}
+
 /** A column is in one order throughout, so dates that can only be month first put the rest in doubt. */
 function looksMonthFirst(all: Texts[], field: SheetField): boolean {
   let lead = 0;
@@ -146,6 +153,7 @@ export function readEntries(sheet: Sheet, reading: Reading): Entry[] {
   const rows = rowsUnder(sheet, layout.headerLine);
   const all = textsOf(sheet, rows, layout);
   const skipped = rows.map((row, index) => notARecord(row, all[index] ?? {}, layout));
+  if (all[0] && continuesHeader(kind, all[0])) skipped[0] = 'heading';
   const records = all.filter((_, index) => !skipped[index]);
   const parties = kind === 'bills' ? nameBillsUnderParties(records) : new Set<Texts>();
   const doubted = dateOrder ? [] : DATE_FIELDS.filter((field) => looksMonthFirst(records, field));

@@ -12,7 +12,7 @@ const DATE = '(?:date|dt|दिनांक|तारीख|तारीख़|�
 const NAME = '(?:names?|naam|नाम)';
 const MONEY = 'amount|amt|rupees|rs|inr|rashi|राशि|रकम|रक़म|रुपये';
 const CHARGE =
-  'maintenance|maint|fees?|rent|emi|instal?lment|subscription|charges?|premium|contribution|price|' +
+  'maintenance|maint|fees?|rent|emi|instal?lment|subscription|charges?|premium|contribution|price|levy|' +
   'kiraya|शुल्क|फ़?ीस|किराया|किस्त|किश्त|मेंटेनेंस|रखरखाव|चंदा';
 const OWED = 'balance|bal|outstanding|pending|dues?|receivable|total|value|बकाया|शेष|बाकी|कुल|देय';
 const PLACE =

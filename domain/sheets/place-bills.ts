@@ -1,7 +1,7 @@
 // A sheet's bills tried on their mandate's book, in order, so that each uses up room for the next.
 import { addBill, earliestBillDate, labelKey } from '../book/bills';
 import type { Book } from '../book/book';
-import { type ProblemCode, refusalOf } from '../problems';
+import { PastLimit, type ProblemCode, refusalOf } from '../problems';
 import type { RowValues } from '../schemas/batches';
 import { type BillRequest, billRequest } from '../schemas/term-changes';
 import type { PlannedRow } from './planned-row';
@@ -49,9 +49,11 @@ export function placeBills(book: Book, rows: PlannedRow[], coming: RowValues[]):
       continue;
     }
     row.values.date = bill.date;
-    const code = tryBill(bill)?.code;
-    if (!code) continue;
+    const refusal = tryBill(bill);
+    if (!refusal) continue;
+    const { code } = refusal;
+    const limits = refusal instanceof PastLimit && refusal.limits;
     row.status = 'problem';
-    row.problem = { field: FIELD_OF[code] ?? 'mandateId', code };
+    row.problem = { field: FIELD_OF[code] ?? 'mandateId', code, ...limits };
   }
 }

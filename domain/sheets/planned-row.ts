@@ -2,9 +2,10 @@ import type * as z from 'zod/mini';
 import type { LeftOutReason, RowStatus } from '../batch-words';
 import { type FieldProblem, isProblemCode } from '../problems';
 import type { RowValues } from '../schemas/batches';
+import type { Limits } from '../schemas/term-changes';
 import type { Entry } from './entries';
 
-export interface RowProblem extends FieldProblem {
+export interface RowProblem extends FieldProblem, Limits {
   mandateIds?: string[];
 }
 

@@ -6,6 +6,7 @@ import type { List } from './cache/use-list';
 export interface Chosen {
   mandateIds?: string[];
   filter?: Partial<NonNullable<BulkRequest['filter']>>;
+  exceptIds?: string[];
 }
 
 export interface Selection {
@@ -23,6 +24,7 @@ export interface Selection {
 }
 
 interface Ticks {
+  /** The rows ticked, or with `allOf` the rows unticked since. */
   ids: ReadonlySet<string>;
   /** The filter under which Select all was ticked. It means nothing under another. */
   allOf?: string;
@@ -40,24 +42,25 @@ export function useSelection<Item>(
   if (ticks?.allOf && ticks.allOf !== filterKey) setTicks({ ids: new Set() });
 
   const byFilter = ticks?.allOf === filterKey;
-  const ids = byFilter ? new Set(listed) : (ticks?.ids ?? new Set<string>());
-  const isAll =
-    byFilter || (!list.hasMore && listed.length > 0 && listed.every((id) => ids.has(id)));
+  const ids = ticks?.ids ?? new Set<string>();
+  const has = (id: string): boolean => ids.has(id) !== byFilter;
+  const isAll = byFilter ? ids.size === 0 : !list.hasMore && listed.length > 0 && listed.every(has);
+  const foundCount = list.hasMore ? null : new Set(listed.filter(has)).size;
 
   return {
     isOn: ticks !== null,
-    count: byFilter && list.hasMore ? null : ids.size,
+    count: byFilter ? foundCount : ids.size,
     isAll,
-    chosen: byFilter ? { filter } : { mandateIds: [...ids] },
-    has: (id) => ids.has(id),
+    chosen: byFilter ? { filter, exceptIds: [...ids] } : { mandateIds: [...ids] },
+    has,
     toggle(id) {
       const next = new Set(ids);
       if (!next.delete(id)) next.add(id);
-      setTicks({ ids: next });
+      setTicks({ ...ticks, ids: next });
     },
     toggleAll() {
       if (isAll) setTicks({ ids: new Set() });
-      else if (list.hasMore) setTicks({ ids: new Set(), allOf: filterKey });
+      else if (byFilter || list.hasMore) setTicks({ ids: new Set(), allOf: filterKey });
       else setTicks({ ids: new Set([...ids, ...listed]) });
     },
     start: () => setTicks({ ids: new Set() }),

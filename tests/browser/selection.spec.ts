@@ -31,6 +31,20 @@ test('all that a filter finds is never carried over to another filter', async ({
   await expect(count(app)).toHaveText('0 selected');
 });
 
+test('unticking one row after Select all keeps the rows not yet read', async ({ app, shop }) => {
+  await manyMandates(shop, 52);
+  await app.start(shop, '/tabs/mandates');
+  await app.tap('Select');
+  await box(app, 'Select all').tap();
+  await box(app, 'Flat 152').tap();
+  await expect(count(app)).toHaveText('All but 1');
+  await app.tap('Resume', 'Resume');
+  // Drafts cannot be resumed, so each one chosen is a problem.
+  await expect(app.radio('Problems 51')).toBeChecked();
+  await expect(app.text('Flat 151')).toBeVisible();
+  await expect(app.text('Flat 152')).toHaveCount(0);
+});
+
 test('two rows of Needs attention are ticked in quick succession', async ({
   app,
   shop,

@@ -3,11 +3,13 @@ import type { BulkAction } from '../../../domain/batch-words';
 import type { Book } from '../../../domain/book/book';
 import { previewChange, previewPause } from '../../../domain/book/previews';
 import { resume } from '../../../domain/book/pauses';
+import { restorePaused } from '../../../domain/book/skips';
 import { askForMessage } from '../../../domain/messages/queue-messages';
 import { changeByPercent } from '../../../domain/percent';
 import { type ProblemCode, Refusal, refusalOf } from '../../../domain/problems';
 import type { BulkRequest } from '../../../domain/schemas/batches';
 import * as field from '../../../domain/schemas/fields';
+import { type Limits, limits } from '../../../domain/schemas/term-changes';
 import type { Mandate } from '../../../domain/schemas/records';
 import { firstProblem, groupBy, type PlannedRow } from '../../../domain/sheets/planned-row';
 import { readTold } from '../../db/books/messages';
@@ -39,9 +41,13 @@ function rowFor(mandate: Mandate, values: Row['values'] = {}): Row {
 
 const isSoAlready = (row: Row): Row => ({ ...row, status: 'exists' });
 
-function judged(row: Row, refusal: { code: string } | null): Row {
+function judged(row: Row, refusal: ({ code: string } & Limits) | null): Row {
   if (!refusal) return row;
-  const problem = { field: 'mandateId', code: refusal.code as ProblemCode };
+  const problem = {
+    field: 'mandateId',
+    code: refusal.code as ProblemCode,
+    ...limits.parse(refusal),
+  };
   return { ...row, status: 'problem', problem };
 }
 
@@ -61,8 +67,8 @@ function onBooks(plan: (mandate: Mandate, book: Book, request: BulkRequest) => R
 const planPause = onBooks((mandate, book, { until }) => {
   const isPaused = mandate.status === 'paused' && (!until || until === mandate.pausedUntil);
   if (isPaused) return isSoAlready(rowFor(mandate, { until: mandate.pausedUntil }));
-  const { refusal, skippedPaise } = previewPause(book, until);
-  return judged(rowFor(mandate, { until, skippedPaise }), refusal);
+  const { refusal, skippedPaise, stillOwedPaise } = previewPause(book, until);
+  return judged(rowFor(mandate, { until, skippedPaise, stillOwedPaise }), refusal);
 });
 
 const planResume = onBooks((mandate, book) => {
@@ -72,6 +78,12 @@ const planResume = onBooks((mandate, book) => {
     row,
     refusalOf(() => resume(book)),
   );
+});
+
+const planRestore = onBooks((mandate, book, { from }) => {
+  let amountPaise = 0;
+  const refusal = refusalOf(() => (amountPaise = restorePaused(book, from)));
+  return judged(rowFor(mandate, { from, amountPaise }), refusal);
 });
 
 /** The row holds the figure, so a percentage is applied once however often the row runs. */
@@ -178,6 +190,7 @@ export const ACTION_PLANNERS: Record<BulkAction, Planner> = {
   retry: planRetries,
   pause: planPause,
   resume: planResume,
+  restore: planRestore,
   send_again: planSendAgain,
   message: planMessages,
   change: planChange,

@@ -103,11 +103,11 @@ const planMandates: Planner = async ({ providers }, view, entries, choices) => {
   return { rows, defaults };
 };
 
-const planBills: Planner = async (context, view, entries, { defaults: { date = null } }) => {
+const planBills: Planner = async (context, view, entries, { defaults }) => {
   const soonest = earliestRunDate({ ...view, rail: 'upi', lastFailedAt: null });
-  const rows = matchBillRows(entries, await liveParties(view), date);
+  const rows = matchBillRows(entries, await liveParties(view), defaults);
   await tryBills(context, view, rows);
-  return { rows, defaults: { date: date ?? soonest } };
+  return { rows, defaults: { label: defaults.label ?? null, date: defaults.date ?? soonest } };
 };
 
 const PLANNERS: Record<ImportKind, Planner> = { mandates: planMandates, bills: planBills };

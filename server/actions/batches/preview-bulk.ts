@@ -48,7 +48,8 @@ export async function previewBulk(
 ): Promise<void> {
   const view = viewIn(context, context.db, businessId);
   checkFields(request, dayOf(view.now));
-  const ids = await selectedIds(view, request);
+  const excepted = new Set(request.exceptIds);
+  const ids = (await selectedIds(view, request)).filter((each) => !excepted.has(each));
   const rows: Row[] = [];
   for (let from = 0; from < ids.length; from += CHUNK_MANDATES) {
     const chunk = ids.slice(from, from + CHUNK_MANDATES);

@@ -2,6 +2,7 @@
 import type { BatchKind } from '../../../domain/batch-words';
 import { type FieldProblem, PastLimit, Refusal } from '../../../domain/problems';
 import type { RowValues } from '../../../domain/schemas/batches';
+import { restoreRequest } from '../../../domain/schemas/payment-requests';
 import { customerRequest, mandateRequest } from '../../../domain/schemas/requests';
 import { billRequest, pauseRequest, termsChange } from '../../../domain/schemas/term-changes';
 import type { MandateStatus } from '../../../domain/vocabulary';
@@ -15,6 +16,7 @@ import { collectNow } from '../mandates/collect-now';
 import { createMandate } from '../mandates/create-mandate';
 import { messagePayer } from '../mandates/message-payer';
 import { pauseMandate } from '../mandates/pause-mandate';
+import { restorePausedDebits } from '../mandates/restore-paused';
 import { resumeMandate } from '../mandates/resume-mandate';
 import { sendMandate } from '../mandates/send-mandate';
 
@@ -100,6 +102,18 @@ async function bookBill(
   }
 }
 
+async function restoreSkipped(
+  context: Context,
+  { businessId, mandateId, values }: Job,
+): Promise<void> {
+  try {
+    await restorePausedDebits(context, businessId, mandateId, restoreRequest.parse(values).from);
+  } catch (error) {
+    // An earlier run of this row has restored them.
+    if (!(error instanceof Refusal && error.code === 'nothing_to_restore')) throw error;
+  }
+}
+
 const onMandate = (act: (context: Context, job: Job) => Promise<unknown>): RowWork => ({
   save: (context, job) => act(context, job).then(() => job.mandateId),
 });
@@ -140,6 +154,7 @@ export const ROW_WORK: Record<BatchKind, RowWork> = {
     if ((await statusOf(context, mandateId)) !== 'active')
       await resumeMandate(context, businessId, mandateId);
   }),
+  restore: onMandate(restoreSkipped),
   message: onMandate((context, { businessId, mandateId, id }) =>
     messagePayer(context, businessId, mandateId, id),
   ),

@@ -10,6 +10,6 @@ export function restorePausedDebits(
   mandateId: string,
   from: Day | null = null,
 ): Promise<void> {
-  const change = (book: Book): void => restorePaused(book, from);
+  const change = (book: Book): void => void restorePaused(book, from);
   return changeMandate(context, businessId, mandateId, change, 'everything');
 }

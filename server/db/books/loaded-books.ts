@@ -10,6 +10,7 @@ import type {
 } from '../../../domain/book/book';
 import type { Opening } from '../../../domain/book/close-book';
 import { forgetBefore, type PayRequest } from '../../../domain/book/pay-requests';
+import { sharesPeriodFrom } from '../../../domain/book/periods';
 import { dayOf } from '../../../domain/calendar';
 import { messagesAfterChange } from '../../../domain/messages/queue-messages';
 import { type Verdicts, whyNotOnRail } from '../../../domain/rail-standing';
@@ -104,6 +105,23 @@ export class LoadedBooks {
         where mandate_id = m.id collate "C" and status = 'scheduled' and id <> all(${debitIds})
         order by run_date limit 1) as next`.execute(this.trx);
     await this.addDebits(debits.rows);
+    await this.loadPeriods(debits.rows.filter(({ status }) => status === 'notified'));
+  }
+
+  /** The guard adds up what autopay has taken in the period of a debit that is about to run. */
+  private async loadPeriods(notified: DebitState[]): Promise<void> {
+    const periods = notified.flatMap((debit) => {
+      const book = this.books.get(debit.mandateId);
+      const from = book && sharesPeriodFrom(book.mandate, debit);
+      return from ? { id: debit.mandateId, from } : [];
+    });
+    const [ids, days] = [periods.map(({ id }) => id), periods.map(({ from }) => from)];
+    await this.loadMore(
+      ids,
+      sql`attempts > 0 and exists (
+        select from unnest(${ids}::text[], ${days}::date[]) as period(mandate, first_day)
+        where period.mandate = mandate_id collate "C" and scheduled_date >= period.first_day)`,
+    );
   }
 
   /** Adds every debit that still owes something, and all those of a mandate that held no dues. */

@@ -35,7 +35,7 @@ export function BatchRowView({ batch, row, onOpen }: Props): ReactNode {
   const { line, status, values, leftOut, mandate } = row;
   const isChecked = status !== 'problem' && status !== 'left_out';
   const isCustomerAlone = isChecked && values.amountPaise === undefined;
-  const problem = problemOfRow(t, batch.kind, row);
+  const problem = problemOfRow(t, dates, batch.kind, row);
   const cells = (
     <>
       <span className="batch-name row-title one-line">{values.name || t('batch.noName')}</span>

@@ -6,6 +6,7 @@ import type { Batch, BatchRow, RowValues } from '../../../domain/schemas/batches
 import type { Frequency } from '../../../domain/vocabulary';
 import type { Dates } from './dates';
 import { dotted } from './phrases';
+import { adviceOn } from './refusals';
 
 const ROW_FIELDS = [...SHEET_FIELDS, 'maxAmountPaise', 'purpose', 'amountType', 'rail'] as const;
 export type RowField = (typeof ROW_FIELDS)[number];
@@ -53,17 +54,19 @@ export function amountOfRow(t: TFunction, { amountPaise, amountType }: RowValues
 /** Of values that have passed their rules. */
 export function termsOf(t: TFunction, dates: Dates, values: RowValues): string {
   const { frequency, totalDebits, startDate, endDate, date, until, nextDate, rail } = values;
-  const { oldAmountPaise, maxAmountPaise, skippedPaise } = values;
+  const { oldAmountPaise, maxAmountPaise, skippedPaise, stillOwedPaise, from } = values;
   const on = (day: unknown): { date: string } => ({ date: dates.day(String(day)) });
   const of = (paise: unknown): { amount: string } => ({ amount: formatRupees(Number(paise)) });
+  const firstDay = startDate || nextDate || from;
   const often = frequency && t(`frequency.${frequency as Frequency}`);
   return dotted(
     !!often && (totalDebits && frequency !== 'one_time' ? `${often} × ${totalDebits}` : often),
-    !!(startDate || nextDate) && t('batch.terms.from', on(startDate || nextDate)),
+    !!firstDay && t('batch.terms.from', on(firstDay)),
     !!endDate && t('batch.terms.to', on(endDate)),
     !!date && t('batch.terms.on', on(date)),
     !!until && t('batch.terms.until', on(until)),
     !!skippedPaise && t('batch.terms.skips', of(skippedPaise)),
+    !!stillOwedPaise && t('batch.terms.stillOwed', of(stillOwedPaise)),
     !!oldAmountPaise && t('batch.terms.was', of(oldAmountPaise)),
     !!maxAmountPaise && t('batch.terms.most', of(maxAmountPaise)),
     rail === 'enach' && t('rail.enach'),
@@ -72,10 +75,18 @@ export function termsOf(t: TFunction, dates: Dates, values: RowValues): string {
 }
 
 /** The field and the cause. A row that is done has one only where its payer could not be texted. */
-export function problemOfRow(t: TFunction, kind: BatchKind, row: BatchRow): string | undefined {
+export function problemOfRow(
+  t: TFunction,
+  dates: Dates,
+  kind: BatchKind,
+  row: BatchRow,
+): string | undefined {
   if (!row.problem) return undefined;
   const { field, code } = row.problem;
-  const cause = t(`problems.${isProblemCode(code) ? code : 'invalid_value'}`);
+  const why = t(`problems.${isProblemCode(code) ? code : 'invalid_value'}`);
+  const isUnnamedBill = kind === 'bills' && code === 'not_variable';
+  const advice = adviceOn(t, dates, { ...row.problem, message: why });
+  const cause = isUnnamedBill ? t('batch.labelNeeded') : `${why} ${advice}`.trim();
   if (row.status === 'done') return t('batch.notTexted', { cause });
   const known = ROW_FIELDS.find((each) => each === field);
   return known ? `${nameField(t, kind, known)}: ${cause}` : cause;

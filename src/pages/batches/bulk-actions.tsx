@@ -5,6 +5,7 @@ import * as z from 'zod/mini';
 import { BULK_ACTIONS, type BulkAction } from '../../../domain/batch-words';
 import { addDays } from '../../../domain/calendar';
 import { percent } from '../../../domain/schemas/batches';
+import { day } from '../../../domain/schemas/fields';
 import { pauseRequest } from '../../../domain/schemas/term-changes';
 import { parsePercent } from '../../../domain/percent';
 import { useAppStatus } from '../../components/app-status';
@@ -72,6 +73,28 @@ function PauseForm({ preview }: FormProps): ReactNode {
   );
 }
 
+/** The day is asked for, since with none a break that was meant would be owed again too. */
+function RestoreForm({ preview }: FormProps): ReactNode {
+  const { t } = useTranslation();
+  const form = useApiForm({
+    schema: z.object({ from: day }),
+    initial: { from: '' },
+    save: ({ from }) => preview({ action: 'restore', from }),
+  });
+  const from = useWatch({ control: form.form.control, name: 'from' });
+  return (
+    <PreviewForm form={form}>
+      <DateField
+        {...form.field('from')}
+        label={t('dues.paused.from')}
+        hint={t('bulk.restoreNote')}
+        blankAs={t('change.pickDay')}
+        day={from}
+      />
+    </PreviewForm>
+  );
+}
+
 const WAYS = ['figure', 'raise', 'lower'] as const;
 type Way = (typeof WAYS)[number];
 
@@ -131,6 +154,13 @@ function ChangeForm(props: FormProps): ReactNode {
   );
 }
 
+/** The actions that ask something first. */
+const FORMS: Partial<Record<BulkAction, (props: FormProps) => ReactNode>> = {
+  pause: PauseForm,
+  restore: RestoreForm,
+  change: ChangeForm,
+};
+
 /** Each leads to a preview. The ticks stay until that is started, so that Back loses nothing. */
 export function BulkActions({ chosen, onDone }: { chosen: Chosen; onDone: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -152,7 +182,7 @@ export function BulkActions({ chosen, onDone }: { chosen: Chosen; onDone: () => 
   }
 
   function choose(action: BulkAction): void {
-    if (action === 'pause' || action === 'change') setAsking(action);
+    if (FORMS[action]) setAsking(action);
     else void task.run(() => preview({ action }), action);
   }
 
@@ -169,12 +199,21 @@ export function BulkActions({ chosen, onDone }: { chosen: Chosen; onDone: () => 
           {t(`batch.title.${action}`)}
         </Button>
       ))}
-      <Sheet title={t('batch.title.pause')} open={shown && asking === 'pause'} onClose={close}>
-        <PauseForm preview={preview} />
-      </Sheet>
-      <Sheet title={t('batch.title.change')} open={shown && asking === 'change'} onClose={close}>
-        <ChangeForm preview={preview} />
-      </Sheet>
+      {BULK_ACTIONS.map((action) => {
+        const Asked = FORMS[action];
+        return (
+          Asked && (
+            <Sheet
+              key={action}
+              title={t(`batch.title.${action}`)}
+              open={shown && asking === action}
+              onClose={close}
+            >
+              <Asked preview={preview} />
+            </Sheet>
+          )
+        );
+      })}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { Button } from '../../components/controls/button';
 import { Form } from '../../components/controls/form';
 import { Notice } from '../../components/feedback/notice';
 import { problemOfRow, type RowField } from '../../components/wording/batches';
+import { useDates } from '../../components/wording/dates';
 import { useTask } from '../../store/api/use-task';
 import { useValuesForm } from '../../store/forms/use-values-form';
 import { changePreview } from '../../store/records/batches';
@@ -70,6 +71,7 @@ function RowForm({ batch, row, onClose, children }: Props & { children: ReactNod
 export function MendRow(props: Props): ReactNode {
   const { batch, row, onClose } = props;
   const { t } = useTranslation();
+  const dates = useDates();
   const task = useTask();
   const change = (body: object, line?: number): Promise<void> =>
     task.run(() => changePreview(batch.id, body, line).then(onClose));
@@ -91,7 +93,7 @@ export function MendRow(props: Props): ReactNode {
     <>
       {problem && (
         <Notice tone="waiting" title={String(values.name ?? '')}>
-          {problemOfRow(t, batch.kind, row)}
+          {problemOfRow(t, dates, batch.kind, row)}
         </Notice>
       )}
       {leftOut && <Notice>{t(`batch.leftOut.${leftOut}`)}</Notice>}

@@ -142,7 +142,7 @@ const MANDATE_TERMS: RowField[] = [
 ];
 
 function termNames({ kind, columns }: Batch): RowField[] {
-  if (kind === 'bills') return ['date'];
+  if (kind === 'bills') return ['label', 'date'];
   return typeof columns?.amountPaise === 'number'
     ? MANDATE_TERMS
     : ['amountPaise', ...MANDATE_TERMS];
@@ -152,6 +152,10 @@ function Terms({ batch, onClose }: { batch: Batch; onClose: () => void }): React
   const { t } = useTranslation();
   const id = useId();
   const names = termNames(batch);
+  const hints: Partial<Record<RowField, string>> = {
+    maxAmountPaise: t('batch.roomNote'),
+    label: t('batch.labelNote'),
+  };
   const form = useValuesForm({
     names,
     values: batch.defaults ?? {},
@@ -161,13 +165,7 @@ function Terms({ batch, onClose }: { batch: Batch; onClose: () => void }): React
     <Form id={id} onSubmit={form.submit}>
       <p className="quiet">{t('batch.termsNote')}</p>
       {names.map((name) => (
-        <ValueField
-          key={name}
-          form={form}
-          kind={batch.kind}
-          name={name}
-          hint={name === 'maxAmountPaise' ? t('batch.roomNote') : undefined}
-        />
+        <ValueField key={name} form={form} kind={batch.kind} name={name} hint={hints[name]} />
       ))}
       <div className="sheet-action">
         {form.problem && <Notice tone="bad">{form.problem}</Notice>}
@@ -208,6 +206,7 @@ export function SheetChoices(props: Props): ReactNode {
           title={t('batch.termsTitle')}
           note={dotted(
             !!defaults.purpose && t(`purpose.${defaults.purpose as Purpose}`),
+            String(defaults.label ?? ''),
             termsOf(t, dates, defaults),
           )}
           onOpen={() => setOpened('terms')}

@@ -17,7 +17,7 @@ import { ChangeForm } from './change-form';
 function Result({ preview }: { preview: PausePreview }): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
-  const { skipped, skippedPaise, nextDebitDate } = preview;
+  const { skipped, skippedPaise, stillOwedPaise, nextDebitDate } = preview;
   const days = skipped.map(({ scheduledDate }) => scheduledDate).sort();
   const [from, to] = [days[0], days.at(-1)].map((each) => each && dates.day(each));
   return (
@@ -26,6 +26,7 @@ function Result({ preview }: { preview: PausePreview }): ReactNode {
         [t('change.pause.skipped'), String(skipped.length)],
         [t('change.pause.dates'), from === to ? from : t('collect.span', { from, to })],
         [t('change.pause.notOwed'), skippedPaise > 0 && formatRupees(skippedPaise)],
+        [t('change.pause.stillOwed'), stillOwedPaise > 0 && formatRupees(stillOwedPaise)],
         [t('change.pause.next'), nextDebitDate ? dates.day(nextDebitDate) : t('change.pause.none')],
       ]}
     />

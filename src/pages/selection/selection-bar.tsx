@@ -18,18 +18,20 @@ export function SelectButton({ selection }: { selection: Selection }): ReactNode
 
 export function SelectionBar({ selection }: { selection: Selection }): ReactNode {
   const { t } = useTranslation();
-  const { count } = selection;
+  const { count, chosen } = selection;
+  const unticked = chosen.exceptIds?.length;
+  const found = unticked ? t('selection.allBut', { number: unticked }) : t('selection.allFound');
   return (
     <ActionBar>
       <div className="selection">
         <div className="selection-count">
           <SelectAll selection={selection}>{t('selection.all')}</SelectAll>
           <strong role="status">
-            {count === null ? t('selection.allFound') : t('selection.count', { number: count })}
+            {count === null ? found : t('selection.count', { number: count })}
           </strong>
         </div>
         <fieldset className="selection-actions" disabled={count === 0}>
-          <BulkActions chosen={selection.chosen} onDone={selection.stop} />
+          <BulkActions chosen={chosen} onDone={selection.stop} />
         </fieldset>
       </div>
     </ActionBar>

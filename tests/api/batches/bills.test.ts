@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { addDays } from '../../../domain/calendar';
 import { serverForFile } from '../../support/shared-server';
 import { pasted, preview, rowsOf, runBatch } from '../../support/sheets';
 
@@ -104,4 +105,37 @@ test("a levy goes within a fixed mandate's room", async () => {
   );
   await runBatch(merchant, batch);
   expect(await outcomes(batch)).toEqual(['done', 'no_room_in_period', 'not_variable']);
+});
+
+test('a levy is named once for the sheet, and one that does not fit is told what would', async () => {
+  const society = await server.merchant();
+  const terms = { frequency: 'weekly', maxAmountPaise: 4000_00 };
+  await society.activeMandate({ ...terms, label: 'A-1' });
+  const { startDate } = await society.activeMandate({ ...terms, label: 'A-2' });
+  await society.post(`/mandates/${(await society.list('/mandates?q=A-2'))[0].id}/collect`, {
+    amountPaise: 1000_00,
+    label: 'Parking',
+  });
+  const sheet = pasted([
+    ['Flat', 'Holi levy'],
+    ['A-1', 1500],
+    ['A-2', 1500],
+  ]);
+  const batch = await preview(society, sheet, 'bills');
+  await society.put(`/batches/${batch.id}`, { defaults: { label: 'Holi' } });
+  const nextDate = addDays(startDate, 7);
+  expect(await rowsOf(society, batch)).toMatchObject([
+    { status: 'ready', values: { label: 'Holi', amountPaise: 1500_00 } },
+    { problem: { code: 'no_room_in_period', maxPaise: 500_00, nextDate } },
+  ]);
+});
+
+test("the second line of Tally's header is no bill", async () => {
+  const sheet = [
+    ['Ref. No.', "Party's Name", 'Pending', 'Overdue'],
+    ['', '', 'Amount', 'by days'],
+    ['T-1', 'Gupta Stores', '10.00 Dr', 3],
+  ];
+  const { counts } = await preview(merchant, pasted(sheet), 'bills');
+  expect(counts).toMatchObject({ problem: 0, left_out: 1 });
 });

@@ -160,3 +160,26 @@ test('an import texts each link, and Send again texts an open one after three da
   expect(await textsTo('9800000001')).toBe(2);
   expect(await merchant.list('/mandates')).toHaveLength(1);
 });
+
+test('after a late Resume, the fees skipped from a day on are restored for all at once', async () => {
+  const merchant = await server.merchant();
+  const weekly = { frequency: 'weekly', totalDebits: 4 };
+  const late = [await merchant.activeMandate(weekly), await merchant.activeMandate(weekly)];
+  const neverPaused = await merchant.activeMandate(weekly);
+  const { startDate } = neverPaused;
+  await runBatch(merchant, await act(merchant, 'pause', late));
+  await server.moveTo(addDays(startDate, 16), '09:00');
+  await runBatch(merchant, await act(merchant, 'resume', late));
+
+  // The first week was the break that was meant.
+  const from = addDays(startDate, 7);
+  const batch = await act(merchant, 'restore', [...late, neverPaused], { from });
+  expect(batch.totalPaise).toBe(2 * 2 * 2500_00);
+  expect((await merchant.get('/dashboard')).overduePaise).toBe(0);
+  await runBatch(merchant, batch);
+  expect(await outcomes(merchant, batch)).toEqual(['done', 'done', 'nothing_to_restore']);
+  for (const { id } of late) {
+    const { balance } = await merchant.mandate(id);
+    expect(balance).toMatchObject({ overduePaise: 5000_00, waivedPaise: 2500_00 });
+  }
+});

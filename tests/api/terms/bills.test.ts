@@ -125,3 +125,38 @@ describe('a bill', () => {
     expect([bill.code, change.code]).toEqual(['notices_exhausted', 'notices_exhausted']);
   });
 });
+
+describe('a bill dated in a pause', () => {
+  test.each(['to a day', 'until Resume'])('%s stays owed, and runs on Retry', async (how) => {
+    const mandate = await at.roomy();
+    const bill = await at.bill(mandate, 1000, 'INV-9', at.day(5));
+    expect(await at.preview(mandate, 'pause', { until: at.day(10) })).toMatchObject({
+      skippedPaise: 2500_00,
+      stillOwedPaise: 1000_00,
+      nextDebitDate: at.day(10),
+    });
+    await at.act(mandate, 'pause', how === 'to a day' ? { until: at.day(10) } : {});
+    await at.moveTo(8, '09:00');
+    if (how === 'until Resume') await at.act(mandate, 'resume');
+    expect(await at.balance(mandate)).toMatchObject({ overdue: 1000, waived: 2500 });
+    expect(await at.taken(mandate)).toEqual([]);
+
+    await at.shop.post(`/debits/${bill.id}/retry`);
+    await at.moveTo(11, '09:00');
+    expect(await at.taken(mandate)).toEqual([1000, 2500]);
+  });
+});
+
+test("the guard holds back a debit that would pass its period's maximum by a paisa", async () => {
+  const mandate = await at.roomy();
+  const bill = await at.bill(mandate, 1500, 'Levy', at.day(6));
+  // No route allows this, so it stands for a fault anywhere before the guard.
+  await at.server.context.db
+    .updateTable('mandates')
+    .set({ maxAmountPaise: 3999_99 })
+    .where('id', '=', mandate.id)
+    .execute();
+  await at.moveTo(11, '09:00');
+  expect(await at.taken(mandate)).toEqual([2500, 2500]);
+  expect(await at.shop.get(`/debits/${bill.id}`)).toMatchObject({ status: 'failed', attempts: 0 });
+});
