@@ -8,10 +8,10 @@ import { REQUIRED_PATHS } from './paths';
 import { simulate } from './simulate';
 
 const USAGE = `npm run simulate -- [options]
-  --seeds N       how many seeds to run (200)
+  --seeds N       how many seeds to run (160)
   --first N       the first of them (1)
-  --size N        sales in each seed (36)
-  --processes N   how many to share them among (2)
+  --size N        sales in each seed (120)
+  --processes N   how many to share them among (one for each core)
   --database X    postgres (where it is installed) or embedded
   --trace         print every row that either side writes`;
 /** A run with this many debits must reach every path. */
@@ -21,10 +21,10 @@ function readOptions() {
   const text = (value) => ({ type: 'string', default: String(value) });
   const { values } = parseArgs({
     options: {
-      seeds: text(200),
+      seeds: text(160),
       first: text(1),
-      size: text(36),
-      processes: text(Math.min(2, availableParallelism())),
+      size: text(120),
+      processes: text(availableParallelism()),
       database: text(findPostgres() ? 'postgres' : 'embedded'),
       trace: { type: 'boolean' },
     },
@@ -72,18 +72,35 @@ function addUp(sums, counts) {
   for (const name in counts) sums[name] = (sums[name] ?? 0) + counts[name];
 }
 
-function print(counts, names = Object.keys(counts)) {
-  for (const name of names)
-    console.log(`${counts[name].toLocaleString('en').padStart(9)}  ${name}`);
+const inDigits = (count) => count.toLocaleString('en');
+
+/** As docs/reliability.md shows it. */
+function printTable(figures, paths) {
+  const taken = (...names) => names.map((name) => inDigits(paths[name] ?? 0)).join(' · ');
+  const excused = Object.keys(paths).filter((path) => path.startsWith('excused'));
+  const rows = {
+    ...Object.fromEntries(Object.entries(figures).map(([name, count]) => [name, inDigits(count)])),
+    'Crashes · stalls · outages of all servers': taken(
+      'fault: crash',
+      'fault: stall',
+      'fault: serverOutage',
+    ),
+    'Lost requests · lost replies': taken('fault: lostRequest', 'fault: lostReply'),
+    'Overpaid at rest, with the merchant asked': taken('overpaid at rest'),
+    'Excused refusals': inDigits(excused.reduce((count, path) => count + paths[path], 0)),
+    Seconds: inDigits(Math.round(process.uptime())),
+  };
+  console.log('\n| | Count |\n| --- | ---: |');
+  for (const name in rows) console.log(`| ${name} | ${rows[name]} |`);
 }
 
 async function runAll(options) {
   const { size, database } = options;
-  const [figures, paths] = [{ seeds: 0, violations: 0 }, {}];
+  const [figures, paths] = [{ Seeds: 0, Violations: 0 }, {}];
   await shareSeeds(options, ({ seed, violation, ...result }) => {
-    addUp(figures, { ...result.figures, seeds: 1, violations: violation ? 1 : 0 });
+    addUp(figures, { ...result.figures, Seeds: 1, Violations: violation ? 1 : 0 });
     addUp(paths, result.paths);
-    if (figures.seeds % 20 === 0) console.log(`${figures.seeds} of ${options.seeds} seeds done`);
+    if (figures.Seeds % 20 === 0) console.log(`${figures.Seeds} of ${options.seeds} seeds done`);
     if (!violation) return;
     console.log(`Seed ${seed} broke "${violation.check}" at ${violation.at}: ${violation.detail}`);
     console.log(
@@ -91,13 +108,14 @@ async function runAll(options) {
     );
   });
 
-  print(paths, Object.keys(paths).sort());
-  console.log();
-  print({ ...figures, [`seconds on ${database}`]: Math.round(process.uptime()) });
+  for (const path of Object.keys(paths).sort()) {
+    console.log(`${inDigits(paths[path]).padStart(9)}  ${path}`);
+  }
+  printTable(figures, paths);
   const unreached = REQUIRED_PATHS.filter((path) => !paths[path]);
-  const isLong = figures.debits >= LONG_RUN_DEBITS;
+  const isLong = figures['Debits in the books'] >= LONG_RUN_DEBITS;
   if (isLong && unreached.length > 0) console.log(`Never reached: ${unreached.join('; ')}`);
-  if (figures.violations > 0 || (isLong && unreached.length > 0)) process.exitCode = 1;
+  if (figures.Violations > 0 || (isLong && unreached.length > 0)) process.exitCode = 1;
 }
 
 let options;

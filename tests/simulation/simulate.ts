@@ -77,28 +77,28 @@ async function live(world, sales) {
   if (!world.violation) await checkAtRest(world);
 }
 
+function count({ ours, theirs, paths }) {
+  const [mandates, debits] = [[...ours.mandates.values()], [...ours.debits.values()]];
+  const messages = mandates.flatMap((mandate) => [...mandate.messages.values()]);
+  const figures = {
+    'Mandates sent': mandates.filter(({ row }) => row?.provider_mandate_ref).length,
+    'Debits in the books': debits.length,
+    'Debits that reached a provider': debits.filter(({ charges }) => charges.length > 0).length,
+    'Charges, with retries': debits.flatMap(({ charges }) => charges).length,
+    'Payment rows': debits.flatMap(({ entries }) => entries).length,
+    'Pay now requests': theirs.linkPayments.size,
+    Refunds: ours.refunds.size,
+    'Messages to payers': messages.filter(({ readAt }) => readAt).length,
+    'Events stored': ours.events.size,
+  };
+  return { figures, paths };
+}
+
 /** Lives one seed's months on an emptied database. `log` hears of every row that is written. */
 export async function simulate(database, { seed, sales, log = undefined }) {
   await database.empty();
   const world = new World(seed, database, log);
   await live(world, sales).catch((error) => world.check(false, 'nothing throws', error.stack));
 
-  const debits = [...world.ours.debits.values()];
-  return {
-    seed,
-    violation: world.violation,
-    trace: world.trace.digest('hex'),
-    paths: world.paths,
-    figures: {
-      mandates: [...world.ours.mandates.values()].filter(({ row }) => row).length,
-      debits: debits.length,
-      debitsCharged: debits.filter(({ charges }) => charges.length > 0).length,
-      charges: world.theirs.payments.size - world.theirs.linkPayments.size,
-      payNowRequests: world.theirs.linkPayments.size,
-      paymentRows: debits.flatMap(({ entries }) => entries).length,
-      refunds: world.ours.refunds.size,
-      notices: world.theirs.notices.size,
-      events: world.ours.events.size,
-    },
-  };
+  return { seed, violation: world.violation, trace: world.trace.digest('hex'), ...count(world) };
 }

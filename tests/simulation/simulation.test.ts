@@ -11,7 +11,7 @@ test.each([1, 2, 3])('seed %i breaks no rule', async (seed) => {
   const { violation, figures } = await simulate(database, { seed, sales: SALES });
   const replay = `npm run simulate -- --first ${seed} --seeds 1 --size ${SALES} --database embedded`;
   expect(violation, replay).toBeNull();
-  expect(figures.charges).toBeGreaterThan(0);
+  expect(figures['Charges, with retries']).toBeGreaterThan(0);
 });
 
 test('a seed replays exactly, and another seed differs', async () => {
@@ -19,6 +19,6 @@ test('a seed replays exactly, and another seed differs', async () => {
   const other = await simulate(database, { seed: 5, sales: 1 });
   expect(await simulate(database, { seed: 4, sales: 3 })).toEqual(first);
   expect(first.violation).toBeNull();
-  expect(first.figures.charges).toBeGreaterThan(0);
+  expect(first.figures['Charges, with retries']).toBeGreaterThan(0);
   expect(other.trace).not.toBe(first.trace);
 });

@@ -39,6 +39,7 @@ export function createServers(world, transport) {
     startsAt,
     isDead: false,
     stalledUntil: 0,
+    turns: {},
     context: {
       db,
       clock,

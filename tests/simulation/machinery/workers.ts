@@ -4,6 +4,7 @@ import { cancelAtProvider } from '../../../server/collector/cancel-at-provider';
 import { claimDebits } from '../../../server/collector/claim-debits';
 import { performJob } from '../../../server/collector/debit-jobs';
 import { leaseEnd } from '../../../server/collector/lease';
+import { QUEUES } from '../../../server/collector/queues';
 import { recordReports } from '../../../server/collector/record-reports';
 import { replayEvents } from '../../../server/collector/replay-events';
 import { pollMandate, reviewMandates } from '../../../server/collector/review-mandates';
@@ -59,36 +60,35 @@ export function createWorkers(world, servers) {
     providerEvents: (_, rows) => (context) => replayEvents(context, rows),
   };
 
+  const queues = QUEUES.filter(({ table }) => table in START);
+
   async function claim(queue, context, server) {
     const limit = random.chance(0.1) ? 4 : 250;
-    if (queue === 'debits') {
-      const { jobs, nextTurn } = await claimDebits(context, limit, server.turn);
-      server.turn = nextTurn;
+    const { table, rail } = queue;
+    if (table === 'debits') {
+      const { jobs, nextTurn } = await claimDebits(context, limit, server.turns[rail], rail);
+      server.turns[rail] = nextTurn;
       for (const job of jobs) judgeClaim(world, job);
       return jobs;
     }
     const now = context.clock.now();
     const lease = { now, leaseEnd: leaseEnd(context, now), limit };
-    const rows = await leaseDueRows(context.db, { table: queue }, lease);
-    return TAKEN_TOGETHER.includes(queue) && rows.length > 0 ? [rows] : rows;
+    const rows = await leaseDueRows(context.db, queue, lease);
+    return TAKEN_TOGETHER.includes(table) && rows.length > 0 ? [rows] : rows;
   }
 
   function work(queue) {
     servers.run(async (context, server) => {
       const items = await claim(queue, context, server);
       if (items.length > 0) servers.endanger(server);
-      for (const item of items) servers.runOn(server, START[queue](server, item), 1);
+      for (const item of items) servers.runOn(server, START[queue.table](server, item), 1);
     });
   }
 
   async function look() {
     if (scheduler.now < downUntil) return lookAt(downUntil);
-    const tables = Object.keys(START);
-    const dueTimes = await nextDueTimes(
-      world.database.db,
-      tables.map((table) => ({ table })),
-    );
-    const due = tables.filter((_, index) => dueTimes[index] && dueTimes[index] <= scheduler.now);
+    const dueTimes = await nextDueTimes(world.database.db, queues);
+    const due = queues.filter((_, index) => dueTimes[index] && dueTimes[index] <= scheduler.now);
     if (due.length > 0) return due.forEach(work);
     const next = Math.min(...dueTimes.map((time) => time?.getTime() ?? Infinity));
     // A worker that is behind finds several kinds of work due at once.

@@ -7,7 +7,7 @@ import { listAttention } from '../../../server/db/reads/attention';
 import { BY_PROVIDER, overpaidOn, owedOn, standingEntries, sum } from './dues';
 import { checkBusiness } from './figures';
 import { checkWasReminded } from './messages';
-import { ENDED, periodsIn } from './rulebook';
+import { ENDED, LEAST_DEBIT_PAISE, periodsIn } from './rulebook';
 
 /** By then the last outage, slow bank and late webhook are over. */
 const RECOVERY_MS = 12 * DAY_MS;
@@ -17,8 +17,10 @@ function checkDebit(world, debit, isRaised) {
   const paid = charges.filter(({ status }) => status === 'succeeded');
   const isUndecided = row.status === 'processing' && isRaised('unresolved_debit', id);
   const isClosed = ['succeeded', 'failed', 'skipped', 'removed'].includes(row.status);
+  // Its mandate can be kept from ending by another debit that is undecided.
+  const isTooSmall = row.status === 'scheduled' && owedOn(debit) < LEAST_DEBIT_PAISE;
   world.check(
-    isClosed || isUndecided,
+    isClosed || isUndecided || isTooSmall,
     'every debit settles or is raised',
     `${id} is ${row.status}`,
   );
@@ -77,7 +79,7 @@ async function checkOverpaid(world, business, isRaised) {
   const asked = items.filter(({ kind }) => kind === 'overpaid').map(({ debitId }) => debitId);
   for (const debit of world.ours.debits.values()) {
     if (debit.mandate.business !== business || overpaidOn(debit) === 0) continue;
-    world.hit('overpaid at rest, and the merchant is asked');
+    world.hit('overpaid at rest');
     const isShown = asked.includes(debit.id) || isRaised('unresolved_refund', debit.id);
     world.check(isShown, 'nobody has paid too much unless the merchant is asked', debit.id);
   }

@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS, indianDay, startOfIndianDay } from '../../../sandbox/t
 
 export const NOTICE_MS = 24 * HOUR_MS;
 export const LEAST_DEBIT_PAISE = 100;
-export const REST_MS = { upi: 24 * HOUR_MS, enach: 72 * HOUR_MS };
+export const REST_MS = { upi: 24 * HOUR_MS, enach: 72 * HOUR_MS, mandate_not_ready: 5 * DAY_MS };
 export const PASSING_FAILURES = ['insufficient_funds', 'bank_unavailable', 'limit_exceeded'];
 export const ENDED = ['revoked', 'expired', 'completed', 'failed'];
 

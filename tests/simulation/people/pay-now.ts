@@ -33,21 +33,21 @@ export function startPayingNow(world, servers) {
     }
   }
 
-  const tap = (mandate, delayMs) =>
+  const tap = (mandate, delayMs, choice) =>
     servers.run(async (context, server) => {
       servers.endanger(server);
-      mandate.payChoice = random.chance(0.1) ? 'all' : 'overdue';
-      const asked = { choice: mandate.payChoice, form: random.pick(['qr', 'qr', 'gpay']) };
+      mandate.payChoice = choice;
+      const asked = { choice, form: random.pick(['qr', 'qr', 'gpay']) };
       const payment = theirs.linkPayments.get(await payNow(context, mandate.id, asked));
       if (!payment || payment.wasShown) return;
       payment.wasShown = true;
       answer(payment);
     }, delayMs);
 
-  function visit(mandate, delayMs) {
-    tap(mandate, delayMs);
+  function visit(mandate, delayMs, choice = random.chance(0.05) ? 'all' : 'overdue') {
+    tap(mandate, delayMs, choice);
     // A second tab.
-    if (random.chance(0.3)) tap(mandate, delayMs + random.pick([5, within(6 * MINUTE_MS)]));
+    if (random.chance(0.3)) tap(mandate, delayMs + random.pick([5, within(6 * MINUTE_MS)]), choice);
   }
 
   news.on('text', (mandate) => random.chance(0.1) && visit(mandate, within(DAY_MS)));
@@ -55,9 +55,9 @@ export function startPayingNow(world, servers) {
     if (random.chance(0.08)) visit(mandate, within(5 * DAY_MS));
   });
   news.on('debit notified', ({ mandate, hasFailed, row }) => {
-    if (!random.chance(hasFailed ? 0.2 : 0.004)) return;
-    const beforeMs = random.pick([0, MINUTE_MS, 19 * MINUTE_MS, within(DAY_MS)]);
-    visit(mandate, world.nearOpening(row.notice_date) - beforeMs);
+    if (!random.chance(hasFailed ? 0.3 : 0.004)) return;
+    const beforeMs = random.pick([0, MINUTE_MS, MINUTE_MS, 19 * MINUTE_MS, within(DAY_MS)]);
+    visit(mandate, world.nearOpening(row.notice_date) - beforeMs, hasFailed ? 'overdue' : 'all');
   });
   news.on('mandate pending_authorisation', ({ predecessor }) => {
     if (predecessor && random.chance(0.2)) visit(predecessor, within(MINUTE_MS));
