@@ -43,7 +43,13 @@ test('each Hindi text has the placeholders of its English one', () => {
 
 test('only abbreviations stay in Latin letters in Hindi', () => {
   const latin = [...hindi.values()].filter((text) => !/\p{Script=Devanagari}|\{\{/u.test(text));
-  expect(latin.sort()).toEqual(['IFSC', 'LLP', 'PAN', 'eNACH']);
+  expect(latin.sort()).toEqual(['IFSC', 'LLP', 'PAN', 'UPI', 'eNACH']);
+});
+
+test('Hindi has one word, and one spelling, for each thing', () => {
+  const otherWords = /व्यापार|विफल|असफल|डेबिट(?! कार्ड)|लेबल|यूपीआई|बाक़ी|नक़द|तारीख(?!़)/;
+  const strays = [...hindi].filter(([, text]) => otherWords.test(text));
+  expect(strays).toEqual([]);
 });
 
 test('every text that the app asks for exists', () => {
