@@ -3,6 +3,7 @@ import { defineConfig, loadEnv } from 'vite';
 import manifest from './package.json' with { type: 'json' };
 import { readBuildSettings } from './scripts/vite/build-settings.js';
 import { compileAhead } from './scripts/vite/compile-ahead.js';
+import { firstDownload } from './scripts/vite/first-download.js';
 import { installable } from './scripts/vite/installable.js';
 import { precompress } from './scripts/vite/precompress.js';
 import { splitIonic } from './scripts/vite/split-ionic.js';
@@ -20,6 +21,7 @@ export default defineConfig(({ mode }) => {
     plugins: [
       react(),
       splitIonic(),
+      firstDownload(),
       compileAhead(),
       !native && [installable(WEB_BASE), precompress()],
     ],
@@ -32,8 +34,6 @@ export default defineConfig(({ mode }) => {
       // The oldest browsers that Ionic 8 supports.
       target: ['chrome89', 'safari15', 'firefox125'],
       reportCompressedSize: false,
-      // React and Ionic's shell alone pass Vite's 500 kB, and the first screen needs both.
-      chunkSizeWarningLimit: 800,
     },
     server: {
       host: '127.0.0.1',

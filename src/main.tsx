@@ -1,10 +1,7 @@
 // The plugin would fetch this at its first call, and everything at the start waits for that call.
 import '@capacitor/preferences/dist/esm/web';
-import { setupIonicReact } from '@ionic/react';
-import { StrictMode } from 'react';
-import { createRoot } from 'react-dom/client';
 import './components/theme/theme.css';
-import { App } from './routes/app';
+import { formatInstant } from './components/wording/dates';
 import { refreshOnReconnect, restoreCache } from './store/cache/offline-cache';
 import { watchForOldData } from './store/cache/old-data';
 import { startCrashReports } from './store/crash-reports/crash-reports';
@@ -14,22 +11,20 @@ import { restoreLanguage } from './store/language/language';
 import { readHomeUnlessSaved } from './store/records/first-reads';
 import { restoreSession } from './store/session/session';
 
-async function start(): Promise<void> {
+async function restoreStore(): Promise<void> {
   await Promise.all([restoreSession(), restoreCache()]);
-  startTapShield();
   refreshOnReconnect();
   watchForOldData();
-  await Promise.all([readHomeUnlessSaved(), restoreLanguage()]);
-  setupIonicReact({
-    mode: 'md',
-    rippleEffect: false,
-    animated: !matchMedia('(prefers-reduced-motion: reduce)').matches,
-  });
-  createRoot(document.getElementById('root')!).render(
-    <StrictMode>
-      <App />
-    </StrictMode>,
-  );
+  const restored = Promise.all([readHomeUnlessSaved(), restoreLanguage()]);
+  // The first date takes the browser long to format, and now there is time.
+  formatInstant(new Date(), 'en', 'dayAndMonth');
+  await restored;
+}
+
+async function start(): Promise<void> {
+  const [{ drawApp }] = await Promise.all([import('./routes/draw-app'), restoreStore()]);
+  drawApp();
+  startTapShield();
   startShell();
 }
 
