@@ -35,6 +35,7 @@ test("an ended mandate's dues are listed, paid, written off and named by Delete"
   await app.expectToast('₹3,000 from Asha Verma recorded');
 
   await app.tap(/^Asha Verma/, 'Customer');
+  await expect(app.rows('Payments')).toHaveText([/Cash₹3,000/, /Owed again/, /₹7,500.*Reversed/]);
   await app.radio('Dues').check();
   await expect(app.rows('Dues')).toHaveText([/₹2,000.*Mandate ended/, /₹2,500.*Mandate ended/]);
   await app.choose('Delete');
