@@ -7,6 +7,8 @@ export interface Due {
   outstandingPaise: number;
   /** False on a mandate that is not approved yet, whose debits may never be owed. */
   holdsDues: boolean;
+  /** It falls in a pause, so it too comes after all that will be owed. */
+  willBeSkipped?: boolean;
 }
 
 export interface Share<Owed extends Due> {
@@ -14,7 +16,8 @@ export interface Share<Owed extends Due> {
   amountPaise: number;
 }
 
-const placeOf = (due: Due): string => `${due.holdsDues ? 0 : 1}${due.scheduledDate}${due.id}`;
+const placeOf = (due: Due): string =>
+  `${due.holdsDues && !due.willBeSkipped ? 0 : 1}${due.scheduledDate}${due.id}`;
 
 export function sumOutstanding(dues: readonly Pick<Due, 'outstandingPaise'>[]): number {
   return dues.reduce((sum, due) => sum + due.outstandingPaise, 0);

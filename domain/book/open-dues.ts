@@ -2,10 +2,18 @@ import type { Due } from '../allocation';
 import { isWithBank } from './attempts';
 import type { Book, DebitState } from './book';
 import { holdsDues, outstanding } from './dues';
+import { isSwallowedBy, outlivesBreak } from './plan';
 
 export interface OpenDue extends Due {
   book: Book;
   debit: DebitState;
+}
+
+/** The pause will skip it, unless the merchant resumes early. Money put on it would be a gift. */
+export function willBeSkipped(book: Book, debit: DebitState): boolean {
+  const { pausedUntil } = book.mandate;
+  if (!pausedUntil || debit.countedOverdue || isWithBank(book, debit)) return false;
+  return isSwallowedBy(pausedUntil, debit) && !outlivesBreak(debit);
 }
 
 /** The debits on which something can be entered. One that is with the bank is passed over. */
@@ -20,6 +28,7 @@ export function openDues(books: readonly Book[]): OpenDue[] {
         scheduledDate: debit.scheduledDate,
         outstandingPaise: outstanding(debit),
         holdsDues: holdsDues(book.mandate),
+        willBeSkipped: willBeSkipped(book, debit),
       })),
   );
 }

@@ -6,7 +6,7 @@ import { MAX_DEBIT_PAISE, MIN_DEBIT_PAISE, sumPaise } from '../money';
 import { REQUEST_LIFE_MS, type UpiForm, type UpiRequest } from '../upi';
 import type { Book, DebitState } from './book';
 import { standingOf } from './dues';
-import { openDues } from './open-dues';
+import { type OpenDue, openDues } from './open-dues';
 import { runTime } from './timing';
 import { mayBePaidUnseen } from './unchecked';
 
@@ -68,13 +68,16 @@ function wouldCostItsDate(book: Book, debit: DebitState, expiresAt: Date): boole
   return !runTime({ ...book, now: later(holdEnd(expiresAt), SPARE_MS) }, debit, runDate);
 }
 
+function payersDues(book: Book): OpenDue[] {
+  return openDues([book]).filter((due) => due.holdsDues && !due.willBeSkipped);
+}
+
 /** What a request opened now would pay. Empty when there is nothing that UPI can take. */
 export function payableNow(book: Book, choice: PayChoice): PayShare[] {
   if (book.hold || !book.business.upiAccount) return [];
   const expiresAt = later(book.now, REQUEST_LIFE_MS);
-  const dues = openDues([book]).filter(
-    ({ debit, holdsDues }) =>
-      holdsDues &&
+  const dues = payersDues(book).filter(
+    ({ debit }) =>
       (choice === 'all' || standingOf(debit, book.today) === 'overdue') &&
       !mayBePaidUnseen(book, debit) &&
       !wouldCostItsDate(book, debit, expiresAt),
@@ -95,7 +98,7 @@ export function debitsOf(book: Book, { shares }: PayRequest): DebitState[] {
 export function isPayable(book: Book, request: PayRequest): boolean {
   if (book.hold || !mayStillBePaid(request, book.now) || book.now >= request.expiresAt)
     return false;
-  const owed = new Map(openDues([book]).map((due) => [due.id, due.outstandingPaise]));
+  const owed = new Map(payersDues(book).map((due) => [due.id, due.outstandingPaise]));
   return request.shares.every(
     ({ debitId, amountPaise }) => amountPaise <= (owed.get(debitId) ?? 0),
   );

@@ -47,6 +47,7 @@ export const paymentPreview = z.object({
       scheduledDate: z.string(),
       outstandingPaise: z.int(),
       holdsDues: z.boolean(),
+      willBeSkipped: z.optional(z.boolean()),
       isOverdue: z.boolean(),
       /** How much of `amountPaise` would go to it. */
       clearsPaise: z.int(),

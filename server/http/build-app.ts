@@ -14,6 +14,7 @@ import { appFiles } from './app-files';
 import { MAX_BODY_BYTES, readJsonBodies } from './bodies';
 import { setBrowserRules } from './browser-rules';
 import { answerError } from './errors';
+import { answerWithPage, isPayersLink } from './payer/payer-routes';
 import { routeTree } from './route-tree';
 
 /** The whole HTTP side, ready to be handed requests. Listening is the caller's job. */
@@ -25,7 +26,8 @@ export async function buildApp(options: HttpOptions): Promise<Api> {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
-    frameworkErrors: answerError,
+    frameworkErrors: (error, request, reply) =>
+      (isPayersLink(request) ? answerWithPage : answerError)(error, request, reply),
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);

@@ -1,3 +1,4 @@
+import { dayOf } from '../../../domain/calendar';
 import { needsPin } from '../../../domain/instalments';
 import { formatRupees, SET_UP_CHARGE_PAISE, UPI_PIN_THRESHOLD_PAISE } from '../../../domain/money';
 import type { Page } from './frame';
@@ -16,6 +17,13 @@ function headline({ book: { mandate }, link, texts }: Visit): Html {
 <p class="figure">${amountType === 'variable_max' && texts.upTo} <strong>${formatRupees(amountPaise)}</strong>
 ${texts.frequency[frequency]}</p>
 ${hasRoom && markup`<p>${texts.room(formatRupees(maxAmountPaise))}</p>`}</section>`;
+}
+
+function beforeApproving({ book: { mandate }, texts }: Visit): Html {
+  const { approveBy, takesOverPaise } = mandate;
+  const deadline =
+    approveBy && texts.approveBy(texts.date(dayOf(approveBy)), texts.time(approveBy));
+  return markup`<p>${deadline} ${takesOverPaise > 0 && texts.takesOver}</p>`;
 }
 
 function smallPrint({ book: { mandate }, texts }: Visit): Html {
@@ -43,7 +51,7 @@ function wayToApprove(visit: Visit): Part {
     return markup`<div class="sticky"><a class="button" href="${providerLink}">${texts.atBank}</a></div>`;
   }
   if (picksApp) {
-    return markup`<section class="card centred"><h2>${texts.pickApp}</h2>${appPicker(addressOf(visit))}</section>`;
+    return markup`<section id="apps" class="card centred"><h2>${texts.pickApp}</h2>${appPicker(addressOf(visit))}</section>`;
   }
   return (
     !approval &&
@@ -60,6 +68,8 @@ export function approvalPage(visit: Visit): Page {
 ${hitch && note('bad', texts.hitch[hitch])}
 ${waits ? sandboxButtons(visit, answers) : note('wait', texts.bankDeciding)}
 ${freshRequest(visit)}
+${waits && beforeApproving(visit)}
+${waits && picksApp && !visit.approval && markup`<a class="button" href="#apps">${texts.pickApp}</a>`}
 ${termsFacts(visit)}
 ${smallPrint(visit)}
 ${waits && picksApp && wayToApprove(visit)}

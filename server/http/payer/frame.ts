@@ -76,7 +76,7 @@ export function framed(
 <style>${new Html(STYLE)}</style>
 </head>
 <body>
-<header>${MARK} UPI Autopay <a href="?lang=${other}" lang="${other}">${TEXTS[other].ownName}</a></header>
+<header>${MARK} ${TEXTS[language].rail.upi} <a href="?lang=${other}" lang="${other}">${TEXTS[other].ownName}</a></header>
 <main${live}>${page.content}</main>
 ${link && markup`<script>${new Html(SCRIPT)}</script>`}
 </body>

@@ -6,7 +6,7 @@ import { markup, type Part } from './html';
 import { collector, wayOn } from './parts';
 import { passbookPage } from './passbook-page';
 import type { Notice } from './texts/en';
-import type { Texts } from './texts/texts';
+import { TEXTS, type Texts } from './texts/texts';
 import type { Visit } from './visit';
 
 export function noticePage(notice: Notice, texts: Texts, more?: Part): Page {
@@ -14,6 +14,13 @@ export function noticePage(notice: Notice, texts: Texts, more?: Part): Page {
   const content = markup`<section class="card centred"><p class="mark wait" aria-hidden="true">!</p>
 <h1>${title}</h1><p>${advice}</p></section>${more}`;
   return { title, content };
+}
+
+/** With no business to take it from, the reader's language is not known. */
+export function noticeInBothLanguages(notice: Notice): Page {
+  const [title, advice] = TEXTS.hi.notice[notice];
+  const hindi = markup`<section class="card centred" lang="hi"><h2>${title}</h2><p>${advice}</p></section>`;
+  return noticePage(notice, TEXTS.en, hindi);
 }
 
 export function pageFor(visit: Visit): Page {

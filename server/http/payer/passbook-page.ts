@@ -1,6 +1,7 @@
 import { isWithBank } from '../../../domain/book/attempts';
 import type { DebitState } from '../../../domain/book/book';
 import { holdsDues, outstanding, overpaid, standingOf } from '../../../domain/book/dues';
+import { willBeSkipped } from '../../../domain/book/open-dues';
 import { isLive } from '../../../domain/mandate-lifecycle';
 import { formatRupees } from '../../../domain/money';
 import { changesList } from './changes';
@@ -12,7 +13,10 @@ import { paymentsList } from './receipts';
 import { duesList, purposeOf, termsFacts } from './terms';
 import type { Visit } from './visit';
 
-type Figures = Record<'overdue' | 'all' | 'paid' | 'withBank' | 'overpaid' | 'refunding', number>;
+type Figures = Record<
+  'overdue' | 'all' | 'skipped' | 'paid' | 'withBank' | 'overpaid' | 'refunding',
+  number
+>;
 
 function figuresOf({ book }: Visit): Figures {
   const sum = (paiseOf: (debit: DebitState) => number | false): number =>
@@ -20,7 +24,8 @@ function figuresOf({ book }: Visit): Figures {
   const isOwed = holdsDues(book.mandate);
   return {
     overdue: sum((debit) => standingOf(debit, book.today) === 'overdue' && outstanding(debit)),
-    all: sum((debit) => isOwed && outstanding(debit)),
+    all: sum((debit) => isOwed && !willBeSkipped(book, debit) && outstanding(debit)),
+    skipped: sum((debit) => willBeSkipped(book, debit) && outstanding(debit)),
     paid: sum((debit) => debit.paidPaise),
     withBank: sum((debit) => isWithBank(book, debit) && outstanding(debit)),
     overpaid: sum((debit) => Math.max(0, overpaid(debit) - debit.refundingPaise)),
@@ -50,12 +55,17 @@ function autopayStatus({ book: { mandate }, link, texts }: Visit): string {
 }
 
 function nextDebit({ book, texts }: Visit): Part {
-  const { status, nextDebitDate } = book.mandate;
-  if (status !== 'active' || !nextDebitDate || book.hold) return null;
-  const paise = book.loadedDebits
-    .filter((debit) => debit.runDate === nextDebitDate && debit.status !== 'processing')
+  const { status, pausedUntil } = book.mandate;
+  if ((status !== 'active' && !pausedUntil) || book.hold) return null;
+  const booked = book.loadedDebits.filter(
+    ({ runDate, status: own }) => runDate && runDate >= (pausedUntil ?? '') && own !== 'processing',
+  );
+  const [day] = booked.flatMap(({ runDate }) => runDate ?? []).sort();
+  if (!day) return null;
+  const paise = booked
+    .filter(({ runDate }) => runDate === day)
     .reduce((total, debit) => total + outstanding(debit), 0);
-  return texts.amountOn(formatRupees(paise), texts.date(nextDebitDate));
+  return texts.amountOn(formatRupees(paise), texts.date(day));
 }
 
 export function passbookPage(visit: Visit): Page {
@@ -74,6 +84,7 @@ ${wayOn(visit)}
 ${paySection(visit, figures)}
 ${facts([
   [texts.rail[mandate.rail], autopayStatus(visit)],
+  [texts.skippedByPause, unlessNil(figures.skipped)],
   [texts.nextDebit, nextDebit(visit)],
   [texts.withBank, unlessNil(figures.withBank)],
   [texts.refunding, unlessNil(figures.refunding)],

@@ -43,7 +43,9 @@ function stateOf(mandate: MandateState, now: Date): LinkState {
 }
 
 /** Deleting a customer withdraws their links. */
-export async function findLink({ db, clock }: Context, token: string): Promise<PayerLink> {
+export async function findLink({ db, clock }: Context, typed: string): Promise<PayerLink> {
+  // A link in a sentence often takes its full stop along.
+  const token = typed.replace(/[^A-Za-z0-9]+$/, '');
   const now = clock.now();
   const lastChange = sql<string>`concat_ws('.',
     (select max(id) from history where mandate_id = mandates.id),
@@ -68,7 +70,7 @@ export async function findLink({ db, clock }: Context, token: string): Promise<P
   return { path: `/a/${token}`, mandate, business: { name, mobile, language }, state, stamp };
 }
 
-/** Only one that was sent to the same number, since this link may have gone to a wrong one. */
+/** A link that nobody approved may have gone to a wrong number, so leads only to the same one. */
 async function findSuccessorPath(db: Database, mandate: MandateState): Promise<string | null> {
   // Every try at a sale that nobody approved names the first mandate as the one that it replaces.
   const firstTry = holdsDues(mandate) ? null : mandate.replacesMandateId;
@@ -76,7 +78,8 @@ async function findSuccessorPath(db: Database, mandate: MandateState): Promise<s
     select approval_token from mandates
     where customer_id = ${mandate.customerId}
       and replaces_mandate_id in (${mandate.id}, ${firstTry}) and created_at >= ${mandate.createdAt}
-      and approval_token is not null and payer->>'mobile' = ${mandate.payer?.mobile ?? null}
+      and approval_token is not null
+      and (${mandate.approvedAt !== null} or payer->>'mobile' = ${mandate.payer?.mobile ?? null})
       and (status = 'pending_authorisation' or approved_at is not null or keep_dues)
     order by status = 'pending_authorisation' desc, created_at desc limit 1`.execute(db);
   return rows[0] ? `/a/${rows[0].approvalToken}` : null;

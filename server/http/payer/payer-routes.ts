@@ -9,7 +9,7 @@ import { answers, type Api, type HttpOptions } from '../api';
 import { readTextBodies, textOf } from '../bodies';
 import { answerError, describeError } from '../errors';
 import { framed, PAGE_HEADERS } from './frame';
-import { noticePage, pageFor } from './pages';
+import { noticeInBothLanguages, noticePage, pageFor } from './pages';
 import { findLink, type PayerLink, readLinkedBook } from './payer-link';
 import { type Tap, tapApprove, tapPay } from './taps';
 import { TEXTS } from './texts/texts';
@@ -43,14 +43,23 @@ function chosenForm(request: FastifyRequest): UpiForm {
   return UPI_FORMS.find((form) => form === asked) ?? usual;
 }
 
+export const isPayersLink = ({ url }: FastifyRequest): boolean => url.startsWith('/a/');
+
+export function answerWithPage(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { code, field: part } = describeError(error, reply);
+  const notice = code === 'not_found' || part === 'url' ? 'unknown' : 'broken';
+  const language = chosenLanguage(request);
+  const page = language ? noticePage(notice, TEXTS[language]) : noticeInBothLanguages(notice);
+  void reply.headers(PAGE_HEADERS).send(framed(page, language ?? 'en'));
+}
+
 export function payerRoutes(api: Api, { context, mode }: HttpOptions): void {
   readTextBodies(api, MAX_FORM_BYTES);
-  api.setErrorHandler((error: FastifyError, request, reply) => {
-    const isUnknown = describeError(error, reply).code === 'not_found' || error.validation;
-    const language = chosenLanguage(request) ?? 'en';
-    const page = noticePage(isUnknown ? 'unknown' : 'broken', TEXTS[language]);
-    return reply.headers(PAGE_HEADERS).send(framed(page, language));
-  });
+  api.setErrorHandler(answerWithPage);
 
   async function show(reply: FastifyReply, link: PayerLink, tap?: Tap): Promise<string> {
     const { request } = reply;
@@ -72,11 +81,11 @@ export function payerRoutes(api: Api, { context, mode }: HttpOptions): void {
   }
 
   // An SMS may hold only a registered address, and all that varies must follow its `?`. Chat apps
-  // and full stops add to the end of it.
+  // and full stops add to the end of either form.
   const hidden = { schema: { hide: true } };
-  for (const url of ['/a', '/a/']) {
+  for (const url of ['/a', '/a/*']) {
     api.get(url, hidden, async (request, reply) => {
-      const token = /[?&]([A-Za-z0-9]{20,64})/.exec(request.url)?.[1];
+      const token = /[/?&]([A-Za-z0-9]{20,64})/.exec(request.url)?.[1];
       if (!token) throw new Refusal('not_found');
       const language = chosenLanguage(request);
       return reply.redirect(`/a/${token}${language ? `?lang=${language}` : ''}`);

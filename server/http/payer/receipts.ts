@@ -21,6 +21,7 @@ function entriesNewestFirst(rows: readonly PaymentRow[]): Entry[] {
 
 function nameOf(row: PaymentRow, texts: Texts): string {
   if (row.kind === 'undo' && isFromProvider(row)) return texts.refundReturned;
+  if (row.kind === 'waived' && row.reason === 'paused') return texts.skippedByPause;
   if (row.kind === 'paid_outside' && row.method) return texts.method[row.method];
   return texts.kind[row.kind];
 }

@@ -2,6 +2,7 @@
 import { isWithBank } from '../../../domain/book/attempts';
 import type { DebitState } from '../../../domain/book/book';
 import { outstanding, standingOf } from '../../../domain/book/dues';
+import { willBeSkipped } from '../../../domain/book/open-dues';
 import { formatRupees, sumPaise } from '../../../domain/money';
 import { type Html, markup, type Part } from './html';
 import { type Fact, facts, pagedList } from './parts';
@@ -60,7 +61,10 @@ function newsOf({ book, texts }: Visit, debit: DebitState): Part[] {
 }
 
 export function duesList(visit: Visit, title: string): Part {
-  const items = visit.book.loadedDebits.filter((debit) => outstanding(debit) > 0);
+  const { book } = visit;
+  const items = book.loadedDebits.filter(
+    (debit) => outstanding(debit) > 0 && !willBeSkipped(book, debit),
+  );
   return pagedList(visit, { name: 'dues', title, items }, (debit) => {
     const news = newsOf(visit, debit)
       .filter(Boolean)

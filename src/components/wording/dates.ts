@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { type Day, daysBetween, startOfDay } from '../../../domain/calendar';
+import { clockStyle } from '../../../domain/words/clock-style';
 import { useAppStatus } from '../app-status';
 
 const STYLES = {
@@ -9,8 +10,8 @@ const STYLES = {
   weekday: { weekday: 'short' },
   month: { month: 'long', year: 'numeric' },
   shortMonth: { month: 'short', year: 'numeric' },
-  moment: { day: 'numeric', month: 'short', year: 'numeric', hour: 'numeric', minute: '2-digit' },
-  shortMoment: { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' },
+  moment: { day: 'numeric', month: 'short', year: 'numeric', hour: 'numeric' },
+  shortMoment: { day: 'numeric', month: 'short', hour: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type Style = keyof typeof STYLES;
@@ -21,9 +22,14 @@ const formatters = new Map<string, Intl.DateTimeFormat>();
 /** Always as in India, whatever zone the phone is in. */
 export function formatInstant(instant: Date, language: string, style: Style): string {
   const key = `${language} ${style}`;
+  const clock = 'hour' in STYLES[style] && clockStyle(language);
   const formatter =
     formatters.get(key) ??
-    new Intl.DateTimeFormat(`${language}-IN`, { ...STYLES[style], timeZone: 'Asia/Kolkata' });
+    new Intl.DateTimeFormat(`${language}-IN`, {
+      ...STYLES[style],
+      ...clock,
+      timeZone: 'Asia/Kolkata',
+    });
   formatters.set(key, formatter);
   // A line may break after a comma, but not inside "5 Feb 2027" or "6:00 am".
   return formatter.format(instant).replace(/([^,]) /g, '$1\u00A0');

@@ -35,11 +35,23 @@ test("an SMS's form of the link opens the page, with what other apps add to it",
     const answer = await fetch(`${at.server.url}/a?${token}${tail}`);
     expect(await answer.text()).toContain('Sharma Electronics');
   }
-  for (const cut of ['/a', '/a/', '/a?', `/a?${token.slice(0, 25)}`, `/a/${token.slice(0, -1)}`]) {
+  for (const tail of ['.', '।', ').', '/', '/?fbclid=1']) {
+    const answer = await fetch(`${at.server.url}/a/${token}${tail}`);
+    expect(await answer.text()).toContain('Sharma Electronics');
+  }
+  const mangled = [`/a/${token}%`, `/a/${token.repeat(3)}`, '/a/x/y'];
+  for (const cut of [
+    ...mangled,
+    '/a',
+    '/a/',
+    '/a?',
+    `/a?${token.slice(0, 25)}`,
+    `/a/${token.slice(0, -1)}`,
+  ]) {
     const answer = await fetch(at.server.url + cut);
     expect([answer.status, await answer.text()]).toEqual([
-      404,
-      expect.stringContaining('ask the shop'),
+      cut.endsWith('%') ? 422 : 404,
+      expect.stringMatching(/ask the shop.*उससे पूछें/s),
     ]);
   }
 });
@@ -86,17 +98,70 @@ test("each payment has a receipt, with nothing of another mandate or the merchan
   expect(text).not.toMatch(/Fridge|₹777|Slow payer/);
 });
 
-test('it leads on to a successor, unless that went to another number', async () => {
-  for (const changesNumber of [false, true]) {
-    const mandate = await at.shop.activeMandate();
-    const { customerId, id: replacesMandateId } = mandate;
-    await at.revoke(mandate);
-    if (changesNumber)
-      await at.shop.put(`/customers/${customerId}`, { name: 'Asha', mobile: newMobile() });
-    const successor = await at.shop.pendingMandate({ customerId, replacesMandateId });
-    const { body } = await payer(mandate).open();
-    expect(body.includes(payer(successor).path)).toBe(!changesNumber);
-  }
+test.each([
+  { isApproved: true, changesNumber: false, leadsOn: true },
+  { isApproved: true, changesNumber: true, leadsOn: true },
+  { isApproved: false, changesNumber: false, leadsOn: true },
+  { isApproved: false, changesNumber: true, leadsOn: false },
+])('it leads on to a successor, unless it may have gone to a stranger: %o', async (given) => {
+  const { isApproved, changesNumber, leadsOn } = given;
+  const mandate = await (isApproved ? at.shop.activeMandate() : at.shop.pendingMandate());
+  const { customerId, id: replacesMandateId } = mandate;
+  await payer(mandate).answer(isApproved ? 'revoked' : 'declined');
+  if (changesNumber)
+    await at.shop.put(`/customers/${customerId}`, { name: 'Asha', mobile: newMobile() });
+  const successor = await at.shop.pendingMandate({ customerId, replacesMandateId });
+  const { body } = await payer(mandate).open();
+  expect(body.includes(payer(successor).path)).toBe(leadsOn);
+  expect((await seen(successor)).includes('You do not pay them twice')).toBe(isApproved);
+});
+
+test('it says until when the payer can approve, by a Hindi clock in Hindi', async () => {
+  await at.server.moveTo(at.day(0), '15:30');
+  const mandate = await at.shop.pendingMandate();
+  expect(await seen(mandate)).toContain(`Approve by 3:30 pm on ${written(at.day(1))}.`);
+  expect(await seen(mandate, '?lang=hi')).toContain('दोपहर 3:30 तक');
+});
+
+test('cash taken in a pause goes to its bills and the debit after it, and to no skipped fee', async () => {
+  const mandate = await at.shop.activeMandate({ frequency: 'weekly', maxAmountPaise: 3000_00 });
+  const books = { amountPaise: 400_00, label: 'Books', date: at.day(5) };
+  await at.shop.post(`/mandates/${mandate.id}/collect`, books);
+  await at.shop.post(`/mandates/${mandate.id}/pause`, { until: at.day(9) });
+  expect(await seen(mandate)).toContain('Pay all that is left: ₹5,400');
+  await at.pay(mandate, 2900);
+  await at.moveTo(18);
+  expect(await at.balance(mandate)).toEqual({ paid: 5400, waived: 2500 });
+  expect(await at.taken(mandate)).toEqual([2500]);
+});
+
+test('what a pause will skip is not asked for, and is owed again if the pause ends early', async () => {
+  const mandate = await at.shop.activeMandate({ frequency: 'weekly', totalDebits: 4 });
+  const path = `/mandates/${mandate.id}`;
+  await payer(mandate).tapPay('what=all');
+  await at.shop.post(`${path}/pause`, { until: at.day(12) });
+  const paused = await seen(mandate);
+  expect(
+    missing(paused, [
+      '₹0 paid · ₹5,000 left',
+      'Pay all that is left: ₹5,000',
+      'Not charged during the pause ₹5,000',
+      `Next debit ₹2,500 on ${written(at.day(17))}`,
+    ]),
+  ).toEqual([]);
+  expect(paused).not.toContain('₹10,000 Paying');
+
+  await at.moveTo(5);
+  await at.shop.post(`${path}/resume`);
+  expect(
+    missing(await seen(mandate), ['₹7,500 left', 'Not charged during the pause · Details']),
+  ).toEqual([]);
+
+  await at.shop.post(`${path}/pause`, { until: at.day(12) });
+  await payer(mandate).pay('what=all');
+  await at.moveTo(30);
+  expect(await at.balance(mandate)).toEqual({ paid: 5000, waived: 5000 });
+  expect(await at.taken(mandate)).toEqual([]);
 });
 
 test('a withdrawn link reveals nothing', async () => {

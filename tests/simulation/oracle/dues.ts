@@ -49,9 +49,16 @@ export function balanceOf(world, debits) {
   };
 }
 
+const fallsInPause = ({ mandate, row }) =>
+  !row.counted_overdue &&
+  !row.bill_label &&
+  row.run_date &&
+  row.run_date < (mandate.row?.paused_until ?? '');
+
 /** The rows of an amount that goes to the oldest dues first. Debits of one day go by id. */
 export function oldestFirst(debits, amountPaise, source) {
-  const place = ({ mandate, date, id }) => `${holdsDues(mandate) ? 0 : 1}${date}${id}`;
+  const isSure = (debit) => holdsDues(debit.mandate) && !fallsInPause(debit);
+  const place = (debit) => `${isSure(debit) ? 0 : 1}${debit.date}${debit.id}`;
   const dues = debits.filter((debit) => owedOn(debit) > 0);
   const rows = [];
   let leftPaise = amountPaise;
