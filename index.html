@@ -22,6 +22,8 @@
           <div></div>
         </div>
       </div>
+      <!-- Has the browser find its fonts while the app's code is on its way. -->
+      <p class="unseen" aria-hidden="true">₹0 <b>₹0</b></p>
     </div>
     <script type="module" src="/src/main.tsx"></script>
   </body>

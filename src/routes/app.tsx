@@ -1,7 +1,7 @@
 import { IonApp } from '@ionic/react';
 import { IonReactRouter } from '@ionic/react-router';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { type ReactNode, Suspense, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { AppStatusContext } from '../components/app-status';
 import { CrashBoundary } from '../components/feedback/crash-boundary';
 import { StatusStrip } from '../components/feedback/status-strip';
@@ -25,11 +25,9 @@ function TopStrip({ sandbox, signedIn }: { sandbox: boolean; signedIn: boolean }
         onOpenSandbox={signedIn ? () => setPanel('open') : undefined}
         dataReadAt={useShownDataReadAt()}
       />
-      <Suspense>
-        {panel !== 'unused' && (
-          <SandboxPanel open={panel === 'open'} onClose={() => setPanel('closed')} />
-        )}
-      </Suspense>
+      {panel !== 'unused' && (
+        <SandboxPanel open={panel === 'open'} onClose={() => setPanel('closed')} />
+      )}
     </>
   );
 }

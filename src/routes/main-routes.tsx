@@ -1,5 +1,5 @@
 import { IonRouterOutlet, useIonRouter } from '@ionic/react';
-import { type ReactNode, Suspense, useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { Route, useHistory, useLocation } from 'react-router-dom';
 import { lazyPart } from '../components/lazy-part';
 import { afterDrawing } from '../store/device/after-drawing';
@@ -74,11 +74,5 @@ export function MainRoutes(): ReactNode {
   useEffect(fitLayout, [pathname]);
   useGetAhead();
 
-  return useWide() ? (
-    <Suspense>
-      <WideRoutes />
-    </Suspense>
-  ) : (
-    <PhoneRoutes />
-  );
+  return useWide() ? <WideRoutes /> : <PhoneRoutes />;
 }

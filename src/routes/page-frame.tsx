@@ -1,8 +1,8 @@
 import { IonPage } from '@ionic/react';
-import { type ReactNode, Suspense, useDeferredValue, useEffect, useRef } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useRef } from 'react';
 import { useLocation } from 'react-router-dom';
 import { CrashBoundary } from '../components/feedback/crash-boundary';
-import { Skeleton } from '../components/feedback/placeholders';
+import { StartingPage } from '../components/feedback/placeholders';
 import { reportCrash } from '../store/crash-reports/crash-reports';
 import { MayNavigate, PageShown } from '../store/navigation/page-shown';
 
@@ -16,7 +16,7 @@ interface PageFrameProps {
   children: ReactNode;
 }
 
-/** Outside Suspense, so that Ionic can bring a page in before its code has arrived. */
+/** Always there at once, so that Ionic can bring a page in before its code has arrived. */
 export function PageFrame({ path, deferred = false, visit, children }: PageFrameProps): ReactNode {
   const { pathname } = useLocation();
   const shown = path === undefined || path === pathname;
@@ -30,18 +30,11 @@ export function PageFrame({ path, deferred = false, visit, children }: PageFrame
   // Being covered or uncovered redraws the whole page, which can wait until the tap is answered.
   const shownLately = useDeferredValue(shown);
   const ready = useDeferredValue(true, !deferred);
-  const starting = (
-    <div className="column starting">
-      <Skeleton />
-    </div>
-  );
   return (
     <IonPage>
       <MayNavigate value={mayNavigate}>
         <PageShown value={shownLately}>
-          <CrashBoundary onCrash={reportCrash}>
-            <Suspense fallback={starting}>{ready ? children : starting}</Suspense>
-          </CrashBoundary>
+          <CrashBoundary onCrash={reportCrash}>{ready ? children : <StartingPage />}</CrashBoundary>
         </PageShown>
       </MayNavigate>
     </IonPage>

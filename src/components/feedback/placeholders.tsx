@@ -33,6 +33,14 @@ export function Skeleton(): ReactNode {
   );
 }
 
+export function StartingPage(): ReactNode {
+  return (
+    <div className="column starting">
+      <Skeleton />
+    </div>
+  );
+}
+
 interface NotLoadedProps {
   problem: string | null;
   reload: () => void;

@@ -1,5 +1,5 @@
 import { IonBackButton, IonContent, IonFooter, IonHeader } from '@ionic/react';
-import { createContext, type ReactNode, Suspense, useEffect, useRef, useState } from 'react';
+import { createContext, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { lazyPart } from '../lazy-part';
 
@@ -38,7 +38,7 @@ function LatePullToRefresh({ onRefresh }: { onRefresh: () => Promise<unknown> })
     const timer = setTimeout(() => setReady(true), PULL_READY_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
-  return <Suspense>{ready && <PullToRefresh onRefresh={onRefresh} />}</Suspense>;
+  return ready && <PullToRefresh onRefresh={onRefresh} />;
 }
 
 interface ScreenProps {

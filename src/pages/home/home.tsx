@@ -1,4 +1,4 @@
-import { type ReactNode, Suspense } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AttentionRow } from '../../../domain/schemas/records';
 import { HoldBanner } from '../../components/business/hold-banner';
@@ -56,7 +56,7 @@ export function HomePage(): ReactNode {
   return (
     <Screen title={business.name} onRefresh={dashboard && refreshShown} footer={<NewMandateBar />}>
       <HoldBanner business={business} config={config} />
-      <Suspense>{business.suspended && <SupportWays />}</Suspense>
+      {business.suspended && <SupportWays />}
       <KycBanner business={business} onCorrect={() => open(paths.profile)} />
       {!dashboard && <NotLoaded {...loaded} />}
       {dashboard?.hasMandates === false && <FirstMandate />}

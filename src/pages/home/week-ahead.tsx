@@ -1,4 +1,4 @@
-import { type ReactNode, Suspense } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees, sumPaise } from '../../../domain/money';
 import type { Dashboard } from '../../../domain/schemas/records';
@@ -13,7 +13,7 @@ import { useNavigation } from '../../store/navigation/use-navigation';
 const Upcoming = lazyPart(async () => {
   await afterDrawing();
   return (await import('./upcoming')).Upcoming;
-});
+}, FirstRows);
 
 /** As many as a tall phone has room for under the figures. */
 const FIRST_ROWS = 3;
@@ -42,9 +42,7 @@ export function WeekAhead({ dashboard }: { dashboard: Dashboard }): ReactNode {
       {dashboard.upcoming.length === 0 ? (
         <p className="card padded quiet">{t('home.noUpcoming')}</p>
       ) : (
-        <Suspense fallback={<FirstRows dashboard={dashboard} />}>
-          <Upcoming dashboard={dashboard} />
-        </Suspense>
+        <Upcoming dashboard={dashboard} />
       )}
     </Section>
   );

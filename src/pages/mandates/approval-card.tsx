@@ -1,6 +1,6 @@
 import { IonSpinner } from '@ionic/react';
 import { copyOutline } from 'ionicons/icons';
-import { type ReactNode, Suspense, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Mandate } from '../../../domain/schemas/records';
 import { Button, IconButton } from '../../components/controls/button';
@@ -46,13 +46,11 @@ export function ApprovalCard({ mandate, link }: { mandate: Mandate; link: string
   return (
     <section className="card padded approval" aria-label={t('approval.title')}>
       <div className="qr-frame">
-        <Suspense>
-          {scanner === 'upi' ? (
-            <UpiQr mandateId={mandate.id} />
-          ) : (
-            <QrCode value={link} label={t('approval.linkQr')} />
-          )}
-        </Suspense>
+        {scanner === 'upi' ? (
+          <UpiQr mandateId={mandate.id} />
+        ) : (
+          <QrCode value={link} label={t('approval.linkQr')} />
+        )}
       </div>
       {mandate.rail === 'upi' && (
         <Choice

@@ -1,5 +1,5 @@
 import { chatbubbleOutline } from 'ionicons/icons';
-import { type ReactNode, Suspense, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/button';
 import { lazyPart } from '../../components/lazy-part';
@@ -33,13 +33,11 @@ export function Remind({ target, offered, withoutIcon }: RemindProps): ReactNode
       )}
       {sheet !== 'unused' && (
         <div hidden>
-          <Suspense>
-            <RemindSheet
-              target={target}
-              open={sheet === 'open' && shown}
-              onClose={() => setSheet('closed')}
-            />
-          </Suspense>
+          <RemindSheet
+            target={target}
+            open={sheet === 'open' && shown}
+            onClose={() => setSheet('closed')}
+          />
         </div>
       )}
     </>
