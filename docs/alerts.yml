@@ -25,13 +25,13 @@ groups:
         annotations:
           summary: '{{ $labels.instance }} collects nothing. Its log says why.'
 
-      # From 08:30 to midnight in India. Debits leave at 06:00.
+      # From 07:30 to midnight in India. Debits leave at 06:00.
       - alert: DebitsNotSent
-        expr: max(upi_autopay_unsent_debits) > 0 and on () (hour() >= 3 and hour() < 18)
+        expr: max(upi_autopay_unsent_debits) > 0 and on () (hour() >= 2 and hour() < 18)
         for: 15m
         labels: { severity: page }
         annotations:
-          summary: "{{ $value }} of today's debits are late, and their day ends at midnight."
+          summary: "{{ $value }} of today's debits are late, and their day ends at 09:00 on eNACH, or midnight on UPI."
 
       - alert: CollectorBehind
         expr: max(upi_autopay_overdue_debits) > 0

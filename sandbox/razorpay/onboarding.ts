@@ -7,12 +7,13 @@ import { email, NO_SUCH_ID } from './fields';
 
 const text = z.string().min(1);
 
-const tradeSchema = z
-  .object({ category: text, subcategory: text.optional() })
-  .refine(
-    ({ category, subcategory }) => (category === 'others') === (subcategory === undefined),
-    'every category but others needs a subcategory, and others has none',
-  );
+const tradeSchema = z.object({
+  category: text.refine(
+    (name) => name !== 'others',
+    'others lists no subcategory, and one is mandatory',
+  ),
+  subcategory: text.refine((name) => name !== 'others', 'there is no subcategory others'),
+});
 
 const accountSchema = z.object({
   email,
@@ -21,7 +22,7 @@ const accountSchema = z.object({
   customer_facing_business_name: text.optional(),
   business_type: z.string().regex(/^[a-z_]+$/),
   contact_name: z.string().min(4).max(255),
-  profile: tradeSchema.safeExtend({
+  profile: tradeSchema.extend({
     addresses: z.object({
       registered: z.object({
         street1: text,

@@ -54,7 +54,7 @@ test('a name can be corrected until the account is activated', async () => {
   const renamed = merchant({ name: 'Verma Traders', category: 'other' });
   valueOf(await rig.rail.correctProfile(renamed, kept));
   expect(patches()).toMatchObject([{ legal_business_name: 'Verma Traders' }]);
-  expect(patches()[0].profile).toEqual({ category: 'others' });
+  expect(patches()[0].profile).toEqual({ category: 'services', subcategory: 'business_services' });
   await rig.send('enach_approved', account);
   expect((await rig.rail.correctProfile(renamed, kept)).kind).toBe('refused');
   expect(await violations()).toEqual([]);

@@ -17,7 +17,7 @@ import { isOpen, openPart, readReview, type Review } from './review';
 
 type Enach = NonNullable<Merchant['enach']>;
 
-const TRADES: Record<BusinessCategory, [category: string, subcategory?: string]> = {
+const TRADES: Record<BusinessCategory, [category: string, subcategory: string]> = {
   fmcg: ['ecommerce', 'wholesale'],
   electronics: ['ecommerce', 'electronics_and_furniture'],
   mobiles: ['ecommerce', 'electronics_and_furniture'],
@@ -31,8 +31,8 @@ const TRADES: Record<BusinessCategory, [category: string, subcategory?: string]>
   tuition: ['education', 'coaching'],
   landlord: ['housing', 'space_rental'],
   housing_society: ['housing', 'rwa'],
-  // This category alone has no subcategories.
-  other: ['others'],
+  // A subcategory is mandatory, and Razorpay's own `others` lists none.
+  other: ['services', 'business_services'],
 };
 
 const MAX_ADDRESS_LINE = 100;
