@@ -158,6 +158,8 @@ export const NO_RETRY_REASONS = [
   'nothing_to_debit',
   'notices_exhausted',
   'retry_booked',
+  'collection_held',
+  'payments_unchecked',
 ] as const;
 export type NoRetryReason = (typeof NO_RETRY_REASONS)[number];
 

@@ -232,6 +232,7 @@ export type CaseKind =
   | 'refund_failed'
   | 'unresolved_refund'
   | 'unmatched_event'
+  | 'lost_mandate'
   | 'keys_rejected'
   | 'unresolved_registration'
   | 'cancellation_stuck';

@@ -6,6 +6,7 @@ import { carryOver } from './carry-over';
 import { closeRun, setRunDate } from './debits';
 import { holdsDues, restate } from './dues';
 import { endIfOver, mayComplete, mayExpire } from './endings';
+import { missDebitsOfGap } from './lost-approval';
 import { note } from './moves';
 import { pauseEnd } from './pauses';
 import { planDebit } from './plan';
@@ -33,7 +34,10 @@ export function closeBook(book: Book, opening: Opening, predecessor?: Book): voi
     carryOver(book, predecessor);
     closeBook(predecessor, predecessor.mandate);
   }
-  if (mandate.status === 'active' && !opening.approvedAt) rescueFirstDebit(book);
+  if (mandate.status === 'active' && !opening.approvedAt) {
+    if (book.hold === 'restore') missDebitsOfGap(book);
+    else rescueFirstDebit(book);
+  }
   if (mandate.status !== opening.status) {
     for (const debit of book.loadedDebits) planDebit(book, debit, opening.status);
   }

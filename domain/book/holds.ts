@@ -32,7 +32,7 @@ function fellInRestore(book: Book, debit: DebitState, dueAt: Date): boolean {
   const wasToRun =
     mandate.status === 'active' && debit.runDate !== null && debit.status !== 'processing';
   const fellDueMeanwhile = hold === 'restore' || (resumedAt !== null && dueAt < resumedAt);
-  return wasToRun && (fellDueMeanwhile || mayBePaidUnseen(book, debit));
+  return wasToRun && (fellDueMeanwhile || mayBePaidUnseen(book));
 }
 
 /** Plans a debit whose next step has fallen due, at `dueAt`. */

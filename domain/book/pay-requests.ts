@@ -79,7 +79,7 @@ export function payableNow(book: Book, choice: PayChoice): PayShare[] {
   const dues = payersDues(book).filter(
     ({ debit }) =>
       (choice === 'all' || standingOf(debit, book.today) === 'overdue') &&
-      !mayBePaidUnseen(book, debit) &&
+      !mayBePaidUnseen(book) &&
       !wouldCostItsDate(book, debit, expiresAt),
   );
   if (sumOutstanding(dues) < MIN_DEBIT_PAISE) return [];

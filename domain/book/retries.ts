@@ -102,7 +102,7 @@ export function retryByHand(book: Book, debit: DebitState): void {
   const conditions = conditionsOf(book, debit);
   const bar = whyNoRetry(conditions);
   if (bar) throw new Refusal(bar);
-  if (mayBePaidUnseen(book, debit)) throw new Refusal('payments_unchecked');
+  if (mayBePaidUnseen(book)) throw new Refusal('payments_unchecked');
   if (!bookRetry(book, debit, 'manual', earliestRetryDate(conditions))) {
     throw new Refusal('past_validity');
   }

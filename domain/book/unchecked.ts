@@ -1,14 +1,15 @@
-import { dayOf } from '../calendar';
-import type { Book, DebitState } from './book';
+import type { Book } from './book';
+
+type Standing = Pick<Book, 'upiUnchecked' | 'resumedAt'> & {
+  business: Pick<Book['business'], 'upiAccount'>;
+  mandate: Pick<Book['mandate'], 'createdAt'>;
+};
 
 /**
- * Only Adyen's report shows a Pay now that a restore lost, on either rail's mandate. No key stops a
- * debit from following one, so until the report is read nothing collects what was due by then.
+ * Only Adyen's report shows a Pay now that a restore lost, on either rail's mandate, and it may have
+ * paid all that was left. No key stops a debit from following one, so until the report is read
+ * nothing collects on a mandate from before the hold was lifted.
  */
-export function mayBePaidUnseen(
-  { upiUnchecked, resumedAt, business }: Book,
-  { scheduledDate }: DebitState,
-): boolean {
-  if (!upiUnchecked || !resumedAt || !business.upiAccount) return false;
-  return scheduledDate <= dayOf(resumedAt);
+export function mayBePaidUnseen({ upiUnchecked, resumedAt, business, mandate }: Standing): boolean {
+  return upiUnchecked && !!resumedAt && !!business.upiAccount && mandate.createdAt <= resumedAt;
 }

@@ -1,6 +1,7 @@
 // What gives reason for a message: a change in a book, or the merchant's asking.
 import type { Book, DebitState } from '../book/book';
 import { refuseIfHeld } from '../book/guard';
+import { mayBePaidUnseen } from '../book/unchecked';
 import { addDays, latest, startOfDay } from '../calendar';
 import { Refusal } from '../problems';
 import { nextSendingTime } from '../sending-hours';
@@ -53,6 +54,7 @@ export function messagesAfterChange(
   // The payer may have paid the merchant in the time that a restore lost.
   const fellInRestore =
     book.hold === 'restore' ||
+    mayBePaidUnseen(book) ||
     (!!book.resumedAt && !!before?.dueAt && before.dueAt < book.resumedAt);
   if (isLeftUnpaid(debit) && !(before && isLeftUnpaid(before)) && !fellInRestore) {
     for (const days of REMINDER_DAYS) {

@@ -16,7 +16,7 @@ import { CREDENTIALS } from '../settings';
 import type { World } from '../world';
 import { debit, notifyShopper } from './debits';
 import { requestPayment } from './link-payments';
-import { deleteToken, requestMandate } from './mandates';
+import { deleteToken, listTokens, requestMandate } from './mandates';
 import { onboardingRoutes } from './onboarding';
 import { refundPayment } from './refunds';
 
@@ -106,6 +106,7 @@ export const adyen: Provider = {
     'POST /checkout/v72/payments': pay,
     'POST /checkout/v72/payments/:id/refunds': refund,
     'POST /recurring/v68/notifyShopper': notify,
+    'GET /checkout/v72/storedPaymentMethods': listTokens,
     'DELETE /checkout/v72/storedPaymentMethods/:id': deleteToken,
     'POST /checkout/v72/paymentMethods': () =>
       reply({ paymentMethods: [{ name: 'UPI', type: 'upi' }] }),

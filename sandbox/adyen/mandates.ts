@@ -2,8 +2,8 @@ import { z } from 'zod';
 import type { SetupRequest, Token, Webhook } from '../books/records';
 import { isLive } from '../debit-rules';
 import type { Failure } from '../failures';
-import { type Answer, type Call, enforce, readBody, Refusal } from '../protocol';
-import { DAY_MS, indianDay, startOfIndianDay } from '../time';
+import { type Answer, type Call, enforce, readBody, Refusal, reply } from '../protocol';
+import { DAY_MS, indianDay, iso, startOfIndianDay } from '../time';
 import { approveToken, inScriptedOrder, revokeToken, type TokenTerms } from '../tokens';
 import type { World } from '../world';
 import { amountFrom, CONTRACT_NOT_FOUND, paymentFields } from './fields';
@@ -94,6 +94,17 @@ export function findToken(world: World, id: string, account: unknown, shopper: u
   return token;
 }
 
+export function listTokens(world: World, { query }: Call): Answer {
+  if (world.behaviour.mandates === 'unreachable') return 'unreachable';
+  const merchantAccount = query.get('merchantAccount');
+  const shopperReference = query.get('shopperReference') ?? '';
+  const storedPaymentMethods = world.books.tokens
+    .group(shopperReference)
+    .filter((token) => token.account === merchantAccount && isLive(token))
+    .map(({ id, method, at }) => ({ id, type: method, shopperReference, createdAt: iso(at) }));
+  return reply({ merchantAccount, shopperReference, storedPaymentMethods });
+}
+
 export function deleteToken(world: World, { query }: Call, id: string): Answer {
   if (world.behaviour.mandates === 'unreachable') return 'unreachable';
   const token = findToken(world, id, query.get('merchantAccount'), query.get('shopperReference'));
@@ -119,7 +130,7 @@ function termsOf(world: World, request: SetupRequest): TokenTerms {
   return { id, mandateRef, account, method, customerId: null, capPaise, endsAt };
 }
 
-function setupItem(request: SetupRequest, token?: Token): PaymentItem {
+export function setupItem(request: SetupRequest, token?: Token): PaymentItem {
   return {
     pspReference: request.pspReference,
     merchantAccountCode: request.account,

@@ -6,6 +6,7 @@ import { indianTime } from '../time';
 import type { World } from '../world';
 import { debitItem } from './debits';
 import { linkPaymentItem } from './link-payments';
+import { setupItem } from './mandates';
 import { findPayment } from './refunds';
 
 const HEADER = [
@@ -31,9 +32,15 @@ function responseOf({ status, failure = 'other' }: Pick<Charge, 'status' | 'fail
 
 /** The Received payment details report for the whole company, with the columns that UPI fills. */
 export function receivedPaymentsReport(world: World): string {
-  const { charges, payments, linkPayments } = world.books;
+  const { charges, payments, linkPayments, setupRequests, tokens } = world.books;
   const debits = charges.all().filter(({ paymentRef }) => !payments.get(paymentRef));
+  const approvals = setupRequests.all().flatMap((request) => {
+    const token = request.approved && tokens.group(request.shopperReference)[0];
+    if (!token) return [];
+    return { payment: { status: 'succeeded' as const, at: token.at }, item: setupItem(request) };
+  });
   const received = [
+    ...approvals,
     ...debits.map((payment) => ({ payment, item: debitItem(world, payment) })),
     ...linkPayments.all().map((payment) => ({ payment, item: linkPaymentItem(payment) })),
   ].sort((first, second) => first.payment.at - second.payment.at);

@@ -31,7 +31,7 @@ const HELP = `Usage: upi-autopay admin <job>
   unlock-sign-in <mobile>              Clear that number's limits on codes and tries
   reconcile [--adyen-report FILE] [--adyen-accounting-report FILE]
                                        After a restore, book what the providers took meanwhile
-  resume                               Lift the hold on everyone, after a restore or a clock's jump
+  resume [--no-adyen-report]           Lift the hold on everyone, after a restore or a clock's jump
   hold --since TIME                    Start that hold, for a disk snapshot taken at TIME
   cases [--all]                        The open cases
   settle <case> --note TEXT [--result succeeded|failed]
@@ -53,6 +53,7 @@ const OPTIONS = {
   repair: { type: 'boolean', default: false },
   'adyen-report': { type: 'string' },
   'adyen-accounting-report': { type: 'string' },
+  'no-adyen-report': { type: 'boolean', default: false },
   since: { type: 'string' },
   help: { type: 'boolean', short: 'h' },
 } as const;
@@ -124,7 +125,7 @@ function chooseJob([name, subject, target]: string[], values: Values): Job {
     case 'reconcile':
       return reconciling(values['adyen-report'], values['adyen-accounting-report']);
     case 'resume':
-      return resuming;
+      return resuming(values['no-adyen-report']);
     case 'hold':
       return holding(values.since);
     case 'settle':

@@ -4,7 +4,7 @@ import { startOfDay } from '../../domain/calendar';
 import { holdForRestore, type Resumed, resumeCollection } from '../actions/holds/operate-hold';
 import { reconcile } from '../actions/holds/reconcile';
 import { readAccountingReport } from '../providers/adyen/accounting-report';
-import { readAdyenReport } from '../providers/adyen/report';
+import { readAdyenMandates, readAdyenReport } from '../providers/adyen/report';
 import { given, type Job } from './job';
 
 const RESUMED: Record<Resumed, string> = {
@@ -13,9 +13,7 @@ const RESUMED: Record<Resumed, string> = {
   clock_only: 'The clock is trusted. The hold for the restore stays: reconcile, and resume again.',
   restore: 'Collection goes on.',
   restore_upi_unchecked:
-    'Collection goes on, but debits that are due by now have no Retry or Pay now until you reconcile with --adyen-report.',
-  restore_unreconciled:
-    'Collection goes on, but debits that were collected since the backup show as missed until you reconcile.',
+    'Collection goes on for new mandates. The others have no debit, Retry or Pay now until you reconcile with --adyen-report.',
 };
 
 const counted = (count: number, noun: string): string =>
@@ -37,18 +35,24 @@ export function holding(since: string | undefined): Job {
 }
 
 export function reconciling(received: string | undefined, accounting: string | undefined): Job {
+  const file = received === undefined ? undefined : readFileSync(received);
   const adyen = {
-    payments: received === undefined ? undefined : readAdyenReport(readFileSync(received)),
+    payments: file && readAdyenReport(file),
+    mandates: file && readAdyenMandates(file),
     reversals:
       accounting === undefined ? undefined : readAccountingReport(readFileSync(accounting)),
   };
   return async (context) => {
-    const { payments, failures, reversals, unmatched, unlisted } = await reconcile(context, adyen);
+    const tally = await reconcile(context, adyen);
+    const { payments, failures, reversals, approvals, lostMandates, unmatched, unlisted } = tally;
     const hasUpi = context.providers.rails.upi !== undefined;
     const lines = [
       `Booked ${counted(payments, 'payment')} and ${counted(failures, 'failure')}.`,
       reversals > 0 && `Booked ${counted(reversals, 'reversal')}: refunds and chargebacks.`,
-      ...unmatched.map((entry) => `${entry} matches nothing in the books.`),
+      approvals > 0 && `Recovered ${counted(approvals, 'approval')}.`,
+      lostMandates > 0 &&
+        `Found ${counted(lostMandates, 'lost mandate')}, sent after the backup. See admin cases.`,
+      ...unmatched,
       hasUpi && !adyen.payments && 'UPI is not checked without --adyen-report.',
       hasUpi &&
         !adyen.reversals &&
@@ -59,4 +63,6 @@ export function reconciling(received: string | undefined, accounting: string | u
   };
 }
 
-export const resuming: Job = async (context) => [RESUMED[await resumeCollection(context)]];
+export function resuming(withoutReport: boolean): Job {
+  return async (context) => [RESUMED[await resumeCollection(context, { withoutReport })]];
+}

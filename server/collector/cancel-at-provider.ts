@@ -29,7 +29,7 @@ export async function cancelAtProvider(
   const { db } = context;
   const thisRow = db.updateTable('cancellations').where('id', '=', row.id);
   // An ending cannot recall a call that is on its way, and that call must not find its token dead.
-  if (await hasCallUnderWay(context, row.mandateId)) {
+  if (row.mandateId && (await hasCallUnderWay(context, row.mandateId))) {
     await thisRow.set({ dueAt: later(context.clock.now(), CALL_UNDER_WAY_WAIT_MS) }).execute();
     return;
   }

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
-import type { RaisedCase } from '../../domain/book/book';
 import { DAY_MS, later } from '../../domain/calendar';
 import { isolating } from '../actions/batching';
 import type { Context } from '../actions/context';
 import { applyEvents } from '../actions/events/apply-events';
+import { unmatchedCase } from '../actions/events/unmatched-case';
 import { wakeWaitingEvents } from '../actions/events/wake-waiting-events';
 import { updateRows } from '../db/books/bulk';
 import { saveCases } from '../db/books/loaded-books';
@@ -27,18 +27,6 @@ function nextLook(row: ProviderEventRow, now: Date): Date | null {
   return later(now, Math.min(DAY_MS, Math.max(SHORTEST_WAIT_MS, ageMs)));
 }
 
-function unmatchedCase(row: ProviderEventRow, now: Date): RaisedCase {
-  const detail = `A ${row.type} event names ${row.providerRef}, which matches none of our records.`;
-  return {
-    kind: 'unmatched_event',
-    subject: row.id,
-    mandateId: null,
-    debitId: null,
-    detail,
-    raisedAt: now,
-  };
-}
-
 /** Applies stored events that arrived ahead of their records, or could not be applied at first. */
 export async function replayEvents(
   context: Context,
@@ -60,10 +48,7 @@ export async function replayEvents(
         }
         await updateRows(trx, 'providerEvents', ['processed', 'dueAt'], rows);
         const unmatched = applied.waiting.filter((row) => ageOf(row, now) >= RAISE_AFTER_MS);
-        await saveCases(
-          trx,
-          unmatched.map((row) => unmatchedCase(row, now)),
-        );
+        for (const row of unmatched) await saveCases(trx, [await unmatchedCase(trx, row, now)]);
         return applied.learnt;
       });
       await wakeWaitingEvents(context, learnt);

@@ -37,9 +37,12 @@ export interface ProviderEventRow {
   dueAt: Date | null;
 }
 
-export interface CancellationRow extends Cancellation {
+export interface CancellationRow extends Omit<Cancellation, 'mandateId'> {
   id: Generated<number>;
-  dueAt: Date;
+  /** Null for a mandate that a restore lost. */
+  mandateId: string | null;
+  /** Null until that restore's hold is lifted. */
+  dueAt: Date | null;
   waits: Generated<number>;
 }
 

@@ -160,6 +160,9 @@ export interface ChargeCall extends DebitCall {
   returnUrl: string;
 }
 
+/** A mandate that the provider's records show as approved. Adyen's do not name its token. */
+export type ListedMandate = RegisteredMandate & { at: string };
+
 export interface RefundCall {
   account: string;
   paymentRef: string;
@@ -206,6 +209,8 @@ export interface Rail {
   requestPayment?(call: PayCall, form: UpiForm): Promise<Outcome<UpiRequest>>;
   /** Present where webhooks about approval are not promised: what they would have said so far. */
   pollApproval?(mandate: RegisteredMandate): Promise<Outcome<RailEvent[]>>;
+  /** Present where they are promised, for those that a restore lost: one for each live token. */
+  findApprovals?(mandate: RegisteredMandate): Promise<Outcome<RailEvent[]>>;
   /** Tells the payer, and returns the `noticeRef` that the charge must carry. */
   notify(call: NoticeCall): Promise<NoticeOutcome>;
   /** `refused` means that no payment was made; a payment that the bank declined is `failed`. */
@@ -221,6 +226,8 @@ export interface Rail {
   listPayments?(account: string, since: Date): Promise<Outcome<ListedPayment[]>>;
   /** Present with `listPayments`: the refunds and chargebacks since a time. */
   listReversals?(account: string, since: Date): Promise<Outcome<ListedReversal[]>>;
+  /** Present with `listPayments`: the mandates of ours that payers have approved since a time. */
+  listMandates?(account: string, since: Date): Promise<Outcome<ListedMandate[]>>;
   /** Ends the token, or the unapproved registration. Something already gone counts as `ok`. */
   cancel(mandate: RegisteredMandate): Promise<Outcome<null>>;
   readWebhook(webhook: Webhook): ReceivedEvent[] | 'bad_signature' | 'malformed';

@@ -28,6 +28,7 @@ const OPERATIONS = [
   'POST /payments',
   'POST /payments/{paymentPspReference}/refunds',
   'POST /notifyShopper',
+  'GET /storedPaymentMethods',
   'DELETE /storedPaymentMethods/{storedPaymentMethodId}',
   'AUTHORISATION',
   'CHARGEBACK',

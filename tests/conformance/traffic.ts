@@ -43,6 +43,7 @@ export async function recordAdyenTraffic() {
     await control.setBehaviour({ mandates: 'refuse', notices: 'refuse' });
     await rail.register(proposal(account, rig.now()));
     await rail.notify(debitCall(mandate, rig.now(), { noticeNo: 2 }));
+    valueOf(await rail.findApprovals(mandate));
     valueOf(await rail.cancel(mandate));
     valueOf(await rail.cancel(mandate));
     await rig.providersWith({ ADYEN_API_KEY: 'wrong' }).rails.upi.onboard(merchant(), progress());

@@ -66,3 +66,12 @@ test("a timeout under the acquirer's own code is no failure that could be retrie
   expect(await rig.news()).toEqual([]);
   expect(rig.webhooks.at(-1).body).toContain('MD299:');
 });
+
+test("a mandate's approval is found by its shopper, for as long as its token lives", async () => {
+  const mandate = await rig.approved();
+  const { mandateRef, token, details } = mandate;
+  const find = async () => valueOf(await rig.rail.findApprovals({ ...mandate, token: null }));
+  expect(await find()).toMatchObject([{ kind: 'approved', mandateRef, token, details }]);
+  valueOf(await rig.rail.cancel(mandate));
+  expect(await find()).toEqual([]);
+});

@@ -121,7 +121,11 @@ export class Cluster {
    * which on a busy machine would jump over a date. `afterCrash` leaves the claims that nobody holds.
    */
   async rest({ afterCrash = false } = {}) {
-    const cancellations = this.db.selectFrom('cancellations').select('id').limit(1);
+    const cancellations = this.db
+      .selectFrom('cancellations')
+      .select('id')
+      .where('dueAt', 'is not', null)
+      .limit(1);
     for (let stillPolls = 0, last = ''; ; await sleep(POLL_MS)) {
       await this.sandbox.retryWebhooks();
       const delivered = await this.sandbox.settle();

@@ -225,8 +225,9 @@ describe('a restore that loses more than collections', () => {
 
   test("takes and returns nothing twice while Adyen's reports are unread", async () => {
     await reconcile([]);
-    expect((await cluster.admin('resume')).stdout).toContain('no Retry or Pay now until');
+    await cluster.admin('resume', '--no-adyen-report');
     for (const mandate of paidByLink) {
+      expect(await firstDebit(mandate)).toMatchObject({ retryBar: 'payments_unchecked' });
       expect((await retry(mandate)).body.code).toBe('payments_unchecked');
       await payerOf(cluster.visitor(), mandate).tapPay();
     }
@@ -242,6 +243,91 @@ describe('a restore that loses more than collections', () => {
     expect(await collected()).toBe(4000_00);
     expect((await cluster.admin('check')).code).toBe(0);
   });
+});
+
+test('debits that were paid ahead by link in the gap are not debited, even with no report', async () => {
+  const terms = { frequency: 'weekly', totalDebits: 2, startDate: day(6) };
+  const mandates = await activeMandates(cluster, owner, 2, terms);
+  const restore = await backUp();
+  for (const mandate of mandates) await payerOf(cluster.visitor(), mandate).pay('what=all');
+  await cluster.rest();
+  await restore();
+
+  await reconcile([]);
+  expect(await cluster.admin('resume')).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('--adyen-report FILE'),
+  });
+  expect((await config()).collectionHeld).toBe(true);
+  expect((await cluster.admin('resume', '--no-adyen-report')).code).toBe(0);
+  const fresh = await shop().activeMandate({ startDate: day(6) });
+  await cluster.runDays(days(4, 6));
+  expect(await charges()).toMatchObject([{ mandateRef: fresh.providerMandateRef }]);
+
+  expect((await reconcile()).stdout).toContain('Booked 2 payments');
+  for (const { id } of mandates) {
+    expect(await shop().debitsOf(id)).toMatchObject([
+      { outstandingPaise: 0 },
+      { outstandingPaise: 0 },
+    ]);
+  }
+});
+
+test('approvals in the gap are recovered, and mandates sent in it become cases', async () => {
+  const terms = { amountPaise: 1000_00, frequency: 'weekly', totalDebits: 2, startDate: day(4) };
+  const pair = async (make, more = {}) => [
+    await shop()[make]({ ...terms, ...more, rail: 'upi' }),
+    await shop()[make]({ ...terms, ...more, rail: 'enach' }),
+  ];
+  const [collected, paidInCash] = [await pair('pendingMandate'), await pair('pendingMandate')];
+  const unapproved = await shop().pendingMandate(terms);
+  const restore = await backUp();
+  for (const { providerMandateRef: providerRef } of [...collected, ...paidInCash]) {
+    await cluster.sandbox.sendEvent({ type: 'authorised', providerRef });
+  }
+  const lost = [
+    ...(await pair('activeMandate')),
+    ...(await pair('activeMandate', { startDate: day(20) })),
+  ];
+  await cluster.rest();
+  for (const mandate of paidInCash) {
+    await shop().post(`/debits/${(await firstDebit(mandate)).id}/paid-outside`);
+  }
+  await cluster.runDays(days(2, 4));
+  await restore();
+
+  const tokens = async (mandates) => {
+    const all = (await cluster.sandbox.ledger()).tokens;
+    return mandates.map(
+      (each) => all.find(({ mandateRef }) => mandateRef === each.providerMandateRef).status,
+    );
+  };
+  expect((await reconcile()).stdout).toMatch(/Recovered \d approvals.\nFound 4 lost mandates/);
+  expect((await reconcile()).stdout).not.toMatch(/Recovered|Found/);
+  await cluster.rest();
+  expect(await tokens(lost)).toEqual(Array(4).fill('active'));
+  const lines = (await cluster.admin('cases')).stdout.trim().split('\n');
+  const details = lines.map((line) => JSON.parse(line).detail);
+  expect(details.filter((detail) => detail.includes(owner.business.id))).toHaveLength(6);
+  for (const { providerMandateRef } of lost) {
+    expect(details.join()).toContain(`${providerMandateRef}, approved by`);
+  }
+  for (const { providerMandateRef } of lost.slice(0, 2)) {
+    const paid = (await charges()).find(({ mandateRef }) => mandateRef === providerMandateRef);
+    expect(details).toContainEqual(expect.stringMatching(`₹1,000.*${paid.paymentRef}`));
+  }
+
+  await cluster.admin('resume');
+  await cluster.runDays(days(5, 11));
+  for (const mandate of collected)
+    expect(await statuses(mandate)).toEqual(['succeeded', 'succeeded']);
+  for (const mandate of paidInCash)
+    expect(await statuses(mandate)).toEqual(['failed', 'succeeded']);
+  expect((await shop().mandate(unapproved.id)).endReason).toBe('approval_lapsed');
+  expect(await tokens(lost)).toEqual(Array(4).fill('cancelled'));
+  expect(await charges()).toHaveLength(8);
+  expect((await cluster.sandbox.ledger()).violations).toEqual([]);
+  expect((await cluster.admin('check')).code).toBe(0);
 });
 
 test('a disk snapshot goes unnoticed, and yet Retry charges nobody twice', async () => {

@@ -65,11 +65,35 @@ export function holdForRestore(context: Context, restoredTo: Date): Promise<void
   });
 }
 
-export type Resumed =
-  'nothing' | 'clock' | 'clock_only' | 'restore' | 'restore_unreconciled' | 'restore_upi_unchecked';
+export type Resumed = 'nothing' | 'clock' | 'clock_only' | 'restore' | 'restore_upi_unchecked';
+
+const NOT_RECONCILED =
+  'The hold stays, since payers may have paid after the backup. First run: upi-autopay admin reconcile';
+const NO_REPORT =
+  "The hold stays, since only Adyen's report shows who paid by UPI after the backup. First run: " +
+  'upi-autopay admin reconcile --adyen-report FILE\nIf you cannot get the report, resume with ' +
+  '--no-adyen-report. Then only new mandates collect, until it is read.';
+
+async function hasSentMandate(
+  trx: Database,
+  { takingUpi }: { takingUpi: boolean },
+): Promise<boolean> {
+  const found = await trx
+    .selectFrom('mandates')
+    .innerJoin('businesses', 'businesses.id', 'mandates.businessId')
+    .select('mandates.id')
+    .where('mandates.status', '<>', 'draft')
+    .$if(takingUpi, (query) => query.where('providerMerchantId', 'is not', null))
+    .limit(1)
+    .execute();
+  return found.length > 0;
+}
 
 /** Lifts one hold, the clock's first: a restore cannot be reconciled while the clock is in doubt. */
-export function resumeCollection(context: Context): Promise<Resumed> {
+export function resumeCollection(
+  context: Context,
+  { withoutReport }: { withoutReport: boolean },
+): Promise<Resumed> {
   return changeWatch(context, async (row, trx) => {
     const now = context.clock.now();
     const watch = trx.updateTable('watch');
@@ -78,10 +102,16 @@ export function resumeCollection(context: Context): Promise<Resumed> {
       return isHeldForRestore(row) ? 'clock_only' : 'clock';
     }
     if (!isHeldForRestore(row)) return 'nothing';
-    await passUsedNoticeNumbers(row, trx, now);
-    const upiUnchecked = row.upiUnchecked && context.providers.rails.upi !== undefined;
+
+    const hasUpi = context.providers.rails.upi !== undefined;
+    const upiUnchecked =
+      row.upiUnchecked && hasUpi && (await hasSentMandate(trx, { takingUpi: true }));
+    if (upiUnchecked && !withoutReport) throw new Error(NO_REPORT);
+    if (!row.reconciledAt && (await hasSentMandate(trx, { takingUpi: false }))) {
+      throw new Error(NOT_RECONCILED);
+    }
     await watch.set({ resumedAt: latest(now, row.beatOnBooks ?? now), upiUnchecked }).execute();
-    if (upiUnchecked) return 'restore_upi_unchecked';
-    return row.reconciledAt ? 'restore' : 'restore_unreconciled';
+    await trx.updateTable('cancellations').set({ dueAt: now }).where('dueAt', 'is', null).execute();
+    return upiUnchecked ? 'restore_upi_unchecked' : 'restore';
   });
 }

@@ -5,36 +5,45 @@ import { readAttemptRef } from '../../../domain/book/attempts';
 import { addDebit } from '../../../domain/book/debits';
 import { awaitForgottenAttempt } from '../../../domain/book/forgotten-attempts';
 import { DAY_MS, dayOf, later } from '../../../domain/calendar';
-import { formatRupees } from '../../../domain/money';
 import type { RailName } from '../../../domain/vocabulary';
+import { saveCases } from '../../db/books/loaded-books';
+import type { Database } from '../../db/database';
+import type { ProviderEventRow } from '../../db/tables';
 import { readWatch } from '../../db/watch';
-import type { ListedDebit, ListedPayment, ListedReversal } from '../../providers/rail';
+import type {
+  ListedDebit,
+  ListedMandate,
+  ListedPayment,
+  ListedReversal,
+  Outcome,
+} from '../../providers/rail';
 import { changeBooks } from '../change-books';
 import type { Context } from '../context';
 import { LISTED } from '../events/apply-events';
 import { receiveEvents } from '../events/receive-events';
+import { unmatchedCase } from '../events/unmatched-case';
 import { refuseWhileClockInDoubt } from './clock-in-doubt';
 import { type Decided, isDebit, paymentsNotBooked, reversalsNotBooked } from './not-yet-booked';
 import { noteReconciled } from './operate-hold';
+import { raiseLostMandates, recoverApprovals, type Recovered } from './recover-mandates';
 
 /** Before the gap too, since a bank takes days to decide a payment that was started then. */
 const LOOK_BACK_MS = 10 * DAY_MS;
 const PAYMENTS_AT_ONCE = 500;
 const ACCOUNTS_AT_ONCE = 4;
 
-export interface Reconciled {
+export interface Reconciled extends Recovered {
   payments: number;
   failures: number;
   reversals: number;
   /** What names no record of ours, in words. */
   unmatched: string[];
-  /** Why an account's payments could not be listed. */
-  unlisted: string[];
 }
 
 /** Each is absent where the operator gave no such report. */
 export interface AdyenReports {
   payments?: ListedPayment[];
+  mandates?: ListedMandate[];
   reversals?: ListedReversal[];
 }
 
@@ -92,13 +101,6 @@ function counterOf(entry: Entry): 'payments' | 'failures' | 'reversals' {
   return entry.kind === 'failed' ? 'failures' : 'payments';
 }
 
-/** With enough for the operator to tell the right merchant. */
-function describe(entry: Entry): string {
-  const what = counterOf(entry) === 'reversals' ? 'Reversal' : 'Payment';
-  const outcome = entry.kind === 'failed' ? 'failed' : formatRupees(entry.amountPaise);
-  return `${what} ${referenceOf(entry)} (${outcome}, ${dayOf(new Date(entry.at))}, ${entry.account})`;
-}
-
 /** As events, so that each has the effect that its webhook had, and one that fits nothing is raised. */
 async function bookEntries(
   context: Context,
@@ -109,13 +111,13 @@ async function bookEntries(
   const missing = new Map(
     entries.map((entry) => [`${LISTED}:${rail}:${referenceOf(entry)}:${entry.kind}`, entry]),
   );
-  const stored = async (): Promise<Map<string, boolean>> => {
+  const stored = async (): Promise<Map<string, ProviderEventRow>> => {
     const rows = await context.db
       .selectFrom('providerEvents')
-      .select(['id', 'processed'])
+      .selectAll()
       .where('id', '=', sql<string>`any(${[...missing.keys()]})`)
       .execute();
-    return new Map(rows.map(({ id, processed }) => [id, processed]));
+    return new Map(rows.map((row) => [row.id, row]));
   };
 
   const before = await stored();
@@ -125,8 +127,12 @@ async function bookEntries(
   );
   const after = await stored();
   for (const [id, entry] of missing) {
-    if (!after.get(id)) tally.unmatched.push(describe(entry));
-    else if (!before.has(id)) tally[counterOf(entry)] += 1;
+    const row = after.get(id);
+    if (row?.processed === false) {
+      const raised = await unmatchedCase(context.db, row, context.clock.now());
+      await saveCases(context.db, [raised]);
+      tally.unmatched.push(raised.detail);
+    } else if (!before.has(id)) tally[counterOf(entry)] += 1;
   }
 }
 
@@ -151,27 +157,47 @@ async function bookPayments(
   }
 }
 
+/** Also those whose every mandate the restore lost. */
+async function enachAccounts(db: Database): Promise<string[]> {
+  const { rows } = await sql<{ account: string | null }>`
+    select provider_account as account from mandates where rail = 'enach'
+    union select enach_merchant_id from businesses where enach_status = 'active'`.execute(db);
+  return rows.flatMap(({ account }) => account ?? []);
+}
+
+/** Books an account's payments, and returns its reversals. */
+async function reconcileAccount(
+  context: Context,
+  account: string,
+  restoredTo: Date | null,
+  tally: Reconciled,
+): Promise<Outcome<ListedReversal[]> | undefined> {
+  const { enach } = context.providers.rails;
+  const since = later(restoredTo ?? context.clock.now(), -LOOK_BACK_MS);
+  const paid = await enach?.listPayments?.(account, since);
+  if (paid?.kind !== 'ok') return paid;
+  await bookPayments(context, 'enach', paid.value, tally);
+  if (restoredTo) {
+    const approved = await enach?.listMandates?.(account, later(restoredTo, -DAY_MS));
+    if (approved?.kind !== 'ok') return approved;
+    await raiseLostMandates(context, 'enach', approved.value, tally);
+  }
+  return enach?.listReversals?.(account, since);
+}
+
 export async function reconcile(context: Context, adyen: AdyenReports): Promise<Reconciled> {
   refuseWhileClockInDoubt(context);
-  const { db, providers, clock } = context;
-  const tally: Reconciled = { payments: 0, failures: 0, reversals: 0, unmatched: [], unlisted: [] };
+  const { db } = context;
+  const { restoredTo } = await readWatch(db);
+  const counts = { payments: 0, failures: 0, reversals: 0, approvals: 0, lostMandates: 0 };
+  const tally: Reconciled = { ...counts, unmatched: [], unlisted: [] };
   const reversals: [RailName, ListedReversal[]][] = [['upi', adyen.reversals ?? []]];
 
+  await recoverApprovals(context, tally);
   await bookPayments(context, 'upi', adyen.payments ?? [], tally);
-  const since = later((await readWatch(db)).restoredTo ?? clock.now(), -LOOK_BACK_MS);
-  const accounts = await db
-    .selectFrom('mandates')
-    .select('providerAccount')
-    .distinct()
-    .where('rail', '=', 'enach')
-    .where('providerAccount', 'is not', null)
-    .$narrowType<{ providerAccount: string }>()
-    .execute();
-  await pLimit(ACCOUNTS_AT_ONCE).map(accounts, async ({ providerAccount: account }) => {
-    const { enach } = providers.rails;
-    const paid = await enach?.listPayments?.(account, since);
-    if (paid?.kind === 'ok') await bookPayments(context, 'enach', paid.value, tally);
-    const reversed = paid?.kind === 'ok' ? await enach?.listReversals?.(account, since) : paid;
+  if (restoredTo) await raiseLostMandates(context, 'upi', adyen.mandates ?? [], tally);
+  await pLimit(ACCOUNTS_AT_ONCE).map(await enachAccounts(db), async (account) => {
+    const reversed = await reconcileAccount(context, account, restoredTo, tally);
     if (reversed?.kind === 'ok') reversals.push(['enach', reversed.value]);
     else
       tally.unlisted.push(`${account} was not listed: ${reversed?.detail ?? 'eNACH has no keys'}`);

@@ -17,7 +17,7 @@ export const HOLD_WARNINGS: Record<Hold, string> = {
     'or if it is right run: upi-autopay admin resume',
   restore:
     'This database is a restored copy, so collection is on hold. ' +
-    'Run upi-autopay admin reconcile, and then upi-autopay admin resume',
+    'Run upi-autopay admin reconcile --adyen-report FILE, and then upi-autopay admin resume',
 };
 
 export function standingOf(row: WatchRow): Standing {

@@ -5,6 +5,7 @@ import { leavesNoticeToSpare } from '../../../domain/book/notices';
 import { isBeingPaid } from '../../../domain/book/pay-requests';
 import { whyNoRetry } from '../../../domain/book/retries';
 import { canRestore, whyNotSettled } from '../../../domain/book/skips';
+import { mayBePaidUnseen } from '../../../domain/book/unchecked';
 import { dayOf } from '../../../domain/calendar';
 import { debitAllows } from '../../../domain/debit-lifecycle';
 import type { Debit } from '../../../domain/schemas/records';
@@ -28,6 +29,7 @@ const COLUMNS = [
   'periodCount',
   'noticesSent',
   'mandates.status as mandateStatus',
+  'mandates.createdAt as mandateCreatedAt',
   'approvedAt',
   'takesOverPaise',
   'sequenceNo',
@@ -66,13 +68,31 @@ const EXTRAS_BOOKED = sql<number>`
       and extra.notice_no is null and (extra.retry_kind is not null or extra.counts_on is not null))
   else 0 end`.as('extrasBooked');
 
+interface Holds {
+  held: boolean;
+  upiUnchecked: boolean;
+  resumedAt: string | null;
+  upiAccount: string | null;
+}
+
+/** Null unless the debit has failed, since only its Retry depends on them. */
+const HOLDS = sql<Holds | null>`
+  case when debits.status = 'failed' then (
+    select json_build_object(
+      'held', b.suspended or clock_doubted_at is not null
+        or (restored_to is not null and resumed_at is null),
+      'upiUnchecked', upi_unchecked, 'resumedAt', resumed_at,
+      'upiAccount', case b.status when 'active' then b.provider_merchant_id end)
+    from watch, businesses b where b.id = debits.business_id)
+  end`.as('holds');
+
 function selectRows(view: View, ids: string[]) {
   return view.db
     .selectFrom('debits')
     .innerJoin('mandates', 'mandates.id', 'debits.mandateId')
     .innerJoin('customers', 'customers.id', 'mandates.customerId')
     .select(COLUMNS)
-    .select(EXTRAS_BOOKED)
+    .select([EXTRAS_BOOKED, HOLDS])
     .where(ownedBy(view, 'debits'))
     .where(sql<boolean>`debits.id = any(${ids})`)
     .execute();
@@ -88,9 +108,21 @@ export async function readDebitRows(view: View, ids: string[]): Promise<DebitRow
 export const isCarriedOver = ({ carriedPaise, outstandingPaise, status }: DebitRow): boolean =>
   carriedPaise > 0 && outstandingPaise === 0 && (status === 'failed' || status === 'removed');
 
+function whyHeld({ holds, mandateCreatedAt }: DebitRow): Debit['retryBar'] {
+  if (!holds) return null;
+  if (holds.held) return 'collection_held';
+  const isUnchecked = mayBePaidUnseen({
+    upiUnchecked: holds.upiUnchecked,
+    resumedAt: holds.resumedAt === null ? null : new Date(holds.resumedAt),
+    business: holds,
+    mandate: { createdAt: mandateCreatedAt },
+  });
+  return isUnchecked ? 'payments_unchecked' : null;
+}
+
 function whyNoRetryOf(row: DebitRow, now: Date, noticeLeadHours: number): Debit['retryBar'] {
   const noticeToSpare = leavesNoticeToSpare(row, dayOf(now), row.extrasBooked);
-  return whyNoRetry({ ...row, debit: row, noticeToSpare, now, noticeLeadHours });
+  return whyNoRetry({ ...row, debit: row, noticeToSpare, now, noticeLeadHours }) ?? whyHeld(row);
 }
 
 /** The route's schema drops the columns that are not part of the record. */

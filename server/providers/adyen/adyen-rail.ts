@@ -9,6 +9,7 @@ import { ok, type Gateway } from '../gateway';
 import { optionalId } from '../json';
 import type { Outcome, PaymentState, Rail } from '../rail';
 import type { AdyenSettings } from '../settings';
+import { detailsOfToken } from './events';
 import { connect, type CallOptions } from './library';
 import { createOnboarding } from './onboarding';
 import { shopperReferenceOf, trialRequestId } from './references';
@@ -82,6 +83,20 @@ export function createAdyenRail(settings: AdyenSettings, gateway: Gateway, now: 
       const requested = await openRequest(setUpRequest(trial, 'qr'), trial.requestId);
       if (requested.kind !== 'ok') return requested;
       return ok({ mandateRef: shopperReferenceOf(proposal.mandateId), link: null, details: {} });
+    },
+
+    async findApprovals({ account, mandateRef }) {
+      const sent = await tokens((api) => api.getTokensForStoredPaymentDetails(mandateRef, account));
+      if (sent.kind !== 'ok') return sent;
+      return ok(
+        (sent.value.storedPaymentMethods ?? []).flatMap(({ id, type, mandate, createdAt }) => {
+          if (!id || (mandate?.status ?? 'active').toLowerCase() !== 'active') return [];
+          // Without its time it counts as given before the deadline, after which our page opens none.
+          const at = (createdAt ?? new Date(0)).toISOString();
+          const details = detailsOfToken(type);
+          return { kind: 'approved' as const, account, at, mandateRef, token: id, details };
+        }),
+      );
     },
 
     async notify(call) {

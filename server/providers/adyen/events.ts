@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import type { Chargeback } from '../../../domain/rail-events';
+import type { Chargeback, RailDetails } from '../../../domain/rail-events';
 import { optionalText, providerId } from '../json';
 import { scrub } from '../redact';
 import { IGNORED, type Meaning } from '../webhook-parts';
@@ -111,12 +111,15 @@ export const TokenData = z.object({
   type: optionalText,
 });
 
+export const detailsOfToken = (type: string | undefined): RailDetails => ({
+  upiType: type === 'upi_intent' ? 'upi_intent' : 'upi_qr',
+});
+
 export function readToken(type: string, data: z.infer<typeof TokenData>): Meaning {
   if (!isOurShopper(data.shopperReference)) return IGNORED;
   const names = { mandateRef: data.shopperReference, token: data.storedPaymentMethodId };
   if (type === 'recurring.token.disabled') return { kind: 'revoked', ...names };
-  const upiType = data.type === 'upi_intent' ? 'upi_intent' : 'upi_qr';
-  return { kind: 'approved', ...names, details: { upiType } };
+  return { kind: 'approved', ...names, details: detailsOfToken(data.type) };
 }
 
 const VerificationError = z.object({ type: optionalText, message: optionalText });

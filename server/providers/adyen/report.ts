@@ -1,7 +1,7 @@
 // Adyen's Received payment details report.
 import { parseRupees } from '../../../domain/money';
-import type { ListedPayment, PaymentState } from '../rail';
-import { isAttemptRef, isOurShopper, payRequestIdOf } from './references';
+import type { ListedMandate, ListedPayment, PaymentState } from '../rail';
+import { isAttemptRef, isOurShopper, mandateOfSetUp, payRequestIdOf } from './references';
 import { readRefusal } from './refusals';
 import { readReport, type Row, timeIn } from './report-file';
 
@@ -14,11 +14,14 @@ const COLUMNS = [
   'Amount',
   'Acquirer Response',
 ];
+const REPORT = { name: 'Received payment details', columns: COLUMNS };
+
+const isApproved = (response: string): boolean => /^(approved|authorised)$/i.test(response);
 
 /** The response need not be the last word, so whatever is not a plain yes or no stays pending. */
 function stateOf(response: string, paymentRef: string, amountPaise: number): PaymentState {
   const words = response.replaceAll('_', ' ');
-  if (/^(approved|authorised)$/i.test(words)) return { kind: 'succeeded', paymentRef, amountPaise };
+  if (isApproved(words)) return { kind: 'succeeded', paymentRef, amountPaise };
   const { reading, detail } = readRefusal(words, null);
   const isPlainNo =
     /^(declined|refused)$/i.test(words) || !['other', 'undecided'].includes(reading);
@@ -52,7 +55,23 @@ function readRow(row: Row): ListedPayment | null {
   return { ...state, ...facts, attemptRef: reference, drawnOn };
 }
 
+/** From its set-up, or from a debit on it, in case the report leaves out set-ups of ₹0. */
+function readMandate(row: Row): ListedMandate | null {
+  const [reference, shopper] = [row('Merchant Reference'), row('Shopper Reference')];
+  const drawnOn = isAttemptRef(reference) && isOurShopper(shopper) ? shopper : null;
+  const mandateRef = isApproved(row('Acquirer Response')) ? mandateOfSetUp(reference) : null;
+  const named = mandateRef ?? drawnOn;
+  if (!named) return null;
+  const [account, at] = [row('Merchant Account'), timeIn(row, 'Creation Date')];
+  return { account, at, mandateRef: named, token: null, details: {} };
+}
+
+/** The mandates that the report shows were approved, once for each row that names one. */
+export function readAdyenMandates(file: Buffer): ListedMandate[] {
+  return readReport(file, REPORT, readMandate);
+}
+
 /** Our payments in the report. */
 export function readAdyenReport(file: Buffer): ListedPayment[] {
-  return readReport(file, { name: 'Received payment details', columns: COLUMNS }, readRow);
+  return readReport(file, REPORT, readRow);
 }

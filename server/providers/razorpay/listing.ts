@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
 import { ok } from '../gateway';
-import { providerId } from '../json';
-import type { ListedDebit, ListedReversal, Outcome } from '../rail';
+import { optionalId, providerId } from '../json';
+import type { ListedDebit, ListedMandate, ListedReversal, Outcome } from '../rail';
 import type { Api } from './api';
-import { listOf, Payment, seconds, stateOf } from './entities';
+import { listOf, Payment, seconds, stateOf, tokenOf } from './entities';
 import { Refund, refundState } from './refunds';
 
 /** The most that Razorpay gives at once. */
@@ -12,9 +12,15 @@ const PAGE_SIZE = 100;
 const OF_PAYMENT = { payment_id: providerId, created_at: z.number() };
 const ListedRefund = z.extend(Refund, OF_PAYMENT);
 const Dispute = z.object({ id: providerId, amount: z.int(), ...OF_PAYMENT });
+const PayersPayment = z.extend(Payment, { customer_id: optionalId });
+const OurLink = z.object({
+  notes: z.catch(z.optional(z.object({ mandate: providerId })), undefined),
+});
 
 const timeOf = (item: { created_at: number }): string =>
   new Date(item.created_at * 1000).toISOString();
+
+const paymentsSince = (since: Date): string => `/v1/payments?from=${seconds(since)}&`;
 
 /** Oldest first. Razorpay's is newest first, so an entry made meanwhile repeats a row, and hides none. */
 async function listAll<Item extends { id: string }>(
@@ -38,7 +44,7 @@ export async function listPayments(
   account: string,
   since: Date,
 ): Promise<Outcome<ListedDebit[]>> {
-  const payments = await listAll(api, account, `/v1/payments?from=${seconds(since)}&`, Payment);
+  const payments = await listAll(api, account, paymentsSince(since), Payment);
   if (payments.kind !== 'ok') return payments;
   return ok(
     payments.value.flatMap((payment) => {
@@ -56,6 +62,28 @@ export async function listPayments(
       };
     }),
   );
+}
+
+/** Each approval is a payment of ₹0. The merchant may have links of their own, without our note. */
+export async function listMandates(
+  api: Api,
+  account: string,
+  since: Date,
+): Promise<Outcome<ListedMandate[]>> {
+  const payments = await listAll(api, account, paymentsSince(since), PayersPayment);
+  if (payments.kind !== 'ok') return payments;
+  const mandates: ListedMandate[] = [];
+  for (const payment of payments.value) {
+    const { amount, invoice_id: mandateRef, customer_id: customerId } = payment;
+    const token = tokenOf(payment);
+    if (amount > 0 || !mandateRef || !customerId || !token) continue;
+    const path = `/v1/invoices/${mandateRef}`;
+    const link = await api({ method: 'GET', path, account, reply: OurLink });
+    if (link.kind !== 'ok') return link;
+    if (!link.value.notes) continue;
+    mandates.push({ account, mandateRef, token, details: { customerId }, at: timeOf(payment) });
+  }
+  return ok(mandates);
 }
 
 /** Razorpay documents no `from` for disputes, so all of them are listed. */

@@ -4,7 +4,7 @@ import type { Rail } from '../rail';
 import type { RazorpaySettings } from '../settings';
 import { createApi } from './api';
 import { createDebits } from './debits';
-import { listPayments, listReversals } from './listing';
+import { listMandates, listPayments, listReversals } from './listing';
 import { createMandates } from './mandates';
 import { correctProfile, fetchTerms, onboard } from './onboarding';
 import { refund } from './refunds';
@@ -27,6 +27,7 @@ export function createRazorpayRail(
     ...createDebits(api, sendNotice, now),
     refund: (call) => refund(api, call),
     listPayments: (account, since) => listPayments(api, account, since),
+    listMandates: (account, since) => listMandates(api, account, since),
     listReversals: (account, since) => listReversals(api, account, since),
     readWebhook: (webhook) => readWebhook(webhook, settings.webhookSecrets, now),
   };

@@ -21,6 +21,7 @@ import { usePageShown } from '../../store/navigation/page-shown';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { sendDraft } from '../../store/new-mandate/send-new-mandate';
+import { useOwnBusiness } from '../../store/records/business';
 import { useConfig } from '../../store/records/config';
 import { BillForm } from '../changes/bill-form';
 import { useConfirmDuplicate } from '../new-mandate/use-confirm-duplicate';
@@ -66,7 +67,9 @@ export function MandateActions({ mandate, task }: { mandate: Mandate; task: Task
   const { id, status, canSendAgain } = mandate;
   const canShare = mandateAllows(status, 'resend') && !mandate.awaitingBank;
   const isVariable = mandate.amountType === 'variable_max';
-  const canCollect = isVariable && mandateAllows(status, 'collect');
+  const { suspended } = useOwnBusiness();
+  const isHeld = useConfig().data?.collectionHeld || suspended;
+  const canCollect = isVariable && mandateAllows(status, 'collect') && !isHeld;
 
   const button = (action: Action, look: 'main' | 'tonal'): ReactNode =>
     mandateAllows(status, action) && (

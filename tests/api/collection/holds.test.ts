@@ -2,6 +2,7 @@ import { describe, expect, test, vi } from 'vitest';
 import { unsendAttempt } from '../../../domain/book/charges';
 import { DAY_MS, later } from '../../../domain/calendar';
 import { changeDebit } from '../../../server/actions/change-books';
+import { reconcile } from '../../../server/actions/holds/reconcile';
 import { runJob } from '../../../server/admin/admin';
 import { settingForFile } from './setting';
 
@@ -20,6 +21,8 @@ describe('a suspension', () => {
     await admin('suspend', at.shop.business.id);
 
     expect(await at.refusal(`/debits/${failed.id}/retry`)).toBe('409 collection_held');
+    const offered = async () => (await at.shop.list('/attention')).map(({ action }) => action);
+    expect(await offered()).toEqual(['call']);
     const collect = await at.refusal(`/mandates/${variable.id}/collect`, { amountPaise: 100_00 });
     expect(collect).toBe('409 collection_held');
     expect(await at.refusal(`/mandates/${draft.id}/send`)).toBe('409 collection_held');
@@ -32,6 +35,7 @@ describe('a suspension', () => {
     expect(await overdue()).toBe(failed.amountPaise);
 
     await admin('unsuspend', at.shop.business.id);
+    expect(await offered()).toEqual(['retry']);
     await at.moveTo(12);
     expect(await at.statuses(notified)).toEqual(['skipped', 'succeeded', 'scheduled']);
     await at.shop.post(`/debits/${(await at.debit(notified)).id}/restore`);
@@ -180,7 +184,12 @@ test("a notice that fell in a restore's hold never leads to a debit unasked", as
   await expect(admin('hold', '--since', '1/2/2040')).rejects.toThrow('--since must be a date');
   await admin('hold', '--since', at.today);
   await at.moveTo(1);
-  expect(await admin('resume')).toEqual([expect.stringContaining('until you reconcile')]);
+  await expect(admin('resume')).rejects.toThrow('admin reconcile --adyen-report FILE');
+  await expect(admin('resume', '--no-adyen-report')).rejects.toThrow('The hold stays');
+  expect(await at.debit(inHold)).toMatchObject({ canRetry: false, retryBar: 'collection_held' });
+  await reconcile(at.server.context, { payments: [] });
+  expect(await admin('resume')).toEqual(['Collection goes on.']);
+  expect(await at.debit(inHold)).toMatchObject({ canRetry: true, retryBar: null });
   expect(await admin('resume')).toEqual(['Collection was not on hold.']);
 
   await at.moveTo(5);

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { holdForRestore, resumeCollection } from '../../../server/actions/holds/operate-hold';
+import { reconcile } from '../../../server/actions/holds/reconcile';
 import { messagePayer } from '../../../server/actions/mandates/message-payer';
 import { payNow } from '../../../server/actions/payments/pay-now';
 import { createMessenger } from '../../../server/collector/send-messages';
@@ -187,7 +188,8 @@ describe('a restore', () => {
     const { mandate } = await at.withFailedDebit();
     await holdForRestore(at.server.context, await at.server.now());
     await at.moveTo(4, '12:00');
-    await resumeCollection(at.server.context);
+    await reconcile(at.server.context, { payments: [] });
+    await resumeCollection(at.server.context, { withoutReport: false });
     await at.moveTo(7);
     expect(await at.times(mandate)).toEqual(['6 09:00']);
   });
