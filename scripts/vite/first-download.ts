@@ -27,8 +27,7 @@ export function firstDownload(): Plugin {
       const drawing = Object.values(bundle)
         .filter((file) => file.type === 'chunk')
         .find(({ moduleIds }) => moduleIds.some((id) => DRAWING_PART.test(id)));
-      if (!drawing) throw new Error(`No file of the build holds ${DRAWING_PART}.`);
-      return [drawing.fileName, ...drawing.imports]
+      return (drawing ? [drawing.fileName, ...drawing.imports] : [])
         .filter((fileName) => !html.includes(fileName))
         .map((fileName) => ({
           tag: 'link',
