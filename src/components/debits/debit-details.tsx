@@ -53,6 +53,8 @@ export function DebitNotices({ debit }: { debit: Debit }): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
   const { status, failureReason, retryBar, nextAttemptAt, retryKind, skipReason } = debit;
+  // A hold passes, so it is not worded as the end of retries.
+  const isHeld = retryBar === 'collection_held' || retryBar === 'payments_unchecked';
   return (
     <>
       {debit.payingUntil && (
@@ -68,7 +70,9 @@ export function DebitNotices({ debit }: { debit: Debit }): ReactNode {
         >
           {retryBar &&
             retryBar !== 'retry_booked' &&
-            t('debit.noRetry', { reason: t(`problems.${retryBar}`) })}
+            (isHeld
+              ? t(`problems.${retryBar}`)
+              : t('debit.noRetry', { reason: t(`problems.${retryBar}`) }))}
         </Notice>
       )}
       {status === 'failed' && retryBar === 'attempts_exhausted' && debit.canMarkPaid && (
