@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import type { Defaults } from '../schemas/batches';
 import * as field from '../schemas/fields';
 import type { AmountType } from '../vocabulary';
-import { matchKey } from './cells';
+import { matchKey, partyKey } from './cells';
 import type { Entry } from './entries';
 import { billKey } from './place-bills';
 import {
@@ -44,14 +44,14 @@ function matcherFor(parties: Party[]): Matcher {
   const byId = new Map(parties.map((party) => [party.mandateId, party]));
   const byMobile = groupBy(parties, (party) => party.mobile);
   const byLabel = groupBy(parties, (party) => matchKey(party.label));
-  const byName = groupBy(parties, (party) => matchKey(party.name));
+  const byName = groupBy(parties, (party) => partyKey(party.name));
 
   return (fields, mobile) => {
     const { mandateId } = fields;
     if (mandateId) return byId.get(mandateId) ?? { field: 'mandateId', code: 'party_not_found' };
     const [label, name] = [matchKey(fields.mandateLabel), matchKey(fields.name)];
     const named = name
-      ? [...new Set([...(byName.get(name) ?? []), ...(byLabel.get(name) ?? [])])]
+      ? [...new Set([...(byName.get(partyKey(fields.name)) ?? []), ...(byLabel.get(name) ?? [])])]
       : [];
     const clues = [
       ...(mobile ? [byMobile.get(mobile) ?? []] : []),

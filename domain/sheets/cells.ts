@@ -2,6 +2,7 @@
 import { addDays, type Day } from '../calendar';
 import { parseRupees } from '../money';
 import { asciiDigits } from '../normalise';
+import { FREQUENCIES, type Frequency } from '../vocabulary';
 
 /** One form for words that differ only in case, spacing, punctuation or invisible marks. */
 export function fold(text: string): string {
@@ -15,6 +16,11 @@ export function fold(text: string): string {
 export function matchKey(text: string | null | undefined): string {
   // Between digits a separator tells flat 1-101 from flat 11-01.
   return text ? fold(text).replace(/(?<!\d) | (?!\d)/g, '') : '';
+}
+
+/** One ledger has "M/s. Gupta & Sons" where another has "Gupta and Sons". */
+export function partyKey(name: string | undefined): string {
+  return matchKey(name?.replace(/^m\/s\b/i, '').replaceAll('&', ' and '));
 }
 
 /** Without the marks that keep a spreadsheet from converting a cell, or that stand for nothing. */
@@ -45,19 +51,31 @@ export function readAmount(cell: string): number | null {
   return paise && ADVANCE.test(bare) ? -paise : paise;
 }
 
-const FREQUENCY_WORDS = Object.entries({
+const FREQUENCY_WORDS: Record<Frequency, RegExp> = {
   one_time: /^(?:one ?time|once|एक बार|एकमुश्त)$/,
   daily: /^(?:daily|दैनिक|रोज़?ाना|रोज़?)$/,
   weekly: /^(?:week(?:ly)?|साप्ताहिक|हर हफ़?्ते)$/,
   monthly: /^(?:(?:per )?month(?:ly)?|मासिक|हर महीने)$/,
   quarterly: /^(?:quarter(?:ly)?|तिमाही|त्रैमासिक)$/,
-  half_yearly: /^(?:half ?year(?:ly)?|छमाही|अर्धवार्षिक)$/,
+  half_yearly: /^(?:(?:half|semi) ?(?:year|annual)(?:ly)?|छमाही|अर्धवार्षिक)$/,
   yearly: /^(?:year(?:ly)?|annual(?:ly)?|सालाना|वार्षिक)$/,
-});
+};
 
-export function readFrequency(cell: string): string | null {
+export function readFrequency(cell: string): Frequency | null {
   const words = fold(cell);
-  return FREQUENCY_WORDS.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
+  return FREQUENCIES.find((frequency) => FREQUENCY_WORDS[frequency].test(words)) ?? null;
+}
+
+/** As in "Quarterly maintenance". The word "year" alone may be only the year that it is for. */
+export function frequencyInHeading(heading: string): Frequency | null {
+  const words = fold(heading)
+    .replace(/(?<=^| )(half|semi|one|अर्ध) /, '$1')
+    .replace(/\bper year\b/, 'yearly');
+  const named = words
+    .split(' ')
+    .filter((word) => word !== 'year')
+    .flatMap((word) => readFrequency(word) ?? []);
+  return new Set(named).size === 1 ? (named[0] ?? null) : null;
 }
 
 const MONTHS = [

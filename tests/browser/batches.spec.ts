@@ -235,3 +235,27 @@ test('10,000 rows are previewed with few of them drawn, and a larger file is ref
   }).toPass({ intervals: [0] });
   expect(await app.rows('Ready').count()).toBeLessThan(50);
 });
+
+test('the fees that a late Resume skipped are restored for all at once', async ({
+  app,
+  page,
+  shop,
+  calendar,
+}) => {
+  await activeMandates(shop, ['Asha', 'Bala']);
+  const mandates = await shop.list('/mandates');
+  for (const { id } of mandates) await shop.post(`/mandates/${id}/pause`);
+  await calendar.moveTo('02-10');
+  for (const { id } of mandates) await shop.post(`/mandates/${id}/resume`);
+
+  await app.start(shop, '/tabs/mandates');
+  await app.tap('Select');
+  await page.getByRole('checkbox', { name: 'Select all' }).tap();
+  await app.tap('Restore');
+  await app.fill({ 'Owed from': calendar.day('02-01') });
+  await app.tap('Preview', 'Restore');
+  await expect(app.text('₹5,000 in all')).toBeVisible();
+  await app.tap('Start: 2 mandates');
+  await expect(app.radio('Done 2')).toBeChecked();
+  expect(await shop.get('/dashboard')).toMatchObject({ overduePaise: 5000_00 });
+});

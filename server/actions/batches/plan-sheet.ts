@@ -5,6 +5,7 @@ import { Refusal } from '../../../domain/problems';
 import { whyNotOnRail } from '../../../domain/rail-standing';
 import type { Defaults, SheetFacts } from '../../../domain/schemas/batches';
 import { matchBillRows } from '../../../domain/sheets/bill-rows';
+import { frequencyInHeading } from '../../../domain/sheets/cells';
 import { type Entry, readEntries } from '../../../domain/sheets/entries';
 import { markExisting } from '../../../domain/sheets/find-existing';
 import { findLayout } from '../../../domain/sheets/layout';
@@ -14,6 +15,7 @@ import { groupBy, type PlannedRow } from '../../../domain/sheets/planned-row';
 import { MAX_ROWS, type Sheet } from '../../../domain/sheets/sheet';
 import { defaultStart } from '../../../domain/terms';
 import { usualPurpose } from '../../../domain/usual-purpose';
+import type { Frequency } from '../../../domain/vocabulary';
 import { billsComing, knownPeople, liveParties } from '../../db/batches/known-records';
 import type { SheetChoices } from '../../db/batches/tables';
 import { found } from '../../db/reads/paging';
@@ -28,6 +30,11 @@ export interface OpenSheets {
 }
 
 const USUAL_DEBITS = 12;
+const DEBITS_IN_A_YEAR: Partial<Record<Frequency, number>> = {
+  quarterly: 4,
+  half_yearly: 2,
+  yearly: 1,
+};
 /** How many whole books are in memory at once. */
 export const CHUNK_MANDATES = 500;
 
@@ -66,7 +73,7 @@ type Planner = (
   context: Context,
   view: View,
   entries: Entry[],
-  choices: SheetChoices,
+  choices: SheetChoices & { amountHeading: string },
 ) => Promise<{ rows: PlannedRow[]; defaults: Defaults }>;
 
 const planMandates: Planner = async ({ providers }, view, entries, choices) => {
@@ -82,12 +89,13 @@ const planMandates: Planner = async ({ providers }, view, entries, choices) => {
   if (!providers.rails.upi) railProblems.upi = 'rail_unavailable';
 
   const today = dayOf(now);
+  const frequency = frequencyInHeading(choices.amountHeading) ?? 'monthly';
   const terms = {
     purpose: usualPurpose(business.category),
     amountType: 'fixed',
-    frequency: 'monthly',
+    frequency,
     rail: 'upi',
-    totalDebits: choices.defaults.endDate ? null : USUAL_DEBITS,
+    totalDebits: choices.defaults.endDate ? null : (DEBITS_IN_A_YEAR[frequency] ?? USUAL_DEBITS),
     ...choices.defaults,
   } satisfies Defaults;
   const defaults = { startDate: defaultStart(terms, today, noticeLeadHours), ...terms };
@@ -131,6 +139,7 @@ export async function planSheet(
   const { rows, defaults } = await PLANNERS[kind](context, view, entries, {
     ...choices,
     defaults: given,
+    amountHeading: layout.headings[layout.columns.amountPaise ?? -1] ?? '',
   });
   const total = entries.findLast((entry) => entry.leftOut === 'total')?.fields.amountPaise;
   const facts = {

@@ -272,14 +272,18 @@ td.cell-money {
   .table .spare {
     display: none;
   }
-}
 
-/* Only beside a detail, which has the status and the actions. */
-@container (max-width: 600px) {
   .table .cell-money {
     width: 6.25rem;
   }
 
+  .table:has(.cell-status) .cell-name {
+    width: 27%;
+  }
+}
+
+/* Only beside a detail, which has the status and the actions. */
+@container (max-width: 600px) {
   .table :is(.cell-status, .cell-actions) {
     display: none;
   }

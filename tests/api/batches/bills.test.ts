@@ -25,6 +25,7 @@ const previewOf = (...rows) =>
 
 test.each([
   ['its name', 'GUPTA STORES.', '', gupta],
+  ['its name as a ledger has it', 'M/s. Gupta Stores', '', gupta],
   ['its label', 'north', '', north],
   ['its mobile, under any name', 'M/s Gupta', '98111 11111', gupta],
   ['its mobile, between two of one name', 'Balaji Traders', '9833333333', south],

@@ -248,3 +248,21 @@ test("a mandate made by hand stands for one of its owner's flats, also at Start"
   expect(await statuses(merchant, batch)).toEqual(['exists', 'done']);
   expect(await merchant.list('/customers')).toMatchObject([{ email: 'asha@example.com' }]);
 });
+
+test.each([
+  ['Quarterly Maintenance (Rs.)', 'quarterly', 4],
+  ['Maintenance per quarter', 'quarterly', 4],
+  ['Half-yearly fee', 'half_yearly', 2],
+  ['वार्षिक शुल्क', 'yearly', 1],
+  ['Rent per year', 'yearly', 1],
+  ['One-time fee', 'one_time', null],
+  ['Fee for year 2040', 'monthly', 12],
+])('an amount headed "%s" is collected %s', async (heading, frequency, totalDebits) => {
+  const merchant = await server.merchant();
+  const sheet = [
+    ['Name', 'Mobile', heading],
+    ['Asha', '9811111111', 10_800],
+  ];
+  const [row] = await rowsOf(merchant, await preview(merchant, pasted(sheet)));
+  expect(row).toMatchObject({ status: 'ready', values: { frequency, totalDebits } });
+});
