@@ -18,7 +18,8 @@ const WATCHED = {
     also: 'id rail token provider_mandate_ref approval_token approved_at',
   },
   debits: {
-    on: 'status amount_paise scheduled_date run_date outstanding_paise overpaid_paise holds_dues',
+    on: `status amount_paise scheduled_date run_date outstanding_paise overpaid_paise holds_dues
+      counted_overdue`,
     also: 'id mandate_id sequence_no attempts failure_reason notice_ref notice_date notice_sent_at',
   },
   payments: {
@@ -37,7 +38,7 @@ const WATCHED = {
 // A notification comes only with a commit, whatever the server's code meant to record. Two alike
 // would be folded into one, so each is numbered.
 function watchersOf([table, { on = '', also }]) {
-  const watched = on.split(' ').filter(Boolean);
+  const watched = on.split(/\s+/).filter(Boolean);
   const fields = [...also.split(/\s+/), ...watched].map((field) => {
     const [name, column = name] = field.split('=');
     return `'${name}', new.${column}`;

@@ -49,16 +49,17 @@ export function balanceOf(world, debits) {
   };
 }
 
-const fallsInPause = ({ mandate, row }) =>
-  !row.counted_overdue &&
-  !row.bill_label &&
-  row.run_date &&
-  row.run_date < (mandate.row?.paused_until ?? '');
+/** A pause that names its day lets off what falls before it, except bills and arrears. */
+function willBeSkipped({ mandate, row, label }) {
+  const { pausedUntil } = mandate;
+  if (mandate.row.status !== 'paused' || !pausedUntil || !row.run_date) return false;
+  return row.run_date < pausedUntil && !label && !row.counted_overdue;
+}
 
 /** The rows of an amount that goes to the oldest dues first. Debits of one day go by id. */
 export function oldestFirst(debits, amountPaise, source) {
-  const isSure = (debit) => holdsDues(debit.mandate) && !fallsInPause(debit);
-  const place = (debit) => `${isSure(debit) ? 0 : 1}${debit.date}${debit.id}`;
+  const comesLast = (debit) => !holdsDues(debit.mandate) || willBeSkipped(debit);
+  const place = (debit) => `${Number(comesLast(debit))}${debit.date}${debit.id}`;
   const dues = debits.filter((debit) => owedOn(debit) > 0);
   const rows = [];
   let leftPaise = amountPaise;

@@ -26,22 +26,8 @@ const undoing = (entry) => ({ ...entry, amountPaise: -leftOf(entry) });
 /** Until a successor is approved, the dues that it stands for are still its predecessor's. */
 const takesEntries = ({ row, standsForPaise }) => row?.approved_at || standsForPaise === 0;
 
-/** It ended owing nothing, and the same sale was sent again since. */
-function wasTriedAgain(mandate) {
-  const { row, customer } = mandate;
-  if (!row?.ended_at || holdsDues(mandate)) return false;
-  const endedAt = (each) => (each.ended_at ? +new Date(each.ended_at) : Infinity);
-  const isLater = (other) =>
-    other.replaces_mandate_id === row.replaces_mandate_id &&
-    (endedAt(other) > endedAt(row) || (endedAt(other) === endedAt(row) && other.id > row.id));
-  return customer.mandates.some(
-    ({ row: other }) =>
-      other?.provider_mandate_ref &&
-      other.status !== 'draft' &&
-      other.replaces_mandate_id &&
-      (other.replaces_mandate_id === row.id || isLater(other)),
-  );
-}
+/** Nobody owes it, and the same sale was sent again since. */
+const wasTriedAgain = (mandate) => !holdsDues(mandate) && mandate.sale?.latestTry !== mandate;
 
 /** What merchants enter in the books. Each tap tells the oracle which rows it should have written. */
 export function createBookkeeping(world, servers) {
