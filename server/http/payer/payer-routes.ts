@@ -85,7 +85,7 @@ export function payerRoutes(api: Api, { context, mode }: HttpOptions): void {
   const hidden = { schema: { hide: true } };
   for (const url of ['/a', '/a/*']) {
     api.get(url, hidden, async (request, reply) => {
-      const token = /[/?&]([A-Za-z0-9]{20,64})/.exec(request.url)?.[1];
+      const token = /[/?&]([A-Za-z0-9]{20,64})(?![A-Za-z0-9])/.exec(request.url)?.[1];
       if (!token) throw new Refusal('not_found');
       const language = chosenLanguage(request);
       return reply.redirect(`/a/${token}${language ? `?lang=${language}` : ''}`);
