@@ -3,6 +3,7 @@ export { sandboxClock } from './clock';
 export { remoteControl } from './control';
 export { listenSandbox } from './listen';
 export { simulateNetwork } from './network';
+export { runSandbox } from './run';
 export { approveBusiness, playSample } from './sample/play-sample';
 export { sampleEnach } from './sample-enach';
 export { sandboxSettings } from './settings';

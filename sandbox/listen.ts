@@ -1,16 +1,12 @@
 import Fastify from 'fastify';
-import { Agent, request } from 'undici';
-import { CONTROL_PATH, localControl, type SandboxControl, serveControl } from './control';
+import { CONTROL_PATH, type SandboxControl, serveControl } from './control';
 import { UNREACHABLE_HEADER } from './network';
-import { createSandbox } from './sandbox';
-import { SECOND_MS } from './time';
+import { type RunOptions, runSandbox } from './run';
 
-export interface ListenOptions {
+export interface ListenOptions extends RunOptions {
   host: string;
   /** 0 takes a free one. */
   port: number;
-  publicUrl: string;
-  journalDir?: string;
 }
 
 export interface ListeningSandbox {
@@ -19,31 +15,12 @@ export interface ListeningSandbox {
   close(): Promise<void>;
 }
 
-/** Only work that time makes due waits for this; a call's own webhooks leave at once. */
-const TICK_MS = 200;
-/** How long Adyen waits for an acknowledgement. */
-const WEBHOOK_TIMEOUT_MS = 10 * SECOND_MS;
-
+/** For servers in other processes. */
 export async function listenSandbox(options: ListenOptions): Promise<ListeningSandbox> {
-  const { host, port, publicUrl, journalDir } = options;
-  const dispatcher = new Agent({
-    headersTimeout: WEBHOOK_TIMEOUT_MS,
-    bodyTimeout: WEBHOOK_TIMEOUT_MS,
-  });
-  const sandbox = createSandbox({
-    publicUrl,
-    journalDir,
-    async deliver({ url, headers, body }) {
-      const answer = await request(url, { method: 'POST', headers, body, dispatcher });
-      await answer.body.dump();
-      return answer.statusCode >= 200 && answer.statusCode < 300;
-    },
-  });
-
+  const { host, port } = options;
+  const running = runSandbox(options);
+  const { sandbox, control } = running;
   const app = Fastify({ forceCloseConnections: true, logger: { level: 'error' } });
-  function doDueWork(): void {
-    sandbox.settle().catch((error: unknown) => app.log.error(error, 'The sandbox could not work'));
-  }
 
   // The providers judge bodies themselves, malformed ones included.
   app.removeAllContentTypeParsers();
@@ -56,8 +33,7 @@ export async function listenSandbox(options: ListenOptions): Promise<ListeningSa
   );
 
   app.all<{ Body?: string }>('/*', async ({ method, url, headers, body, socket }, reply) => {
-    const answer = await sandbox.handle({ method, url, headers, body });
-    setImmediate(doDueWork);
+    const answer = await running.handle({ method, url, headers, body });
     if (answer === 'unreachable') return reply.code(503).header(UNREACHABLE_HEADER, 'true').send();
     if (answer !== 'cut')
       return reply.code(answer.status).headers(answer.headers).send(answer.body);
@@ -65,16 +41,13 @@ export async function listenSandbox(options: ListenOptions): Promise<ListeningSa
     return reply.hijack();
   });
 
-  const tick = setInterval(doDueWork, TICK_MS).unref();
   async function close(): Promise<void> {
-    clearInterval(tick);
     await app.close();
-    sandbox.close();
-    await dispatcher.destroy();
+    await running.close();
   }
 
   try {
-    return { url: await app.listen({ host, port }), control: localControl(sandbox), close };
+    return { url: await app.listen({ host, port }), control, close };
   } catch (error) {
     await close();
     throw error;

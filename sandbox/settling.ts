@@ -52,14 +52,18 @@ export class Settling {
   /** Alternates the two sides until neither has anything to do. */
   async settle(): Promise<Backlog> {
     let delivered = await this.#control.settle();
+    const deliveredMore = async (): Promise<boolean> => {
+      const before = delivered;
+      delivered = await this.#control.settle();
+      return delivered !== before;
+    };
     let lastCounts = '';
     let changedAt = 0;
     for (;;) {
       await this.#work.drain?.();
-      const backlog = await this.#work.backlog();
-      const deliveredBefore = delivered;
-      delivered = await this.#control.settle();
-      if (delivered !== deliveredBefore) {
+      // A count is worth taking only after a lull, and holds only if the lull outlasts it.
+      const backlog = (await deliveredMore()) ? null : await this.#work.backlog();
+      if (!backlog || (await deliveredMore())) {
         lastCounts = '';
         continue;
       }

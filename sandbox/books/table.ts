@@ -3,6 +3,9 @@ import type { Archive, Entry } from './archive';
 /** `place` counts the rows that were first put before it. */
 type Placed<Row> = [place: number, row: Row];
 
+/** A debit's notice, charge and result all read its token. */
+const MAX_RECALLED = 5000;
+
 interface TableOptions<Row> {
   name: string;
   onChange(key: string, row: Row | null): void;
@@ -18,6 +21,8 @@ export class Table<Row> {
   size = 0;
   readonly #rows = new Map<string, Placed<Row>>();
   readonly #groups = new Map<string, string[]>();
+  /** What has been read back from the archive since the last filing. */
+  readonly #recalled = new Map<string, Placed<Row>>();
   readonly #options: TableOptions<Row>;
   readonly #groupShelf: string;
   /** How many of them the archive is known to hold whole. */
@@ -30,7 +35,12 @@ export class Table<Row> {
 
   #find(key: string): Placed<Row> | undefined {
     const { archive, name } = this.#options;
-    return this.#rows.get(key) ?? archive?.find<Placed<Row>>(name, key).at(-1);
+    const known = this.#rows.get(key) ?? this.#recalled.get(key);
+    if (known) return known;
+    const filed = archive?.find<Placed<Row>>(name, key).at(-1);
+    if (this.#recalled.size >= MAX_RECALLED) this.#recalled.clear();
+    if (filed) this.#recalled.set(key, filed);
+    return filed;
   }
 
   get(key: string): Readonly<Row> | undefined {
@@ -110,5 +120,6 @@ export class Table<Row> {
     this.size = this.#filed = count;
     this.#rows.clear();
     this.#groups.clear();
+    this.#recalled.clear();
   }
 }

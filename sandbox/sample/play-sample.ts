@@ -2,7 +2,8 @@
 import type { Change } from '../books/journal';
 import type { SandboxControl } from '../control';
 import type { Deliver } from '../courier';
-import type { Reply, SandboxRequest } from '../protocol';
+import { asResult, type CallResult } from '../network';
+import type { SandboxRequest } from '../protocol';
 import { createSandbox, type Sandbox } from '../sandbox';
 import { DAY_MS, HOUR_MS, indianDay, startOfIndianDay } from '../time';
 import { SAMPLE_PAYERS, type SamplePayer } from './payers';
@@ -28,7 +29,7 @@ interface Stage {
   publicUrl: string;
   openShop(providers: {
     now(): Date;
-    transport(request: SandboxRequest): Promise<Reply & { kind: 'answered' }>;
+    transport(request: SandboxRequest): Promise<CallResult>;
   }): Shop;
 }
 
@@ -104,8 +105,7 @@ export async function playSample(control: SandboxControl, stage: Stage): Promise
     async transport(request) {
       const payer = sales.get(JSON.parse(request.body ?? '{}').shopperReference);
       past.setBehaviour({ debits: isShort(payer, past.now().getTime(), now) ? 'fail' : 'succeed' });
-      // Only a script cuts a reply or is unreachable, and this one does neither.
-      return { kind: 'answered', ...((await past.handle(request)) as Reply) };
+      return asResult(await past.handle(request));
     },
   });
 

@@ -5,6 +5,10 @@ const CONNECT_TIMEOUT_MS = 10_000;
 // A process that freezes inside a transaction must not hold its mandates' locks for ever.
 const IDLE_IN_TRANSACTION_MS = 60_000;
 
+export const TYPES: pg.CustomTypesConfig = {
+  getTypeParser: (oid: number) => PARSERS[oid] ?? pg.types.getTypeParser(oid),
+};
+
 export function openPostgres(
   url: string,
   { connections = 10, onError }: { connections?: number; onError: (error: Error) => void },
@@ -17,7 +21,7 @@ export function openPostgres(
     // Compiling costs more than it saves on short statements, and at the default page cost, which is
     // a spinning disk's, searches scan the table.
     options: '-c jit=off -c random_page_cost=1.1',
-    types: { getTypeParser: (oid: number) => PARSERS[oid] ?? pg.types.getTypeParser(oid) },
+    types: TYPES,
   });
   // A connection that the server drops emits an error, which unheard would end the process. The
   // pool reports only idle connections; one in use also fails its query, which is reported there.

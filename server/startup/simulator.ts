@@ -49,6 +49,11 @@ export interface SimulatorKit<Control = unknown> {
   listenSandbox(
     options: Address & { journalDir?: string },
   ): Promise<{ url: string; control: Control; close(): Promise<void> }>;
+  runSandbox(options: { publicUrl: string; journalDir?: string }): {
+    control: Control;
+    transport: Transport;
+    close(): Promise<void>;
+  };
   remoteControl(url: string): Control;
   sandboxSettings(url: string): Record<string, string>;
   simulateNetwork(transport: Transport): Transport;
@@ -69,11 +74,8 @@ export interface Simulator {
   testRoutes(work: Work): FastifyPluginAsync;
 }
 
-export async function startSimulator(
-  kit: SimulatorKit,
-  { dataDir, ...address }: Address & Pick<Settings, 'dataDir'>,
-  onClose: OnClose,
-): Promise<{ url: string; control: unknown }> {
+/** Takes the directory for the sandbox's books, which only one process may have. */
+function lockJournal(dataDir: string | undefined, onClose: OnClose): string | undefined {
   const journalDir = dataDir && join(dataDir, 'sandbox');
   try {
     if (journalDir) onClose(lockDirectory(journalDir));
@@ -81,10 +83,24 @@ export async function startSimulator(
     const advice = 'Processes share one sandbox through `upi-autopay sandbox` and SANDBOX_URL.';
     throw new Error(`${(cause as Error).message}\n${advice}`);
   }
-  const sandbox = await kit.listenSandbox({ ...address, journalDir });
+  return journalDir;
+}
+
+export async function startSimulator(
+  kit: SimulatorKit,
+  { dataDir, ...address }: Address & Pick<Settings, 'dataDir'>,
+  onClose: OnClose,
+): Promise<{ url: string }> {
+  const sandbox = await kit.listenSandbox({
+    ...address,
+    journalDir: lockJournal(dataDir, onClose),
+  });
   onClose(() => sandbox.close());
   return sandbox;
 }
+
+/** A sandbox in this process is called directly, and reads only a call's path. */
+const NO_ADDRESS = 'http://sandbox.invalid';
 
 /** The sandbox at SANDBOX_URL, or else one started in this process. */
 export async function openSimulator(
@@ -96,9 +112,12 @@ export async function openSimulator(
   }: Pick<Settings, 'sandboxUrl' | 'dataDir'> & { publicUrl: string },
   onClose: OnClose,
 ): Promise<Simulator> {
-  const { url, control } = sandboxUrl
-    ? { url: sandboxUrl, control: kit.remoteControl(sandboxUrl) }
-    : await startSimulator(kit, { host: '127.0.0.1', port: 0, publicUrl, dataDir }, onClose);
+  const local = sandboxUrl
+    ? undefined
+    : kit.runSandbox({ publicUrl, journalDir: lockJournal(dataDir, onClose) });
+  onClose(() => local?.close());
+  const url = sandboxUrl ?? NO_ADDRESS;
+  const control = local?.control ?? kit.remoteControl(url);
   const clock = kit.sandboxClock(control);
   await clock.sync().catch((cause: Error) => {
     throw new Error(`SANDBOX_URL: ${cause.message}`);
@@ -107,7 +126,7 @@ export async function openSimulator(
     env: kit.sandboxSettings(url),
     clock,
     sampleEnach: kit.sampleEnach,
-    simulateNetwork: kit.simulateNetwork,
+    simulateNetwork: (http) => local?.transport ?? kit.simulateNetwork(http),
     approveBusiness: (account) => kit.approveBusiness(control, account),
     playSample: (stage) => kit.playSample(control, stage),
     testRoutes: (work) => kit.testRoutes({ control, work }),

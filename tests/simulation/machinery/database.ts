@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import pg from 'pg';
 import { databaseOn, PARSERS } from '../../../server/db/database';
 import { poolOfOne } from '../../../server/db/embedded';
+import { openSession } from '../../../server/db/embedded-session';
 import { migrate } from '../../../server/db/migrate';
 import { startPostgres } from '../../support/postgres';
 
@@ -94,9 +95,11 @@ async function startPrepared(onChange) {
 }
 
 async function startEmbedded(onChange) {
-  const pglite = await PGlite.create({ parsers: PARSERS });
-  await pglite.listen('changes', onChange);
-  return databaseOn(poolOfOne(pglite, () => {}));
+  const pglite = await PGlite.create();
+  const session = await openSession(pglite);
+  session.client.on('notification', ({ payload }) => onChange(payload));
+  await session.client.query('listen changes');
+  return databaseOn(poolOfOne(session, () => pglite.close()));
 }
 
 /** One database serves many seeds, one after another. */
