@@ -1,7 +1,8 @@
 import { expect, test } from './support/fixtures';
+import { openMandate } from './support/steps';
 
 async function withConfig(app, change) {
-  await app.page.unrouteAll();
+  await app.page.unrouteAll({ behavior: 'wait' });
   await app.page.route('**/config', async (route) =>
     route.fulfill({ json: { ...(await (await route.fetch()).json()), ...change } }),
   );
@@ -20,4 +21,16 @@ test('Home says that collection is on hold, and then from when to check', async 
   await expect(app.text('Check your recent entries')).toBeVisible();
   await expect(app.text(check)).toBeVisible();
   await expect(app.text('Collection is on hold')).toBeHidden();
+});
+
+test('Collect now is not offered during a hold', async ({ app, shop }) => {
+  const mandate = await shop.activeMandate({ amountType: 'variable_max' });
+  await withConfig(app, { collectionHeld: true });
+  await openMandate(app, shop, mandate);
+  await expect(app.button('Pause')).toBeVisible();
+  await expect(app.button('Collect now')).toBeHidden();
+
+  await withConfig(app, { collectionHeld: false });
+  await app.page.reload();
+  await expect(app.button('Collect now')).toBeVisible();
 });

@@ -307,7 +307,7 @@ test('approvals in the gap are recovered, and mandates sent in it become cases',
   await cluster.rest();
   expect(await tokens(lost)).toEqual(Array(4).fill('active'));
   const lines = (await cluster.admin('cases')).stdout.trim().split('\n');
-  const details = lines.map((line) => JSON.parse(line).detail);
+  const details = lines.flatMap((line) => JSON.parse(line).detail ?? []);
   expect(details.filter((detail) => detail.includes(owner.business.id))).toHaveLength(6);
   for (const { providerMandateRef } of lost) {
     expect(details.join()).toContain(`${providerMandateRef}, approved by`);
