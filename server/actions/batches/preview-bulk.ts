@@ -49,13 +49,17 @@ export async function previewBulk(
   const view = viewIn(context, context.db, businessId);
   checkFields(request, dayOf(view.now));
   const excepted = new Set(request.exceptIds);
-  const ids = (await selectedIds(view, request)).filter((each) => !excepted.has(each));
+  // Those left out are loaded too, so that one that is not this business's is refused like any other.
+  const ids = [...new Set([...(await selectedIds(view, request)), ...excepted])];
   const rows: Row[] = [];
   for (let from = 0; from < ids.length; from += CHUNK_MANDATES) {
     const chunk = ids.slice(from, from + CHUNK_MANDATES);
     const loaded = byId(await loadMandates(view, chunk));
     if (loaded.size < chunk.length) throw new Refusal('not_found');
-    const mandates = chunk.flatMap((mandateId) => loaded.get(mandateId) ?? []);
+    const mandates = chunk
+      .filter((mandateId) => !excepted.has(mandateId))
+      .flatMap((mandateId) => loaded.get(mandateId) ?? []);
+    if (mandates.length === 0) continue;
     rows.push(...(await ACTION_PLANNERS[request.action](context, view, mandates, request)));
   }
   await context.db.transaction().execute(async (trx) => {
