@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { CHROMIUM, PHONE } from './tests/browser/support/phone';
 
@@ -5,7 +6,9 @@ export default defineConfig({
   testDir: 'tests/browser',
   timeout: 120_000,
   expect: { timeout: 15_000 },
-  workers: 2,
+  // The tests spend much of their time waiting on the slow connection that they are given.
+  workers: Math.min(4, availableParallelism()),
+  fullyParallel: true,
   forbidOnly: true,
   reporter: 'list',
   use: { ...PHONE, launchOptions: CHROMIUM, actionTimeout: 30_000 },

@@ -1,12 +1,8 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
 import { test as base, expect } from '@playwright/test';
-import { startCommand } from '../../support/command';
 import type { Merchant } from '../../support/merchant';
-import { START } from '../../support/samples';
-import { SandboxClient } from '../../support/sandbox-client';
+import type { SandboxClient } from '../../support/sandbox-client';
 import { App } from './app';
+import { Servers } from './servers';
 
 export { expect };
 
@@ -18,6 +14,7 @@ export interface Calendar {
 }
 
 interface Fixtures {
+  server: SandboxClient;
   calendar: Calendar;
   /** A new merchant with an approved business, for set-up and checks through the API. */
   shop: Merchant;
@@ -42,20 +39,20 @@ function delayCalls(latencyMs) {
   };
 }
 
-export const test = base.extend<Fixtures, { server: SandboxClient }>({
-  server: [
+export const test = base.extend<Fixtures, { servers: Servers }>({
+  servers: [
     // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
     async ({}, provide) => {
-      const DATA_DIR = await mkdtemp(join(tmpdir(), 'upi-autopay-browser-'));
-      const APP_DIR = resolve(process.env.APP_DIR ?? 'dist/app');
-      const command = await startCommand(['serve'], { DATA_DIR, APP_DIR });
-      const server = new SandboxClient(new URL(command.url).origin);
-      await server.moveClock(START);
-      await provide(server);
-      await command.stop();
-      await rm(DATA_DIR, { recursive: true });
+      const servers = new Servers();
+      await provide(servers);
+      await servers.stop();
     },
-    { scope: 'worker', timeout: 120_000 },
+    { scope: 'worker' },
+  ],
+
+  server: [
+    async ({ servers }, provide) => provide(await servers.inNewYear()),
+    { timeout: 120_000 },
   ],
 
   // Tests of the service worker allow it. Elsewhere it would only download the app once more.
@@ -64,10 +61,8 @@ export const test = base.extend<Fixtures, { server: SandboxClient }>({
   /** Each test starts at 08:00 on 2 January of a new year, and may break no provider's rule. */
   calendar: [
     async ({ server }, provide) => {
-      const year = Number((await server.today()).slice(0, 4)) + 1;
+      const year = Number((await server.today()).slice(0, 4));
       const day = (monthAndDay) => `${year}-${monthAndDay}`;
-      await server.behave({ debits: 'succeed', mandates: 'accept', bankDelayHours: 0 });
-      await server.moveTo(day('01-02'), '08:00', { outage: true });
       const earlier = (await server.ledger()).violations.length;
       await provide({ year, day, moveTo: (to, time) => server.moveTo(day(to), time) });
       expect((await server.ledger()).violations.slice(earlier)).toEqual([]);
