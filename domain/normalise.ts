@@ -9,7 +9,11 @@ const INVISIBLE = /[\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/gu;
 const SHAPING = /\u200C|\u200D|\uFE0F/;
 const SHAPED = /[^\p{ASCII}\s]/u;
 
+/** Most of what is typed, which has no mark to drop and no other form. */
+const PLAIN = /^[ -~]*$/;
+
 function visible(text: string): string {
+  if (PLAIN.test(text)) return text;
   return text
     .replace(INVISIBLE, (mark) => (SHAPING.test(mark) ? mark : ''))
     .replace(/(?:\u200C|\u200D|\uFE0F)+/g, (marks, at: number, whole: string) =>
@@ -19,6 +23,7 @@ function visible(text: string): string {
 
 /** Also drops every invisible mark. */
 export function asciiDigits(text: string): string {
+  if (PLAIN.test(text)) return text;
   return text
     .normalize('NFKC')
     .replace(INVISIBLE, '')

@@ -1,13 +1,52 @@
 import { Refusal } from '../../domain/problems';
+import { groupBy } from '../../domain/sheets/planned-row';
 import { batched, isolating } from './batching';
 import { type BookKey, changeBooks, type changeMandate, type OpenBooks } from './change-books';
 import type { Database } from '../db/database';
 import type { Context } from './context';
 
-interface Change extends BookKey {
+interface Failable {
+  failure?: { error: unknown };
+}
+
+const fail = (item: Failable, error: unknown): void => void (item.failure = { error });
+
+async function submitted<Item extends Failable>(
+  submit: (item: Item) => Promise<void>,
+  item: NoInfer<Item>,
+): Promise<void> {
+  await submit(item);
+  if (item.failure) throw item.failure.error;
+}
+
+interface Change extends BookKey, Failable {
   businessId: string;
   make(open: OpenBooks, trx: Database): Promise<void>;
-  failure?: { error: unknown };
+}
+
+/** Runs `work` in a transaction. */
+export type Transact = (work: (trx: Database) => Promise<void>) => Promise<void>;
+
+/** Waits for all of them even if one fails, so that none goes on after the rollback. */
+async function sideBySide<Item>(
+  items: readonly Item[],
+  work: (item: Item) => Promise<void>,
+): Promise<void> {
+  const results = await Promise.allSettled(items.map(work));
+  const failure = results.find((result) => result.status === 'rejected');
+  if (failure) throw failure.reason;
+}
+
+/** Shares a transaction among the work that comes together, which must be harmless when repeated. */
+export function transactingTogether({ db }: Context): Transact {
+  const submit = batched<Failable & { work: Parameters<Transact>[0] }>((all) =>
+    isolating(
+      all,
+      (some) => db.transaction().execute((trx) => sideBySide(some, ({ work }) => work(trx))),
+      fail,
+    ),
+  );
+  return (work) => submitted(submit, { work });
 }
 
 /**
@@ -34,11 +73,14 @@ export function changingTogether(context: Context): typeof changeMandate {
       mandateId ? { mandateId } : [],
     );
     await changeBooks(context, [...changes, ...predecessors], async (open, trx) => {
-      for (const change of changes) await change.make(open, trx);
+      // One payer's changes take turns, since each may depend on the one before.
+      const byPayer = groupBy([...changes], ({ mandateId }) => open.book(mandateId).customerMobile);
+      await sideBySide([...byPayer.values()], async (inTurn) => {
+        for (const change of inTurn) await change.make(open, trx);
+      });
     });
   }
 
-  const fail = (change: Change, error: unknown): void => void (change.failure = { error });
   const submit = batched<Change>((all) =>
     isolating(
       all,
@@ -64,8 +106,7 @@ export function changingTogether(context: Context): typeof changeMandate {
         result = await make(book, trx, replacesMandateId ? open.book(replacesMandateId) : null);
       },
     };
-    await submit(change);
-    if (change.failure) throw change.failure.error;
+    await submitted(submit, change);
     return result;
   };
 }

@@ -7,9 +7,8 @@ import { type DueDebit, lockDueDebits, postponeBrokenDebit, type Turn } from '..
 import type { DebitJob } from './debit-jobs';
 import { isDue, nextDebitJob } from './next-debit-job';
 
-export interface ClaimedDebits {
-  jobs: DebitJob[];
-  /** How many due debits were taken a step on, with or without a call. */
+export interface LockedDebits {
+  /** How many due debits are taken a step on, with or without a call. */
   handled: number;
   /** Where the next claim should go on from, so that businesses take turns. */
   nextTurn: Turn | null;
@@ -27,30 +26,35 @@ export function stepDebits(
   });
 }
 
-/** Commits the next step of up to `limit` due debits. No provider has been called when it returns. */
+/**
+ * Commits the next step of up to `limit` due debits. No provider has been called when it returns.
+ * Once `onLocked` is called, another claim can run beside this one and will pass over its debits.
+ */
 export async function claimDebits(
   context: Context,
   limit: number,
   turn: Turn | null = null,
   rail?: RailName,
-): Promise<ClaimedDebits> {
+  onLocked?: (locked: LockedDebits) => void,
+): Promise<LockedDebits & { jobs: DebitJob[] }> {
   let due: DueDebit[] = [];
   let jobs: DebitJob[] = [];
+  const locked = (): LockedDebits => ({
+    handled: due.length,
+    nextTurn: due.length === limit ? (due.at(-1) ?? null) : null,
+  });
   try {
     jobs = await context.db.transaction().execute(async (trx) => {
       due = await lockDueDebits(trx, context.clock.now(), limit, turn, rail);
       if (due.length === 0) return [];
+      onLocked?.(locked());
       return changeLockedBooks(context, trx, due, (open) => stepDebits(context, open, due));
     });
   } catch (error) {
     if (due.length === 0 || !context.watch.trustsClock()) throw error;
     jobs = await claimAroundBrokenDebits(context, due);
   }
-  return {
-    jobs,
-    handled: due.length,
-    nextTurn: due.length === limit ? (due.at(-1) ?? null) : null,
-  };
+  return { ...locked(), jobs };
 }
 
 async function claimAroundBrokenDebits(context: Context, due: DueDebit[]): Promise<DebitJob[]> {

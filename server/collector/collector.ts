@@ -27,8 +27,10 @@ export function createCollector(
   const context = { ...rest, providers: { ...providers, ...providers.inBackground } };
   const lanes: Partial<Record<LaneName, Lane>> = {};
   const served = QUEUES.map((queue) => {
-    const lane = (lanes[queue.lane] ??= createLane(queue.lane, providers, callsInFlight));
-    return { queue, lane, claim: queue.open(context, lane.inSlot) };
+    const lane = (lanes[queue.lane] ??= createLane(queue.lane, providers, callsInFlight, () =>
+      onChange(),
+    ));
+    return { queue, lane, claim: queue.open(context, lane) };
   });
   let ticker: NodeJS.Timeout | undefined;
   let stopping = false;

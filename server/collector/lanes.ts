@@ -16,27 +16,40 @@ export type LaneName = keyof typeof LANES;
 /** Runs a provider call when one of the lane's slots is free. */
 export type InSlot = <Result>(call: () => Promise<Result>) => Promise<Result>;
 
+/** Claims up to `limit` due rows and starts their work. Null when it found none to claim. */
+export type Claimer = (limit: number) => Promise<Promise<void>[] | null>;
+
 export interface Lane {
   inSlot: InSlot;
   /** Tasks that were claimed and have not saved their results. */
   unfinished: number;
+  /** Rows whose claims are being committed, and that will then want slots. */
+  claiming: number;
   /** How many rows may be claimed now. A claim has a deadline, so none may wait long for its turn. */
   room(): number;
 }
 
 const MAX_BATCH = 250;
 
-export function createLane(name: LaneName, providers: PacedProviders, callsInFlight: number): Lane {
+export function createLane(
+  name: LaneName,
+  providers: PacedProviders,
+  callsInFlight: number,
+  onSlotFree: () => void,
+): Lane {
   const batchSize = Math.min(MAX_BATCH, callsInFlight);
   const slots = pLimit(callsInFlight);
   const lane: Lane = {
-    inSlot: slots,
+    inSlot: (call) => slots(call).finally(onSlotFree),
     unfinished: 0,
+    claiming: 0,
     room() {
+      const waiting = slots.pendingCount + lane.claiming;
       // Claiming ahead keeps every slot busy, and the bound keeps a slow database from piling up answers.
       const isFull =
-        slots.pendingCount >= batchSize || lane.unfinished > callsInFlight + 3 * batchSize;
-      const byRate = LANES[name].map((provider) => providers.room(provider) - slots.pendingCount);
+        slots.activeCount + waiting >= callsInFlight + batchSize ||
+        lane.unfinished > callsInFlight + 3 * batchSize;
+      const byRate = LANES[name].map((provider) => providers.room(provider) - waiting);
       return isFull ? 0 : Math.max(0, Math.min(batchSize, ...byRate));
     },
   };

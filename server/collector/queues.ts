@@ -6,29 +6,24 @@ import { RAILS, type RailName } from '../../domain/vocabulary';
 import { batched } from '../actions/batching';
 import type { Context, Standing } from '../actions/context';
 import type { StoredRow } from '../db/batches/tables';
-import { type DueRows, leaseDueRows, type Turn } from '../db/books/due-work';
+import { type DueRows, leaseDueRows } from '../db/books/due-work';
 import type { CancellationRow, ProviderEventRow } from '../db/tables';
 import { cancelAtProvider } from './cancel-at-provider';
-import { claimDebits } from './claim-debits';
-import { type DebitReport, performJob } from './debit-jobs';
-import type { InSlot, LaneName } from './lanes';
+import { createDebitClaimer } from './debit-claimer';
+import type { Claimer, InSlot, Lane, LaneName } from './lanes';
 import { leaseEnd } from './lease';
-import { recordReports } from './record-reports';
 import { replayEvents } from './replay-events';
 import { type MandateNews, pollMandate, reviewMandates } from './review-mandates';
 import { createRowRunner } from './run-batch-rows';
 import { createMessenger } from './send-messages';
 import { sendRefund } from './send-refund';
 
-/** Claims up to `limit` due rows and starts their work. Null when it found none to claim. */
-export type Claimer = (limit: number) => Promise<Promise<void>[] | null>;
-
 export interface Queue extends DueRows {
   lane: LaneName;
   /** Its rows stay due, untouched, while a restore holds collection. */
   waitsOutRestore?: true;
   /** Called once by each collector. */
-  open(context: Context, inSlot: InSlot): Claimer;
+  open(context: Context, lane: Lane): Claimer;
 }
 
 /** A queue whose rows are leased by moving `due_at` on. Their work must clear it or set it anew. */
@@ -38,7 +33,7 @@ function leased<Row>(
 ): Queue {
   return {
     ...queue,
-    open(context, inSlot) {
+    open(context, { inSlot }) {
       const start = open(context, inSlot);
       return async (limit) => {
         const now = context.clock.now();
@@ -66,17 +61,7 @@ const debits = (rail: RailName): Queue => ({
   table: 'debits',
   rail,
   lane: rail,
-  open(context, inSlot) {
-    const record = batched<DebitReport>((reports) => recordReports(context, reports));
-    let turn: Turn | null = null;
-    return async function claim(limit): ReturnType<Claimer> {
-      const wasMidLap = turn !== null;
-      const { jobs, handled, nextTurn } = await claimDebits(context, limit, turn, rail);
-      turn = nextTurn;
-      if (handled === 0) return wasMidLap ? claim(limit) : null;
-      return jobs.map((job) => inSlot(() => performJob(context, job)).then(record));
-    };
-  },
+  open: (context, lane) => createDebitClaimer(context, lane, rail),
 });
 
 const cancellations = (rail: RailName): Queue =>

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { later } from '../../domain/calendar';
 import { type ProblemCode, Refusal } from '../../domain/problems';
 import { ROW_WORK } from '../actions/batches/row-work';
-import { changingTogether } from '../actions/change-together';
+import { changingTogether, transactingTogether } from '../actions/change-together';
 import type { Context } from '../actions/context';
 import { finishRow, type RowResult } from '../db/batches/rows';
 import type { StoredBatch, StoredRow } from '../db/batches/tables';
@@ -19,6 +19,7 @@ const MAY_PASS: ProblemCode[] = ['provider_unreachable', 'internal_error', 'cloc
 export function createRowRunner(context: Context): (row: StoredRow) => Promise<void> {
   const { db, clock, log } = context;
   const change = changingTogether(context);
+  const transact = transactingTogether(context);
   const inTurn = pLimit(ROWS_SAVING_AT_ONCE);
 
   const keepDraft = (err: unknown): void => log.warn({ err }, "A failed row's mandate was kept");
@@ -37,8 +38,11 @@ export function createRowRunner(context: Context): (row: StoredRow) => Promise<v
         mandateId: row.mandateId ?? '',
         debitId: row.debitId ?? '',
         change,
+        transact,
       };
-      mandateId = await inTurn(() => work.save(context, job));
+      mandateId = await (work.savesTogether
+        ? work.save(context, job)
+        : inTurn(work.save, context, job));
       if (!mandateId) return { status: 'done', problem: null, mandateId };
       await work.call?.(context, { ...job, mandateId });
       const problem = (await work.finish?.(context, { ...job, mandateId })) ?? null;

@@ -8,6 +8,7 @@ import { billRequest, pauseRequest, termsChange } from '../../../domain/schemas/
 import type { MandateStatus } from '../../../domain/vocabulary';
 import { createCustomer } from '../accounts/create-customer';
 import type { changeMandate } from '../change-books';
+import type { Transact } from '../change-together';
 import type { Context } from '../context';
 import { retryDebit } from '../debits/retry-debit';
 import { deleteDraft } from '../mandates/change-draft';
@@ -29,14 +30,17 @@ export interface Job {
   customerId: string;
   mandateId: string;
   debitId: string;
-  /** Shares its transaction with the other rows that are under way. */
+  /** These two share their transactions with the other rows that are under way. */
   change: typeof changeMandate;
+  transact: Transact;
 }
 
 /** The steps run again after a crash, so each does nothing the second time. */
 export interface RowWork {
   /** The part that needs only the database. Returns the mandate that the row is now about. */
   save(context: Context, job: Job): Promise<string | null>;
+  /** Its `save` shares transactions, so any number may run at once. */
+  savesTogether?: true;
   /** The part that waits for a provider. */
   call?(context: Context, job: Job): Promise<void>;
   /** The part after the provider. What stopped it is noted on the row, which is done all the same. */
@@ -120,12 +124,19 @@ const onMandate = (act: (context: Context, job: Job) => Promise<unknown>): RowWo
 
 export const ROW_WORK: Record<BatchKind, RowWork> = {
   mandates: {
-    async save(context, { businessId, id, values, customerId }) {
+    savesTogether: true,
+    async save(context, { businessId, id, values, customerId, transact }) {
       const customer = customerRequest.parse(values);
-      await createCustomer(context, businessId, customer, customerId);
+      await transact((db) => createCustomer({ ...context, db }, businessId, customer, customerId));
       if (values.rail === 'enach') await addMissingEmail(context, customerId, customer.email);
       if (values.amountPaise === undefined) return null;
-      await createMandate(context, businessId, mandateRequest.parse({ ...values, customerId }), id);
+      await createMandate(
+        context,
+        businessId,
+        mandateRequest.parse({ ...values, customerId }),
+        id,
+        transact,
+      );
       return id;
     },
     call: sendDraft,

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { MandateState } from '../../../domain/book/book';
 import type { Succession } from '../../../domain/book/carry-over';
 import { dayOf } from '../../../domain/calendar';
@@ -6,12 +7,40 @@ import { whyNotOnRail } from '../../../domain/rail-standing';
 import { duesTakenOver } from '../../../domain/send-again';
 import { type Terms, termsProblem } from '../../../domain/terms';
 import type { Database } from '../../db/database';
+import { gathered } from '../../db/gathered';
+import { found } from '../../db/reads/paging';
 import type { Payer } from '../../providers/rail';
 import type { Context } from '../context';
 import { availableRail } from '../provider-failure';
 import { findPredecessor } from './find-predecessor';
 
 type Proposal = Terms & Pick<MandateState, 'businessId' | 'customerId' | 'replacesMandateId'>;
+
+const readBusinesses = gathered((trx, ids: string[]) =>
+  trx
+    .selectFrom('businesses')
+    .select(['id', 'status', 'providerMerchantId', 'enachStatus', 'enachMerchantId'])
+    .where('id', 'in', [...new Set(ids)])
+    .execute(),
+);
+
+/** The lock keeps a customer from being deleted until the transaction ends. */
+const lockCustomers = gathered((trx, proposals: Proposal[]) =>
+  trx
+    .selectFrom('customers')
+    .select(['id', 'businessId', 'name', 'mobile', 'email'])
+    .where(
+      'id',
+      'in',
+      proposals.map(({ customerId }) => customerId),
+    )
+    // Not by an index, which would sweep the business's customers.
+    .where(sql<boolean>`business_id || '' = any(${proposals.map(({ businessId }) => businessId)})`)
+    .where('deletedAt', 'is', null)
+    .forKeyShare()
+    .execute(),
+);
+
 /** What must hold when a mandate is drafted, and again when it is sent. */
 export async function checkMandate(
   context: Context,
@@ -19,24 +48,18 @@ export async function checkMandate(
   proposal: Proposal,
 ): Promise<{ account: string; payer: Payer; succession: Succession }> {
   const { businessId, rail } = proposal;
-  const business = await trx
-    .selectFrom('businesses')
-    .select(['status', 'providerMerchantId', 'enachStatus', 'enachMerchantId'])
-    .where('id', '=', businessId)
-    .executeTakeFirstOrThrow();
+  const business = found(
+    (await readBusinesses(trx, businessId)).filter(({ id }) => id === businessId),
+  );
   const inactive = whyNotOnRail(business, rail);
   if (inactive === 'kyc_not_approved') throw new Refusal(inactive);
 
-  // The lock keeps the customer from being deleted until this transaction ends.
-  const payer = await trx
-    .selectFrom('customers')
-    .select(['name', 'mobile', 'email'])
-    .where('id', '=', proposal.customerId)
-    .where('businessId', '=', businessId)
-    .where('deletedAt', 'is', null)
-    .forKeyShare()
-    .executeTakeFirst();
-  if (!payer) throw new Refusal('not_found');
+  const { name, mobile, email } = found(
+    (await lockCustomers(trx, proposal)).filter(
+      (customer) => customer.id === proposal.customerId && customer.businessId === businessId,
+    ),
+  );
+  const payer = { name, mobile, email };
 
   const problem = termsProblem(proposal, dayOf(context.clock.now()), context.noticeLeadHours);
   if (problem) throw new Refusal(problem.code, problem.field);

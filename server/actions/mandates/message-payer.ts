@@ -1,8 +1,13 @@
 import { askForMessage } from '../../../domain/messages/queue-messages';
 import { Refusal } from '../../../domain/problems';
 import { addMessages, loadMessages, readTold } from '../../db/books/messages';
+import { gathered } from '../../db/gathered';
 import { changeMandate } from '../change-books';
 import type { Context } from '../context';
+
+const findAsked = gathered(loadMessages);
+const findTold = gathered(readTold);
+const addMessage = gathered(addMessages);
 
 /** Queues the link to approve, or a reminder. Does nothing if `id` exists, so it can be repeated. */
 export async function messagePayer(
@@ -17,11 +22,11 @@ export async function messagePayer(
     businessId,
     mandateId,
     async (book, trx) => {
-      if ((await loadMessages(trx, [id])).length > 0) return;
+      if ((await findAsked(trx, id)).some((asked) => asked.id === id)) return;
       if (!context.providers.sendMessage) throw new Refusal('messages_unavailable');
-      const told = (await readTold(trx, [book])).get(mandateId);
+      const told = (await findTold(trx, book)).get(mandateId);
       const message = told && askForMessage(book, told, id);
-      if (message) await addMessages(trx, [message]);
+      if (message) await addMessage(trx, message);
     },
     'dues',
   );

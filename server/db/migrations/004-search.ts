@@ -22,14 +22,37 @@ async function addSearchText(db: Kysely<unknown>, table: string, source: string)
 const DROPPED = [
   `drop function copy_label cascade`,
   `drop table labels`,
-  `drop function trigrams cascade`,
+  `drop index customers_search`,
 ];
 
-// Each holds all that a search reads, so that a sweep of one business does not touch the table.
 const INDEXES = [
-  `create index customers_search on customers (business_id) include (search_text, mobile, id)`,
-  `create index mandates_search on mandates (business_id) include (search_text, customer_id, id)
-    where search_text <> ''`,
+  // Labels are indexed apart from the row that the collector keeps rewriting.
+  `create table labels (
+    id text collate "C" primary key references mandates on delete cascade,
+    business_id text collate "C" not null,
+    customer_id text collate "C" not null,
+    search_text text collate "C" not null
+  )`,
+  `insert into labels
+    select id, business_id, customer_id, search_text from mandates where search_text <> ''`,
+  `create function copy_label() returns trigger language plpgsql as $$
+    begin
+      if tg_op = 'UPDATE' then delete from labels where id = new.id; end if;
+      if new.search_text <> '' then
+        insert into labels values (new.id, new.business_id, new.customer_id, new.search_text);
+      end if;
+      return null;
+    end $$`,
+  `create trigger copy_label after insert or update of search_text, customer_id on mandates
+    for each row execute function copy_label()`,
+
+  `create index customers_search on customers
+    using gin (trigrams(business_id, search_text || ' ' || mobile)) with (fastupdate = off)`,
+  `create index labels_search on labels
+    using gin (trigrams(business_id, search_text)) with (fastupdate = off)`,
+  // Words too short for a trigram sweep these, which hold all that a search reads.
+  `create index customers_swept on customers (business_id) include (search_text, mobile, id)`,
+  `create index labels_swept on labels (business_id) include (search_text, customer_id, id)`,
 ];
 
 export const search: Migration = {

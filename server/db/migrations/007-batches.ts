@@ -17,10 +17,12 @@ export const batches: string[] = [
     sheets text not null,
     choices text not null
   )`,
+  // Kept for hours at most, so not worth compressing.
+  `alter table batch_sheets alter sheets set storage external`,
 
   `create table batch_rows (
     id text collate "C",
-    batch_id text collate "C" not null references batches on delete cascade,
+    batch_id text collate "C" not null,
     line integer not null,
     status text not null,
     fields json not null,
@@ -34,6 +36,11 @@ export const batches: string[] = [
     tries integer not null default 0,
     primary key (batch_id, line)
   )`,
+  // A foreign key is checked row by row, which is a third of the time that saving a preview takes.
+  `create function delete_batch_rows() returns trigger language plpgsql as $$
+    begin delete from batch_rows where batch_id = old.id; return null; end $$`,
+  `create trigger delete_batch_rows after delete on batches
+    for each row execute function delete_batch_rows()`,
   `create unique index batch_rows_by_id on batch_rows (id) where id is not null`,
   `create index batch_rows_due on batch_rows (due_at) where due_at is not null`,
   `create index batch_rows_to_run on batch_rows (batch_id, line)

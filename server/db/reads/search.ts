@@ -1,5 +1,5 @@
 // `matchesSearch` in SQL. A search is a test of each row, which fills a page quickly when many rows
-// pass. When few do, one sweep of a narrow index names them first.
+// pass. When few do, an index of trigrams names them first.
 import { sql } from 'kysely';
 import { type SearchWord, searchWords } from '../../../domain/search/search';
 import { allOf, type Sql } from './paging';
@@ -36,20 +36,51 @@ interface Match {
   mandateId: string | null;
 }
 
-/** Null when they are many. */
-async function fewMatches(view: View, words: SearchWord[]): Promise<Match[] | null> {
-  const customersWith = (wanted: SearchWord[]): Sql =>
-    allOf(sql`customers where ${ofBusiness(view)}`, ...wanted.map(customerHas));
-  const eachSomewhere = words.map((word) =>
-    anyOf(labelHas(word), sql`customer_id in (select id from ${customersWith([word])})`),
+const CUSTOMER_TEXT = sql`customers.search_text || ' ' || mobile`;
+const partsOf = ({ inText, inMobile, mobileStart }: SearchWord): string[] => [
+  ...new Set([...inText, inMobile, mobileStart].filter((part) => part !== null)),
+];
+const hasTrigrams = (word: SearchWord): boolean =>
+  partsOf(word).every((part) => [...part].length >= 3);
+
+/** A guess at how few rows have the word: numbers are rarer than names, and long words than short. */
+function rarity(word: SearchWord): number {
+  const [text = ''] = word.inText;
+  return hasTrigrams(word) ? text.length + (/\d/.test(text) ? 100 : 0) : 0;
+}
+
+/** The business's rows whose `text` may have the word. */
+function mayHave(view: View, text: Sql, word: SearchWord): Sql {
+  if (!hasTrigrams(word)) return ofBusiness(view);
+  return anyOf(
+    ...partsOf(word).map(
+      (part) => sql`trigrams(business_id, ${text}) @> trigrams(${view.businessId}, ${part})`,
+    ),
   );
-  // The case keeps the order of the tests, so customers are swept again only if a label has a word.
-  const labelled = sql`mandates where ${ofBusiness(view)} and search_text <> ''
-    and case when ${anyOf(...words.map(labelHas))} then ${allOf(...eachSomewhere)} end`;
-  const { rows } = await sql<Match>`
-    select id as customer_id, null as mandate_id from ${customersWith(words)}
-    union all select customer_id, id from ${labelled}
-    limit ${FEW + 1}`.execute(view.db);
+}
+
+/** Null when they are many. Every match has the rarest word in its customer or in its label. */
+async function fewMatches(view: View, words: SearchWord[]): Promise<Match[] | null> {
+  const rarest = words.reduce((best, word) => (rarity(word) > rarity(best) ? word : best));
+  const customers = sql`customers where ${mayHave(view, CUSTOMER_TEXT, rarest)}`;
+  const labels = sql`labels as mandates where ${mayHave(view, sql`search_text`, rarest)}`;
+  const customerHasAll = allOf(...words.map(customerHas));
+  const ways =
+    words.length === 1
+      ? [
+          sql`select id as customer_id, null as mandate_id from ${customers} and ${customerHasAll}`,
+          sql`select customer_id, id from ${labels} and ${labelHas(rarest)}`,
+        ]
+      : [
+          sql`select id as customer_id, unnest(case when ${customerHasAll} then array[null] else array(
+              select id from mandates where customer_id = customers.id and ${eitherHasAll(words)}) end
+            ) as mandate_id from ${customers} and ${customerHas(rarest)}`,
+          sql`select customer_id, id from ${labels} and ${labelHas(rarest)}
+            and (select ${eitherHasAll(words)} from customers where id = mandates.customer_id)`,
+        ];
+  const { rows } = await sql<Match>`${sql.join(ways, sql` union all `)} limit ${FEW + 1}`.execute(
+    view.db,
+  );
   return rows.length > FEW ? null : rows;
 }
 
