@@ -222,6 +222,7 @@ export const HISTORY_CAUSES = [
   'carried_over',
   'dues_kept',
   'refund_asked',
+  'refund_dropped',
   'refunded',
   'refund_failed',
   'link_texted',

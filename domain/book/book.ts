@@ -204,7 +204,9 @@ export interface Refund {
   account: string;
   paymentRef: string;
   amountPaise: number;
-  state: 'due' | 'accepted' | 'done' | 'failed';
+  state: 'due' | 'accepted' | 'done' | 'failed' | 'dropped';
+  /** Calls that may have reached the provider. From the first, it can only repeat as it is. */
+  calls: number;
   askedAt: Date;
   dueAt: Date | null;
   /** Calls in a row that settled nothing. */

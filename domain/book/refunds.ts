@@ -34,16 +34,18 @@ function takenBy(book: Book, row: PaymentRow): { rail: RailName; account?: strin
   return { rail: 'upi', account: request?.account };
 }
 
-/** Asks for as much of the payment as is overpaid and not on its way back already. */
+/** As much of the payment as is overpaid and not on its way back in another refund. */
+function refundable(book: Book, debit: DebitState, row: PaymentRow, own?: Refund): number {
+  const others = book.refunds.filter(
+    (refund) => refund !== own && refund.debitId === debit.id && isUnderWay(refund),
+  );
+  const ofPayment = others.filter(({ paymentId }) => paymentId === row.paymentId);
+  return Math.min(leftOf(book, row) - sumPaise(ofPayment), overpaid(debit) - sumPaise(others));
+}
+
 function askRefund(book: Book, debit: DebitState, row: PaymentRow): void {
   const earlier = book.refunds.filter(({ debitId }) => debitId === debit.id);
-  const asked = earlier.filter(
-    (refund) => refund.paymentId === row.paymentId && isUnderWay(refund),
-  );
-  const amountPaise = Math.min(
-    leftOf(book, row) - sumPaise(asked),
-    overpaid(debit) - debit.refundingPaise,
-  );
+  const amountPaise = refundable(book, debit, row);
   const attempt = book.attempts.find(({ id }) => id === row.attemptId);
   const paymentRef = row.providerRef ?? attempt?.paymentRef;
   const { rail, account } = takenBy(book, row);
@@ -59,6 +61,7 @@ function askRefund(book: Book, debit: DebitState, row: PaymentRow): void {
     paymentRef,
     amountPaise,
     state: 'due',
+    calls: 0,
     askedAt: book.now,
     dueAt: book.now,
     waits: 0,
@@ -98,7 +101,7 @@ export function recallRefund(
     Object.assign(known, listed);
   } else {
     const { mandateId, id: debitId } = debit;
-    const times = { askedAt: book.now, dueAt: null, waits: 0 };
+    const times = { askedAt: book.now, dueAt: null, calls: 1, waits: 0 };
     book.refunds.push({ id, mandateId, debitId, ...listed, state: 'accepted', ...times });
   }
   return true;
@@ -151,8 +154,33 @@ export function acceptRefund(book: Book, refund: Refund): void {
   refund.dueAt = later(book.now, RESULT_WITHIN_MS);
 }
 
-export function maySendRefund({ state, askedAt }: Refund, now: Date): boolean {
+function maySendRefund({ state, askedAt }: Refund, now: Date): boolean {
   return state === 'due' && now < later(askedAt, REPEAT_FOR_MS);
+}
+
+/** A chargeback or an undo may have taken away some or all of the excess since it was asked for. */
+function fitToExcess(book: Book, debit: DebitState, refund: Refund): void {
+  const row = rowsOf(book, debit).find(({ paymentId }) => paymentId === refund.paymentId);
+  if (!row) return;
+  debit.refundingPaise -= refund.amountPaise;
+  const amountPaise = Math.min(refund.amountPaise, refundable(book, debit, row, refund));
+  if (amountPaise > 0) {
+    refund.amountPaise = amountPaise;
+    debit.refundingPaise += amountPaise;
+  } else {
+    refund.state = 'dropped';
+    refund.dueAt = null;
+    note(book, debit, 'refund_dropped');
+  }
+}
+
+/** Whether its call may go. That is saved first, so that a crash cannot hide a call that left. */
+export function startRefundCall(book: Book, debit: DebitState, refund: Refund): boolean {
+  if (refund.state === 'due' && refund.calls === 0) fitToExcess(book, debit, refund);
+  const maySend = maySendRefund(refund, book.now);
+  if (maySend) refund.calls += 1;
+  else postponeRefund(book, refund);
+  return maySend;
 }
 
 /** After a call that settled nothing, or a long silence: try again, or else ask the operator. */

@@ -13,6 +13,11 @@ export function leaseEnd({ providerTimeoutMs }: Context, now: Date): Date {
   return later(now, 3 * providerTimeoutMs);
 }
 
+/** The end of a claimed call's wait for its turn. */
+export function lastTurnBefore({ providerTimeoutMs }: Context, endOfLease: Date): Date {
+  return later(endOfLease, -2 * providerTimeoutMs);
+}
+
 export function sendingDeadline({ providerTimeoutMs }: Context, now: Date, hours?: Hours): Date {
   return earliest(
     later(now, providerTimeoutMs),

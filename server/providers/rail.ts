@@ -169,6 +169,8 @@ export interface RefundCall {
   /** At least ten characters. It is the idempotency key, so every resend repeats the whole call. */
   refundId: string;
   amountPaise: number;
+  /** From then on another worker may have it, and a refused refund may be asked for anew. */
+  sendBy: Date;
 }
 
 export type RefundState = { kind: 'pending' } | RefundResult;

@@ -3,9 +3,12 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { applyResult } from '../../domain/book/payments';
 import { changeDebitTerms } from '../../server/actions/debits/change-debit-terms';
 import { payNow } from '../../server/actions/payments/pay-now';
+import { refundPayment } from '../../server/actions/payments/reverse-payment';
 import { claimDebits } from '../../server/collector/claim-debits';
 import { performJob } from '../../server/collector/debit-jobs';
 import { recordReports } from '../../server/collector/record-reports';
+import { sendRefund } from '../../server/collector/send-refund';
+import { leaseDueRows } from '../../server/db/books/due-work';
 import { openDatabase } from './machinery/database';
 import { approvedMandate } from './story';
 
@@ -51,6 +54,38 @@ describe.each(['upi', 'enach'])('on %s', (rail) => {
     const { status, dueAt } = story;
     expect(await debit()).toMatchObject({ status, leasedUntil: null, dueAt });
   });
+
+  test.each(['before', 'after'])(
+    'a worker that stalls %s it starts a refund does not send it late',
+    async (moment) => {
+      const story = await approvedMandate(database, rail);
+      const { context, sandbox, workAt } = story;
+      sandbox.setBehaviour({ debits: 'fail' });
+      await workAt('08T06:00', '10T06:00');
+      await story.pay(100_000);
+      await story.tell('debit_succeeded', sandbox.ledger().charges[0].paymentRef);
+      const autopay = context.db.selectFrom('payments').selectAll().where('kind', '=', 'autopay');
+      const { businessId, paymentId } = await autopay.executeTakeFirstOrThrow();
+      await refundPayment(context, businessId, paymentId);
+      const lease = { now: sandbox.now(), leaseEnd: new Date(+sandbox.now() + 90_000), limit: 1 };
+      const [stalled] = await leaseDueRows(context.db, { table: 'refunds', rail }, lease);
+
+      async function refusedAndAskedAnew() {
+        sandbox.setBehaviour({ refunds: 'refuse' });
+        await workAt('10T06:05');
+        sandbox.setBehaviour({ refunds: 'succeed' });
+        await refundPayment(context, businessId, paymentId);
+        await workAt('10T06:06');
+      }
+      async function refund(call) {
+        if (moment === 'after') await refusedAndAskedAnew();
+        return context.providers.rails[rail].refund(call);
+      }
+      if (moment === 'before') await refusedAndAskedAnew();
+      await sendRefund({ ...context, providers: { rails: { [rail]: { refund } } } }, stalled);
+      expect(sandbox.ledger().refunds).toMatchObject([{ amountPaise: 100_000 }]);
+    },
+  );
 });
 
 describe('while the collector is behind', () => {

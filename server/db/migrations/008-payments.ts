@@ -73,6 +73,7 @@ const tables = [
     payment_ref text collate "C" not null,
     amount_paise integer not null check (amount_paise > 0),
     state text not null,
+    calls integer not null,
     asked_at timestamptz not null,
     due_at timestamptz,
     waits integer not null

@@ -132,8 +132,9 @@ export function createAdyenRail(settings: AdyenSettings, gateway: Gateway, now: 
 
     async refund(call) {
       const request = refundRequest(call);
+      const options: CallOptions = { idempotencyKey: request.reference, sendBy: call.sendBy };
       const sent = await refunds((api) =>
-        api.refundCapturedPayment(call.paymentRef, request, { idempotencyKey: request.reference }),
+        api.refundCapturedPayment(call.paymentRef, request, options),
       );
       if (sent.kind !== 'ok') return sent;
       return String(sent.value.status) === 'received' ? { kind: 'pending' } : gateway.unreadable();

@@ -25,6 +25,7 @@ export async function refund(api: Api, call: RefundCall): Promise<RefundState | 
     account: call.account,
     headers: { 'x-refund-idempotency': call.refundId },
     body: { amount: call.amountPaise, receipt: call.refundId, notes: { refund: call.refundId } },
+    sendBy: call.sendBy,
     reply: Refund,
   });
   return sent.kind === 'ok' ? refundState(sent.value, sent.value.status) : sent;

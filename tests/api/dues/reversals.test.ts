@@ -74,6 +74,27 @@ describe.each(['upi', 'enach'])('on %s', (rail) => {
     expect(await at.balance(mandate)).toEqual({ paid: 2500, toCome: 5000 });
   });
 
+  test.each([
+    { fault: 'unreachable', backPaise: 2500_00, refunds: [], overdue: {} },
+    { fault: 'unreachable', backPaise: 1000_00, refunds: ['1500 succeeded'], overdue: {} },
+    {
+      fault: 'drop_reply',
+      backPaise: 2500_00,
+      refunds: ['2500 succeeded'],
+      overdue: { paid: undefined, overdue: 2500 },
+    },
+  ])(
+    'a chargeback of $backPaise paise cuts a refund only if it never left ($fault)',
+    async (story) => {
+      const { mandate, paymentRef } = await chargedTwice(story.fault);
+      await at.server.event('chargeback', paymentRef, { amountPaise: story.backPaise });
+      await at.server.behave({ refunds: 'succeed' });
+      await at.moveTo(9);
+      expect(await refundsOf(mandate)).toEqual(story.refunds);
+      expect(await at.balance(mandate)).toEqual({ paid: 2500, toCome: 5000, ...story.overdue });
+    },
+  );
+
   test('a refund that fails is raised, and the merchant can try again', async () => {
     const { mandate } = await chargedTwice('fail');
     expect(await at.balance(mandate)).toEqual({ paid: 5000, overpaid: 2500, toCome: 5000 });
@@ -122,6 +143,17 @@ describe('cash and a late success on one debit', () => {
     expect(await refundsOf(mandate)).toEqual(['1000 succeeded']);
     expect(await at.balance(mandate)).toEqual({ paid: 2500, toCome: 5000 });
     expect(await at.refusal(`/payments/${autopay.id}/refund`)).toBe('409 nothing_to_refund');
+  });
+
+  test('an undo stops a Refund that has not left', async () => {
+    const { mandate, cash, autopay } = await paidBothWays();
+    await at.server.behave({ refunds: 'unreachable' });
+    await at.shop.post(`/payments/${autopay.id}/refund`);
+    await at.shop.post(`/payments/${cash.id}/undo`);
+    await at.server.behave({ refunds: 'succeed' });
+    await at.moveTo(6);
+    expect(await refundsOf(mandate)).toEqual([]);
+    expect(await at.balance(mandate)).toEqual({ paid: 2500, toCome: 5000 });
   });
 
   test('may be the same money, in which case the merchant undoes their entry', async () => {

@@ -27,7 +27,7 @@ const WATCHED = {
     also: `id kind source reason paymentId=payment_id debitId=debit_id amountPaise=amount_paise
       reversesId=reverses_id receivedOn=received_on providerRef=provider_ref attemptId=attempt_id`,
   },
-  refunds: { on: 'state', also: 'id debitId=debit_id amountPaise=amount_paise' },
+  refunds: { on: 'state amount_paise calls', also: 'id debitId=debit_id' },
   pay_requests: { on: 'state', also: 'id mandate_id shares expires_at' },
   provider_events: { on: 'processed', also: "id event=payload->'event'" },
   messages: { on: 'state', also: 'id mandate_id debit_id kind' },

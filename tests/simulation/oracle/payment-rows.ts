@@ -110,12 +110,22 @@ export function followPaymentRows(world, rows, approved) {
   return entries;
 }
 
-export function followRefund(world, { id, debitId, state, amountPaise }) {
+function followChange(world, refund, change) {
+  const { id, debit, theirs } = refund;
+  const isCut = change.amountPaise !== refund.amountPaise || change.state === 'dropped';
+  const isFirstCall = refund.calls === 0 && change.calls === 1;
+  Object.assign(refund, change);
+  world.check(!isCut || !theirs, 'a refund that has left repeats as it is', id);
+  const isOverpaid = refund.amountPaise <= overpaidOn(debit);
+  world.check(!isFirstCall || isOverpaid, 'only what is overpaid is refunded', id);
+}
+
+export function followRefund(world, { id, debitId, state, calls, amount_paise: amountPaise }) {
   const debit = world.ours.debits.get(debitId);
   const known = debit.refunds.find((refund) => refund.id === id);
-  world.hit(`refund: ${state}`);
-  if (known) return Object.assign(known, { state });
-  const refund = { id, debit, state, amountPaise };
+  if (state !== known?.state) world.hit(`refund: ${state}`);
+  if (known) return followChange(world, known, { state, calls, amountPaise });
+  const refund = { id, debit, state, calls, amountPaise };
   debit.refunds.push(refund);
   world.ours.refunds.set(id, refund);
   const wasTakenTwice = debit.entries.filter(({ kind }) => BY_PROVIDER.includes(kind)).length > 1;
