@@ -7,6 +7,9 @@ import { outstanding } from './dues';
 import { rowsOf } from './ledger';
 import { moveDebit, note } from './moves';
 import { periodOfDebit } from './periods';
+import { awaitsBankSetUp } from './timing';
+
+const SPENDS_NO_ATTEMPT: readonly FailureReason[] = ['missed', 'notice_refused', 'reopened'];
 
 type NewDebit = Pick<DebitState, 'id' | 'sequenceNo' | 'scheduledDate' | 'amountPaise'> &
   Partial<Pick<DebitState, 'countsOn' | 'billLabel'>>;
@@ -92,11 +95,13 @@ export function failDebit(
   if (neverLeft && debit.runDate === book.today) debit.missedOn = book.today;
   closeRun(book, debit, 'fail', cause);
   debit.failedOn ??= book.today;
+  debit.dismissed = false;
+  // The longer wait hangs on that reason, so it stays until the wait is over.
+  if (SPENDS_NO_ATTEMPT.includes(reason) && awaitsBankSetUp(book, debit)) return;
   // Whatever else befalls it, a debit that the payer has disputed is never debited again.
   const wasChargedBack = rowsOf(book, debit).some(({ kind }) => kind === 'chargeback');
   debit.failureReason = wasChargedBack ? 'charged_back' : reason;
   debit.failureDetail = detail;
-  debit.dismissed = false;
 }
 
 /** The debit goes back to `failed`, with the reason that it had. */

@@ -54,6 +54,15 @@ export function retryGapMs(rail: RailName, { failureReason }: LastFailure): numb
   return failureReason === 'mandate_not_ready' ? NOT_READY_GAP_MS : RETRY_GAP_MS[rail];
 }
 
+/** The bank's five days to set the mandate up are still running. */
+export function awaitsBankSetUp(
+  { now }: Book,
+  { failureReason, lastFailedAt }: LastFailure,
+): boolean {
+  if (failureReason !== 'mandate_not_ready' || !lastFailedAt) return false;
+  return now < later(lastFailedAt, NOT_READY_GAP_MS);
+}
+
 function afterRetryGap(instant: Date, rail: RailName, failure: LastFailure): Date {
   const { lastFailedAt } = failure;
   return lastFailedAt ? latest(instant, later(lastFailedAt, retryGapMs(rail, failure))) : instant;

@@ -1,5 +1,7 @@
 import { applyMandateEvent } from '../../../domain/book/approvals';
 import { bookForgottenAttempt } from '../../../domain/book/forgotten-attempts';
+import type { Book } from '../../../domain/book/book';
+import { outstanding } from '../../../domain/book/dues';
 import { applyLinkEvent } from '../../../domain/book/link-payments';
 import { applyResult } from '../../../domain/book/payments';
 import { bookChargeback } from '../../../domain/book/receipts';
@@ -56,7 +58,7 @@ export async function applyEvents(
     trx,
     keys.map((key) => key.mandateId),
   );
-  await changeLockedBooks(context, trx, keys, (open) => {
+  await changeLockedBooks(context, trx, keys, async (open) => {
     for (const { row, subject } of matched) {
       const { event } = row.payload;
       const { refunds, hold } = open.book(subject.mandateId);
@@ -67,10 +69,23 @@ export async function applyEvents(
       if (!isApplied) applied.waiting.push(row);
       else if (event.kind === 'approved' || event.kind === 'payer_finished') {
         applied.learnt.push(event.token, event.mandateRef ?? event.token);
+      } else if (event.kind === 'chargeback' || event.kind === 'link_charged_back') {
+        await relistIfOwing(trx, open.book(subject.mandateId));
       }
     }
   });
   return applied;
+}
+
+/** A deleted customer who owes again goes back on the list, where their overdue can be dealt with. */
+async function relistIfOwing(trx: Database, { mandate, loadedDebits }: Book): Promise<void> {
+  if (loadedDebits.every((debit) => outstanding(debit) === 0)) return;
+  await trx
+    .updateTable('customers')
+    .set({ deletedAt: null })
+    .where('id', '=', mandate.customerId)
+    .where('deletedAt', 'is not', null)
+    .execute();
 }
 
 function applyToBook(open: OpenBooks, subject: Subject, row: ProviderEventRow): boolean {

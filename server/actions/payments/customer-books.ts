@@ -1,5 +1,5 @@
 import type { Book } from '../../../domain/book/book';
-import { Refusal } from '../../../domain/problems';
+import { type ProblemCode, Refusal } from '../../../domain/problems';
 import type { Database } from '../../db/database';
 import { wasTriedAgain } from '../../db/reads/successors';
 import { changeBooks } from '../change-books';
@@ -15,14 +15,18 @@ export async function requireCustomer(db: Database, businessId: string, id: stri
   if (!customer) throw new Refusal('not_found');
 }
 
-/** Money entered on an earlier try at a sale would be debited again under the later one. */
-export async function requireLatestTry(db: Database, mandateId: string): Promise<void> {
+/** The later try at a sale allows for the money on an earlier one, which can so no longer change. */
+export async function requireLatestTry(
+  db: Database,
+  mandateId: string,
+  refusal: ProblemCode = 'already_replaced',
+): Promise<void> {
   const earlier = db
     .selectFrom('mandates')
     .select('id')
     .where('id', '=', mandateId)
     .where(wasTriedAgain);
-  if (await earlier.executeTakeFirst()) throw new Refusal('already_replaced');
+  if (await earlier.executeTakeFirst()) throw new Refusal(refusal);
 }
 
 export async function mandateIdsOf(

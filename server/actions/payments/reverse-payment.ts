@@ -4,7 +4,7 @@ import type { PaymentRow } from '../../../domain/book/book';
 import { Refusal } from '../../../domain/problems';
 import { type BookKey, changeBooks } from '../change-books';
 import type { Context } from '../context';
-import { requireCustomer } from './customer-books';
+import { requireCustomer, requireLatestTry } from './customer-books';
 
 type Part = Pick<PaymentRow, 'customerId' | 'mandateId' | 'debitId'>;
 
@@ -34,6 +34,8 @@ export async function undoPayment(
   await changeBooks(context, wholeBooks(parts), async (open, trx) => {
     await requireCustomer(trx, businessId, parts[0].customerId);
     undoEntry(open.all, paymentId);
+    for (const { mandate } of open.all)
+      await requireLatestTry(trx, mandate.id, 'counted_in_later_mandate');
   });
 }
 

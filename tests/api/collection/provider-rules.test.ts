@@ -80,6 +80,17 @@ describe('on eNACH', () => {
     expect(await read(mandate)).toMatchObject({ status: 'revoked', endReason: 'mandate_inactive' });
   });
 
+  test('a refused notice does not shorten those five days', async () => {
+    await at.shop.put('/business', { autoRetry: false });
+    const { mandate, debit } = await at.withFailedDebit(terms, 'mandate_inactive');
+    await retry(debit);
+    await at.server.behave({ notices: 'refuse' });
+    await at.moveTo(6, '06:30');
+    expect(await at.debit(mandate)).toMatchObject({ status: 'failed', nextAttemptAt: null });
+    await at.server.behave({ notices: 'accept' });
+    expect(inIndia((await retry(debit)).nextAttemptAt)).toBe(`${at.day(8)} 06:00`);
+  });
+
   test('a revocation without a webhook ends the mandate in place of its next notice', async () => {
     const mandate = await at.shop.activeMandate({ ...terms, startDate: at.day(5) });
     await at.server.behave({ tokenWebhooks: 'withhold' });

@@ -61,6 +61,18 @@ describe('after an ending', () => {
     expect((await at.home()).overduePaise).toBe(0);
     expect(await at.refusal(`/debits/${debit.id}/restore`)).toBe('404 not_found');
   });
+
+  test('a chargeback brings a deleted customer back to the list of who is overdue', async () => {
+    const mandate = await at.shop.activeMandate({ startDate: at.day(3) });
+    await at.moveTo(5);
+    const { providerPaymentRef } = await at.debit(mandate);
+    await at.revoke(mandate);
+    await at.shop.delete(`/customers/${mandate.customerId}`);
+    await at.server.event('chargeback', providerPaymentRef);
+    expect((await at.home()).overduePaise).toBe(2500_00);
+    const [first] = await at.shop.list('/customers?sort=overdue');
+    expect(first).toMatchObject({ id: mandate.customerId, overduePaise: 2500_00 });
+  });
 });
 
 describe('a mandate that was never approved', () => {

@@ -45,3 +45,16 @@ test('an earlier try takes no cash, which the later one would debit again', asyn
   await at.pay(first, 500);
   expect(await at.balance(first)).toEqual({ paid: 500, toCome: 7000 });
 });
+
+test('cash that a later try allowed for is not undone, since nobody would owe it', async () => {
+  const first = await at.shop.pendingMandate();
+  const [{ id: debitId }] = await at.shop.debitsOf(first.id);
+  const cash = await at.pay(first, 2500);
+  await at.moveTo(10);
+  const second = await sendAgain(first);
+  await at.server.event('authorised', second.providerMandateRef);
+
+  expect(await at.refusal(`/payments/${cash.id}/undo`)).toBe('409 counted_in_later_mandate');
+  expect(await at.refusal(`/debits/${debitId}/restore`)).toBe('409 counted_in_later_mandate');
+  expect(await at.balance(first)).toEqual({ paid: 2500, toCome: 5000 });
+});

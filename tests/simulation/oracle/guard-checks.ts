@@ -39,7 +39,7 @@ function judgeStart(world, debit, amountPaise) {
   world.check(row.status === 'notified', CONDITION[5], debit.id);
   world.check(!debit.isChargedBack, CONDITION[6], debit.id);
   world.check(!isBeingPaid(world, debit), CONDITION[7], debit.id);
-  const restMs = REST_MS[row.failure_reason] ?? REST_MS[mandate.terms.rail];
+  const restMs = REST_MS[debit.attemptFailedFor] ?? REST_MS[mandate.terms.rail];
   const hasRested = now - attemptFailedAt >= restMs;
   world.check(row.attempts < 3 && hasRested, CONDITION[4], debit.id);
 }

@@ -7,7 +7,10 @@ function followFailure(world, debit, from, cause) {
   debit.hasFailed = true;
   debit.failedOn ??= indianDay(world.scheduler.now);
   if (cause === 'notice_void') return;
-  if (from === 'processing') debit.attemptFailedAt = world.scheduler.now;
+  if (from === 'processing') {
+    debit.attemptFailedAt = world.scheduler.now;
+    debit.attemptFailedFor = cause;
+  }
   const isPassing = terms.rail === 'upi' && PASSING_FAILURES.includes(cause);
   // The provider was asked about this run, and did not carry it out.
   const isProvidersFault = ['missed', 'notice_refused'].includes(cause) && debit.wasTried;
