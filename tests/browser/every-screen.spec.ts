@@ -264,7 +264,8 @@ for (const [language, t, name] of LANGUAGES) {
       await lookBehind(app, new RegExp(t.feedback.note), t.feedback.title);
       await look(app, 'Settings');
       await app.goOffline();
-      await expect(app.text(t.connection.needed)).toBeVisible();
+      // Once for each of the two switches.
+      await expect(app.text(t.connection.needed)).toHaveCount(2);
       await look(app, 'Settings, offline');
       await context.setOffline(false);
       await app.tap(new RegExp(t.sandbox.mark));
