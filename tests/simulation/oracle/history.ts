@@ -7,7 +7,8 @@ function followFailure(world, debit, from, cause) {
   debit.hasFailed = true;
   debit.failedOn ??= indianDay(world.scheduler.now);
   if (cause === 'notice_void') return;
-  if (from === 'processing') {
+  // An undo can leave something owed after an attempt that succeeded, which is no failure to rest from.
+  if (from === 'processing' && cause !== 'paid') {
     debit.attemptFailedAt = world.scheduler.now;
     debit.attemptFailedFor = cause;
   }
