@@ -119,12 +119,13 @@ async function checkKeys(
   const providers = readProviderSettings(simulator?.env ?? settings.env);
   const http = createHttpTransport(providers);
   onClose(() => http.close());
+  const network = simulator?.simulateNetwork(http.transport) ?? http.transport;
 
   // A machine and its database can be wrong together, and the providers' answers are dated.
   let clock: Verdict | undefined;
   const transport: Transport = async (request) => {
     const from = Date.now();
-    const answer = await http.transport(request);
+    const answer = await network(request);
     const date = answer.kind === 'answered' && answer.headers.date;
     if (date) clock ??= clockVerdict('the providers', new Date(String(date)), from, Date.now());
     return answer;
