@@ -14,7 +14,7 @@ import { SandboxClient } from '../support/sandbox-client';
 import { preview, society, xlsx } from '../support/sheets';
 
 const SHIPPED = [
-  /^(package\.json|README\.md|CHANGELOG\.md|docs\/[\w-]+\.md)$/,
+  /^(package\.json|README\.md|CHANGELOG\.md|docs\/[\w-]+\.md|docs\/alerts\.yml)$/,
   /^dist\/(cli|server\/[\w-]+)\.js$/,
   /^dist\/app\/.+\.(html|js|css|svg|png|woff2|webmanifest)(\.br|\.gz)?$/,
 ];
