@@ -168,8 +168,7 @@ export class LoadedBooks {
       this.storedPayments.add(row);
       bookOf.get(row.debitId)?.payments.push(row);
     }
-    const paidTwice = debits.filter((debit) => debit.paymentRows > 1);
-    for (const refund of await this.rowsOf<Refund>('refunds', paidTwice, 'id')) {
+    for (const refund of await this.rowsOf<Refund>('refunds', entered, 'id')) {
       bookOf.get(refund.debitId)?.refunds.push(this.refunds.track(refund));
     }
   }

@@ -105,6 +105,20 @@ describe.each(['upi', 'enach'])('on %s', (rail) => {
     expect(await refundsOf(mandate)).toEqual(['2500 failed', '2500 succeeded']);
   });
 
+  test('a single payment above a lowered amount is refunded once', async () => {
+    const { mandate, debit } = await at.withFailedDebit({ rail });
+    await at.server.behave({ refunds: 'hold' });
+    await at.shop.put(`/debits/${debit.id}`, { amountPaise: 2000_00 });
+    await at.server.event('debit_succeeded', debit.providerPaymentRef);
+    const refund = `/payments/${(await at.payments(mandate))[0].id}/refund`;
+    await at.shop.post(refund);
+    await at.shop.post(refund);
+    await at.moveTo(8);
+    await at.server.event('refund_succeeded', debit.providerPaymentRef);
+    expect(await refundsOf(mandate)).toEqual(['500 succeeded']);
+    expect(await at.balance(mandate)).toEqual({ paid: 2000, toCome: 5000 });
+  });
+
   test('a refund that the bank sends back is overpaid again', async () => {
     const { mandate, paymentRef } = await chargedTwice('succeed');
     await at.server.event('refund_failed', paymentRef);
