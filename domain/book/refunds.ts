@@ -16,6 +16,8 @@ const REPEAT_FOR_MS = 6 * DAY_MS;
 const LONGEST_WAIT_MS = 6 * HOUR_MS;
 /** Razorpay's refunds take up to seven working days. */
 const RESULT_WITHIN_MS = 14 * DAY_MS;
+/** Razorpay refuses a refund of under ₹1. */
+const LEAST_REFUND_PAISE: Record<RailName, number> = { upi: 1, enach: 100 };
 
 export const isUnderWay = ({ state }: Refund): boolean => state === 'due' || state === 'accepted';
 
@@ -40,7 +42,11 @@ function refundable(book: Book, debit: DebitState, row: PaymentRow, own?: Refund
     (refund) => refund !== own && refund.debitId === debit.id && isUnderWay(refund),
   );
   const ofPayment = others.filter(({ paymentId }) => paymentId === row.paymentId);
-  return Math.min(leftOf(book, row) - sumPaise(ofPayment), overpaid(debit) - sumPaise(others));
+  const paise = Math.min(
+    leftOf(book, row) - sumPaise(ofPayment),
+    overpaid(debit) - sumPaise(others),
+  );
+  return paise < LEAST_REFUND_PAISE[takenBy(book, row).rail] ? 0 : paise;
 }
 
 function askRefund(book: Book, debit: DebitState, row: PaymentRow): void {

@@ -178,3 +178,12 @@ describe('cash and a late success on one debit', () => {
     expect(await attention()).toEqual([]);
   });
 });
+
+test('an eNACH excess of under ₹1 is shown to the merchant, and not sent to Razorpay', async () => {
+  const { mandate, debit } = await at.withFailedDebit({ rail: 'enach' });
+  await at.shop.put(`/debits/${debit.id}`, { amountPaise: 2499_50 });
+  await at.server.event('debit_succeeded', debit.providerPaymentRef);
+  const [{ id }] = await at.payments(mandate);
+  expect(await at.refusal(`/payments/${id}/refund`)).toBe('409 nothing_to_refund');
+  expect(await attention()).toEqual(['overpaid']);
+});

@@ -145,7 +145,13 @@ export function judgeEntry(world, entry) {
   const taken = standingEntries(debit, BY_PROVIDER);
   if (BY_PROVIDER.includes(kind) && taken.length > 1 && entry === debit.entries.at(-1)) {
     const duePaise = Math.min(entry.amountPaise, overpaidOn(debit));
-    world.check(refundingOn(debit) >= duePaise, 'a double charge is refunded by itself', id);
+    // Razorpay takes no refund of under ₹1, so the merchant is asked instead.
+    const isTooSmall = kind === 'autopay' && debit.mandate.row.rail === 'enach' && duePaise < 100;
+    world.check(
+      isTooSmall || refundingOn(debit) >= duePaise,
+      'a double charge is refunded by itself',
+      id,
+    );
   }
 }
 
