@@ -1,4 +1,4 @@
-import type { Business } from './schemas/records';
+import type { Business } from './schemas/accounts';
 
 /** A PAN's fourth letter says who holds it: a person, a company, a firm, a trust and so on. */
 const PAN_HOLDERS = /^...[PCFHATBLJG]/;

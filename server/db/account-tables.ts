@@ -1,6 +1,6 @@
 import type { Generated, Selectable } from 'kysely';
 import type { RailDetails } from '../../domain/rail-events';
-import type { EnachApplication } from '../../domain/schemas/records';
+import type { EnachApplication } from '../../domain/schemas/accounts';
 import type {
   BusinessCategory,
   BusinessStatus,

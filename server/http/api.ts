@@ -8,8 +8,9 @@ import type {
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
+import type { Config } from '../../domain/schemas/accounts';
+import { errorBody } from '../../domain/schemas/error-body';
 import * as field from '../../domain/schemas/fields';
-import { type Config, errorBody } from '../../domain/schemas/records';
 import type { AccountContext } from '../actions/accounts/account-context';
 import type { EnachRequestFor } from '../actions/accounts/turn-on-enach';
 

@@ -1,7 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ExceedsOutstanding } from '../../domain/book/recorded-payments';
 import { isProblemCode, PastLimit, type ProblemCode, Refusal } from '../../domain/problems';
-import type { ErrorBody } from '../../domain/schemas/records';
+import type { ErrorBody } from '../../domain/schemas/error-body';
 import { TooManyTries } from '../actions/accounts/try-limits';
 import { ProviderFailure } from '../actions/provider-failure';
 

@@ -1,8 +1,8 @@
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import * as z from 'zod/mini';
+import type { Config } from '../../domain/schemas/accounts';
 import { email } from '../../domain/schemas/fields';
-import type { Config } from '../../domain/schemas/records';
 
 export type Env = Record<string, string | undefined>;
 

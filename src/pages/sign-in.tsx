@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CodeSent } from '../../domain/schemas/records';
+import type { CodeSent } from '../../domain/schemas/accounts';
 import { codeRequest, verifyRequest } from '../../domain/schemas/requests';
 import { Button } from '../components/controls/button';
 import { TextField } from '../components/controls/fields';

@@ -8,7 +8,8 @@ import {
   msIntoDay,
 } from '../../domain/calendar';
 import { addMonths } from '../../domain/schedule';
-import type { Business, Config, Mandate, Page } from '../../domain/schemas/records';
+import type { Business, Config } from '../../domain/schemas/accounts';
+import type { Mandate, Page } from '../../domain/schemas/records';
 import { request } from './api/request';
 import { useRecord } from './cache/use-record';
 import { API_ADDRESS } from './device/api-address';

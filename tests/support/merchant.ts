@@ -1,5 +1,5 @@
 import { addDays } from '../../domain/calendar';
-import type { Business } from '../../domain/schemas/records';
+import type { Business } from '../../domain/schemas/accounts';
 import { Client } from './client';
 import { BUSINESS, enachDetails, newMobile } from './samples';
 

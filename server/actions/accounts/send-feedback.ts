@@ -1,4 +1,4 @@
-import type { Feedback } from '../../../domain/schemas/records';
+import type { Feedback } from '../../../domain/schemas/accounts';
 import type { FeedbackRequest } from '../../../domain/schemas/requests';
 import type { Context } from '../context';
 

@@ -1,6 +1,6 @@
 import { isPersonalPan, isPossiblePan } from '../../../domain/business';
 import { Refusal } from '../../../domain/problems';
-import type { EnachTerms } from '../../../domain/schemas/records';
+import type { EnachTerms } from '../../../domain/schemas/accounts';
 import type { EnachRequest } from '../../../domain/schemas/requests';
 import { wakeWaitingEvents } from '../events/wake-waiting-events';
 import { availableRail, valueOrFailure } from '../provider-failure';

@@ -1,5 +1,5 @@
 import { Refusal } from '../../../domain/problems';
-import type { SignedIn } from '../../../domain/schemas/records';
+import type { SignedIn } from '../../../domain/schemas/accounts';
 import type { Database } from '../../db/database';
 import { type AccountContext, keyedHash } from './account-context';
 import { type Asker, BY_ADDRESS, identifyAsker, rememberPhone, type Visit } from './known-phones';

@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
+import { type Business, business, enachTerms } from '../../../domain/schemas/accounts';
 import { businessEdit } from '../../../domain/schemas/edits';
-import { type Business, business, enachTerms } from '../../../domain/schemas/records';
 import { businessRequest, enachRequest } from '../../../domain/schemas/requests';
 import { changeBusiness } from '../../actions/accounts/change-business';
 import { createBusiness } from '../../actions/accounts/create-business';

@@ -1,4 +1,4 @@
-import { feedback } from '../../../domain/schemas/records';
+import { feedback } from '../../../domain/schemas/accounts';
 import { feedbackRequest } from '../../../domain/schemas/requests';
 import { sendFeedback } from '../../actions/accounts/send-feedback';
 import { answers, type Api, type HttpOptions } from '../api';

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { DAY_MS, dayOf, later } from '../../../domain/calendar';
 import { Refusal } from '../../../domain/problems';
-import { config } from '../../../domain/schemas/records';
+import { config } from '../../../domain/schemas/accounts';
 import { answers, type Api, type HttpOptions } from '../api';
 
 /** Long enough for a merchant who opens the app once a week to have seen it twice. */

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { codeSent, signedIn } from '../../../domain/schemas/records';
+import { codeSent, signedIn } from '../../../domain/schemas/accounts';
 import { codeRequest, verifyRequest } from '../../../domain/schemas/requests';
 import { sendCode } from '../../actions/accounts/send-code';
 import { closeSession } from '../../actions/accounts/sessions';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Business, Config } from '../../../domain/schemas/records';
+import type { Business, Config } from '../../../domain/schemas/accounts';
 import { Notice } from '../feedback/notice';
 import { useDates } from '../wording/dates';
 

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { pick } from 'zod/mini';
 import { mayChangeBankDetails, mayMendPan } from '../../../domain/business';
-import type { Business } from '../../../domain/schemas/records';
+import type { Business } from '../../../domain/schemas/accounts';
 import { businessRequest } from '../../../domain/schemas/requests';
 import { KycBanner } from '../../components/business/kyc-banner';
 import { Button } from '../../components/controls/button';

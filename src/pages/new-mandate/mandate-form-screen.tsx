@@ -2,7 +2,7 @@ import { type ReactNode, useId } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
-import type { Config } from '../../../domain/schemas/records';
+import type { Config } from '../../../domain/schemas/accounts';
 import type { SuccessorProposal } from '../../../domain/schemas/successor';
 import { Form } from '../../components/controls/form';
 import { Notice } from '../../components/feedback/notice';

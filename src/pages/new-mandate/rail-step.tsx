@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { Config } from '../../../domain/schemas/records';
+import type { Config } from '../../../domain/schemas/accounts';
 import { RAILS } from '../../../domain/vocabulary';
 import { Choice } from '../../components/controls/choice';
 import { EmailField } from '../../components/controls/typed-fields';

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { termsTotal } from '../../../domain/instalments';
 import { lastPeriodStart, periodCount } from '../../../domain/schedule';
-import type { Config } from '../../../domain/schemas/records';
+import type { Config } from '../../../domain/schemas/accounts';
 import { Button } from '../../components/controls/button';
 import { ActionBar } from '../../components/layout/action-bar';
 import { useDates } from '../../components/wording/dates';

@@ -1,5 +1,5 @@
 import { isProblemCode, type ProblemCode } from '../../../domain/problems';
-import type { ErrorBody } from '../../../domain/schemas/records';
+import type { ErrorBody } from '../../../domain/schemas/error-body';
 
 /** The server answered, and said no. */
 export class ApiError extends Error {

@@ -1,4 +1,4 @@
-import type { ErrorBody } from '../../../domain/schemas/records';
+import type { ErrorBody } from '../../../domain/schemas/error-body';
 import { API_ADDRESS } from '../device/api-address';
 import { currentSignIn, dropToken, type SignIn } from '../session/token';
 import { useConnection } from './connection';

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import type { Business } from '../../../domain/schemas/records';
+import type { Business } from '../../../domain/schemas/accounts';
 import { followLanguage } from './language';
 
 export function useBusinessLanguage(business: Business | null | undefined): void {

@@ -1,4 +1,5 @@
-import type { Config, Customer, Mandate } from '../../../domain/schemas/records';
+import type { Config } from '../../../domain/schemas/accounts';
+import type { Customer, Mandate } from '../../../domain/schemas/records';
 import type { MandateRequest } from '../../../domain/schemas/requests';
 import type { SuccessorProposal } from '../../../domain/schemas/successor';
 import { earliestStart } from '../../../domain/terms';

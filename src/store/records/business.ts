@@ -1,8 +1,8 @@
 import { notifyManager } from '@tanstack/react-query';
 import { useState, useSyncExternalStore } from 'react';
 import { HOUR_MS } from '../../../domain/calendar';
+import type { Business, EnachTerms, Feedback } from '../../../domain/schemas/accounts';
 import type { BusinessEdit } from '../../../domain/schemas/edits';
-import type { Business, EnachTerms, Feedback } from '../../../domain/schemas/records';
 import type {
   BusinessRequest,
   EnachRequest,

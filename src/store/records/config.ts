@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../../domain/calendar';
-import type { Config } from '../../../domain/schemas/records';
+import type { Config } from '../../../domain/schemas/accounts';
 import { useOffline } from '../api/connection';
 import { type Loaded, useRecord } from '../cache/use-record';
 

@@ -1,5 +1,5 @@
 import { addDays, type Day, dayOf, monthOf, type Period } from '../../../domain/calendar';
-import type { Business } from '../../../domain/schemas/records';
+import type { Business } from '../../../domain/schemas/accounts';
 
 /** A payment can be dated before the business was set up here. */
 const FEWEST_MONTHS = 12;

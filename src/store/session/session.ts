@@ -1,4 +1,4 @@
-import type { CodeSent, SignedIn } from '../../../domain/schemas/records';
+import type { CodeSent, SignedIn } from '../../../domain/schemas/accounts';
 import { isOffline, useConnection } from '../api/connection';
 import { request } from '../api/request';
 import { forgetCache } from '../cache/offline-cache';
