@@ -8,6 +8,9 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** A spreadsheet stores a date as the number of days since this one. */
+export const SPREADSHEET_DAY_ZERO: Day = '1899-12-30';
+
 // India keeps one offset all year, so the collector's per-debit sums need no zone database.
 const INDIA_OFFSET_MS = 5.5 * HOUR_MS;
 
@@ -48,10 +51,10 @@ export function later(instant: Date, ms: number): Date {
   return new Date(instant.getTime() + ms);
 }
 
-export function latest(first: Date, second: Date): Date {
+export function latest<Time extends Date | Day>(first: Time, second: Time): Time {
   return first > second ? first : second;
 }
 
-export function earliest(first: Date, second: Date): Date {
+export function earliest<Time extends Date | Day>(first: Time, second: Time): Time {
   return first < second ? first : second;
 }

@@ -52,3 +52,8 @@ export const LIVE_STATUSES = ['pending_authorisation', 'active', 'paused'] as co
 export function isLive(status: MandateStatus): boolean {
   return status !== 'draft' && !hasEnded(status);
 }
+
+/** Approved and not yet ended. */
+export function isInForce(status: MandateStatus): boolean {
+  return status === 'active' || status === 'paused';
+}

@@ -95,7 +95,7 @@ export const DEBIT_STATUSES = [
   'failed',
   'skipped',
 ] as const;
-export type DebitStatus = (typeof DEBIT_STATUSES)[number];
+
 /** A debit that an ending removed leaves its mandate's schedule, but is still owed. */
 export const STORED_DEBIT_STATUSES = [...DEBIT_STATUSES, 'removed'] as const;
 export type StoredDebitStatus = (typeof STORED_DEBIT_STATUSES)[number];
@@ -186,7 +186,6 @@ export const ATTENTION_KINDS = [
 export type AttentionKind = (typeof ATTENTION_KINDS)[number];
 
 export const ATTENTION_ACTIONS = ['retry', 'send_again', 'share', 'call', 'refund'] as const;
-export type AttentionAction = (typeof ATTENTION_ACTIONS)[number];
 
 export const FEEDBACK_CATEGORIES = ['issue', 'suggestion'] as const;
 export type FeedbackCategory = (typeof FEEDBACK_CATEGORIES)[number];

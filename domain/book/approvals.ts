@@ -1,7 +1,7 @@
 import { hasEnded } from '../mandate-lifecycle';
 import type { MandateEvent } from '../rail-events';
 import type { Book } from './book';
-import { cancelAtProvider, endMandate } from './endings';
+import { queueCancellation, endMandate } from './endings';
 import { moveMandate, note, raiseCase } from './moves';
 
 type Approval = Extract<MandateEvent, { kind: 'approved' | 'payer_finished' }>;
@@ -28,13 +28,13 @@ export function applyMandateEvent(book: Book, event: MandateEvent, at: Date): bo
 function applyApproval(book: Book, event: Approval, at: Date): void {
   const { mandate } = book;
   if (mandate.token !== null && mandate.token !== event.token) {
-    return cancelAtProvider(book, event.token);
+    return queueCancellation(book, event.token);
   }
   if (mandate.approvedAt) return;
   mandate.token = event.token;
   mandate.providerDetails = { ...mandate.providerDetails, ...event.details };
 
-  if (hasEnded(mandate.status)) return cancelAtProvider(book, event.token);
+  if (hasEnded(mandate.status)) return queueCancellation(book, event.token);
   // A provider's own link keeps the deadline itself, and its bank may answer days later.
   if (!mandate.providerLink && mandate.approveBy && at > mandate.approveBy) {
     return endMandate(book, 'approval_lapsed');

@@ -1,5 +1,5 @@
 // Collect now, and bills: debits that the merchant adds after approval. The book holds every debit.
-import type { Day } from '../calendar';
+import { latest, type Day } from '../calendar';
 import { mandateAllows } from '../mandate-lifecycle';
 import { PastLimit, Refusal } from '../problems';
 import { periodStart } from '../schedule';
@@ -21,7 +21,7 @@ const MAX_BILLS = 1000;
 export function earliestBillDate(book: Book): Day {
   const { rail, startDate } = book.mandate;
   const soonest = earliestRunDate({ ...book, rail, lastFailedAt: null });
-  return soonest > startDate ? soonest : startDate;
+  return latest(soonest, startDate);
 }
 
 /** With no date it counts on the day asked, so that a late tap does not use up the next period. */
@@ -52,8 +52,8 @@ function requireRoom(book: Book, { amountPaise, label }: BillRequest, countsOn: 
   const earliest = earliestBillDate(book);
   let next = Math.max(period + 1, periodOn(mandate, earliest));
   while (next < mandate.periodCount && !fits(inPeriod(next))) next += 1;
-  const opens = periodStart(mandate, next);
-  const nextDate = next >= mandate.periodCount ? undefined : opens > earliest ? opens : earliest;
+  const nextDate =
+    next < mandate.periodCount ? latest(periodStart(mandate, next), earliest) : undefined;
   if (!isTaken(use)) throw noRoom(use.roomPaise, nextDate);
   const advice = `Give this one a label${nextDate ? `, or a date from ${nextDate}` : ''}.`;
   throw new PastLimit('period_already_collected', undefined, { nextDate }, advice);

@@ -22,7 +22,9 @@ import type {
   StoredDebitStatus,
   WaiverReason,
 } from '../vocabulary';
+import type { RaisedCase } from './cases';
 import type { PayRequest } from './pay-requests';
+import type { Refund } from './refunds';
 
 export interface MandateState {
   id: string;
@@ -193,26 +195,6 @@ export interface PaymentRow {
   attemptId: string | null;
 }
 
-/** Money to send back. Its payment row is added when the provider confirms it. */
-export interface Refund {
-  /** Also its idempotency key. */
-  id: string;
-  mandateId: string;
-  debitId: string;
-  paymentId: string;
-  rail: RailName;
-  account: string;
-  paymentRef: string;
-  amountPaise: number;
-  state: 'due' | 'accepted' | 'done' | 'failed' | 'dropped';
-  /** Calls that may have reached the provider. From the first, it can only repeat as it is. */
-  calls: number;
-  askedAt: Date;
-  dueAt: Date | null;
-  /** Calls in a row that settled nothing. */
-  waits: number;
-}
-
 export interface HistoryEntry {
   mandateId: string;
   debitId: string | null;
@@ -221,33 +203,6 @@ export interface HistoryEntry {
   cause: HistoryCause;
   change: HistoryChange | null;
   at: Date;
-}
-
-export type CaseKind =
-  | 'unresolved_debit'
-  | 'second_success'
-  | 'failure_after_success'
-  | 'success_on_skipped_debit'
-  | 'success_after_carry_over'
-  | 'wrong_amount'
-  | 'chargeback'
-  | 'refund_failed'
-  | 'unresolved_refund'
-  | 'unmatched_event'
-  | 'lost_mandate'
-  | 'keys_rejected'
-  | 'unresolved_registration'
-  | 'cancellation_stuck';
-
-/** Something that a person must look at. Each kind is raised once for its subject. */
-export interface RaisedCase {
-  kind: CaseKind;
-  /** The attempt, event, mandate or cancellation that it is about. */
-  subject: string;
-  mandateId: string | null;
-  debitId: string | null;
-  detail: string;
-  raisedAt: Date;
 }
 
 /** A registration or token to end at the provider. */
@@ -303,3 +258,19 @@ export interface Book {
   readonly cases: RaisedCase[];
   readonly cancellations: Cancellation[];
 }
+
+/** A book's lists, before anything is loaded into them. */
+export function emptyLists(): Pick<Book, ListName> {
+  return {
+    loadedDebits: [],
+    attempts: [],
+    payments: [],
+    refunds: [],
+    payRequests: [],
+    history: [],
+    cases: [],
+    cancellations: [],
+  };
+}
+
+type ListName = { [Name in keyof Book]: Book[Name] extends unknown[] ? Name : never }[keyof Book];

@@ -7,6 +7,7 @@ import { Refusal } from '../problems';
 import { awaitsResult, isWithBank } from './attempts';
 import { auditBook } from './audit';
 import { addBill } from './bills';
+import { emptyLists } from './book';
 import { changeOneDebit, changeRemaining } from './changes';
 import { startAttempt, unsendAttempt } from './charges';
 import { closeBook } from './close-book';
@@ -50,14 +51,7 @@ function activeBook(amountType = 'fixed') {
       providerAccount: 'account',
       noticesSent: 0,
     },
-    loadedDebits: [],
-    attempts: [],
-    payments: [],
-    refunds: [],
-    payRequests: [],
-    history: [],
-    cases: [],
-    cancellations: [],
+    ...emptyLists(),
   };
   for (const week of amountType === 'fixed' ? [0, 1] : []) {
     const fields = { id: `d${week}`, sequenceNo: week + 1, amountPaise: INSTALMENT };

@@ -1,10 +1,8 @@
 import type { Day } from '../calendar';
+import { isInForce } from '../mandate-lifecycle';
 import { PastLimit, type ProblemCode, type Refusal } from '../problems';
 import type { MandateStatus } from '../vocabulary';
 import type { DebitState } from './book';
-
-export const isInForce = (status: MandateStatus): boolean =>
-  status === 'active' || status === 'paused';
 
 /** Why a debit's amount and date cannot be changed, or null when they can. */
 export function whyNoChange(

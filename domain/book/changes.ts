@@ -1,11 +1,12 @@
 // A new amount or a later date, for one debit or all that remain. The book holds every debit.
-import { addDays, type Day, daysBetween } from '../calendar';
+import { addDays, daysBetween, latest, type Day } from '../calendar';
+import { isInForce } from '../mandate-lifecycle';
 import { formatRupees, MIN_DEBIT_PAISE } from '../money';
 import { PastLimit, Refusal } from '../problems';
 import { periodStart } from '../schedule';
 import type { DebitChange, Limits, TermsChange } from '../schemas/term-changes';
 import type { Book, DebitState } from './book';
-import { isInForce, pastValidity, tooEarly, whyNoChange } from './changeable';
+import { pastValidity, tooEarly, whyNoChange } from './changeable';
 import { isWithBank } from './attempts';
 import { outstanding } from './dues';
 import { collectTheRest, followOutstanding, voidNotice } from './follow-outstanding';
@@ -86,7 +87,7 @@ export function changeLimits(book: Book, chosen: Chosen): Required<Limits> {
   return {
     minPaise: Math.max(MIN_DEBIT_PAISE, ...chosen.map(settledOn)),
     maxPaise: mostFor(book, chosen),
-    nextDate: lawful > dayAfter ? lawful : dayAfter,
+    nextDate: latest(lawful, dayAfter),
     lastDate: lastDateFor(book, chosen),
   };
 }

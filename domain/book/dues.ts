@@ -37,7 +37,7 @@ function firstOverdueDay(debit: DebitState): Day | null {
   const firstAttemptWithBank = debit.status === 'processing' && failedOn === null;
   if (!debit.holdsDues || outstanding(debit) === 0 || firstAttemptWithBank) return null;
   const dayAfter = addDays(debit.scheduledDate, 1);
-  return failedOn !== null && failedOn < dayAfter ? failedOn : dayAfter;
+  return earliest(failedOn ?? dayAfter, dayAfter);
 }
 
 /** Brings up to date what a debit stores for reads. */

@@ -1,7 +1,6 @@
-import type { MandateStep } from '../mandate-lifecycle';
+import { isInForce, type MandateStep } from '../mandate-lifecycle';
 import type { EndReason } from '../vocabulary';
 import type { Book } from './book';
-import { isInForce } from './changeable';
 import { moveMandate } from './moves';
 import { canBeRetried } from './retries';
 
@@ -17,7 +16,7 @@ const ENDING_STEP: Record<EndReason, MandateStep> = {
   expired: 'expire',
 };
 
-export function cancelAtProvider({ mandate, cancellations }: Book, token: string | null): void {
+export function queueCancellation({ mandate, cancellations }: Book, token: string | null): void {
   if (!mandate.providerAccount || !mandate.providerMandateRef) return;
   cancellations.push({
     mandateId: mandate.id,
@@ -36,7 +35,7 @@ export function endMandate(book: Book, reason: EndReason): void {
   mandate.endReason = reason;
   mandate.awaitingBank = false;
   mandate.dismissed = false;
-  if (reason !== 'revoked_by_payer') cancelAtProvider(book, mandate.token);
+  if (reason !== 'revoked_by_payer') queueCancellation(book, mandate.token);
 }
 
 /** Waits for every debit to close, so that one lost to an outage shows as missed and not as removed. */

@@ -1,5 +1,5 @@
 // What a hold, or a provider that fails us, does to a debit that is waiting for its run.
-import { addDays, type Day, HOUR_MS, later } from '../calendar';
+import { addDays, HOUR_MS, later, latest, type Day } from '../calendar';
 import type { Book, DebitState } from './book';
 import { failDebit } from './debits';
 import { planDebit, postponeDebit } from './plan';
@@ -22,8 +22,7 @@ function rebookingIfLost(
   step();
   const isLost = debit.status === 'failed' && debit.runDate === null;
   if (!runDate || !isLost) return;
-  const dayAfter = addDays(runDate, 1);
-  retryAfterOutage(book, debit, from > dayAfter ? from : dayAfter);
+  retryAfterOutage(book, debit, latest(from, addDays(runDate, 1)));
 }
 
 /** The merchant may have paused or settled it in the time that the restore lost. */

@@ -4,7 +4,8 @@ import { MANDATE_LIFECYCLE, type MandateStep } from '../mandate-lifecycle';
 import { Refusal } from '../problems';
 import type { HistoryChange } from '../schemas/term-changes';
 import type { HistoryCause, MandateStatus } from '../vocabulary';
-import type { Book, CaseKind, DebitState } from './book';
+import type { Book, DebitState } from './book';
+import type { CaseKind } from './cases';
 
 export function statusAfter({ mandate }: Book, step: MandateStep): MandateStatus {
   const next = MANDATE_LIFECYCLE[mandate.status][step];

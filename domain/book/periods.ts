@@ -1,11 +1,11 @@
 // The payer's maximum is for a period. The rules for room need a book that holds every debit.
 import { addDays, type Day, type Period } from '../calendar';
+import { isInForce } from '../mandate-lifecycle';
 import { formatRupees, sumPaise } from '../money';
 import { PastLimit, Refusal } from '../problems';
 import { periodOf, periodStart } from '../schedule';
 import { attemptsOf } from './attempts';
 import type { Book, DebitState, MandateState } from './book';
-import { isInForce } from './changeable';
 
 /** The last period runs on to the end of validity, and the first takes what is asked before it. */
 export function periodOn(mandate: MandateState, day: Day): number {

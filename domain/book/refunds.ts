@@ -4,12 +4,32 @@ import { formatRupees, sumPaise } from '../money';
 import { Refusal } from '../problems';
 import type { RefundEvent, RefundResult } from '../rail-events';
 import type { RailName } from '../vocabulary';
-import type { Book, DebitState, PaymentRow, Refund } from './book';
+import type { Book, DebitState, PaymentRow } from './book';
 import { overpaid } from './dues';
 import { followOutstanding } from './follow-outstanding';
 import { isFromProvider, leftOf, reverseRow, rowsOf, standingRows } from './ledger';
 import { note, raiseCase } from './moves';
 import { backOff } from './timing';
+
+/** Money to send back. Its payment row is added when the provider confirms it. */
+export interface Refund {
+  /** Also its idempotency key. */
+  id: string;
+  mandateId: string;
+  debitId: string;
+  paymentId: string;
+  rail: RailName;
+  account: string;
+  paymentRef: string;
+  amountPaise: number;
+  state: 'due' | 'accepted' | 'done' | 'failed' | 'dropped';
+  /** Calls that may have reached the provider. From the first, it can only repeat as it is. */
+  calls: number;
+  askedAt: Date;
+  dueAt: Date | null;
+  /** Calls in a row that settled nothing. */
+  waits: number;
+}
 
 /** Adyen forgets a key after seven days, and a repeat after that could refund twice. */
 const REPEAT_FOR_MS = 6 * DAY_MS;

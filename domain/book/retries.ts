@@ -1,4 +1,4 @@
-import { addDays, type Day } from '../calendar';
+import { addDays, latest, type Day } from '../calendar';
 import { MIN_DEBIT_PAISE } from '../money';
 import { Refusal } from '../problems';
 import type { FailureReason, MandateStatus, NoRetryReason, RetryKind } from '../vocabulary';
@@ -41,7 +41,7 @@ export interface RetryConditions extends Omit<RunConditions, 'lastFailedAt'> {
 function earliestRetryDate(conditions: RetryConditions): Day {
   const { lastFailedAt, failureReason, scheduledDate } = conditions.debit;
   const lawful = earliestRunDate({ ...conditions, lastFailedAt, failureReason });
-  return lawful > scheduledDate ? lawful : scheduledDate;
+  return latest(lawful, scheduledDate);
 }
 
 /** Why a failed debit has no Retry, or null when it has. An automatic retry can be brought forward. */
@@ -129,7 +129,7 @@ export function retryAutomatically(book: Book, debit: DebitState, reason: Failur
   if (!PASSING_FAILURES.includes(reason) || whyNoRetry(conditions)) return;
   const wanted = addDays(book.today, AUTOMATIC_RETRY_DAYS);
   const lawful = earliestRetryDate(conditions);
-  bookRetry(book, debit, 'automatic', wanted > lawful ? wanted : lawful);
+  bookRetry(book, debit, 'automatic', latest(wanted, lawful));
 }
 
 /** On both rails, since no attempt was made and so no fee is due. Never on a daily mandate. */
@@ -139,5 +139,5 @@ export function retryAfterOutage(book: Book, debit: DebitState, wanted: Day): vo
   const conditions = conditionsOf(book, debit);
   if (debit.rebookings >= MAX_REBOOKINGS || whyNoRetry(conditions)) return;
   const lawful = earliestRetryDate(conditions);
-  if (bookRetry(book, debit, 'automatic', wanted > lawful ? wanted : lawful)) debit.rebookings += 1;
+  if (bookRetry(book, debit, 'automatic', latest(wanted, lawful))) debit.rebookings += 1;
 }

@@ -1,4 +1,5 @@
 // A message is judged when it is about to go, from the locked book, so that what it says is true.
+import { sumOutstanding } from '../allocation';
 import { isWithBank } from '../book/attempts';
 import type { Book, DebitState } from '../book/book';
 import { standingOf } from '../book/dues';
@@ -49,13 +50,10 @@ export function isLeftUnpaid(debit: DebitState): boolean {
 const overdueDebits = ({ loadedDebits, today }: Book): DebitState[] =>
   loadedDebits.filter((debit) => standingOf(debit, today) === 'overdue');
 
-const outstandingOn = (debits: DebitState[]): number =>
-  debits.reduce((sum, debit) => sum + debit.outstandingPaise, 0);
-
 /** The book holds all its dues. Money that is with the bank may have left the payer already. */
 export function canBeReminded(book: Book): boolean {
   const payable = overdueDebits(book).filter((debit) => !isWithBank(book, debit));
-  return outstandingOn(payable) >= MIN_DEBIT_PAISE;
+  return sumOutstanding(payable) >= MIN_DEBIT_PAISE;
 }
 
 function trueWording(book: Book, { kind, debitId }: Message): Wording | null {
@@ -64,7 +62,7 @@ function trueWording(book: Book, { kind, debitId }: Message): Wording | null {
   const debit = overdue.find(({ id }) => id === debitId);
   if (kind === 'reminder') {
     const isWanted = debitId === null || debit?.runDate === null;
-    return isWanted && canBeReminded(book) ? { kind, amountPaise: outstandingOn(overdue) } : null;
+    return isWanted && canBeReminded(book) ? { kind, amountPaise: sumOutstanding(overdue) } : null;
   }
   if (!debit || isWithBank(book, debit) || debit.outstandingPaise < MIN_DEBIT_PAISE) return null;
   const { outstandingPaise: amountPaise, runDate: retryDate } = debit;

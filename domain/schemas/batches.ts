@@ -24,7 +24,7 @@ function changesTo<Shape extends Record<string, z.ZodMiniType>>(shape: Shape): C
 
 /** All that `POST /mandates` takes but whose mandate it is. */
 export const importedTerms = z.omit(mandateRequest, { customerId: true, replacesMandateId: true });
-export type ImportedTerms = z.output<typeof importedTerms>;
+
 export const importedCustomer = z.pick(customerRequest, { name: true, mobile: true, email: true });
 
 export const importQuery = z.object({ kind: field.oneOf(words.IMPORT_KINDS) });

@@ -3,7 +3,7 @@ import { because } from './fields';
 import { businessChange, customerRequest } from './requests';
 
 /** The optional precondition of a PUT: see `editedFields`. */
-export const seen = z.optional(
+const seen = z.optional(
   z.record(
     z.string(),
     z.union([z.string(), z.number(), z.boolean(), z.null()], because('invalid_value')),

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { PAYMENT_METHODS, PURPOSES } from '../vocabulary';
 import * as field from './fields';
 
-export const MAX_PAYMENT_NOTE_LENGTH = 200;
+const MAX_PAYMENT_NOTE_LENGTH = 200;
 
 /** Where a payment goes. With neither, it goes to the customer's oldest dues. */
 const choice = { mandateId: field.orBlank(field.id), debitId: field.orBlank(field.id) };

@@ -31,11 +31,10 @@ export const businessRequest = z.object({
 });
 export type BusinessRequest = z.output<typeof businessRequest>;
 
-/** The PAN and bank fields are taken only after a rejection. */
+/** `mayChangeBankDetails` says when the PAN and bank fields are taken. */
 export const businessChange = z.partial(
   z.extend(businessRequest, { autoRetry: z.boolean(), reminders: z.boolean() }),
 );
-export type BusinessChange = z.output<typeof businessChange>;
 
 export const enachRequest = z.object({
   email: field.email,
@@ -100,7 +99,7 @@ export const dismissRequest = z.object({
 });
 export type DismissRequest = z.output<typeof dismissRequest>;
 
-export const FEEDBACK_LENGTH = { min: 10, max: 1000 } as const;
+const FEEDBACK_LENGTH = { min: 10, max: 1000 } as const;
 /** One character as a person sees it can be a dozen code units: a conjunct, a family emoji. */
 const MAX_UNITS_PER_CHARACTER = 12;
 

@@ -1,5 +1,6 @@
 // Bills: each entry put on the one mandate that it can be for, and never on one of two.
 import * as z from 'zod/mini';
+import { groupBy } from '../group-by';
 import type { Defaults } from '../schemas/batches';
 import * as field from '../schemas/fields';
 import type { AmountType } from '../vocabulary';
@@ -8,7 +9,6 @@ import type { Entry } from './entries';
 import { billKey } from './place-bills';
 import {
   firstProblem,
-  groupBy,
   leftOutRow,
   type PlannedRow,
   problemRow,

@@ -1,5 +1,5 @@
 // What a cell says, beyond what can be typed into a form.
-import { addDays, type Day } from '../calendar';
+import { addDays, SPREADSHEET_DAY_ZERO, type Day } from '../calendar';
 import { parseRupees } from '../money';
 import { asciiDigits } from '../normalise';
 import { FREQUENCIES, type Frequency } from '../vocabulary';
@@ -93,8 +93,6 @@ const MONTHS = [
   'dec|दिस',
 ].map((names) => new RegExp(`^(?:${names})`));
 
-/** Spreadsheets count days from here. */
-const SERIAL_ZERO = '1899-12-30';
 const TIME_OF_DAY = /[ T,]+\d{1,2}:\d\d.*$/;
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]* /;
 
@@ -107,7 +105,8 @@ function dayFrom(year: string, month: number, date: string): Day | null {
 /** Null when the cell is no date. `monthFirst` matters only where day and month are both numbers. */
 export function readDate(cell: string, monthFirst = false): Day | null {
   const text = asciiDigits(cell).replace(TIME_OF_DAY, '');
-  if (/^\d{5}(?:\.\d+)?$/.test(text)) return addDays(SERIAL_ZERO, Math.trunc(Number(text)));
+  if (/^\d{5}(?:\.\d+)?$/.test(text))
+    return addDays(SPREADSHEET_DAY_ZERO, Math.trunc(Number(text)));
   const parts = fold(text.replace(/^(20\d\d)(\d\d)(\d\d)$/, '$1-$2-$3'))
     .replace(WEEKDAY, '')
     .replace(/(?<=\d)(?:st|nd|rd|th)\b/, '')

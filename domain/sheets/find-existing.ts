@@ -1,7 +1,8 @@
 // The same sheet a second time makes nothing twice. A customer is a mobile and a name, since
 // brothers and sisters share a parent's mobile.
+import { groupBy } from '../group-by';
 import { matchKey } from './cells';
-import { groupBy, type PlannedRow } from './planned-row';
+import type { PlannedRow } from './planned-row';
 
 /** A customer, with one of their mandates where `mandateId` is set. */
 export interface Known {

@@ -1,6 +1,7 @@
 // A sheet's bills tried on their mandate's book, in order, so that each uses up room for the next.
 import { addBill, earliestBillDate, labelKey } from '../book/bills';
 import type { Book } from '../book/book';
+import { latest } from '../calendar';
 import { PastLimit, type ProblemCode, refusalOf } from '../problems';
 import type { RowValues } from '../schemas/batches';
 import { type BillRequest, billRequest } from '../schemas/term-changes';
@@ -17,10 +18,10 @@ const FIELD_OF: Partial<Record<ProblemCode, string>> = {
 };
 
 /** A bill that is overdue already runs as soon as it can. */
-export function billOf(book: Book, values: RowValues): BillRequest {
+function billOf(book: Book, values: RowValues): BillRequest {
   const bill = billRequest.parse(values);
   const earliest = earliestBillDate(book);
-  return { ...bill, date: bill.date && bill.date > earliest ? bill.date : earliest };
+  return { ...bill, date: latest(bill.date ?? earliest, earliest) };
 }
 
 /** Without a number, only its amount tells a bill from one that is still to be debited. */

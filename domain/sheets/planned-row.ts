@@ -45,14 +45,3 @@ export function firstProblem({ issues: [issue] }: z.core.$ZodError): FieldProble
   const code = issue && isProblemCode(issue.message) ? issue.message : 'invalid_value';
   return { field: String(issue?.path[0]), code };
 }
-
-export function groupBy<Item>(items: Item[], keyOf: (item: Item) => string): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}

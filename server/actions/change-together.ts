@@ -1,5 +1,5 @@
+import { groupBy } from '../../domain/group-by';
 import { Refusal } from '../../domain/problems';
-import { groupBy } from '../../domain/sheets/planned-row';
 import { batched, isolating } from './batching';
 import { type BookKey, changeBooks, type changeMandate, type OpenBooks } from './change-books';
 import type { Database } from '../db/database';
@@ -74,7 +74,7 @@ export function changingTogether(context: Context): typeof changeMandate {
     );
     await changeBooks(context, [...changes, ...predecessors], async (open, trx) => {
       // One payer's changes take turns, since each may depend on the one before.
-      const byPayer = groupBy([...changes], ({ mandateId }) => open.book(mandateId).customerMobile);
+      const byPayer = groupBy(changes, ({ mandateId }) => open.book(mandateId).customerMobile);
       await sideBySide([...byPayer.values()], async (inTurn) => {
         for (const change of inTurn) await change.make(open, trx);
       });

@@ -1,4 +1,4 @@
-import type { CaseKind } from '../../domain/book/book';
+import type { CaseKind } from '../../domain/book/cases';
 import { settleByOperator } from '../../domain/book/payments';
 import { applyRefundResult, isUnderWay } from '../../domain/book/refunds';
 import { Refusal } from '../../domain/problems';

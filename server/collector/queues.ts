@@ -1,6 +1,7 @@
 // Every kind of work that falls due in rows. The collector serves them in this order.
 import type { Selectable } from 'kysely';
-import type { MandateState, Refund } from '../../domain/book/book';
+import type { MandateState } from '../../domain/book/book';
+import type { Refund } from '../../domain/book/refunds';
 import type { Message } from '../../domain/messages/message';
 import { RAILS, type RailName } from '../../domain/vocabulary';
 import { batched } from '../actions/batching';

@@ -1,5 +1,6 @@
 import type { Book } from '../../domain/book/book';
 import { dayOf, later } from '../../domain/calendar';
+import { groupBy } from '../../domain/group-by';
 import { type Message, MESSAGE_HOURS } from '../../domain/messages/message';
 import {
   type Delivery,
@@ -8,7 +9,6 @@ import {
   mostTellingFirst,
   stepMessage,
 } from '../../domain/messages/step-message';
-import { groupBy } from '../../domain/sheets/planned-row';
 import { batched, isolating } from '../actions/batching';
 import { changeBooks, type OpenBooks } from '../actions/change-books';
 import type { Context } from '../actions/context';

@@ -1,9 +1,10 @@
-import type { Book, DebitState, Refund } from '../../domain/book/book';
+import type { Book, DebitState } from '../../domain/book/book';
 import {
   acceptRefund,
   applyRefundResult,
   postponeRefund,
   startRefundCall,
+  type Refund,
 } from '../../domain/book/refunds';
 import { changeBooks } from '../actions/change-books';
 import type { Context } from '../actions/context';

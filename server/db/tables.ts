@@ -6,10 +6,10 @@ import type {
   HistoryEntry,
   MandateState,
   PaymentRow,
-  RaisedCase,
-  Refund,
 } from '../../domain/book/book';
+import type { RaisedCase } from '../../domain/book/cases';
 import type { PayRequest } from '../../domain/book/pay-requests';
+import type { Refund } from '../../domain/book/refunds';
 import type { DayTotals } from '../../domain/book/totals';
 import type { Day } from '../../domain/calendar';
 import type { Message } from '../../domain/messages/message';

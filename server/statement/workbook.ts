@@ -1,7 +1,7 @@
 // An .xlsx file, written as its rows are read. The spreadsheet libraries that are still kept hold a
 // whole workbook in memory, or stream only one sheet, so this gives the zip library the XML itself.
 import { strToU8, Zip, ZipDeflate } from 'fflate';
-import { type Day, daysBetween } from '../../domain/calendar';
+import { daysBetween, SPREADSHEET_DAY_ZERO, type Day } from '../../domain/calendar';
 
 /** Text is always stored as text, so nothing that a person typed can become a formula or a number. */
 export type Cell = string | number | null | { paise: number } | { day: Day } | { heading: string };
@@ -18,9 +18,6 @@ const SCHEMAS = 'http://schemas.openxmlformats.org';
 const MAIN = `xmlns="${SCHEMAS}/spreadsheetml/2006/main"`;
 const RELATIONS = `${SCHEMAS}/officeDocument/2006/relationships`;
 const PART_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
-
-/** A spreadsheet's dates count days from here. */
-const DAY_ZERO = '1899-12-30';
 
 /** Places in `cellXfs` below. */
 const STYLE = { money: 1, day: 2, heading: 3 };
@@ -54,7 +51,7 @@ function cellXml(cell: Cell, place: string): string {
   if (typeof cell === 'string') return text(cell);
   if (typeof cell === 'number') return number(cell);
   if ('heading' in cell) return text(cell.heading, STYLE.heading);
-  if ('day' in cell) return number(daysBetween(DAY_ZERO, cell.day), STYLE.day);
+  if ('day' in cell) return number(daysBetween(SPREADSHEET_DAY_ZERO, cell.day), STYLE.day);
   return number(cell.paise / 100, STYLE.money);
 }
 

@@ -1,6 +1,7 @@
 import type { ImportKind } from '../../../domain/batch-words';
 import { earliestRunDate } from '../../../domain/book/timing';
 import { dayOf } from '../../../domain/calendar';
+import { groupBy } from '../../../domain/group-by';
 import { Refusal } from '../../../domain/problems';
 import { whyNotOnRail } from '../../../domain/rail-standing';
 import type { Defaults, SheetFacts } from '../../../domain/schemas/batches';
@@ -11,7 +12,7 @@ import { markExisting } from '../../../domain/sheets/find-existing';
 import { findLayout } from '../../../domain/sheets/layout';
 import { checkMandateRows, type MandateRules } from '../../../domain/sheets/mandate-rows';
 import { placeBills } from '../../../domain/sheets/place-bills';
-import { groupBy, type PlannedRow } from '../../../domain/sheets/planned-row';
+import type { PlannedRow } from '../../../domain/sheets/planned-row';
 import { MAX_ROWS, type Sheet } from '../../../domain/sheets/sheet';
 import { defaultStart } from '../../../domain/terms';
 import { usualPurpose } from '../../../domain/usual-purpose';

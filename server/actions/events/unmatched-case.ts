@@ -1,4 +1,4 @@
-import type { RaisedCase } from '../../../domain/book/book';
+import type { RaisedCase } from '../../../domain/book/cases';
 import { dayOf } from '../../../domain/calendar';
 import { formatRupees } from '../../../domain/money';
 import type { RailName } from '../../../domain/vocabulary';

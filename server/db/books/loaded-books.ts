@@ -1,16 +1,17 @@
 import { type RawBuilder, sql } from 'kysely';
-import type {
-  Attempt,
-  Book,
-  DebitState,
-  MandateState,
-  PaymentRow,
-  RaisedCase,
-  Refund,
+import {
+  emptyLists,
+  type Attempt,
+  type Book,
+  type DebitState,
+  type MandateState,
+  type PaymentRow,
 } from '../../../domain/book/book';
+import type { RaisedCase } from '../../../domain/book/cases';
 import type { Opening } from '../../../domain/book/close-book';
 import { forgetBefore, type PayRequest } from '../../../domain/book/pay-requests';
 import { sharesPeriodFrom } from '../../../domain/book/periods';
+import type { Refund } from '../../../domain/book/refunds';
 import { dayOf } from '../../../domain/calendar';
 import { messagesAfterChange } from '../../../domain/messages/queue-messages';
 import { type Verdicts, whyNotOnRail } from '../../../domain/rail-standing';
@@ -82,14 +83,7 @@ export class LoadedBooks {
         endingsWait: watch.held || watch.endingsWait,
         customerMobile: mandate.customerMobile,
         mandate: this.mandates.track(mandate),
-        loadedDebits: [],
-        attempts: [],
-        payments: [],
-        refunds: [],
-        payRequests: [],
-        history: [],
-        cases: [],
-        cancellations: [],
+        ...emptyLists(),
       });
     }
 

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Book, HistoryEntry, MandateState } from '../../../domain/book/book';
 import { holdsDues } from '../../../domain/book/dues';
 import { forgetBefore } from '../../../domain/book/pay-requests';
+import { isInForce } from '../../../domain/mandate-lifecycle';
 import { Refusal } from '../../../domain/problems';
 import type { HistoryChange } from '../../../domain/schemas/term-changes';
 import type { Language } from '../../../domain/vocabulary';
@@ -37,7 +38,7 @@ function stateOf(mandate: MandateState, now: Date): LinkState {
     if (mandate.awaitingBank) return 'with_bank';
     return approveBy && now < approveBy ? 'waiting' : 'lapsed';
   }
-  if (status === 'active' || status === 'paused') return 'approved';
+  if (isInForce(status)) return 'approved';
   if (status === 'failed') return endReason === 'approval_lapsed' ? 'lapsed' : 'declined';
   return status === 'revoked' ? 'cancelled' : 'finished';
 }

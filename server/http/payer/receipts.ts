@@ -1,6 +1,7 @@
 // Each payment as a row that opens into its receipt. The merchant's own notes stay out.
 import type { DebitState, PaymentRow } from '../../../domain/book/book';
 import { isFromProvider } from '../../../domain/book/ledger';
+import { groupBy } from '../../../domain/group-by';
 import { formatRupees, sumPaise } from '../../../domain/money';
 import { type Html, markup, type Part } from './html';
 import { facts, pagedList } from './parts';
@@ -11,10 +12,7 @@ import type { Visit } from './visit';
 type Entry = [PaymentRow, ...PaymentRow[]];
 
 function entriesNewestFirst(rows: readonly PaymentRow[]): Entry[] {
-  const entries = new Map<string, Entry>();
-  for (const row of rows) {
-    if (entries.get(row.paymentId)?.push(row) === undefined) entries.set(row.paymentId, [row]);
-  }
+  const entries = groupBy(rows, (row) => row.paymentId) as Map<string, Entry>;
   const place = ([first]: Entry): string => first.receivedOn + first.recordedAt.toISOString();
   return [...entries.values()].reverse().sort((a, b) => place(b).localeCompare(place(a)));
 }
