@@ -86,17 +86,13 @@ function createLink(world: World, call: Call): Answer {
   return reply(invoiceEntity(world, invoice));
 }
 
-/** No violation: the payer or the clock may have got there first. */
-function refuseUnlessIssued(world: World, call: Call, id: string): void {
+function cancelLink(world: World, call: Call, id: string): Answer {
+  if (world.behaviour.mandates === 'unreachable') return 'unreachable';
   const { status } = findOwn(world.books.invoices, call, id);
+  // No violation: the payer or the clock may have got there first.
   if (status !== 'issued') {
     throw new Refusal(null, `Operation not allowed for Invoice in ${status} status.`);
   }
-}
-
-function cancelLink(world: World, call: Call, id: string): Answer {
-  if (world.behaviour.mandates === 'unreachable') return 'unreachable';
-  refuseUnlessIssued(world, call, id);
   return reply(invoiceEntity(world, world.books.invoices.update(id, { status: 'cancelled' })));
 }
 
@@ -123,10 +119,6 @@ function listTokens(world: World, call: Call, customerId: string): Answer {
 export const linkRoutes: Record<string, Handler> = {
   'POST /v1/subscription_registration/auth_links': createLink,
   'POST /v1/invoices/:id/cancel': cancelLink,
-  'POST /v1/invoices/:id/notify_by/:medium': (world, call, id) => {
-    refuseUnlessIssued(world, call, id);
-    return reply({ success: true });
-  },
   'GET /v1/invoices/:id': (world, call, id) =>
     reply(invoiceEntity(world, findOwn(world.books.invoices, call, id))),
   'GET /v1/invoices': (world, call) => {

@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { Database } from '../db/database';
+import type { View } from '../db/reads/view';
 import type { WatchRow } from '../db/watch';
 import type { PacedProviders } from '../providers/providers';
 
@@ -36,4 +37,10 @@ export interface Context {
   noticeLeadHours: number;
   /** The longest that one provider call can take. */
   providerTimeoutMs: number;
+}
+
+/** What one business may read through `db`, as of now. */
+export function viewIn(context: Context, db: Database, businessId: string): View {
+  const { clock, publicUrl, noticeLeadHours } = context;
+  return { db, businessId, now: clock.now(), publicUrl, noticeLeadHours };
 }

@@ -2,7 +2,7 @@ import type { Selectable } from 'kysely';
 import { backOff } from '../../domain/book/timing';
 import { HOUR_MS, later } from '../../domain/calendar';
 import type { Context } from '../actions/context';
-import { saveCases } from '../db/books/loaded-books';
+import { saveCases } from '../db/books/cases';
 import type { CancellationRow } from '../db/tables';
 
 const LONGEST_WAIT_MS = 12 * HOUR_MS;

@@ -6,7 +6,7 @@ import { applyEvents } from '../actions/events/apply-events';
 import { unmatchedCase } from '../actions/events/unmatched-case';
 import { wakeWaitingEvents } from '../actions/events/wake-waiting-events';
 import { updateRows } from '../db/books/bulk';
-import { saveCases } from '../db/books/loaded-books';
+import { saveCases } from '../db/books/cases';
 import type { ProviderEventRow } from '../db/tables';
 
 const SHORTEST_WAIT_MS = 5000;

@@ -15,3 +15,6 @@ export const optionalText = z.catch(z.optional(z.string()), undefined);
 /** An id that is safe to store and to put in a URL's path. */
 export const providerId = z.string().check(z.regex(/^[\w-][\w.-]{0,255}$/));
 export const optionalId = z.catch(z.optional(providerId), undefined);
+
+/** An address that is safe to give a person as a link. */
+export const webLink = z.string().check(z.regex(/^https?:\/\/\S+$/));

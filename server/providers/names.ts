@@ -4,7 +4,7 @@ const NOT_PLAIN =
 let graphemes: Intl.Segmenter | undefined;
 
 /** Single spaces, and at most `most` UTF-16 units without cutting a letter from its marks. */
-export function fit(text: string, most: number): string {
+function fit(text: string, most: number): string {
   const tidy = text.replace(/ +/g, ' ').trim();
   if (tidy.length <= most) return tidy;
   graphemes ??= new Intl.Segmenter('hi');

@@ -131,7 +131,7 @@ interface DebitCall {
   mandate: RegisteredMandate & { token: string };
   payer: Payer;
   debitId: string;
-  /** Names one notice and the one attempt that it serves. Every resend repeats it. */
+  /** The notice's key, or the attempt's. Every resend repeats it. */
   attemptRef: string;
   /** Counts the mandate's notices from 1. */
   noticeNo: number;

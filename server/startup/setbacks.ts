@@ -1,7 +1,7 @@
 import type { Logger } from 'pino';
 import { dayOf, MINUTE_MS } from '../../domain/calendar';
 import type { Context } from '../actions/context';
-import { saveCases } from '../db/books/loaded-books';
+import { saveCases } from '../db/books/cases';
 import type { ProviderSetback } from '../providers/gateway';
 
 /** An outage fails thousands of calls alike, and one line a minute says as much as all of them. */

@@ -5,9 +5,9 @@ import { likeliestSheet } from '../../../domain/sheets/layout';
 import { replaceRows } from '../../db/batches/rows';
 import type { StoredBatch } from '../../db/batches/tables';
 import type { View } from '../../db/reads/view';
-import type { Context } from '../context';
+import { viewIn, type Context } from '../context';
 import { type OpenSheets, planSheet } from './plan-sheet';
-import { addPreview, viewIn } from './previews';
+import { addPreview } from './previews';
 
 /** Works the preview out afresh, since any one choice can change every row. */
 export async function savePreview(

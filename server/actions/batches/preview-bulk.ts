@@ -8,10 +8,10 @@ import { listAttention } from '../../db/reads/attention';
 import { listMandates, loadMandates } from '../../db/reads/mandates';
 import { byId } from '../../db/reads/paging';
 import type { View } from '../../db/reads/view';
-import type { Context } from '../context';
+import { viewIn, type Context } from '../context';
 import { ACTION_PLANNERS, type Row } from './plan-actions';
 import { CHUNK_MANDATES } from './plan-sheet';
-import { addPreview, viewIn } from './previews';
+import { addPreview } from './previews';
 
 function checkFields(
   { action, until, amountPaise, percent, nextDate }: BulkRequest,

@@ -3,20 +3,14 @@ import type { BatchKind } from '../../../domain/batch-words';
 import { HOUR_MS } from '../../../domain/calendar';
 import { Refusal } from '../../../domain/problems';
 import type { StoredBatch } from '../../db/batches/tables';
-import type { Database } from '../../db/database';
 import { found } from '../../db/reads/paging';
 import type { View } from '../../db/reads/view';
-import type { Context } from '../context';
+import { viewIn, type Context } from '../context';
 
 /** A preview holds every column of its file, so it is not kept long. */
 const PREVIEW_LIFE_MS = 6 * HOUR_MS;
 /** Older ones are deleted, which bounds what one business can store without starting anything. */
 const MAX_PREVIEWS = 10;
-
-export function viewIn(context: Context, db: Database, businessId: string): View {
-  const { clock, publicUrl, noticeLeadHours } = context;
-  return { db, businessId, now: clock.now(), publicUrl, noticeLeadHours };
-}
 
 /** Adds nothing if `id` exists: that is a repeat of the same request. */
 export async function addPreview(

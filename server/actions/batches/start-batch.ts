@@ -3,9 +3,9 @@ import { Refusal } from '../../../domain/problems';
 import { personOf } from '../../../domain/sheets/find-existing';
 import { IS_TO_RUN, loadRows, replaceRows, type RowToSave } from '../../db/batches/rows';
 import type { View } from '../../db/reads/view';
-import type { Context } from '../context';
+import { viewIn, type Context } from '../context';
 import { markWhatExists, tryBills } from './plan-sheet';
-import { lockBatch, viewIn } from './previews';
+import { lockBatch } from './previews';
 
 /**
  * Only this many of a batch's rows are due at a time, so a large batch stands in nobody's way. It is

@@ -6,7 +6,7 @@ import { addDebit } from '../../../domain/book/debits';
 import { awaitForgottenAttempt } from '../../../domain/book/forgotten-attempts';
 import { DAY_MS, dayOf, later } from '../../../domain/calendar';
 import type { RailName } from '../../../domain/vocabulary';
-import { saveCases } from '../../db/books/loaded-books';
+import { saveCases } from '../../db/books/cases';
 import type { Database } from '../../db/database';
 import type { ProviderEventRow } from '../../db/tables';
 import { readWatch } from '../../db/watch';

@@ -7,7 +7,6 @@ import {
   type MandateState,
   type PaymentRow,
 } from '../../../domain/book/book';
-import type { RaisedCase } from '../../../domain/book/cases';
 import type { Opening } from '../../../domain/book/close-book';
 import { forgetBefore, type PayRequest } from '../../../domain/book/pay-requests';
 import { sharesPeriodFrom } from '../../../domain/book/periods';
@@ -17,6 +16,7 @@ import { messagesAfterChange } from '../../../domain/messages/queue-messages';
 import { type Verdicts, whyNotOnRail } from '../../../domain/rail-standing';
 import type { Database } from '../database';
 import { insertRows } from './bulk';
+import { saveCases } from './cases';
 import { addMessages } from './messages';
 import { Tally } from './save-totals';
 import { TrackedRows } from './tracked-rows';
@@ -25,10 +25,6 @@ interface LoadedMandate extends MandateState {
   customerMobile: string;
   business: Omit<Book['business'], 'active'> & Verdicts & { suspended: boolean };
   watch: Pick<Book, 'endingsWait' | 'upiUnchecked'> & { held: boolean; resumedAt: string | null };
-}
-
-export async function saveCases(db: Database, cases: RaisedCase[]): Promise<void> {
-  await insertRows(db, 'cases', cases, sql`on conflict do nothing`);
 }
 
 /** The books that one transaction has open. It must hold their mandates' locks before it loads them. */

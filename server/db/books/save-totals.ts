@@ -20,7 +20,7 @@ export interface Counted {
 }
 
 /** For each table of running totals: what names a row, and what it adds up. */
-export const TOTALS = {
+const TOTALS = {
   dailyTotals: { keys: ['businessId', 'day'], figures: Object.keys(NO_TOTALS) },
   mandateTotals: { keys: ['businessId'], figures: ['activeMandates'] },
   customerTotals: { keys: ['customerId'], figures: ['overduePaise'] },

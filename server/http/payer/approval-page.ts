@@ -3,7 +3,7 @@ import { needsPin } from '../../../domain/instalments';
 import { formatRupees, SET_UP_CHARGE_PAISE, UPI_PIN_THRESHOLD_PAISE } from '../../../domain/money';
 import type { Page } from './frame';
 import { type Html, markup, type Part } from './html';
-import { addressOf, collector, note, sandboxButtons } from './parts';
+import { addressOf, collectedBy, note, sandboxButtons } from './parts';
 import { paymentsList } from './receipts';
 import { duesList, termsFacts } from './terms';
 import { appPicker, formButton, wayIn } from './upi-request';
@@ -75,7 +75,7 @@ ${smallPrint(visit)}
 ${waits && picksApp && wayToApprove(visit)}
 ${duesList(visit, texts.schedule)}
 ${paymentsList(visit)}
-${collector(visit)}
+${collectedBy(visit)}
 ${waits && !picksApp && wayToApprove(visit)}`;
   return { title: texts.approveTitle(texts.rail[book.mandate.rail]), content, watching: true };
 }

@@ -3,7 +3,7 @@ import { holdsDues } from '../../../domain/book/dues';
 import { approvalPage } from './approval-page';
 import type { Page } from './frame';
 import { markup, type Part } from './html';
-import { collector, wayOn } from './parts';
+import { collectedBy, wayOn } from './parts';
 import { passbookPage } from './passbook-page';
 import type { Notice } from './texts/en';
 import { TEXTS, type Texts } from './texts/texts';
@@ -31,5 +31,5 @@ export function pageFor(visit: Visit): Page {
   // The merchant withdrew it before approval, perhaps because it went to the wrong person.
   if (state !== 'lapsed' && state !== 'declined') return noticePage('withdrawn', texts);
   if (book.payments.length > 0) return passbookPage(visit);
-  return noticePage(state, texts, [wayOn(visit), collector(visit)]);
+  return noticePage(state, texts, [wayOn(visit), collectedBy(visit)]);
 }

@@ -46,7 +46,7 @@ ${items.slice(from, to).map((item) => markup`<li>${row(item)}</li>`)}
 ${to < items.length && link(to, visit.texts.showMore(items.length - to))}</ul></section>`;
 }
 
-export function collector({ link, texts }: Visit): Html {
+export function collectedBy({ link, texts }: Visit): Html {
   const { name, mobile } = link.business;
   const digits = mobile.slice(-10);
   const shown = `${digits.slice(0, 5)} ${digits.slice(5)}`;

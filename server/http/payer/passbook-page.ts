@@ -7,7 +7,7 @@ import { formatRupees } from '../../../domain/money';
 import { changesList } from './changes';
 import type { Page } from './frame';
 import { type Html, markup, type Part } from './html';
-import { collector, facts, folded, note, wayOn } from './parts';
+import { collectedBy, facts, folded, note, wayOn } from './parts';
 import { awaitsPayment, paySection } from './pay-section';
 import { paymentsList } from './receipts';
 import { duesList, purposeOf, termsFacts } from './terms';
@@ -93,7 +93,7 @@ ${facts([
 ${holdsDues(mandate) && duesList(visit, texts.stillToPay)}
 ${paymentsList(visit)}
 ${changesList(visit)}
-${collector(visit)}
+${collectedBy(visit)}
 ${mandate.approvedAt && folded(texts.terms, termsFacts(visit))}
 ${isLive(mandate.status) && folded(texts.stop, markup`<p>${texts.howToStop[mandate.rail]} ${texts.stillOwed}</p>`)}
 ${sandbox && markup`<p class="small centred">${texts.sandbox}</p>`}`;

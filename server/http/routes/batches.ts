@@ -21,6 +21,7 @@ import {
   unapprovedMandateIds,
 } from '../../db/reads/batches';
 import { answers, type Api, byId, type HttpOptions } from '../api';
+import { sendDownload } from '../download';
 import { answerError } from '../errors';
 import { newRecordId } from '../idempotency';
 import { viewOf } from './view-of';
@@ -180,10 +181,8 @@ export function batchFileRoutes(api: Api, { context }: HttpOptions): void {
       const view = viewOf(context, request);
       const { id, approvals } = await findBatch(view, request.params.id);
       const { language } = await findBusiness(context.db, request.session.ownerUid);
-      return reply
-        .type('text/csv; charset=utf-8')
-        .header('content-disposition', 'attachment; filename="result.csv"')
-        .send(streamResult(view, id, { language, sendsMandates: approvals !== undefined }));
+      const rows = streamResult(view, id, { language, sendsMandates: approvals !== undefined });
+      return sendDownload(reply, 'result', 'csv', rows);
     },
   );
 
@@ -195,10 +194,12 @@ export function batchFileRoutes(api: Api, { context }: HttpOptions): void {
       const data = sampleSheet(kind, language, dayOf(context.clock.now()));
       const { build } = await import('node-xlsx');
       const options = { '!cols': data[0]?.map(() => ({ wch: 18 })) };
-      return reply
-        .type('application/vnd.openxmlformats-officedocument.spreadsheetml.sheet')
-        .header('content-disposition', `attachment; filename="sample-${kind}.xlsx"`)
-        .send(build([{ name: 'Sheet1', data, options }]));
+      return sendDownload(
+        reply,
+        `sample-${kind}`,
+        'xlsx',
+        build([{ name: 'Sheet1', data, options }]),
+      );
     },
   );
 }

@@ -1,5 +1,4 @@
 import { Readable } from 'node:stream';
-import type { FastifyReply } from 'fastify';
 import { dayOf, monthOf, type Period } from '../../../domain/calendar';
 import { Refusal } from '../../../domain/problems';
 import { type StatementQuery, statementQuery } from '../../../domain/schemas/queries';
@@ -9,6 +8,7 @@ import { readStatementTotals } from '../../db/reads/statement';
 import type { View } from '../../db/reads/view';
 import { csvStatement } from '../../statement/csv';
 import { answers, type Api, type HttpOptions } from '../api';
+import { sendDownload } from '../download';
 import { viewOf } from './view-of';
 
 function periodOf({ now }: View, query: StatementQuery): Period {
@@ -16,23 +16,6 @@ function periodOf({ now }: View, query: StatementQuery): Period {
   const [from, to] = [query.from ?? month.from, query.to ?? month.to];
   if (to < from) throw new Refusal('end_before_start', 'to');
   return { from, to };
-}
-
-const TYPES = {
-  csv: 'text/csv; charset=utf-8',
-  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-};
-
-function sendFile(
-  reply: FastifyReply,
-  { from, to }: Period,
-  format: keyof typeof TYPES,
-  chunks: AsyncIterable<string | Uint8Array>,
-): FastifyReply {
-  return reply
-    .type(TYPES[format])
-    .header('content-disposition', `attachment; filename="statement-${from}-to-${to}.${format}"`)
-    .send(Readable.from(chunks, { objectMode: false }));
 }
 
 const DOWNLOADS = [
@@ -54,15 +37,15 @@ export function statementRoutes(api: Api, { context }: HttpOptions): void {
       const period = periodOf(view, request.query);
       const business = await findBusiness(context.db, request.session.ownerUid);
       const language = request.query.lang ?? business.language;
-      if (format === 'csv')
-        return sendFile(reply, period, format, csvStatement(view, period, language));
-      const { xlsxStatement } = await import('../../statement/xlsx');
-      return sendFile(
-        reply,
-        period,
-        format,
-        xlsxStatement(view, period, { ...business, language }),
-      );
+      const chunks =
+        format === 'csv'
+          ? csvStatement(view, period, language)
+          : (await import('../../statement/xlsx')).xlsxStatement(view, period, {
+              ...business,
+              language,
+            });
+      const name = `statement-${period.from}-to-${period.to}`;
+      return sendDownload(reply, name, format, Readable.from(chunks, { objectMode: false }));
     });
   }
 }

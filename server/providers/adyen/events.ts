@@ -11,7 +11,7 @@ import {
   payRequestIdOf,
   refundIdOf,
 } from './references';
-import { readRefusal, type Refusal } from './refusals';
+import { readRefusal, type BankRefusal } from './refusals';
 
 export const PaymentItem = z.object({
   eventCode: z.string(),
@@ -56,7 +56,7 @@ function readRefund(item: PaymentItem, refundId: string): Meaning {
     : { kind: 'not_refunded', ...names, detail: detailOf(item) };
 }
 
-const refusalOf = (item: PaymentItem): Refusal =>
+const refusalIn = (item: PaymentItem): BankRefusal =>
   readRefusal(item.reason, item.additionalData.refusalReasonRaw);
 
 function readLinkPayment(item: PaymentItem, payRequestId: string): Meaning {
@@ -67,7 +67,7 @@ function readLinkPayment(item: PaymentItem, payRequestId: string): Meaning {
   const names = { payRequestId, paymentRef: item.pspReference };
   if (item.success === 'true')
     return { kind: 'link_paid', ...names, amountPaise: item.amount.value };
-  const { reading, detail } = refusalOf(item);
+  const { reading, detail } = refusalIn(item);
   return reading === 'undecided' ? IGNORED : { kind: 'link_failed', ...names, detail };
 }
 
@@ -96,7 +96,7 @@ export function readPaymentItem(item: PaymentItem): Meaning {
   }
   if (item.success !== 'false') return IGNORED;
 
-  const { reading, detail, payersNo } = refusalOf(item);
+  const { reading, detail, payersNo } = refusalIn(item);
   // Adyen may word a request that ran out as the shopper's doing, and the trial always runs out.
   const isDeclined = payersNo === 'stated' || (payersNo === 'implied' && !isTrial(reference));
   if (mandateRef && isDeclined) return { kind: 'declined', mandateRef, token: null, detail };

@@ -40,14 +40,14 @@ const BY_REASON = new Map<string, Reading>([
 /** The request reached somebody who gave no answer, or it is still on its way. */
 const NO_ANSWER = /timed? ?out|deemed|pending|initiated|in progress|no response/i;
 
-export interface Refusal {
+export interface BankRefusal {
   reading: Reading;
   detail: string;
   /** `stated`: the bank says that the payer said no. `implied`: only Adyen's own wording does. */
   payersNo: 'stated' | 'implied' | null;
 }
 
-function payersNoIn(code: string, adyenText: string, bankText: string): Refusal['payersNo'] {
+function payersNoIn(code: string, adyenText: string, bankText: string): BankRefusal['payersNo'] {
   if (code === 'ZA' || saysPayerRefused(bankText)) return 'stated';
   const hasOtherCause =
     BY_UPI_CODE.has(code) ||
@@ -56,7 +56,7 @@ function payersNoIn(code: string, adyenText: string, bankText: string): Refusal[
   return saysPayerRefused(adyenText) && !hasOtherCause ? 'implied' : null;
 }
 
-export function readRefusal(reason: unknown, raw: unknown): Refusal {
+export function readRefusal(reason: unknown, raw: unknown): BankRefusal {
   const [adyenText = '', bankText = ''] = [reason, raw].map((text) =>
     typeof text === 'string' && text !== 'null' ? text.trim() : '',
   );

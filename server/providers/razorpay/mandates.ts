@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { endOfDay } from '../../../domain/calendar';
 import type { RailEvent } from '../../../domain/rail-events';
 import { ok } from '../gateway';
-import { providerId } from '../json';
+import { providerId, webLink } from '../json';
 import { asciiName, plainName } from '../names';
 import type { MandateProposal, Outcome, Rail, RegisteredMandate, Registration } from '../rail';
 import type { Meaning } from '../webhook-parts';
@@ -15,7 +15,7 @@ const LEAST_CAP_PAISE = 500;
 const Link = z.object({
   id: providerId,
   customer_id: providerId,
-  short_url: z.string().check(z.regex(/^https?:\/\/\S+$/)),
+  short_url: webLink,
 });
 const Deleted = z.object({ deleted: z.literal(true) });
 const Tokens = listOf(Token);

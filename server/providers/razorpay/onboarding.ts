@@ -1,6 +1,8 @@
 import * as z from 'zod/mini';
+import { isPersonalPan } from '../../../domain/business';
 import type { BusinessCategory } from '../../../domain/vocabulary';
 import { ok } from '../gateway';
+import { webLink } from '../json';
 import { plainName } from '../names';
 import { resumeFrom, type Step } from '../onboarding-steps';
 import type {
@@ -40,8 +42,6 @@ const MAX_ADDRESS_LINE = 100;
 /** Razorpay wants four characters, and fails on emoji. */
 const nameOf = (name: string): string => (plainName(name, 120) || 'Merchant').padEnd(4, '.');
 
-const isPersonal = (pan: string): boolean => pan[3] === 'P';
-
 function tradeOf(profile: MerchantProfile): object {
   const [category, subcategory] = TRADES[profile.category];
   return { category, subcategory };
@@ -71,7 +71,7 @@ function accountOf(merchant: Merchant, { ownerName, businessType, address }: Ena
     contact_name: nameOf(ownerName),
     profile: { ...tradeOf(merchant), addresses: { registered } },
     // A person's PAN belongs to the stakeholder.
-    legal_info: isPersonal(merchant.pan) ? undefined : { pan: merchant.pan },
+    legal_info: isPersonalPan(merchant.pan) ? undefined : { pan: merchant.pan },
   };
 }
 
@@ -125,7 +125,7 @@ export async function onboard(
   if (account.kind !== 'ok') return account;
   const accountPath = `/v2/accounts/${account.value}`;
 
-  const pan = isPersonal(merchant.pan) ? merchant.pan : enach.ownerPan;
+  const pan = isPersonalPan(merchant.pan) ? merchant.pan : enach.ownerPan;
   const owner = { name: nameOf(enach.ownerName), email: enach.email, kyc: pan && { pan } };
   const stakeholder = await step(resource('stakeholderId', `${accountPath}/stakeholders`, owner));
   if (stakeholder.kind !== 'ok') return stakeholder;
@@ -160,8 +160,7 @@ export async function correctProfile(
   return sent.kind === 'ok' ? ok(null) : sent;
 }
 
-const link = z.string().check(z.regex(/^https?:\/\/\S+$/));
-const Terms = z.object({ tnc: z.object({ terms: link, privacy: link, agreement: link }) });
+const Terms = z.object({ tnc: z.object({ terms: webLink, privacy: webLink, agreement: webLink }) });
 
 export async function fetchTerms(api: Api): Promise<Outcome<ProviderTerms>> {
   const found = await api({ method: 'GET', path: '/v2/products/payments/tnc', reply: Terms });
