@@ -51,7 +51,7 @@ export const DEBIT_LIFECYCLE: Record<
     settle: 'skipped',
   },
   skipped: { ...REOPENING, succeed: 'succeeded' },
-  succeeded: REOPENING,
+  succeeded: { ...REOPENING, dispute: 'processing' },
   removed: { pay_outside: 'removed', succeed: 'succeeded' },
 };
 

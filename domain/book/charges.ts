@@ -54,7 +54,9 @@ export function unsendAttempt({ book, debit, attempt }: Payment): void {
   if (debit.status === 'processing' && earlier.every(({ state }) => state !== 'disputed')) {
     moveDebit(book, debit, 'unsend', 'never_sent');
   }
-  if (outstanding(debit) !== attempt.amountPaise) followOutstanding(book, debit, 'amount_changed');
+  const isNoticeVoid = outstanding(debit) !== attempt.amountPaise || debit.noticeNo === null;
+  if (debit.failureReason === 'charged_back') followOutstanding(book, debit, 'charged_back');
+  else if (isNoticeVoid) followOutstanding(book, debit, 'amount_changed');
 }
 
 /** Books the next look at an attempt that has no result, and raises one that has waited too long. */

@@ -1,5 +1,5 @@
 // What a change in the amount owed does to a debit's status, notice and run.
-import type { Day } from '../calendar';
+import { type Day, dayOf } from '../calendar';
 import { hasEnded } from '../mandate-lifecycle';
 import type { HistoryCause, SkipReason } from '../vocabulary';
 import { isWithBank } from './attempts';
@@ -18,7 +18,8 @@ export function followOutstanding(book: Book, debit: DebitState, cause: HistoryC
   notePaid(book, debit);
   const { status } = debit;
   if (outstanding(debit) === 0) return close(book, debit, cause);
-  if (status === 'removed' || isWithBank(book, debit)) return note(book, debit, cause);
+  if (status === 'removed') return note(book, debit, cause);
+  if (isWithBank(book, debit)) return awaitBank(book, debit, cause);
   if (status === 'succeeded' || status === 'skipped' || status === 'processing') {
     return reopen(book, debit, cause);
   }
@@ -53,6 +54,17 @@ function markSucceeded(book: Book, debit: DebitState, cause: HistoryCause): void
   debit.failureDetail = null;
   debit.skipReason = null;
   debit.settledAt = book.now;
+}
+
+/** A debit that another payment had closed goes back to waiting for its attempt's result. */
+function awaitBank(book: Book, debit: DebitState, cause: HistoryCause): void {
+  if (cause === 'charged_back') debit.failureReason = cause;
+  if (debit.status !== 'succeeded') return note(book, debit, cause);
+  const { dueAt } = debit;
+  moveDebit(book, debit, 'dispute', cause);
+  setRunDate(debit, dayOf(debit.attemptedAt ?? book.now));
+  debit.dueAt = dueAt;
+  debit.settledAt = null;
 }
 
 /** It runs as first agreed if its notice can still go in time. Otherwise it waits for Retry. */

@@ -78,6 +78,9 @@ export function refuseIfHeld({ hold }: Book): void {
 export function mayResend(book: Book, debit: DebitState): boolean {
   return (
     debit.status === 'processing' &&
+    // Its notice is void if another payment closed it for a while.
+    debit.noticeNo !== null &&
+    neverChargedBack(book, debit) &&
     attemptsOf(book, debit).every(({ state }) => state !== 'disputed') &&
     Object.values(PAYERS_TERMS).every((holds) => holds(book, debit))
   );

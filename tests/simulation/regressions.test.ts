@@ -165,6 +165,42 @@ describe('a chargeback that is told days before its payment is booked', () => {
   });
 });
 
+describe('a late success that is charged back while its retry is with the bank', () => {
+  async function chargeBackDuringRetry(startRetry) {
+    const story = await approvedMandate(database, 'upi');
+    story.sandbox.setBehaviour({ debits: 'fail' });
+    await story.workAt('08T06:00', '10T06:00');
+    await story.retry();
+    await story.workAt('10T06:00');
+    story.sandbox.setBehaviour({ debits: 'hold' });
+    story.goTo('11T06:00');
+    const [job] = (await claimDebits(story.context, 10)).jobs;
+    await startRetry(story, job);
+    const [{ paymentRef }] = story.sandbox.ledger().charges;
+    await story.tell('debit_succeeded', paymentRef);
+    await story.tell('chargeback', paymentRef);
+    expect(await story.debit()).toMatchObject({ status: 'processing', outstandingPaise: 250_000 });
+    return { ...story, job };
+  }
+  const TAKEN_BACK = { status: 'failed', failureReason: 'charged_back', runDate: null };
+
+  test('is not shown as paid, and fails for good with the retry', async () => {
+    const { sandbox, tell, debit } = await chargeBackDuringRetry(async ({ context }, job) =>
+      recordReports(context, [await performJob(context, job)]),
+    );
+    await tell('debit_failed', sandbox.ledger().charges[1].paymentRef);
+    expect(await debit()).toMatchObject(TAKEN_BACK);
+  });
+
+  test.each(['never_sent', 'unknown'])('is not charged after a call that is %s', async (kind) => {
+    const { context, sandbox, job, workAt, debit } = await chargeBackDuringRetry(() => {});
+    await recordReports(context, [{ ...job, outcome: { kind, detail: 'No answer' } }]);
+    await workAt('11T06:30', '11T14:00', '12T06:00', '13T06:00');
+    expect(sandbox.ledger().charges).toHaveLength(1);
+    expect(await debit()).toMatchObject(kind === 'unknown' ? { status: 'processing' } : TAKEN_BACK);
+  });
+});
+
 test('a successor takes over what came to be owed while its link waited, up to its total', async () => {
   const { id, pay, undo, cancel, send, approve, balance } = await approvedMandate(database, 'upi');
   const cash = await pay(100_000);

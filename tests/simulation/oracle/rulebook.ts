@@ -21,7 +21,7 @@ export const MOVES = {
     processing: ['succeeded', 'failed', 'notified', 'skipped'],
     failed: ['notified', 'skipped', 'succeeded'],
     skipped: ['scheduled', 'failed', 'removed', 'succeeded'],
-    succeeded: ['scheduled', 'failed', 'removed', 'skipped'],
+    succeeded: ['scheduled', 'failed', 'removed', 'skipped', 'processing'],
     removed: ['succeeded'],
   },
 };
