@@ -12,7 +12,6 @@ import { changeBatch, mendRow } from '../../actions/batches/change-preview';
 import { importSheet, openSheets } from '../../actions/batches/import-sheet';
 import { previewBulk } from '../../actions/batches/preview-bulk';
 import { startBatch } from '../../actions/batches/start-batch';
-import { streamResult } from '../../db/reads/batch-result';
 import {
   findBatch,
   findStoredBatch,
@@ -20,6 +19,7 @@ import {
   listBatchRows,
   unapprovedMandateIds,
 } from '../../db/reads/batches';
+import { streamResult } from '../../statement/batch-result';
 import { answers, type Api, byId, type HttpOptions } from '../api';
 import { sendDownload } from '../download';
 import { answerError } from '../errors';

@@ -141,6 +141,7 @@ test('the result shows who approved, keeps text as text, and sends again to the 
   const merchant = await server.merchant();
   const cells = society(3);
   cells[1][1] = '=SUM(A1)';
+  cells[3][0] = '3-12';
   const batch = await runBatch(merchant, await preview(merchant, xlsx(cells)));
   const [approved, declined, waiting] = await Promise.all(
     (await rowsOf(merchant, batch)).map((row) => merchant.mandate(row.mandateId)),
@@ -151,7 +152,7 @@ test('the result shows who approved, keeps text as text, and sends again to the 
   expect(await result()).toEqual([
     ['2', "'=SUM(A1)", '9800000001', 'A-101', '2500.00', 'Approved', approved.authUrl],
     ['3', 'Owner 2', '9800000002', 'A-102', '2500.00', 'Not approved', declined.authUrl],
-    ['4', 'Owner 3', '9800000003', 'A-103', '2500.00', 'Waiting for approval', waiting.authUrl],
+    ['4', 'Owner 3', '9800000003', "'3-12", '2500.00', 'Waiting for approval', waiting.authUrl],
   ]);
   expect((await preview(merchant, xlsx(cells))).counts.exists).toBe(3);
 

@@ -1,12 +1,13 @@
 import { Readable } from 'node:stream';
 import { stringify } from 'csv-stringify/sync';
-import { decimalRupees } from '../../../domain/money';
-import type { BatchRow } from '../../../domain/schemas/batches';
-import type { Page } from '../../../domain/schemas/records';
-import type { Language } from '../../../domain/vocabulary';
-import { listBatchRows } from './batches';
-import { HEADINGS } from '../../statement/words';
-import type { View } from './view';
+import { decimalRupees } from '../../domain/money';
+import type { BatchRow } from '../../domain/schemas/batches';
+import type { Page } from '../../domain/schemas/records';
+import type { Language } from '../../domain/vocabulary';
+import { listBatchRows } from '../db/reads/batches';
+import type { View } from '../db/reads/view';
+import { keptAsText } from './kept-as-text';
+import { HEADINGS } from './words';
 
 const CHUNK_ROWS = 500;
 
@@ -45,9 +46,10 @@ export interface ResultOptions {
 
 function cellsOf(row: BatchRow, { language, sendsMandates }: ResultOptions): unknown[] {
   const { name, mobile, label, amountPaise: amount } = row.values;
-  const rupees = typeof amount === 'number' ? decimalRupees(amount) : amount;
+  const asText = (cell: unknown): string | null => keptAsText(String(cell ?? ''));
+  const rupees = typeof amount === 'number' ? decimalRupees(amount) : asText(amount);
   const outcome = OUTCOMES[outcomeOf(row, sendsMandates)][language];
-  return [row.line, name, mobile, label, rupees, outcome, row.mandate?.authUrl];
+  return [row.line, ...[name, mobile, label].map(asText), rupees, outcome, row.mandate?.authUrl];
 }
 
 async function* chunks(
@@ -55,7 +57,7 @@ async function* chunks(
   batchId: string,
   options: ResultOptions,
 ): AsyncGenerator<string> {
-  const format = { record_delimiter: 'windows', escape_formulas: true } as const;
+  const format = { record_delimiter: 'windows' } as const;
   yield stringify([COLUMNS.map((words) => words[options.language])], { ...format, bom: true });
   let cursor: string | null = null;
   do {
