@@ -13,7 +13,9 @@ function describe({ cause, change }: TermChange, texts: Texts, debit?: DebitStat
   const words = texts.change;
   const [was, now] = [formatRupees(oldPaise ?? 0), formatRupees(newPaise ?? 0)];
   const [from = '', to = ''] = [oldDate, newDate].map((day) => day && texts.date(day));
-  if (cause === 'bill_added') return words.bill(debit?.billLabel ?? words.aBill, now, to);
+  if (cause === 'bill_added' || cause === 'collect_now') {
+    return words.bill(debit?.billLabel ?? words.aBill, now, to);
+  }
   if (cause === 'paused') return to ? texts.pausedUntil(to) : texts.status.paused;
 
   const subject = debit

@@ -160,3 +160,11 @@ test("the guard holds back a debit that would pass its period's maximum by a pai
   expect(await at.taken(mandate)).toEqual([2500, 2500]);
   expect(await at.shop.get(`/debits/${bill.id}`)).toMatchObject({ status: 'failed', attempts: 0 });
 });
+
+test("the payer's page tells of a Collect now as a bill, and not as a changed debit", async () => {
+  const mandate = await at.variable();
+  await at.bill(mandate, 500);
+  const page = await (await fetch(mandate.authUrl)).text();
+  expect(page).toContain('A bill: ₹500 added, due ');
+  expect(page).not.toContain('instead of');
+});
