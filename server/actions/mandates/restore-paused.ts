@@ -1,8 +1,10 @@
 import type { Book } from '../../../domain/book/book';
 import { restorePaused } from '../../../domain/book/skips';
 import type { Day } from '../../../domain/calendar';
+import type { Database } from '../../db/database';
 import { changeMandate } from '../change-books';
 import type { Context } from '../context';
+import { requireCustomer } from '../payments/customer-books';
 
 export function restorePausedDebits(
   context: Context,
@@ -10,6 +12,9 @@ export function restorePausedDebits(
   mandateId: string,
   from: Day | null = null,
 ): Promise<void> {
-  const change = (book: Book): void => void restorePaused(book, from);
+  const change = async (book: Book, trx: Database): Promise<void> => {
+    await requireCustomer(trx, businessId, book.mandate.customerId);
+    restorePaused(book, from);
+  };
   return changeMandate(context, businessId, mandateId, change, 'everything');
 }

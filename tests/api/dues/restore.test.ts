@@ -23,6 +23,20 @@ test('the fees that a late Resume skipped are restored at once, from the day cho
   expect(await at.taken(mandate)).toEqual([]);
 });
 
+test('what a pause skipped is not restored once the customer is deleted', async () => {
+  const terms = { frequency: 'daily', totalDebits: 3, startDate: at.day(3) };
+  const mandate = await at.shop.activeMandate(terms);
+  const path = `/mandates/${mandate.id}`;
+  await at.shop.post(`${path}/pause`);
+  await at.moveTo(7);
+  await at.shop.post(`${path}/cancel`);
+  await at.shop.call('DELETE', `/customers/${mandate.customerId}`);
+
+  expect(await at.refusal(`${path}/restore`)).toBe('404 not_found');
+  const { balance } = await at.shop.mandate(mandate.id);
+  expect(balance).toMatchObject({ overduePaise: 0, waivedPaise: 7500_00 });
+});
+
 test("a debit's payments are those that went to it, each whole", async () => {
   const mandate = await at.shop.activeMandate();
   await at.pay(mandate, 1000);
