@@ -58,6 +58,19 @@ const OPTIONS = {
   help: { type: 'boolean', short: 'h' },
 } as const;
 
+/** How many words follow a job's name, where that is not one. */
+const WORDS_TAKEN: Record<string, number> = {
+  businesses: 0,
+  cases: 0,
+  feedback: 0,
+  check: 0,
+  reconcile: 0,
+  resume: 0,
+  hold: 0,
+  link: 2,
+  transfer: 2,
+};
+
 /** They read the simulated providers' books or clock. */
 const JOBS_ON_SANDBOX = ['reconcile', 'hold'];
 
@@ -143,11 +156,7 @@ export async function runJob(
   const { values, positionals } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
   if (values.help || positionals.length === 0) return [HELP];
   // A word too many means a forgotten option or quote.
-  const takesNoWord = ['reconcile', 'resume', 'hold'].includes(positionals[0] ?? '');
-  const extra =
-    positionals[
-      takesNoWord ? 1 : positionals[0] === 'link' || positionals[0] === 'transfer' ? 3 : 2
-    ];
+  const extra = positionals[1 + (WORDS_TAKEN[positionals[0] ?? ''] ?? 1)];
   if (extra) throw new Error(`"${extra}" was not expected. See upi-autopay admin --help.`);
   return perform(chooseJob(positionals, values));
 }

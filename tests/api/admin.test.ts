@@ -95,6 +95,7 @@ test.each([
   ['activate nobody', 'No business has the id or mobile nobody'],
   ['activate x --rail cards', '--rail must be upi or enach'],
   ['activate x enach', '"enach" was not expected'],
+  ['check repair', '"repair" was not expected'],
   ['transfer x', '<mobile> is needed'],
   ['transfer x 12345', '<mobile> must be 10 digits'],
   ['suspend nobody', 'No business has the id or mobile nobody'],
