@@ -14,7 +14,20 @@ export const SPREADSHEET_DAY_ZERO: Day = '1899-12-30';
 // India keeps one offset all year, so the collector's per-debit sums need no zone database.
 const INDIA_OFFSET_MS = 5.5 * HOUR_MS;
 
-const utcDay = (epochMs: number): Day => new Date(epochMs).toISOString().slice(0, 10);
+/** Writing a date is slow, and the collector asks for the same few many times for each debit. */
+const writtenDays = new Map<number, Day>();
+const MAX_WRITTEN_DAYS = 10_000;
+
+function utcDay(epochMs: number): Day {
+  const dayNo = Math.floor(epochMs / DAY_MS);
+  let day = writtenDays.get(dayNo);
+  if (day === undefined) {
+    if (writtenDays.size === MAX_WRITTEN_DAYS) writtenDays.clear();
+    day = new Date(epochMs).toISOString().slice(0, 10);
+    writtenDays.set(dayNo, day);
+  }
+  return day;
+}
 
 export function dayOf(instant: Date): Day {
   return utcDay(instant.getTime() + INDIA_OFFSET_MS);

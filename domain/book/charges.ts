@@ -77,13 +77,23 @@ export function followUp(
     );
     const keepLooking = canLookUp && now < later(attempt.startedAt, STOP_LOOKING_AFTER_MS);
     debit.dueAt = keepLooking ? later(now, DAY_MS) : null;
+  } else if (!mayNeedResend) {
+    debit.dueAt = nextLookAtPending(book.mandate.rail, attempt.startedAt, now, canLookUp);
   } else if (canLookUp) {
-    const waitMs = mayNeedResend ? LOOK_UP_UNKNOWN_AFTER_MS : LOOK_UP_PENDING_EVERY_MS;
-    debit.dueAt = earliest(later(now, waitMs), raiseAt);
-  } else if (mayNeedResend) {
+    debit.dueAt = earliest(later(now, LOOK_UP_UNKNOWN_AFTER_MS), raiseAt);
+  } else {
     debit.waits += 1;
     debit.dueAt = backOff(now, debit.waits);
-  } else {
-    debit.dueAt = raiseAt;
   }
+}
+
+/** For an attempt that will not be sent again. It is raised then if it is too late to wait. */
+export function nextLookAtPending(
+  rail: RailName,
+  startedAt: Date,
+  now: Date,
+  canLookUp: boolean,
+): Date {
+  const raiseAt = later(startedAt, RAISE_AFTER_MS[rail]);
+  return canLookUp ? earliest(later(now, LOOK_UP_PENDING_EVERY_MS), raiseAt) : raiseAt;
 }

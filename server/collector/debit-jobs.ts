@@ -23,12 +23,18 @@ export type ChargeJob = Claim & {
   /** `charge` is an attempt's first call. The others follow up one that has no result. */
   kind: 'charge' | 'resend' | 'look_up';
   call: ChargeCall;
+  /** When its attempt started. */
+  startedAt: Date;
 };
 export type DebitJob = NoticeJob | ChargeJob;
 
 export type NoticeReport = NoticeJob & { outcome: NoticeOutcome };
 export type ChargeReport = ChargeJob & { outcome: PaymentState | Setback | { kind: 'absent' } };
 export type DebitReport = NoticeReport | ChargeReport;
+
+export function canLookUp({ providers }: Context, rail: RailName): boolean {
+  return providers.rails[rail]?.lookUp !== undefined;
+}
 
 async function chargeOrLookUp(
   rail: Rail,

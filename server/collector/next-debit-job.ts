@@ -11,7 +11,7 @@ import { debitHours } from '../../domain/book/timing';
 import type { Context } from '../actions/context';
 import type { StoredDebit } from '../db/tables';
 import type { ChargeCall } from '../providers/rail';
-import type { ChargeJob, DebitJob } from './debit-jobs';
+import { canLookUp, type ChargeJob, type DebitJob } from './debit-jobs';
 import { leaseEnd, sendingDeadline } from './lease';
 
 /** Takes a due debit one step on, and returns the provider call that the step needs, if any. */
@@ -49,12 +49,12 @@ function followUpJob(
   abandoned: boolean,
 ): DebitJob | null {
   if (attempt.state === 'sending') attempt.state = 'unknown';
-  const canLookUp = context.providers.rails[book.mandate.rail]?.lookUp !== undefined;
+  const looksUp = canLookUp(context, book.mandate.rail);
   // Without an idempotency key, a call that may only just have left must be given time to show up.
-  const resend = attempt.state === 'unknown' && mayResend(book, debit) && !(canLookUp && abandoned);
-  if (resend || canLookUp)
+  const resend = attempt.state === 'unknown' && mayResend(book, debit) && !(looksUp && abandoned);
+  if (resend || looksUp)
     return chargeJob(context, book, debit, attempt, resend ? 'resend' : 'look_up');
-  followUp({ book, debit, attempt }, { canLookUp });
+  followUp({ book, debit, attempt }, { canLookUp: looksUp });
   return null;
 }
 
@@ -87,7 +87,7 @@ function chargeJob(
     returnUrl: context.publicUrl,
     sendBy: sendingDeadline(context, book.now, debitHours(book, debit)),
   };
-  return { ...claim(context, book, debit), kind, call };
+  return { ...claim(context, book, debit), kind, call, startedAt: attempt.startedAt };
 }
 
 function claim(context: Context, book: Book, debit: StoredDebit): Omit<DebitJob, 'kind' | 'call'> {

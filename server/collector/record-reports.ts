@@ -1,6 +1,6 @@
 import { awaitsResult } from '../../domain/book/attempts';
 import type { Book, DebitState } from '../../domain/book/book';
-import { followUp, unsendAttempt } from '../../domain/book/charges';
+import { followUp, nextLookAtPending, unsendAttempt } from '../../domain/book/charges';
 import { refuseNotice, waitForProvider } from '../../domain/book/holds';
 import { endMandate } from '../../domain/book/endings';
 import { acceptNotice, awaitsNotice } from '../../domain/book/notices';
@@ -9,28 +9,55 @@ import { applyResult, keepPaymentRef } from '../../domain/book/payments';
 import { planDebit } from '../../domain/book/plan';
 import { hasEnded } from '../../domain/mandate-lifecycle';
 import { isolating } from '../actions/batching';
-import { changeBooks } from '../actions/change-books';
+import { changeLockedBooks, type OpenBooks } from '../actions/change-books';
 import type { Context } from '../actions/context';
-import type { ChargeReport, DebitReport, NoticeReport } from './debit-jobs';
+import { refuseWhileClockInDoubt } from '../actions/holds/clock-in-doubt';
+import { type AcceptedCharge, saveAcceptedCharges } from '../db/books/accepted-charges';
+import { lockMandates } from '../db/books/locks';
+import { canLookUp, type ChargeReport, type DebitReport, type NoticeReport } from './debit-jobs';
 
 /** Saves what the provider said. A report that cannot be saved is made good when its lease ends. */
 export function recordReports(context: Context, reports: readonly DebitReport[]): Promise<void> {
   return isolating(
     reports,
     (some) =>
-      changeBooks(context, some, (open) => {
-        for (const report of some) {
-          const { book, debit } = open.debit(report.mandateId, report.debitId);
-          // A webhook, the merchant or another worker may have moved the debit on meanwhile.
-          const stillOurs = debit.leasedUntil?.getTime() === report.leaseEnd.getTime();
-          if (stillOurs) debit.leasedUntil = null;
-          if (report.kind === 'notice') recordNotice(book, debit, report, stillOurs);
-          else recordCharge(context, book, debit, report, stillOurs);
-        }
+      context.db.transaction().execute(async (trx) => {
+        await lockMandates(
+          trx,
+          some.map((report) => report.mandateId),
+        );
+        const saved = await saveAcceptedCharges(trx, acceptedCharges(context, some));
+        const rest = some.filter(
+          ({ kind, call }) => kind !== 'charge' || !saved.has(call.attemptRef),
+        );
+        if (rest.length === 0) return;
+        await changeLockedBooks(context, trx, rest, (open) => {
+          for (const report of rest) recordReport(context, open, report);
+        });
       }),
     ({ debitId }, error) =>
       context.log.error({ err: error, debitId }, "Could not save a provider's answer"),
   );
+}
+
+function acceptedCharges(context: Context, reports: readonly DebitReport[]): AcceptedCharge[] {
+  refuseWhileClockInDoubt(context);
+  const now = context.clock.now();
+  return reports.flatMap((report) => {
+    if (report.kind !== 'charge' || report.outcome.kind !== 'pending') return [];
+    const { rail, call, outcome, leaseEnd, startedAt } = report;
+    const dueAt = nextLookAtPending(rail, startedAt, now, canLookUp(context, rail));
+    return { attemptId: call.attemptRef, paymentRef: outcome.paymentRef, leaseEnd, dueAt };
+  });
+}
+
+function recordReport(context: Context, open: OpenBooks, report: DebitReport): void {
+  const { book, debit } = open.debit(report.mandateId, report.debitId);
+  // A webhook, the merchant or another worker may have moved the debit on meanwhile.
+  const stillOurs = debit.leasedUntil?.getTime() === report.leaseEnd.getTime();
+  if (stillOurs) debit.leasedUntil = null;
+  if (report.kind === 'notice') recordNotice(book, debit, report, stillOurs);
+  else recordCharge(context, book, debit, report, stillOurs);
 }
 
 function recordNotice(
@@ -94,6 +121,6 @@ function recordCharge(
   }
 
   if (stillOurs && awaitsResult(attempt)) {
-    followUp(payment, { canLookUp: context.providers.rails[rail]?.lookUp !== undefined });
+    followUp(payment, { canLookUp: canLookUp(context, rail) });
   }
 }

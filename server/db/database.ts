@@ -1,4 +1,5 @@
-import { Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import type pg from 'pg';
 import { CamelCaseColumns } from './camel-case';
 import type { Tables } from './tables';
 
@@ -17,9 +18,33 @@ export const PARSERS: Record<number, (text: string) => unknown> = {
   [TIMESTAMPTZ]: (text) => new Date(text),
 };
 
-export function databaseOn(pool: PostgresPool): Database {
+export interface Connection {
+  query(statement: pg.QueryArrayConfig): Promise<pg.QueryArrayResult>;
+  release(): void;
+}
+
+export interface Connections {
+  connect(): Promise<Connection>;
+  end(): Promise<void>;
+}
+
+export function databaseOn(connections: Connections): Database {
+  const camelCase = new CamelCaseColumns();
+
+  async function connect(): Promise<PostgresPoolClient> {
+    const connection = await connections.connect();
+    async function query(text: string, values: unknown[]): Promise<object> {
+      const result = await connection.query({ text, values, rowMode: 'array' });
+      // Several statements sent as one, as in a migration, give a list of results and no rows.
+      if (!result.rows?.length) return result;
+      const rows = result.rows.map(camelCase.rowMaker(result.fields.map(({ name }) => name)));
+      return { command: result.command, rowCount: result.rowCount, rows };
+    }
+    return { query, release: connection.release } as PostgresPoolClient;
+  }
+
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCaseColumns()],
+    dialect: new PostgresDialect({ pool: { connect, end: () => connections.end() } }),
+    plugins: [camelCase],
   });
 }

@@ -1,6 +1,5 @@
 import { type RawBuilder, sql } from 'kysely';
 import {
-  emptyLists,
   type Attempt,
   type Book,
   type DebitState,
@@ -11,21 +10,14 @@ import type { Opening } from '../../../domain/book/close-book';
 import { forgetBefore, type PayRequest } from '../../../domain/book/pay-requests';
 import { sharesPeriodFrom } from '../../../domain/book/periods';
 import type { Refund } from '../../../domain/book/refunds';
-import { dayOf } from '../../../domain/calendar';
 import { messagesAfterChange } from '../../../domain/messages/queue-messages';
-import { type Verdicts, whyNotOnRail } from '../../../domain/rail-standing';
 import type { Database } from '../database';
+import { type BookTime, loadBareBooks } from './bare-books';
 import { insertRows } from './bulk';
 import { saveCases } from './cases';
 import { addMessages } from './messages';
 import { Tally } from './save-totals';
 import { TrackedRows } from './tracked-rows';
-
-interface LoadedMandate extends MandateState {
-  customerMobile: string;
-  business: Omit<Book['business'], 'active'> & Verdicts & { suspended: boolean };
-  watch: Pick<Book, 'endingsWait' | 'upiUnchecked'> & { held: boolean; resumedAt: string | null };
-}
 
 /** The books that one transaction has open. It must hold their mandates' locks before it loads them. */
 export class LoadedBooks {
@@ -37,9 +29,9 @@ export class LoadedBooks {
   private readonly payRequests = new TrackedRows<PayRequest>('payRequests');
   private readonly storedPayments = new Set<PaymentRow>();
   private readonly trx: Database;
-  private readonly time: Pick<Book, 'now' | 'noticeLeadHours'>;
+  private readonly time: BookTime;
 
-  constructor(trx: Database, time: Pick<Book, 'now' | 'noticeLeadHours'>) {
+  constructor(trx: Database, time: BookTime) {
     this.trx = trx;
     this.time = time;
   }
@@ -48,39 +40,9 @@ export class LoadedBooks {
   async load(wanted: string[], debitIds: string[] = []): Promise<void> {
     const mandateIds = wanted.filter((id) => !this.books.has(id));
     if (mandateIds.length === 0) return;
-    const { now, noticeLeadHours } = this.time;
-    const mandates = await sql<LoadedMandate>`
-      select m.*,
-        (select mobile from customers c where c.id = m.customer_id) as customer_mobile,
-        (select json_build_object('name', b.name, 'language', b.language, 'autoRetry', b.auto_retry,
-            'status', b.status, 'enachStatus', b.enach_status,
-            'underReview', b.status = 'kyc_pending' or (b.status = 'active' and b.enach_awaits_bank),
-            'upiAccount', case b.status when 'active' then b.provider_merchant_id end,
-            'suspended', b.suspended)
-          from businesses b where b.id = m.business_id) as business,
-        (select json_build_object('held', restored_to is not null and resumed_at is null,
-            'resumedAt', resumed_at, 'upiUnchecked', upi_unchecked,
-            'endingsWait', coalesce(endings_wait_until > ${now}, false))
-          from watch) as watch
-      from mandates m where m.id = any(${mandateIds})`.execute(this.trx);
-
-    const today = dayOf(now);
-    for (const mandate of mandates.rows) {
-      const { business, watch } = mandate;
-      const suspension = business.suspended ? 'suspension' : null;
-      this.books.set(mandate.id, {
-        now,
-        today,
-        noticeLeadHours,
-        business: { ...business, active: !whyNotOnRail(business, mandate.rail) },
-        hold: watch.held ? 'restore' : suspension,
-        resumedAt: watch.resumedAt === null ? null : new Date(watch.resumedAt),
-        upiUnchecked: watch.upiUnchecked,
-        endingsWait: watch.held || watch.endingsWait,
-        customerMobile: mandate.customerMobile,
-        mandate: this.mandates.track(mandate),
-        ...emptyLists(),
-      });
+    for (const book of await loadBareBooks(this.trx, mandateIds, this.time)) {
+      this.mandates.track(book.mandate);
+      this.books.set(book.mandate.id, book);
     }
 
     const debits = await sql<DebitState>`

@@ -7,6 +7,7 @@ import {
   countPayment,
   NO_TOTALS,
 } from '../../../domain/book/totals';
+import type { Day } from '../../../domain/calendar';
 import type { Database } from '../database';
 import type { Tables } from '../tables';
 import { insertRows } from './bulk';
@@ -35,6 +36,8 @@ export class Tally {
     mandateTotals: new Map(),
     customerTotals: new Map(),
   };
+  /** The same daily rows by business and day, which is quicker than making a key for each figure. */
+  private readonly daysOf = new Map<string, Map<Day, Tables['dailyTotals']>>();
 
   count({ mandates, debits, attempts, payments }: Counted, sign: 1 | -1 = 1): this {
     const customerOf = new Map<string, string>();
@@ -102,9 +105,15 @@ export class Tally {
   }
 
   private addToDay(businessId: string, sign: number): AddToDay {
+    const days = this.daysOf.get(businessId) ?? new Map<Day, Tables['dailyTotals']>();
+    this.daysOf.set(businessId, days);
     return (day, figure, amount) => {
-      const none = (): Tables['dailyTotals'] => ({ businessId, day, ...NO_TOTALS });
-      this.row('dailyTotals', businessId + day, none)[figure] += sign * amount;
+      let row = days.get(day);
+      if (!row) {
+        row = this.row('dailyTotals', businessId + day, () => ({ businessId, day, ...NO_TOTALS }));
+        days.set(day, row);
+      }
+      row[figure] += sign * amount;
     };
   }
 

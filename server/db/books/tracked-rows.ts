@@ -4,8 +4,8 @@ import { insertRows, updateRows } from './bulk';
 type Table = 'mandates' | 'debits' | 'attempts' | 'refunds' | 'payRequests';
 
 function isSame(before: unknown, after: unknown): boolean {
-  if (before instanceof Date && after instanceof Date) return before.getTime() === after.getTime();
-  return before === after;
+  if (before === after) return true;
+  return before instanceof Date && after instanceof Date && before.getTime() === after.getTime();
 }
 
 /** Remembers one table's rows as they were loaded, so that only what changed is written back. */

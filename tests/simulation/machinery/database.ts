@@ -85,9 +85,10 @@ async function startPrepared(onChange) {
 
   async function connect() {
     const client = await pool.connect();
-    function query(text, values) {
+    function query(statement) {
+      const { text } = statement;
       if (!names.has(text)) names.set(text, `s${names.size}`);
-      return client.query({ name: names.get(text), text, values });
+      return client.query({ name: names.get(text), ...statement });
     }
     return { query, release: () => client.release() };
   }
