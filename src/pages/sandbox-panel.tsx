@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRouteMatch } from 'react-router-dom';
 import { isLive, mandateAllows } from '../../domain/mandate-lifecycle';
 import { formatRupees } from '../../domain/money';
+import { whyNotOnRail } from '../../domain/rail-standing';
 import type { Business } from '../../domain/schemas/accounts';
 import type { Mandate } from '../../domain/schemas/records';
 import { Button } from '../components/controls/button';
@@ -68,8 +69,8 @@ function Sample({ task, onFilled }: PartProps & { onFilled: () => void }): React
 
 function Reviews({ task, business }: PartProps & { business: Business }): ReactNode {
   const { t } = useTranslation();
-  const { status, enachStatus } = business;
-  if (status === 'active' && enachStatus === 'active') return null;
+  const { status } = business;
+  if (!whyNotOnRail(business, 'enach')) return null;
   return (
     <Section title={t('sandbox.provider')}>
       <div className="pair">

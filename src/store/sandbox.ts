@@ -14,8 +14,7 @@ import { request } from './api/request';
 import { useRecord } from './cache/use-record';
 import { API_ADDRESS } from './device/api-address';
 
-export const PAYER_EVENTS = ['authorised', 'declined', 'approval_failed', 'revoked'] as const;
-export type PayerEvent = (typeof PAYER_EVENTS)[number];
+export type PayerEvent = 'authorised' | 'declined' | 'approval_failed' | 'revoked';
 
 export const CLOCK_MOVES = ['day', 'next_debit', 'month', 'year'] as const;
 export type ClockMove = (typeof CLOCK_MOVES)[number];

@@ -1,7 +1,7 @@
 import { chevronDown } from 'ionicons/icons';
 import { type ComponentProps, type ReactNode, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isProblemCode } from '../../../domain/problems';
+import { wordProblem } from '../wording/refusals';
 import { Icon } from './icon';
 
 interface FieldProps {
@@ -32,9 +32,7 @@ export function FieldProblem({ code, id }: { code: string; id?: string }): React
   const own = FORM_PROBLEMS.find((each) => each === code);
   return (
     <p id={id} className="field-problem" role="alert">
-      {own
-        ? t(`formProblem.${own}`)
-        : t(`problems.${isProblemCode(code) ? code : 'invalid_value'}`)}
+      {own ? t(`formProblem.${own}`) : wordProblem(t, code)}
     </p>
   );
 }

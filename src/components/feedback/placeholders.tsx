@@ -22,7 +22,7 @@ export function Empty({ icon, title, text, action }: EmptyProps): ReactNode {
   );
 }
 
-export function Skeleton(): ReactNode {
+function Skeleton(): ReactNode {
   const { t } = useTranslation();
   return (
     <div className="card skeleton" role="status" aria-label={t('common.loading')}>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isInForce } from '../../../domain/mandate-lifecycle';
 import { formatRupees } from '../../../domain/money';
 import type { Mandate } from '../../../domain/schemas/records';
 import { MandatePill } from '../feedback/status';
@@ -19,7 +20,7 @@ export function MandateRow({ mandate, withoutName, onOpen }: MandateRowProps): R
   const dates = useDates();
   const { customerName, frequency, nextDebitDate, balance, status, paidDebits } = mandate;
   const subject = subjectOf(t, mandate);
-  const hasBegun = paidDebits > 0 || status === 'active' || status === 'paused';
+  const hasBegun = paidDebits > 0 || isInForce(status);
   const endedEarly = (status === 'revoked' || status === 'failed') && mandate.endReason;
   return (
     <MoneyRow

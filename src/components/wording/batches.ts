@@ -1,12 +1,11 @@
 import type { TFunction } from 'i18next';
 import { type BatchKind, SHEET_FIELDS } from '../../../domain/batch-words';
 import { formatRupees } from '../../../domain/money';
-import { isProblemCode } from '../../../domain/problems';
 import type { Batch, BatchRow, RowValues } from '../../../domain/schemas/batches';
 import type { Frequency } from '../../../domain/vocabulary';
 import type { Dates } from './dates';
 import { dotted } from './phrases';
-import { adviceOn } from './refusals';
+import { adviceOn, wordProblem } from './refusals';
 
 const ROW_FIELDS = [...SHEET_FIELDS, 'maxAmountPaise', 'purpose', 'amountType', 'rail'] as const;
 export type RowField = (typeof ROW_FIELDS)[number];
@@ -83,7 +82,7 @@ export function problemOfRow(
 ): string | undefined {
   if (!row.problem) return undefined;
   const { field, code } = row.problem;
-  const why = t(`problems.${isProblemCode(code) ? code : 'invalid_value'}`);
+  const why = wordProblem(t, code);
   const isUnnamedBill = kind === 'bills' && code === 'not_variable';
   const advice = adviceOn(t, dates, { ...row.problem, message: why });
   const cause = isUnnamedBill ? t('batch.labelNeeded') : `${why} ${advice}`.trim();

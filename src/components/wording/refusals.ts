@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { formatRupees, MIN_DEBIT_PAISE } from '../../../domain/money';
+import { isProblemCode } from '../../../domain/problems';
 import type { PreviewedRefusal } from '../../../domain/schemas/term-changes';
 import type { Dates } from './dates';
 
@@ -22,4 +23,9 @@ export function adviceOn(t: TFunction, dates: Dates, refusal: Refusal): string {
     PAST_APPROVAL.includes(code) && !nextDate && t('limit.newMandate'),
   ];
   return sentences.filter(Boolean).join(' ');
+}
+
+/** A newer server may give a code that this app has no words for. */
+export function wordProblem(t: TFunction, code: string): string {
+  return t(`problems.${isProblemCode(code) ? code : 'invalid_value'}`);
 }

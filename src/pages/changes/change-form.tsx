@@ -1,13 +1,12 @@
 import { type ReactNode, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isProblemCode } from '../../../domain/problems';
 import type { PreviewedRefusal } from '../../../domain/schemas/term-changes';
 import { Button } from '../../components/controls/button';
 import { Form } from '../../components/controls/form';
 import { Notice } from '../../components/feedback/notice';
 import { NotLoaded } from '../../components/feedback/placeholders';
 import { useDates } from '../../components/wording/dates';
-import { adviceOn } from '../../components/wording/refusals';
+import { adviceOn, wordProblem } from '../../components/wording/refusals';
 import type { PreviewedForm } from '../../store/forms/use-previewed-form';
 
 interface Props<Name extends string, Answer> {
@@ -29,8 +28,7 @@ export function ChangeForm<Name extends string, Answer extends { refusal: Previe
   const formId = useId();
   const { preview, problem, busy } = form;
   const refusal = preview.data?.refusal;
-  const reason =
-    refusal && t(`problems.${isProblemCode(refusal.code) ? refusal.code : 'invalid_value'}`);
+  const reason = refusal && wordProblem(t, refusal.code);
   const advice =
     refusal &&
     [!form.isFieldRefused && reason, adviceOn(t, dates, refusal)].filter(Boolean).join(' ');

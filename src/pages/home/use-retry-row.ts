@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { sumOutstanding } from '../../../domain/allocation';
 import { formatRupees } from '../../../domain/money';
 import type { AttentionRow, Debit } from '../../../domain/schemas/records';
 import { useDates } from '../../components/wording/dates';
@@ -17,7 +18,7 @@ export function useRetryRow(): (row: AttentionRow, last: Debit) => Promise<void>
     const debits = row.failedDebits > 1 ? await readRetriable(row.mandateId) : [];
     if (debits.length <= 1) return retry(debits[0] ?? last);
 
-    const totalPaise = debits.reduce((sum, debit) => sum + debit.outstandingPaise, 0);
+    const totalPaise = sumOutstanding(debits);
     const restPaise = row.amountPaise - totalPaise;
     const named = {
       name: row.customerName,

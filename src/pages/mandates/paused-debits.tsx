@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { Debit, Mandate } from '../../../domain/schemas/records';
@@ -10,6 +10,7 @@ import { Sheet } from '../../components/layout/sheet';
 import { Row } from '../../components/lists/row';
 import { useDates } from '../../components/wording/dates';
 import { useTask } from '../../store/api/use-task';
+import { useWholeList } from '../../store/cache/use-whole-list';
 import { usePageShown } from '../../store/navigation/page-shown';
 import { useSkippedDebits } from '../../store/records/debits';
 import { actOnMandate } from '../../store/records/mandates';
@@ -56,13 +57,9 @@ function RestoreForm({ mandate, paused, onClose }: Props & { paused: Debit[] }):
 }
 
 function AllPaused(props: Props): ReactNode {
-  const skipped = useSkippedDebits(props.mandate.id);
-  const { data, hasMore, loadMore } = skipped;
-  useEffect(() => {
-    if (hasMore) loadMore();
-  }, [hasMore, loadMore, data]);
-  const paused = data?.filter((debit) => debit.skipReason === 'paused');
-  if (!paused || hasMore) return <NotLoaded {...skipped} />;
+  const skipped = useWholeList(useSkippedDebits(props.mandate.id));
+  const paused = skipped.data?.filter((debit) => debit.skipReason === 'paused');
+  if (!paused) return <NotLoaded {...skipped} />;
   // A saved list can be older than the pause, and the form starts from its first day.
   return <RestoreForm key={paused[0]?.id} {...props} paused={paused} />;
 }

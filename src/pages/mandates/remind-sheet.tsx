@@ -1,5 +1,5 @@
 import { logoWhatsapp, shareSocialOutline } from 'ionicons/icons';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { Mandate } from '../../../domain/schemas/records';
@@ -9,6 +9,7 @@ import { Notice } from '../../components/feedback/notice';
 import { NotLoaded } from '../../components/feedback/placeholders';
 import { Sheet } from '../../components/layout/sheet';
 import { dotted, formatMobile, subjectOf } from '../../components/wording/phrases';
+import { useWholeList } from '../../store/cache/use-whole-list';
 import { useOwnBusiness } from '../../store/records/business';
 import { useMandate, useMandates } from '../../store/records/mandates';
 import { useSharing } from '../sharing';
@@ -62,12 +63,8 @@ function OfMandate({ mandateId }: { mandateId: string }): ReactNode {
 }
 
 function OfCustomer({ customerId }: { customerId: string }): ReactNode {
-  const list = useMandates({ customerId });
-  const { data, hasMore, loadMore } = list;
-  useEffect(() => {
-    if (hasMore) loadMore();
-  }, [data, hasMore, loadMore]);
-  return data && !hasMore ? <Reminder mandates={data} /> : <NotLoaded {...list} />;
+  const list = useWholeList(useMandates({ customerId }));
+  return list.data ? <Reminder mandates={list.data} /> : <NotLoaded {...list} />;
 }
 
 interface RemindSheetProps {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { whyNotOnRail } from '../../../domain/rail-standing';
 import type { Config } from '../../../domain/schemas/accounts';
 import { RAILS } from '../../../domain/vocabulary';
 import { Choice } from '../../components/controls/choice';
@@ -14,7 +15,8 @@ import { useChoice, useRail, useTextField } from './form-fields';
 
 function EnachNeeds(): ReactNode {
   const { t } = useTranslation();
-  const { enachStatus, enachAwaitsBank } = useOwnBusiness();
+  const business = useOwnBusiness();
+  const { enachStatus, enachAwaitsBank } = business;
   const pendingNote = enachAwaitsBank ? t('enach.stoppedNote') : t('enach.pendingNote');
   return (
     <>
@@ -23,7 +25,7 @@ function EnachNeeds(): ReactNode {
         label={t('newMandate.customerEmail')}
         hint={t('problems.email_needed')}
       />
-      {enachStatus !== 'active' && (
+      {whyNotOnRail(business, 'enach') && (
         <Notice tone="waiting">
           {enachStatus === 'pending' ? pendingNote : t('newMandate.enachOff')}
         </Notice>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { termsTotal } from '../../../domain/instalments';
+import { whyNotOnRail } from '../../../domain/rail-standing';
 import { lastPeriodStart, periodCount } from '../../../domain/schedule';
 import type { Config } from '../../../domain/schemas/accounts';
 import { Button } from '../../components/controls/button';
@@ -65,11 +66,11 @@ export function SendBar({
 }: SendBarProps): ReactNode {
   const { t } = useTranslation();
   const { open } = useNavigation();
-  const { enachStatus } = useOwnBusiness();
+  const business = useOwnBusiness();
   const form = useWatch<MandateForm>() as MandateForm;
   const { terms, problems } = checkTerms(form, config);
   const rail = railOf(form, config);
-  const awaitsEnach = rail === 'enach' && config.rails.enach && enachStatus !== 'active';
+  const awaitsEnach = rail === 'enach' && config.rails.enach && whyNotOnRail(business, rail);
 
   return (
     <ActionBar problem={problem} detail={detail}>
@@ -90,7 +91,7 @@ export function SendBar({
         </p>
         {awaitsEnach ? (
           <Button key="enach" writes onClick={() => open(paths.enach)}>
-            {enachStatus === 'pending' ? t('newMandate.enachInReview') : t('enach.turnOn')}
+            {business.enachStatus === 'pending' ? t('newMandate.enachInReview') : t('enach.turnOn')}
           </Button>
         ) : (
           <Button key="send" submits={formId} writes busy={busy} disabled={!config.rails[rail]}>

@@ -4,7 +4,7 @@ import { useSyncExternalStore } from 'react';
 import { MINUTE_MS } from '../../../domain/calendar';
 import { isOffline, useConnection } from '../api/connection';
 import { isOutage } from '../api/errors';
-import { isRead, queryClient } from './query-client';
+import { isRead, queryClient, watchCache } from './query-client';
 
 /** An open screen is never further behind than this without saying so. */
 const OLD_AFTER_MS = MINUTE_MS;
@@ -54,9 +54,6 @@ function oldestShownRead(): number | null {
     .filter((time) => time > 0);
   return times.length > 0 ? Math.min(...times) : null;
 }
-
-const watchCache = (onChange: () => void): (() => void) =>
-  cache.subscribe(notifyManager.batchCalls(onChange));
 
 /** While the open screen is not current: when its oldest data was read, by the phone's clock. */
 export function useShownDataReadAt(): number | null {

@@ -1,4 +1,9 @@
-import { type InfiniteData, QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  notifyManager,
+  QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { DAY_MS } from '../../../domain/calendar';
 import type { Page } from '../../../domain/schemas/records';
 import { isOutage } from '../api/errors';
@@ -20,6 +25,10 @@ export const queryClient = new QueryClient({
   defaultOptions: { queries: { networkMode: 'always', retry: false, gcTime: DAY_MS } },
 });
 keepCopiesAlike(queryClient.getQueryCache());
+
+/** For `useSyncExternalStore`. */
+export const watchCache = (onChange: () => void): (() => void) =>
+  queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange));
 
 /** Debits run, payers answer and other phones write, and none of them tells an open screen. */
 const POLL_MS = 20_000;

@@ -22,14 +22,14 @@ export async function copyText(text: string): Promise<boolean> {
   }
 }
 
-export async function shareText(message: {
+/** A link goes inside the text, since some apps keep only one of a text and a link. */
+export async function shareText({
+  title,
+  text,
+}: {
   title: string;
   text: string;
-  url?: string;
 }): Promise<'shared' | 'copied' | 'dismissed' | 'failed'> {
-  const { title, url } = message;
-  // One text, since some apps keep only one of a text and a link, and others show the link twice.
-  const text = url && !message.text.includes(url) ? `${message.text}\n${url}` : message.text;
   try {
     const { Share } = await import('@capacitor/share');
     await Share.share({ title, text, dialogTitle: title });

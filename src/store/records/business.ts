@@ -1,4 +1,3 @@
-import { notifyManager } from '@tanstack/react-query';
 import { useState, useSyncExternalStore } from 'react';
 import { HOUR_MS } from '../../../domain/calendar';
 import type { Business, EnachTerms, Feedback } from '../../../domain/schemas/accounts';
@@ -11,7 +10,7 @@ import type {
 import { isRefusal } from '../api/errors';
 import { request } from '../api/request';
 import { write } from '../api/write';
-import { keepRecord, queryClient, recordKey } from '../cache/query-client';
+import { keepRecord, queryClient, recordKey, watchCache } from '../cache/query-client';
 import { type Loaded, useRecord } from '../cache/use-record';
 import { keepOwner } from '../session/owner';
 import { onSignOut } from '../session/token';
@@ -43,9 +42,6 @@ export function useBusiness(): Loaded<Business | null> {
       (business?.status === 'kyc_pending' || business?.enachStatus === 'pending') && REVIEW_POLL_MS,
   });
 }
-
-const watchCache = (onChange: () => void): (() => void) =>
-  queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange));
 
 /** Asks the server nothing, so it can be used before sign-in. */
 export function useNeedsSetUp(): boolean {
