@@ -112,10 +112,9 @@ export const PROBLEMS = {
   nothing_to_write_off: 'There is nothing to write off.',
   nothing_to_restore: 'A pause has skipped no debit here.',
   cannot_undo: 'Only a recorded payment, a skip or a write-off can be undone.',
-  counted_in_later_mandate:
-    'A later mandate was sent without this money. Collect it again, as nobody would owe it after an undo.',
   already_undone: 'This has already been undone.',
   nothing_to_refund: 'Only an overpayment that came by autopay or pay link can be refunded.',
+  refund_too_small: 'eNACH cannot refund under ₹1. Give it back by hand, or undo your own entry.',
   already_replaced: 'These dues have moved to a new mandate.',
   nothing_failed: 'This mandate has no failed debit.',
   messages_unavailable:

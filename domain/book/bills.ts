@@ -1,4 +1,4 @@
-// Collect now, and bills: debits that the merchant adds after approval. The book holds every debit.
+// Collect now, and bills: debits that the merchant adds after Send. The book holds every debit.
 import { latest, type Day } from '../calendar';
 import { mandateAllows } from '../mandate-lifecycle';
 import { PastLimit, Refusal } from '../problems';
@@ -6,12 +6,13 @@ import { periodStart } from '../schedule';
 import type { BillRequest } from '../schemas/term-changes';
 import { matchKey } from '../sheets/cells';
 import type { Book, DebitState } from './book';
-import { pastValidity, tooEarly } from './changeable';
+import { addDueByHand, nextSequenceNo } from './by-hand';
+import { isCollectedByHand, pastValidity, tooEarly } from './changeable';
 import { addDebit } from './debits';
 import { refuseIfHeld } from './guard';
 import { note } from './moves';
 import { hasNoticeToSpare } from './notices';
-import { aboveMaximum, noRoom, periodOn, type PeriodUse, periodUses } from './periods';
+import { noRoom, periodOn, type PeriodUse, periodUses, requireWithinMaximum } from './periods';
 import { planDebit } from './plan';
 import { earliestRunDate } from './timing';
 
@@ -20,6 +21,7 @@ const MAX_BILLS = 1000;
 
 export function earliestBillDate(book: Book): Day {
   const { rail, startDate } = book.mandate;
+  if (isCollectedByHand(book.mandate)) return latest(book.today, startDate);
   const soonest = earliestRunDate({ ...book, rail, lastFailedAt: null });
   return latest(soonest, startDate);
 }
@@ -60,6 +62,7 @@ function requireRoom(book: Book, { amountPaise, label }: BillRequest, countsOn: 
 }
 
 export function requireBillable(book: Book): void {
+  if (isCollectedByHand(book.mandate)) return;
   if (!mandateAllows(book.mandate.status, 'collect')) throw new Refusal('mandate_not_active');
   refuseIfHeld(book);
   if (!book.business.active) throw new Refusal('kyc_not_approved');
@@ -70,7 +73,9 @@ export function addBill(book: Book, bill: BillRequest & { id: string }): DebitSt
   const { mandate } = book;
   const { id, amountPaise, label, date } = bill;
   if (mandate.amountType === 'fixed' && label === null) throw new Refusal('not_variable');
-  if (amountPaise > mandate.maxAmountPaise) throw aboveMaximum(mandate);
+  const isByHand = isCollectedByHand(mandate);
+  if (isByHand && label === null) throw new Refusal('required', 'label');
+  requireWithinMaximum(mandate, amountPaise);
   requireBillable(book);
   if (label !== null) requireNewLabel(book, label);
 
@@ -80,9 +85,10 @@ export function addBill(book: Book, bill: BillRequest & { id: string }): DebitSt
   const { validUntil } = mandate;
   if (scheduledDate > validUntil || earliest > validUntil) throw pastValidity(validUntil);
   if (scheduledDate < earliest) throw tooEarly('date', earliest);
+  if (isByHand) return addDueByHand(book, { id, amountPaise, billLabel: label, scheduledDate });
   requireRoom(book, bill, place.countsOn);
 
-  const sequenceNo = Math.max(0, ...book.loadedDebits.map((debit) => debit.sequenceNo)) + 1;
+  const sequenceNo = nextSequenceNo(book);
   const debit = addDebit(book, { ...place, id, sequenceNo, amountPaise, billLabel: label });
   const figures = { newPaise: amountPaise, newDate: scheduledDate };
   note(book, debit, label === null ? 'collect_now' : 'bill_added', figures);

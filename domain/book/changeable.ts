@@ -1,21 +1,30 @@
 import type { Day } from '../calendar';
-import { isInForce } from '../mandate-lifecycle';
+import { hasEnded, isInForce } from '../mandate-lifecycle';
 import { PastLimit, type ProblemCode, type Refusal } from '../problems';
-import type { MandateStatus } from '../vocabulary';
-import type { DebitState } from './book';
+import type { DebitState, MandateState } from './book';
+import { outstanding } from './dues';
 
-/** Why a debit's amount and date cannot be changed, or null when they can. */
+type Standing = Pick<MandateState, 'status' | 'keepDues' | 'approvedAt' | 'providerMandateRef'>;
+
+/** It ended unapproved and keeps its dues, so no maximum that the payer approved binds it. */
+export function isCollectedByHand(mandate: Standing): boolean {
+  const { status, keepDues, approvedAt, providerMandateRef } = mandate;
+  return keepDues && !approvedAt && hasEnded(status) && providerMandateRef !== null;
+}
+
+/** Why a debit cannot be changed, or null when it can. Collected by hand, only its amount can. */
 export function whyNoChange(
-  mandateStatus: MandateStatus,
-  {
-    status,
-    skipReason,
-    failureReason,
-  }: Pick<DebitState, 'status' | 'skipReason' | 'failureReason'>,
+  mandate: Standing,
+  debit: Pick<DebitState, 'status' | 'skipReason' | 'failureReason'> &
+    Parameters<typeof outstanding>[0],
 ): ProblemCode | null {
+  const { status, skipReason, failureReason } = debit;
   if (status === 'processing') return 'debit_processing';
   if (status === 'succeeded' || skipReason === 'paid_outside') return 'debit_paid';
-  if (!isInForce(mandateStatus)) return 'mandate_not_active';
+  if (isCollectedByHand(mandate)) {
+    return status === 'removed' && outstanding(debit) > 0 ? null : 'wrong_debit_status';
+  }
+  if (!isInForce(mandate.status)) return 'mandate_not_active';
   if (status === 'skipped' || status === 'removed') return 'wrong_debit_status';
   return failureReason === 'charged_back' ? failureReason : null;
 }

@@ -6,14 +6,14 @@ import { PastLimit, Refusal } from '../problems';
 import { periodStart } from '../schedule';
 import type { DebitChange, Limits, TermsChange } from '../schemas/term-changes';
 import type { Book, DebitState } from './book';
-import { pastValidity, tooEarly, whyNoChange } from './changeable';
+import { isCollectedByHand, pastValidity, tooEarly, whyNoChange } from './changeable';
 import { isWithBank } from './attempts';
 import { outstanding } from './dues';
 import { collectTheRest, followOutstanding, voidNotice } from './follow-outstanding';
 import { note } from './moves';
 import { hasNoticeToSpare } from './notices';
 import { isBeingPaid } from './pay-requests';
-import { aboveMaximum, isInstalment, mostFor, noRoom } from './periods';
+import { isInstalment, mostFor, noRoom, requireWithinMaximum } from './periods';
 import { planDebit } from './plan';
 import { retryOn } from './retries';
 import { earliestRunDate, runTime } from './timing';
@@ -22,9 +22,7 @@ import { earliestRunDate, runTime } from './timing';
 export type Chosen = readonly [DebitState, ...DebitState[]];
 
 function requireChangeable(book: Book, debit: DebitState): void {
-  const bar = isWithBank(book, debit)
-    ? 'debit_processing'
-    : whyNoChange(book.mandate.status, debit);
+  const bar = isWithBank(book, debit) ? 'debit_processing' : whyNoChange(book.mandate, debit);
   if (bar) throw new Refusal(bar);
   if (isBeingPaid(book, debit)) throw new Refusal('debit_being_paid');
 }
@@ -34,8 +32,12 @@ export function chooseDebit(book: Book, debit: DebitState): Chosen {
   return [debit];
 }
 
-const isUntried = ({ status, failedOn }: DebitState): boolean =>
-  (status === 'scheduled' || status === 'notified') && failedOn === null;
+function isAhead({ mandate, today }: Book, debit: DebitState): boolean {
+  const { status, failedOn, scheduledDate } = debit;
+  if (!isInstalment(mandate, debit) || failedOn !== null) return false;
+  if (status !== 'removed') return status === 'scheduled' || status === 'notified';
+  return scheduledDate >= today && outstanding(debit) > 0;
+}
 
 /** The instalments still to run. Those paid ahead or skipped are passed over, and so are arrears. */
 export function chooseRemaining(book: Book, fromDebitId: string | null): Chosen {
@@ -44,12 +46,12 @@ export function chooseRemaining(book: Book, fromDebitId: string | null): Chosen 
   if (fromDebitId && !from) throw new Refusal('not_found');
   if (mandate.amountType !== 'fixed') throw new Refusal('not_fixed');
   if (from) requireChangeable(book, from);
-  if (!isInForce(mandate.status)) throw new Refusal('mandate_not_active');
-  if (from && !(isInstalment(mandate, from) && isUntried(from)))
-    throw new Refusal('wrong_debit_status');
+  if (!isInForce(mandate.status) && !isCollectedByHand(mandate))
+    throw new Refusal('mandate_not_active');
+  if (from && !isAhead(book, from)) throw new Refusal('wrong_debit_status');
 
   const [first, ...rest] = book.loadedDebits
-    .filter((debit) => isInstalment(mandate, debit) && isUntried(debit))
+    .filter((debit) => isAhead(book, debit))
     .filter(({ sequenceNo }) => sequenceNo >= (from?.sequenceNo ?? 0))
     .sort((one, other) => one.sequenceNo - other.sequenceNo);
   if (!first) throw new Refusal('no_debits_left');
@@ -104,13 +106,14 @@ function requireWithinLimits(book: Book, chosen: Chosen, change: Change): void {
   const [first] = chosen;
   if (amountPaise === null && date === null) throw new Refusal('nothing_to_change', 'amountPaise');
   if (amountPaise !== null) {
-    if (amountPaise > book.mandate.maxAmountPaise) throw aboveMaximum(book.mandate);
+    requireWithinMaximum(book.mandate, amountPaise);
     if (amountPaise > maxPaise) throw noRoom(maxPaise);
     const advice = `Enter ${formatRupees(minPaise)} or more, or undo the payment.`;
     if (amountPaise < minPaise)
       throw new PastLimit('amount_below_paid', 'amountPaise', { minPaise }, advice);
   }
   if (date === null) return;
+  if (isCollectedByHand(book.mandate)) throw new Refusal('mandate_not_active');
   if (date > lastDate) throw pastValidity(lastDate);
   // Naming the date that it has moves nothing, so a repeated request is harmless.
   if (date === first.scheduledDate) return;
@@ -202,6 +205,10 @@ export function changeRemaining(book: Book, change: TermsChange): void {
     null,
   );
   if (amountPaise === null) return;
-  book.mandate.amountPaise = amountPaise;
-  book.mandate.lastAmountPaise = null;
+  const { mandate } = book;
+  // Nobody approved its maximum, which so follows the instalment unless it still leaves room.
+  const leavesRoom = mandate.maxAmountPaise > Math.max(mandate.amountPaise, amountPaise);
+  if (isCollectedByHand(mandate) && !leavesRoom) mandate.maxAmountPaise = amountPaise;
+  mandate.amountPaise = amountPaise;
+  mandate.lastAmountPaise = null;
 }

@@ -1,11 +1,12 @@
 // The payer's maximum is for a period. The rules for room need a book that holds every debit.
 import { addDays, type Day, type Period } from '../calendar';
 import { isInForce } from '../mandate-lifecycle';
-import { formatRupees, sumPaise } from '../money';
+import { formatRupees, MAX_DEBIT_PAISE, sumPaise } from '../money';
 import { PastLimit, Refusal } from '../problems';
 import { periodOf, periodStart } from '../schedule';
 import { attemptsOf } from './attempts';
 import type { Book, DebitState, MandateState } from './book';
+import { isCollectedByHand } from './changeable';
 
 /** The last period runs on to the end of validity, and the first takes what is asked before it. */
 export function periodOn(mandate: MandateState, day: Day): number {
@@ -45,9 +46,10 @@ export function takenBeside(book: Book, debit: DebitState): number {
     .reduce((sum, other) => sum + Math.min(other.amountPaise, takenOn(book, other)), 0);
 }
 
-/** A part payment frees nothing, since it can be undone. A skipped debit keeps what autopay took. */
+/** A part payment frees nothing, since it can be undone. One that will not run keeps what autopay took. */
 function usedBy(book: Book, debit: DebitState): number {
-  return debit.status === 'skipped' ? takenOn(book, debit) : debit.amountPaise;
+  const willNotRun = debit.status === 'skipped' || debit.status === 'removed';
+  return willNotRun ? takenOn(book, debit) : debit.amountPaise;
 }
 
 export interface PeriodUse {
@@ -75,15 +77,23 @@ export function periodUses(book: Book): (period: number) => PeriodUse {
 
 /** The largest amount that every one of these debits can have. No two are in one period. */
 export function mostFor(book: Book, debits: readonly DebitState[]): number {
+  if (isCollectedByHand(book.mandate)) return MAX_DEBIT_PAISE[book.mandate.rail];
   const inPeriod = periodUses(book);
   const most = (debit: DebitState): number =>
     inPeriod(periodOfDebit(book.mandate, debit)).roomPaise + usedBy(book, debit);
   return Math.min(book.mandate.maxAmountPaise, ...debits.map(most));
 }
 
-export function aboveMaximum({ maxAmountPaise: maxPaise }: MandateState): Refusal {
+/** Dues that are collected by hand keep only to the rail's limit, for when they are sent again. */
+export function requireWithinMaximum(mandate: MandateState, amountPaise: number): void {
+  if (isCollectedByHand(mandate)) {
+    if (amountPaise <= MAX_DEBIT_PAISE[mandate.rail]) return;
+    throw new Refusal('amount_above_upi_limit', 'amountPaise');
+  }
+  const maxPaise = mandate.maxAmountPaise;
+  if (amountPaise <= maxPaise) return;
   const advice = `The customer approved ${formatRupees(maxPaise)}. For more, send a new mandate.`;
-  return new PastLimit('amount_above_maximum', 'amountPaise', { maxPaise }, advice);
+  throw new PastLimit('amount_above_maximum', 'amountPaise', { maxPaise }, advice);
 }
 
 export function noRoom(maxPaise: number, nextDate?: Day): Refusal {

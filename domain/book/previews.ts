@@ -15,6 +15,7 @@ import type {
 } from '../schemas/term-changes';
 import { addBill, earliestBillDate, placeBill, requireBillable } from './bills';
 import type { Book, DebitState } from './book';
+import { isCollectedByHand } from './changeable';
 import {
   changeLimits,
   changeOneDebit,
@@ -36,8 +37,10 @@ function tryRule(rule: () => unknown): PreviewedRefusal {
 }
 
 function previewOf(book: Book, choose: () => Chosen, change: (() => void) | null): ChangePreview {
+  const byHand = isCollectedByHand(book.mandate);
   const bar = tryRule(choose);
-  if (bar) return { refusal: bar, limits: null, debits: [], oldTotalPaise: 0, newTotalPaise: 0 };
+  if (bar)
+    return { byHand, refusal: bar, limits: null, debits: [], oldTotalPaise: 0, newTotalPaise: 0 };
   const chosen = choose();
   const limits = changeLimits(book, chosen);
   const before = chosen.map((debit) => ({ ...debit }));
@@ -56,10 +59,11 @@ function previewOf(book: Book, choose: () => Chosen, change: (() => void) | null
       newDate: fresh.scheduledDate,
       runDate: fresh.runDate,
       freshNotice: old.status === 'notified' && fresh.status !== 'notified' && !!fresh.runDate,
-      needsPin: needsPin(book.mandate.rail, outstanding(fresh)),
+      needsPin: !byHand && needsPin(book.mandate.rail, outstanding(fresh)),
     };
   });
   return {
+    byHand,
     refusal,
     limits,
     debits,
@@ -88,14 +92,16 @@ export function previewBill(book: Book, { amountPaise, label, date }: BillQuery)
   const { countsOn, scheduledDate } = placeBill(book, date);
   const period = periodOn(mandate, countsOn);
   const { roomPaise } = periodUses(book)(period);
+  const byHand = isCollectedByHand(mandate);
   return {
+    byHand,
     refusal: tryRule(() =>
       amountPaise ? addBill(book, { id: '', amountPaise, label, date }) : requireBillable(book),
     ),
     period: daysOfPeriod(mandate, period),
     roomPaise,
     runDate: scheduledDate,
-    needsPin: needsPin(mandate.rail, amountPaise ?? 0),
+    needsPin: !byHand && needsPin(mandate.rail, amountPaise ?? 0),
     earliestDate: earliestBillDate(book),
     lastDate: mandate.validUntil,
   };

@@ -14,7 +14,7 @@ import { followOutstanding } from './follow-outstanding';
 import { addRow, isByMerchant, leftOf, rowsOf } from './ledger';
 import { note } from './moves';
 import { type OpenDue, openDues } from './open-dues';
-import { undoRow, whyNotSettled } from './skips';
+import { type Undone, undoRow, whyNotSettled } from './skips';
 
 export class ExceedsOutstanding extends Refusal {
   readonly outstandingPaise: number;
@@ -113,8 +113,8 @@ export function cancelAndWriteOff(book: Book, scope: WriteOffScope, paymentId: s
   writeOff([book], scope, paymentId);
 }
 
-/** The books are those that the entry went to, and hold every debit. */
-export function undoEntry(books: readonly Book[], paymentId: string): void {
+/** The books include those that the entry went to, and hold every debit. */
+export function undoEntry(books: readonly Book[], paymentId: string): Undone[] {
   const parts = books.flatMap((book) =>
     book.loadedDebits.flatMap((debit) =>
       rowsOf(book, debit)
@@ -127,9 +127,7 @@ export function undoEntry(books: readonly Book[], paymentId: string): void {
   }
   const standing = parts.filter(({ amountPaise }) => amountPaise > 0);
   if (standing.length === 0) throw new Refusal('already_undone');
-  for (const { book, debit, row } of standing) {
-    undoRow(book, debit, row, `${paymentId}U`);
-  }
+  return standing.map(({ book, debit, row }) => undoRow(book, debit, row, `${paymentId}U`));
 }
 
 /** Collect by hand: the debits of a mandate that was never approved are owed all the same. */

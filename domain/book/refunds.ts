@@ -37,7 +37,7 @@ const LONGEST_WAIT_MS = 6 * HOUR_MS;
 /** Razorpay's refunds take up to seven working days. */
 const RESULT_WITHIN_MS = 14 * DAY_MS;
 /** Razorpay refuses a refund of under ₹1. */
-const LEAST_REFUND_PAISE: Record<RailName, number> = { upi: 1, enach: 100 };
+export const LEAST_REFUND_PAISE: Record<RailName, number> = { upi: 1, enach: 100 };
 
 export const isUnderWay = ({ state }: Refund): boolean => state === 'due' || state === 'accepted';
 
@@ -138,13 +138,16 @@ export function refundByHand(
   paid: readonly { book: Book; debit: DebitState }[],
   paymentId: string,
 ): void {
+  let isOverpaid = false;
   for (const { book, debit } of paid) {
     const row = standingRows(book, debit).find((each) => each.paymentId === paymentId);
-    if (row && isFromProvider(row)) askRefund(book, debit, row);
+    if (!row || !isFromProvider(row)) continue;
+    isOverpaid ||= overpaid(debit) > debit.refundingPaise;
+    askRefund(book, debit, row);
   }
   const refunds = paid.flatMap(({ book }) => book.refunds);
   if (!refunds.some((refund) => refund.paymentId === paymentId && isUnderWay(refund))) {
-    throw new Refusal('nothing_to_refund');
+    throw new Refusal(isOverpaid ? 'refund_too_small' : 'nothing_to_refund');
   }
 }
 

@@ -48,11 +48,18 @@ export function canRestore(
   return debit.status === 'removed' && debit.paidPaise + debit.waivedPaise > 0;
 }
 
+/** A row that an undo reversed, and how much of it had still stood. */
+export interface Undone {
+  book: Book;
+  row: PaymentRow;
+  amountPaise: number;
+}
+
 /** Undoes the last thing that the merchant or a pause entered on the debit. */
-export function restoreDebit(book: Book, debit: DebitState): void {
+export function restoreDebit(book: Book, debit: DebitState): Undone {
   const row = standingRows(book, debit).find(isByMerchant);
   if (!row || !canRestore(debit)) throw new Refusal('wrong_debit_status');
-  undoRow(book, debit, row);
+  return undoRow(book, debit, row);
 }
 
 /** Undoes every skip that a pause caused, from a day on. Gives the paise owed again. */
@@ -67,8 +74,15 @@ export function restorePaused(book: Book, from: Day | null): number {
 }
 
 /** The book holds every debit. */
-export function undoRow(book: Book, debit: DebitState, row: PaymentRow, paymentId?: string): void {
+export function undoRow(
+  book: Book,
+  debit: DebitState,
+  row: PaymentRow,
+  paymentId?: string,
+): Undone {
   requireRoomToReopen(book, debit);
-  reverseRow(book, debit, row, { kind: 'undo', amountPaise: leftOf(book, row), paymentId });
+  const amountPaise = leftOf(book, row);
+  reverseRow(book, debit, row, { kind: 'undo', amountPaise, paymentId });
   followOutstanding(book, debit, 'undone');
+  return { book, row, amountPaise };
 }

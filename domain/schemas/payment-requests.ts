@@ -30,8 +30,10 @@ export const previewQuery = z.object({
 export type PreviewQuery = z.output<typeof previewQuery>;
 
 export const paymentPreview = z.object({
-  /** The most that can be recorded: "Pay off everything". */
+  /** The most that can be recorded. */
   payablePaise: z.int(),
+  /** "Pay off everything": the same, without the fees that a pause is going to skip. */
+  payOffPaise: z.int(),
   overduePaise: z.int(),
   /** How many mandates `amountPaise` or `writeOff` would complete. An undo does not bring one back. */
   completesMandates: z.int(),
@@ -49,6 +51,8 @@ export const paymentPreview = z.object({
       holdsDues: z.boolean(),
       willBeSkipped: z.optional(z.boolean()),
       isOverdue: z.boolean(),
+      /** The payer has a Pay now request open for it. */
+      isBeingPaid: z.boolean(),
       /** How much of `amountPaise` would go to it. */
       clearsPaise: z.int(),
     }),

@@ -45,10 +45,12 @@ export const payment = z.object({
   canRefund: z.boolean(),
   /** What Refund would send back. */
   refundablePaise: paise,
+  /** It holds an excess, but less than its provider will refund. */
+  tooSmallToRefund: z.boolean(),
   covers: z.array(cover),
   /** What is owed now on the mandates that it covers. */
   leftPaise: paise,
-  /** What it left owed on them. Null once an amount was changed or a bill added there. */
+  /** What it left owed on them. Null once an amount was changed or a bill added there, or if it came in a pause with an end date. */
   leftAfterPaise: z.nullable(paise),
 });
 export type Payment = z.output<typeof payment>;

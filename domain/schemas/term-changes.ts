@@ -56,7 +56,11 @@ export type PreviewedRefusal = z.output<typeof refusal>;
 
 const debitName = { id: text, sequenceNo: z.int(), billLabel: maybeText };
 
+/** The mandate is collected by hand: nothing is debited, and no period has a maximum. */
+const byHand = z.boolean();
+
 export const changePreview = z.object({
+  byHand,
   refusal,
   /** Null when there is no debit that can be changed. */
   limits: z.nullable(z.required(limits)),
@@ -80,6 +84,7 @@ export const changePreview = z.object({
 export type ChangePreview = z.output<typeof changePreview>;
 
 export const billPreview = z.object({
+  byHand,
   refusal,
   period: z.object({ from: day, to: day }),
   /** What is left of the period's maximum before this bill. */

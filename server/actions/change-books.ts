@@ -122,6 +122,19 @@ export async function changeMandate<Result>(
   );
 }
 
+export async function mandateOfOwnDebit(
+  { db }: Context,
+  businessId: string,
+  debitId: string,
+): Promise<string> {
+  const own = db
+    .selectFrom('debits')
+    .select('mandateId')
+    .where('id', '=', debitId)
+    .where('businessId', '=', businessId);
+  return found(await own.executeTakeFirst()).mandateId;
+}
+
 export async function changeDebit(
   context: Context,
   businessId: string,
@@ -129,14 +142,7 @@ export async function changeDebit(
   change: (book: Book, debit: DebitState, trx: Database) => void | Promise<void>,
   holding?: BookKey['holding'],
 ): Promise<void> {
-  const { mandateId } = found(
-    await context.db
-      .selectFrom('debits')
-      .select('mandateId')
-      .where('id', '=', debitId)
-      .where('businessId', '=', businessId)
-      .executeTakeFirst(),
-  );
+  const mandateId = await mandateOfOwnDebit(context, businessId, debitId);
   await changeBooks(context, [{ mandateId, debitId, holding }], (open, trx) => {
     const { book, debit } = open.debit(mandateId, debitId);
     return change(book, debit, trx);

@@ -1,19 +1,17 @@
 import { restoreDebit as restoreInBook } from '../../../domain/book/skips';
-import { changeDebit } from '../change-books';
+import { mandateOfOwnDebit } from '../change-books';
 import type { Context } from '../context';
-import { requireCustomer, requireLatestTry } from '../payments/customer-books';
+import { undoInBooks } from '../payments/undo-in-books';
 
 /** Undoes a Skip, a Paid outside, a write-off, or a skip that a pause caused. */
-export function restoreDebit(context: Context, businessId: string, debitId: string): Promise<void> {
-  return changeDebit(
-    context,
-    businessId,
-    debitId,
-    async (book, debit, trx) => {
-      await requireCustomer(trx, businessId, book.mandate.customerId);
-      restoreInBook(book, debit);
-      await requireLatestTry(trx, debit.mandateId, 'counted_in_later_mandate');
-    },
-    'everything',
-  );
+export async function restoreDebit(
+  context: Context,
+  businessId: string,
+  debitId: string,
+): Promise<void> {
+  const mandateId = await mandateOfOwnDebit(context, businessId, debitId);
+  await undoInBooks(context, businessId, [mandateId], (open) => {
+    const { book, debit } = open.debit(mandateId, debitId);
+    return [restoreInBook(book, debit)];
+  });
 }

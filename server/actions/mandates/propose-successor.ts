@@ -1,6 +1,7 @@
 import type { Book } from '../../../domain/book/book';
 import { holdsDues } from '../../../domain/book/dues';
 import { openDues } from '../../../domain/book/open-dues';
+import { sumPaise } from '../../../domain/money';
 import type { Schedule } from '../../../domain/schedule';
 import type { SuccessorProposal } from '../../../domain/schemas/successor';
 import { successorStart, successorTerms } from '../../../domain/send-again';
@@ -42,7 +43,9 @@ export async function proposeSuccessor(
   );
   const book = holdsDues(old.mandate) ? old : await readLatestTry(context, old);
   const { mandate, today, noticeLeadHours } = book;
-  const paidPaise = book.loadedDebits.reduce((sum, debit) => sum + debit.paidPaise, 0);
+  // On a try that nobody approved, a bill is an earlier try's cash that was undone.
+  const undonePaise = sumPaise(book.loadedDebits.filter(({ billLabel }) => billLabel !== null));
+  const paidPaise = book.loadedDebits.reduce((sum, debit) => sum + debit.paidPaise, -undonePaise);
   const terms = successorTerms({ ...mandate, owedPaise, balance: { paidPaise } });
   const [oldestDueDate = null] = openDues([book])
     .map((due) => due.scheduledDate)

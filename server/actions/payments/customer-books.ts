@@ -1,5 +1,5 @@
 import type { Book } from '../../../domain/book/book';
-import { type ProblemCode, Refusal } from '../../../domain/problems';
+import { Refusal } from '../../../domain/problems';
 import type { Database } from '../../db/database';
 import { wasTriedAgain } from '../../db/reads/successors';
 import { changeBooks } from '../change-books';
@@ -15,18 +15,14 @@ export async function requireCustomer(db: Database, businessId: string, id: stri
   if (!customer) throw new Refusal('not_found');
 }
 
-/** The later try at a sale allows for the money on an earlier one, which can so no longer change. */
-export async function requireLatestTry(
-  db: Database,
-  mandateId: string,
-  refusal: ProblemCode = 'already_replaced',
-): Promise<void> {
+/** The later try at a sale allows for the money on an earlier one, so that one takes no more. */
+export async function requireLatestTry(db: Database, mandateId: string): Promise<void> {
   const earlier = db
     .selectFrom('mandates')
     .select('id')
     .where('id', '=', mandateId)
     .where(wasTriedAgain);
-  if (await earlier.executeTakeFirst()) throw new Refusal(refusal);
+  if (await earlier.executeTakeFirst()) throw new Refusal('already_replaced');
 }
 
 export async function mandateIdsOf(

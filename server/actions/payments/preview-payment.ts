@@ -2,6 +2,7 @@ import { allocate, sumOutstanding } from '../../../domain/allocation';
 import type { Book } from '../../../domain/book/book';
 import { closeBook } from '../../../domain/book/close-book';
 import { standingOf } from '../../../domain/book/dues';
+import { isBeingPaid } from '../../../domain/book/pay-requests';
 import { payableDues, recordPayment, writeOffDues } from '../../../domain/book/recorded-payments';
 import { isLive } from '../../../domain/mandate-lifecycle';
 import type { PaymentPreview, PreviewQuery } from '../../../domain/schemas/payment-requests';
@@ -47,10 +48,12 @@ export async function previewPayment(
     billLabel: debit.billLabel,
     sequenceNo: debit.sequenceNo,
     isOverdue: standingOf(debit, book.today) === 'overdue',
+    isBeingPaid: isBeingPaid(book, debit),
     clearsPaise: shares[place]?.amountPaise ?? 0,
   }));
   const overduePaise = sumOutstanding(dues.filter((due) => due.isOverdue));
   const payablePaise = sumOutstanding(dues);
+  const payOffPaise = sumOutstanding(dues.filter((due) => !due.willBeSkipped));
   const completesMandates = countCompleted(books, query);
-  return { payablePaise, overduePaise, completesMandates, dues };
+  return { payablePaise, payOffPaise, overduePaise, completesMandates, dues };
 }

@@ -4,9 +4,9 @@ import type { PaymentRow } from '../../../domain/book/book';
 import { Refusal } from '../../../domain/problems';
 import { type BookKey, changeBooks } from '../change-books';
 import type { Context } from '../context';
-import { requireCustomer, requireLatestTry } from './customer-books';
+import { undoInBooks } from './undo-in-books';
 
-type Part = Pick<PaymentRow, 'customerId' | 'mandateId' | 'debitId'>;
+type Part = Pick<PaymentRow, 'mandateId' | 'debitId'>;
 
 async function partsOf(
   { db }: Context,
@@ -15,28 +15,23 @@ async function partsOf(
 ): Promise<[Part, ...Part[]]> {
   const [first, ...rest] = await db
     .selectFrom('payments')
-    .select(['customerId', 'mandateId', 'debitId'])
+    .select(['mandateId', 'debitId'])
     .where((where) => where.and({ paymentId, businessId }))
     .execute();
   if (!first) throw new Refusal('not_found');
   return [first, ...rest];
 }
 
-const wholeBooks = (parts: Part[]): BookKey[] =>
-  parts.map((part) => ({ ...part, holding: 'everything' }));
-
 export async function undoPayment(
   context: Context,
   businessId: string,
   paymentId: string,
 ): Promise<void> {
-  const parts = await partsOf(context, businessId, paymentId);
-  await changeBooks(context, wholeBooks(parts), async (open, trx) => {
-    await requireCustomer(trx, businessId, parts[0].customerId);
-    undoEntry(open.all, paymentId);
-    for (const { mandate } of open.all)
-      await requireLatestTry(trx, mandate.id, 'counted_in_later_mandate');
-  });
+  const [first, ...rest] = await partsOf(context, businessId, paymentId);
+  const otherIds = rest.map(({ mandateId }) => mandateId);
+  await undoInBooks(context, businessId, [first.mandateId, ...otherIds], (open) =>
+    undoEntry(open.all, paymentId),
+  );
 }
 
 /** Commits the refund. The collector calls the provider. */
@@ -46,7 +41,8 @@ export async function refundPayment(
   paymentId: string,
 ): Promise<void> {
   const parts = await partsOf(context, businessId, paymentId);
-  await changeBooks(context, wholeBooks(parts), (open) => {
+  const keys = parts.map((part): BookKey => ({ ...part, holding: 'everything' }));
+  await changeBooks(context, keys, (open) => {
     const debits = parts.map(({ mandateId, debitId }) => open.debit(mandateId, debitId));
     refundByHand(debits, paymentId);
   });

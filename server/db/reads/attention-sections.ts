@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { addDays, dayOf, HOUR_MS, later } from '../../../domain/calendar';
 import type { DebitAttentionKind } from '../../../domain/vocabulary';
 import { BY_ID, type Order, type Section, type Sql } from './paging';
+import { refundablePaymentId } from './refundable';
 import { successorId } from './successors';
 import type { View } from './view';
 
@@ -51,7 +52,9 @@ const LAST_ENDED: Order = { keys: [[sql`ended_at`, 'timestamptz'], BY_ID], desce
 /** Money that moved wrongly. */
 function moneySections({ businessId, now }: View): Section<DebitAttentionKind>[] {
   const own = sql`debits where business_id = ${businessId}`;
-  const overpaid = sql`${own} and overpaid_paise > 0 and overpaid_paise > refunding_paise`;
+  // Only an excess that no provider will refund can be put away.
+  const overpaid = sql`${own} and overpaid_paise > 0 and overpaid_paise > refunding_paise
+    and (not dismissed or ${refundablePaymentId} is not null)`;
   const refunding = sql`${own} and overpaid_paise > 0 and overpaid_paise <= refunding_paise
     and ${CHARGED_TWICE}`;
   const refunded = sql`(

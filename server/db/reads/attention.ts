@@ -11,6 +11,7 @@ import { loadDebits } from './debit-records';
 import { sumOf } from './dues';
 import { loadMandates } from './mandates';
 import { byId, readSections } from './paging';
+import { refundablePaymentId } from './refundable';
 import type { View } from './view';
 
 interface Trouble {
@@ -20,6 +21,7 @@ interface Trouble {
   failedPaise: number;
   /** The last payment that a provider took on it. */
   payment: { id: string; amountPaise: number } | null;
+  refundablePaymentId: string | null;
 }
 
 async function readTroubles({ db }: View, debitIds: string[]): Promise<Trouble[]> {
@@ -28,12 +30,18 @@ async function readTroubles({ db }: View, debitIds: string[]): Promise<Trouble[]
     select id, failures.*, (
         select json_build_object('id', payment_id, 'amountPaise', amount_paise) from payments
         where debit_id = troubled.id and kind in ('autopay', 'pay_link') order by seq desc limit 1
-      ) as payment
+      ) as payment,
+      (select ${refundablePaymentId} from debits where id = troubled.id) as refundable_payment_id
     from debits as troubled cross join lateral (
       select count(*) as failed_debits, ${sumOf('outstandingPaise')} as failed_paise
       from debits where mandate_id = troubled.mandate_id and ${AWAITS_RETRY}) as failures
     where id = any(${debitIds})`.execute(db);
   return rows;
+}
+
+/** A mandate that was never approved is known by its instalment, until its kept dues fall overdue. */
+function amountAtStake({ status, owedPaise, amountPaise, balance }: Mandate): number {
+  return status === 'failed' ? balance.overduePaise || amountPaise : owedPaise;
 }
 
 function mandateRow(kind: AttentionKind, mandate: Mandate): AttentionRow {
@@ -45,8 +53,7 @@ function mandateRow(kind: AttentionKind, mandate: Mandate): AttentionRow {
     customerName: mandate.customerName,
     customerMobile: mandate.customerMobile,
     label: mandate.label,
-    // A mandate that was never approved is known by its instalment, and any other by its dues.
-    amountPaise: isLink || mandate.status === 'failed' ? mandate.amountPaise : mandate.owedPaise,
+    amountPaise: isLink ? mandate.amountPaise : amountAtStake(mandate),
     failedDebits: 0,
     action: isLink ? 'share' : otherwise,
     canDismiss: true,
@@ -69,7 +76,9 @@ function debitRow(
   const paid = { ...row, paymentId: payment?.id, action: 'call' as const };
   if (kind === 'charged_back') return { ...paid, amountPaise: debit.outstandingPaise };
   if (kind === 'charged_twice') return { ...paid, amountPaise: payment?.amountPaise ?? 0 };
-  return { ...paid, amountPaise: debit.overpaidPaise, action: 'refund', canDismiss: false };
+  const overpaid = { ...paid, amountPaise: debit.overpaidPaise };
+  const { refundablePaymentId: paymentId } = trouble;
+  return paymentId ? { ...overpaid, paymentId, action: 'refund', canDismiss: false } : overpaid;
 }
 
 export async function listAttention(view: View, query: PageQuery): Promise<Page<AttentionRow>> {

@@ -32,6 +32,8 @@ const COLUMNS = [
   'mandates.createdAt as mandateCreatedAt',
   'approvedAt',
   'takesOverPaise',
+  'keepDues',
+  'providerMandateRef',
   'sequenceNo',
   'scheduledDate',
   'runDate',
@@ -148,7 +150,7 @@ function toDebit(row: DebitRow, { now, noticeLeadHours }: View): Debit {
     canSkip: isOpen && debitAllows(status, 'skip'),
     canMarkPaid: isOpen && debitAllows(status, 'pay_outside'),
     canRestore: canRestore(row),
-    canChange: whyNoChange(row.mandateStatus, row) === null,
+    canChange: whyNoChange({ ...row, status: row.mandateStatus }, row) === null,
     carriedOver: isCarriedOver(row),
   };
 }

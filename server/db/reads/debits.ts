@@ -5,7 +5,7 @@ import type { Debit, Page } from '../../../domain/schemas/records';
 import { DEBIT_STATUSES } from '../../../domain/vocabulary';
 import { requireCustomer } from './customers';
 import { loadDebits } from './debit-records';
-import { IS_OWED } from './dues';
+import { IS_OWED, isLeftToPay } from './dues';
 import { requireMandate } from './mandates';
 import { allOf, BY_ID, found, type Listing, readPage, type Sql } from './paging';
 import type { View } from './view';
@@ -85,7 +85,7 @@ export async function listCustomerDues(
   query: PageQuery,
 ): Promise<Page<Debit>> {
   await requireCustomer(view, customerId);
-  const source = sql`debits where ${IS_OWED}
+  const source = sql`debits where ${isLeftToPay(dayOf(view.now))}
     and mandate_id = any(array(select id from mandates where customer_id = ${customerId}))`;
   return pageOfDebits(view, { sources: [source], keys: BY_DUE_DATE }, query);
 }

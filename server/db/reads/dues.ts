@@ -11,15 +11,26 @@ export const isOverdue = (today: Day): Sql =>
 export const sumOf = (column: string, condition: Sql = sql`true`): Sql =>
   sql`coalesce(sum(${sql.ref(column)}) filter (where ${condition}), 0)::bigint`;
 
-/** A `Balance` of the debits that a query reads. */
+/** `willBeSkipped` in SQL. It is never null. */
+const willBeSkipped = (today: Day): Sql => sql`coalesce(
+  run_date is not null and not mandate_active and bill_label is null and status <> 'processing'
+    and (${isOverdue(today)}) is not true
+    and run_date < (select paused_until from mandates as own where own.id = debits.mandate_id),
+  false)`;
+
+/** What the payer's page calls left. */
+export const isLeftToPay = (today: Day): Sql => sql`${IS_OWED} and not ${willBeSkipped(today)}`;
+
+/** A `Balance` of the debits that a query reads. What a pause is going to skip counts as waived. */
 export function balanceSql(today: Day): Sql {
-  const notOverdue = sql`${IS_OWED} and (${isOverdue(today)}) is not true`;
+  const notOverdue = sql`${isLeftToPay(today)} and (${isOverdue(today)}) is not true`;
   return sql`json_build_object(
     'paidPaise', ${sumOf('paidPaise')},
     'overduePaise', ${sumOf('outstandingPaise', isOverdue(today))},
     'toComePaise', ${sumOf('outstandingPaise', sql`${notOverdue} and run_date is not null`)},
     'uncollectedPaise', ${sumOf('outstandingPaise', sql`${notOverdue} and run_date is null`)},
-    'waivedPaise', ${sumOf('waivedPaise', sql`holds_dues`)},
+    'waivedPaise', ${sumOf('waivedPaise', sql`holds_dues`)}
+      + ${sumOf('outstandingPaise', willBeSkipped(today))},
     'overpaidPaise', ${sumOf('overpaidPaise')})`;
 }
 

@@ -3,7 +3,8 @@ import type { View } from './view';
 
 /**
  * What each payment left owed on its mandates, from the rows up to its own. A debit keeps only its
- * latest amount, so a payment is left out if the amounts there may have changed since.
+ * latest amount, so a payment is left out if the amounts there may have changed since. So is one
+ * made in a pause with an end date, as the fees that it was to skip had no rows yet.
  */
 export async function readLeftAfter(view: View, ids: string[]): Promise<Map<string, number>> {
   const { rows } = await sql<{ id: string; paise: number }>`
@@ -19,6 +20,10 @@ export async function readLeftAfter(view: View, ids: string[]): Promise<Map<stri
     having every((
       select true from history where mandate_id = share.mandate_id and at >= share.recorded_at
         and cause in ('instalment_changed', 'debit_changed', 'bill_added', 'collect_now')
-      limit 1) is null)`.execute(view.db);
+      limit 1) is null and (
+      select change is not null from history
+      where mandate_id = share.mandate_id and at <= share.recorded_at and debit_id is null
+        and (cause = 'paused' or (from_status = 'paused' and to_status <> 'paused'))
+      order by id desc limit 1) is not true)`.execute(view.db);
   return new Map(rows.map(({ id, paise }) => [id, paise]));
 }

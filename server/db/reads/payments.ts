@@ -1,6 +1,7 @@
 // A payment is the rows that share a `payment_id`: one for each debit that it touched.
 import { sql } from 'kysely';
-import { isByMerchant, isFromProvider } from '../../../domain/book/ledger';
+import { isByMerchant } from '../../../domain/book/ledger';
+import { dayOf } from '../../../domain/calendar';
 import { sumPaise } from '../../../domain/money';
 import type { Cover, ListedPayment, Payment } from '../../../domain/schemas/payments';
 import type {
@@ -10,9 +11,10 @@ import type {
 } from '../../../domain/schemas/queries';
 import type { Page } from '../../../domain/schemas/records';
 import { requireCustomer } from './customers';
-import { IS_OWED, sumOf } from './dues';
+import { isLeftToPay, sumOf } from './dues';
 import { readLeftAfter } from './left-after';
 import { allOf, found, type Listing, readPage, type Sql } from './paging';
+import { EXCESS, IS_REFUNDABLE, STANDING } from './refundable';
 import { ownedBy, type View } from './view';
 
 export const SOURCES = {
@@ -20,14 +22,14 @@ export const SOURCES = {
   paid_outside: sql`source = 'paid_outside'`,
 };
 
-type WorkedOut = 'covers' | 'reversed' | 'canUndo' | 'canRefund' | 'refundablePaise';
+type WorkedOut = 'covers' | 'reversed' | 'canUndo' | 'canRefund' | 'tooSmallToRefund';
 type Entry = Omit<ListedPayment, 'recordedAt' | WorkedOut>;
 
 interface Share extends Entry, Cover {
   recordedAt: Date;
   /** What its reversals have left of it. */
   standingPaise: number;
-  /** Overpaid on its debits, and not yet being refunded. */
+  /** As much of it as is overpaid, and not yet being refunded. */
   excessPaise: number;
 }
 
@@ -36,7 +38,7 @@ async function readShares(view: View, ids: string[]): Promise<Share[]> {
   const { rows } = await sql<Share>`
     select shares.*, label, purpose, name as customer_name, mobile as customer_mobile,
       (select ${sumOf('outstandingPaise')} from debits
-        where mandate_id = mandates.id and ${IS_OWED}) as left_paise
+        where mandate_id = mandates.id and ${isLeftToPay(dayOf(view.now))}) as left_paise
     from (
       select payment_id as id, payments.mandate_id, customer_id, kind, source, received_on, method,
         note, reason, reverses_id, max(recorded_at) as recorded_at, min(provider_ref) as reference,
@@ -45,11 +47,9 @@ async function readShares(view: View, ids: string[]): Promise<Share[]> {
         min(sequence_no) as first_sequence_no, max(sequence_no) as last_sequence_no,
         string_agg(bill_label, ', ' order by sequence_no) as bill_labels,
         min(scheduled_date) as first_date, max(scheduled_date) as last_date,
-        sum(greatest(overpaid_paise - refunding_paise, 0))::bigint as excess_paise,
-        sum(payments.amount_paise + (
-          select ${sumOf('amountPaise')} from payments as reversal
-          where debit_id = payments.debit_id and reverses_id = payments.payment_id
-        ))::bigint as standing_paise
+        sum(${EXCESS})::bigint as excess_paise,
+        sum(case when ${IS_REFUNDABLE} then ${EXCESS} else 0 end)::bigint as refundable_paise,
+        sum(${STANDING})::bigint as standing_paise
       from payments join debits on debits.id = debit_id
       where payment_id = any(${ids}) and ${ownedBy(view, 'payments')}
       group by 1, 2, 3, 4, 5, 6, 7, 8, 9, 10
@@ -64,9 +64,7 @@ async function readShares(view: View, ids: string[]): Promise<Share[]> {
 function toPayment(shares: Share[]): ListedPayment {
   const first = found(shares);
   const standing = first.reversesId === null ? shares.filter((each) => each.standingPaise > 0) : [];
-  const refundablePaise = isFromProvider(first)
-    ? standing.reduce((sum, each) => sum + Math.min(each.standingPaise, each.excessPaise), 0)
-    : 0;
+  const refundablePaise = shares.reduce((sum, each) => sum + each.refundablePaise, 0);
   return {
     ...first,
     amountPaise: sumPaise(shares),
@@ -75,6 +73,7 @@ function toPayment(shares: Share[]): ListedPayment {
     canUndo: isByMerchant(first) && standing.length > 0,
     canRefund: refundablePaise > 0,
     refundablePaise,
+    tooSmallToRefund: refundablePaise === 0 && shares.some((each) => each.excessPaise > 0),
     covers: shares,
     leftPaise: shares.reduce((sum, { leftPaise }) => sum + leftPaise, 0),
   };

@@ -26,7 +26,8 @@ export async function listTimeline(
   const listing: Listing = {
     sources: [
       sql`history where mandate_id = ${mandateId}
-        and (select status from debits where id = debit_id) is distinct from 'removed'`,
+        and (change is not null
+          or (select status from debits where id = debit_id) is distinct from 'removed')`,
     ],
     keys: [[sql`id`, 'bigint']],
     descending: true,

@@ -28,7 +28,7 @@ function whatFor(debits: DebitState[], texts: Texts): string {
   const days = debits.map(({ scheduledDate }) => scheduledDate).sort();
   const [from = '', to = ''] = [days[0], days.at(-1)].map((day) => day && texts.date(day));
   if (days.length > 1) return texts.duesBetween(days.length, from, to);
-  return [debits[0]?.billLabel, texts.dueOn(from)].filter(Boolean).join(' · ');
+  return texts.dueOn(from);
 }
 
 function receipt({ texts, link }: Visit, entry: Entry, debits: Map<string, DebitState>): Html {
@@ -37,12 +37,14 @@ function receipt({ texts, link }: Visit, entry: Entry, debits: Map<string, Debit
   const isMoney = first.source !== 'waived' && first.source !== 'carried_over';
   const isReceipt = isMoney && first.reversesId === null;
   const covered = entry.flatMap(({ debitId }) => debits.get(debitId) ?? []);
+  const labels = covered.flatMap(({ billLabel }) => billLabel ?? []).join(', ');
+  const bills = labels && markup`<bdi>${labels}</bdi> · `;
   return markup`<details><summary class="row"><span>${texts.date(first.receivedOn)}
-<span class="small">${nameOf(first, texts)} · <u>${isReceipt ? texts.receipt : texts.details}</u></span></span>
+<span class="small">${nameOf(first, texts)} · ${bills}<u>${isReceipt ? texts.receipt : texts.details}</u></span></span>
 <b>${amount}</b></summary>${facts([
     [texts.paidTo, isReceipt && markup`<bdi>${link.business.name}</bdi>`],
     [texts.amount, amount],
-    [texts.reason, whatFor(covered, texts)],
+    [texts.reason, markup`${bills}${whatFor(covered, texts)}`],
     [texts.reference, isMoney && (first.providerRef ?? first.paymentId)],
   ])}</details>`;
 }

@@ -231,3 +231,51 @@ test('with 730 debits every due can be reached, and no page passes 25 kB gzipped
   expect(rows).toBe(660);
   await at.shop.post(`/mandates/${mandate.id}/cancel`);
 });
+
+test('in a pause that names its day, the merchant and the payer see the same amount left', async () => {
+  const mandate = await at.shop.activeMandate({ frequency: 'weekly', startDate: at.day(3) });
+  await at.shop.post(`/mandates/${mandate.id}/pause`, { until: at.day(8) });
+  const cash = await at.pay(mandate, 1000);
+  // Of 3 × ₹2,500, the fee of day 3 falls in the pause.
+  const figures = { paid: 1000, waived: 2500, toCome: 4000 };
+  expect(await at.balance(mandate)).toEqual(figures);
+  expect(await seen(mandate)).toContain('₹4,000 left');
+  expect(cash).toMatchObject({ leftPaise: 4000_00, leftAfterPaise: null });
+  const customer = `/customers/${mandate.customerId}`;
+  expect(await at.shop.get(`${customer}/payments/preview`)).toMatchObject({ payOffPaise: 4000_00 });
+  const dues = await at.shop.list(`${customer}/dues`);
+  expect(dues.map((due) => due.outstandingPaise)).toEqual([1500_00, 2500_00]);
+
+  await at.shop.post(`/mandates/${mandate.id}/resume`);
+  expect(await at.balance(mandate)).toEqual({ paid: 1000, toCome: 6500 });
+  await at.shop.post(`/mandates/${mandate.id}/pause`, { until: at.day(8) });
+  await at.moveTo(7);
+  expect(await at.balance(mandate)).toEqual(figures);
+});
+
+test('the list of payments names the bills that each was for', async () => {
+  const mandate = await at.shop.activeMandate({ maxAmountPaise: 5000_00, startDate: at.day(3) });
+  for (const [index, label] of ['Lift levy', 'INV <7>'].entries()) {
+    await at.shop.post(`/mandates/${mandate.id}/collect`, {
+      amountPaise: 500_00,
+      label,
+      date: at.day(5 + index),
+    });
+  }
+  await at.pay(mandate, 3500);
+  const { body } = await payer(mandate).open();
+  const row = /<summary class="row">.*?<\/summary>/s.exec(body)![0];
+  expect(row).toContain('Lift levy, INV &#60;7&#62;');
+});
+
+test("Record payment is told which dues the payer's open request may pay", async () => {
+  const { mandate } = await at.withFailedDebit();
+  const beingPaid = async () => {
+    const { dues } = await at.shop.get(`/customers/${mandate.customerId}/payments/preview`);
+    return dues.map((due) => due.isBeingPaid);
+  };
+  await payer(mandate).tapPay();
+  expect(await beingPaid()).toEqual([true, false, false]);
+  await at.moveTo(3, '09:00');
+  expect(await beingPaid()).toEqual([false, false, false]);
+});

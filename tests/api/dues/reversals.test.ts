@@ -179,11 +179,41 @@ describe('cash and a late success on one debit', () => {
   });
 });
 
-test('an eNACH excess of under ₹1 is shown to the merchant, and not sent to Razorpay', async () => {
-  const { mandate, debit } = await at.withFailedDebit({ rail: 'enach' });
-  await at.shop.put(`/debits/${debit.id}`, { amountPaise: 2499_50 });
-  await at.server.event('debit_succeeded', debit.providerPaymentRef);
-  const [{ id }] = await at.payments(mandate);
-  expect(await at.refusal(`/payments/${id}/refund`)).toBe('409 nothing_to_refund');
-  expect(await attention()).toEqual(['overpaid']);
+describe('an excess of 50 paise', () => {
+  async function overpaidOn(rail) {
+    const { mandate, debit } = await at.withFailedDebit({ rail });
+    await at.shop.put(`/debits/${debit.id}`, { amountPaise: 2499_50 });
+    await at.server.event('debit_succeeded', debit.providerPaymentRef);
+    const [payment] = await at.payments(mandate);
+    const [row] = await at.shop.list('/attention');
+    const { kind, mandateId, debitId } = row;
+    const dismiss = () => at.shop.post('/attention/dismiss', { kind, mandateId, debitId });
+    return { mandate, payment, row, dismiss };
+  }
+
+  test('on eNACH has no Refund and can be put away, but stays in the books', async () => {
+    const { mandate, payment, row, dismiss } = await overpaidOn('enach');
+    expect(row).toMatchObject({
+      kind: 'overpaid',
+      amountPaise: 50,
+      action: 'call',
+      canDismiss: true,
+    });
+    expect(payment).toMatchObject({ canRefund: false, refundablePaise: 0, tooSmallToRefund: true });
+    expect(await at.refusal(`/payments/${payment.id}/refund`)).toBe('409 refund_too_small');
+    await dismiss();
+    expect(await attention()).toEqual([]);
+    expect(await at.balance(mandate)).toEqual({ paid: 2500, overpaid: 0.5, toCome: 5000 });
+  });
+
+  test('on UPI stays until it is refunded', async () => {
+    const { mandate, payment, row, dismiss } = await overpaidOn('upi');
+    expect(row).toMatchObject({ action: 'refund', paymentId: payment.id, canDismiss: false });
+    expect(payment).toMatchObject({ refundablePaise: 50, tooSmallToRefund: false });
+    await dismiss();
+    expect(await attention()).toEqual(['overpaid']);
+    await at.shop.post(`/payments/${payment.id}/refund`);
+    await at.moveTo(4);
+    expect(await at.balance(mandate)).toEqual({ paid: 2499.5, toCome: 5000 });
+  });
 });

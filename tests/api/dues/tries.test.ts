@@ -1,5 +1,6 @@
 // A sale that takes several tries before its mandate is approved.
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
+import { payerOf } from '../../support/payer';
 import { booksForFile } from './setting';
 
 const at = booksForFile();
@@ -46,15 +47,83 @@ test('an earlier try takes no cash, which the later one would debit again', asyn
   expect(await at.balance(first)).toEqual({ paid: 500, toCome: 7000 });
 });
 
-test('cash that a later try allowed for is not undone, since nobody would owe it', async () => {
+describe('a cheque for ₹2,500 of ₹7,500 that bounces after the sale was sent again', () => {
+  async function sentAgainLessCheque() {
+    const first = await at.shop.pendingMandate();
+    const [{ id: debitId }] = await at.shop.debitsOf(first.id);
+    const cheque = await at.pay(first, 2500, { method: 'cheque' });
+    await at.moveTo(10);
+    const second = await sendAgain(first);
+    const approve = () => at.server.event('authorised', second.providerMandateRef);
+    const undo = () => at.shop.post(`/payments/${cheque.id}/undo`);
+    return { first, second, cheque, debitId, approve, undo };
+  }
+
+  test('is overdue on the new mandate, whose autopay takes only what was approved', async () => {
+    const { first, second, cheque, approve, undo } = await sentAgainLessCheque();
+    await approve();
+    await undo();
+    expect(await at.refusal(`/payments/${cheque.id}/undo`)).toBe('409 already_undone');
+    expect(await at.balance(first)).toEqual({ overdue: 2500, toCome: 5000 });
+    expect(await at.home()).toMatchObject({ overduePaise: 2500_00 });
+    const [due] = await at.shop.list(`/customers/${first.customerId}/dues`);
+    expect(due).toMatchObject({
+      mandateId: second.id,
+      billLabel: 'Earlier payment undone',
+      scheduledDate: at.today,
+      outstandingPaise: 2500_00,
+      canRetry: false,
+    });
+
+    await at.moveTo(75);
+    expect(await at.taken(second)).toEqual([2500, 2500]);
+    expect(await at.balance(first)).toEqual({ paid: 5000, overdue: 2500 });
+    await payerOf(at.server, second).pay();
+    expect(await at.balance(first)).toEqual({ paid: 7500 });
+  });
+
+  test("takes no room from its period's instalment", async () => {
+    const { second, approve, undo } = await sentAgainLessCheque();
+    await approve();
+    await undo();
+    const { id } = await at.debit(second);
+    await at.shop.post(`/debits/${id}/skip`);
+    expect(await at.shop.post(`/debits/${id}/restore`)).toMatchObject({ status: 'scheduled' });
+  });
+
+  test('is owed once the link that waits is approved', async () => {
+    const { first, debitId, approve } = await sentAgainLessCheque();
+    await at.shop.post(`/debits/${debitId}/restore`);
+    expect(await at.balance(first)).toEqual({});
+    await approve();
+    expect(await at.balance(first)).toEqual({ overdue: 2500, toCome: 5000 });
+  });
+
+  test('is part of the sale again if that link lapses too', async () => {
+    const { first, second, undo } = await sentAgainLessCheque();
+    await at.moveTo(12);
+    await undo();
+    expect(await at.balance(first)).toEqual({});
+    expect(await proposalAfter(second)).toMatchObject({ amountPaise: 2500_00, totalDebits: 3 });
+    await at.shop.post(`/mandates/${second.id}/keep-dues`);
+    expect(await at.balance(first)).toEqual({ overdue: 2500, uncollected: 5000 });
+  });
+
+  test('is owed once if the first try is collected by hand after all', async () => {
+    const { first, undo } = await sentAgainLessCheque();
+    await at.moveTo(12);
+    await at.shop.post(`/mandates/${first.id}/keep-dues`);
+    await undo();
+    expect(await at.balance(first)).toEqual({ overdue: 2500, uncollected: 5000 });
+  });
+});
+
+test('a Skip on an earlier try was never left out of the later one, so its undo adds nothing', async () => {
   const first = await at.shop.pendingMandate();
   const [{ id: debitId }] = await at.shop.debitsOf(first.id);
-  const cash = await at.pay(first, 2500);
+  await at.shop.post(`/debits/${debitId}/skip`);
   await at.moveTo(10);
-  const second = await sendAgain(first);
-  await at.server.event('authorised', second.providerMandateRef);
-
-  expect(await at.refusal(`/payments/${cash.id}/undo`)).toBe('409 counted_in_later_mandate');
-  expect(await at.refusal(`/debits/${debitId}/restore`)).toBe('409 counted_in_later_mandate');
-  expect(await at.balance(first)).toEqual({ paid: 2500, toCome: 5000 });
+  await at.server.event('authorised', (await sendAgain(first)).providerMandateRef);
+  await at.shop.post(`/debits/${debitId}/restore`);
+  expect(await at.balance(first)).toEqual({ toCome: 7500 });
 });

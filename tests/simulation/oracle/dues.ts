@@ -15,6 +15,9 @@ export const owedOn = (debit) => Math.max(0, debit.amountPaise - sum(debit.entri
 export const overpaidOn = (debit) => Math.max(0, sum(debit.entries) - debit.amountPaise);
 
 export const holdsDues = ({ row }) => Boolean(row?.approved_at || row?.keep_dues);
+/** Never approved, so no maximum binds its amounts or its bills. */
+export const isCollectedByHand = ({ row }) =>
+  row.keep_dues && !row.approved_at && ENDED.includes(row.status);
 export const owedUnder = (mandate) => (holdsDues(mandate) ? sum(mandate.debits, owedOn) : 0);
 
 /** What still stands of an entry, after its reversals. */
@@ -32,8 +35,9 @@ export function standingOf(world, debit) {
   if (hasFailed) return 'overdue';
   if (row.status === 'processing') return 'toCome';
   if (date < indianDay(world.scheduler.now)) return 'overdue';
-  const isCollected = !ENDED.includes(mandate.row.status) && owedOn(debit) >= LEAST_DEBIT_PAISE;
-  return isCollected ? 'toCome' : 'uncollected';
+  if (willBeSkipped(debit)) return 'toBeSkipped';
+  const isCollected = !ENDED.includes(mandate.row.status) && !debit.isByHand;
+  return isCollected && owedOn(debit) >= LEAST_DEBIT_PAISE ? 'toCome' : 'uncollected';
 }
 
 export function balanceOf(world, debits) {
@@ -44,7 +48,9 @@ export function balanceOf(world, debits) {
     overduePaise: owed('overdue'),
     toComePaise: owed('toCome'),
     uncollectedPaise: owed('uncollected'),
-    waivedPaise: sum(debits, (debit) => (holdsDues(debit.mandate) ? netOf(debit, ['waived']) : 0)),
+    waivedPaise:
+      sum(debits, (debit) => (holdsDues(debit.mandate) ? netOf(debit, ['waived']) : 0)) +
+      owed('toBeSkipped'),
     overpaidPaise: sum(debits, overpaidOn),
   };
 }

@@ -112,8 +112,8 @@ export class OurBooks {
       followSuccessor(mandate);
       // After a mandate that held no dues, its successor is another try at the same sale.
       const { predecessor } = mandate;
-      mandate.sale = predecessor && !holdsDues(predecessor) ? predecessor.sale : {};
-      if (row.provider_mandate_ref) mandate.sale.latestTry = mandate;
+      mandate.sale = predecessor && !holdsDues(predecessor) ? predecessor.sale : { tries: [] };
+      if (row.provider_mandate_ref) mandate.sale.tries.push(mandate);
     }
     if (!holdsDues(mandate) || !row.provider_mandate_ref) return mandate;
     world.check((mandate.sale.owedOn ??= mandate) === mandate, 'a sale is owed once', row.id);

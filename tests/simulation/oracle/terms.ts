@@ -1,6 +1,6 @@
 // What the payer approved: a maximum for each period, a last day, and no debit before its date.
 import { indianDay } from '../../../sandbox/time';
-import { sum } from './dues';
+import { isCollectedByHand, owedOn, sum } from './dues';
 import { dateOfPeriod, periodsBy, periodsIn } from './rulebook';
 
 const WITHIN_MAXIMUM = "a period's debits never total more than the maximum";
@@ -24,8 +24,16 @@ export function totalOf(terms) {
 }
 
 /** Null for a debit that is neither an instalment nor a bill that the merchant asked for. */
-export function agreedDebit(world, { terms, bills }, row) {
+export function agreedDebit(world, mandate, row) {
+  const { terms, bills, undone } = mandate;
   const bill = bills.get(row.id);
+  if (!bill && undone?.leftPaise > 0) {
+    // An earlier try's cash that was undone. It is in no period, since autopay never takes it.
+    const { amount_paise: amountPaise, bill_label: label } = row;
+    undone.leftPaise -= amountPaise;
+    world.hit('cash undone on an earlier try');
+    return { amountPaise, label, date: undone.date, period: 0, isByHand: true, mayMove: true };
+  }
   if (!bill) {
     const isAgreed = terms.amountType === 'fixed' && row.sequence_no <= periodsIn(terms);
     return isAgreed ? instalmentOf(terms, row.sequence_no) : null;
@@ -38,10 +46,12 @@ export function agreedDebit(world, { terms, bills }, row) {
 export function judgeTerms(world, debit, { isLarger }) {
   const { id, mandate, date, label } = debit;
   const others = mandate.debits.filter((other) => other !== debit);
-  const counted = inPeriodOf(debit).filter(({ recorded }) => recorded !== 'skipped');
+  const isBound = !debit.isByHand && !isCollectedByHand(mandate);
+  if (isCollectedByHand(mandate)) world.hit('terms changed by hand');
+  const counted = isBound ? inPeriodOf(debit).filter(({ recorded }) => recorded !== 'skipped') : [];
   world.check(!isLarger || sum(counted) <= maximumOf(mandate), WITHIN_MAXIMUM, id);
   const isInTerm = mandate.terms.startDate <= date && date <= mandate.validUntil;
-  world.check(isInTerm, 'no debit is dated past the last day', id);
+  world.check(isInTerm || debit.isByHand, 'no debit is dated past the last day', id);
   const isSecond = label
     ? others.some((other) => other.label === label)
     : isLarger && counted.some((other) => other !== debit && !other.label);
@@ -51,7 +61,9 @@ export function judgeTerms(world, debit, { isLarger }) {
 /** For a change that the merchant was told was made. */
 export function changeDebit(world, debit, amountPaise, date) {
   const { id, row } = debit;
-  const isOpen = ['scheduled', 'notified', 'failed'].includes(row.status);
+  const isOpen = isCollectedByHand(debit.mandate)
+    ? row.status === 'removed' && owedOn(debit) > 0 && !date
+    : ['scheduled', 'notified', 'failed'].includes(row.status);
   world.check(isOpen, 'a debit that is paid or with the bank is not changed', id);
   const isLarger = amountPaise > debit.amountPaise;
   const isMoved = date > (row.run_date ?? debit.date);

@@ -1,3 +1,4 @@
+import { groupBy } from '../../../domain/group-by';
 import { Refusal } from '../../../domain/problems';
 import { DAY_MS, indianDay, MINUTE_MS } from '../../../sandbox/time';
 import { markPaidOutside } from '../../../server/actions/debits/mark-paid-outside';
@@ -20,14 +21,14 @@ import {
   standingOf,
   sum,
 } from '../oracle/dues';
-import { ENDED, plusDays } from '../oracle/rulebook';
+import { ENDED, LEAST_DEBIT_PAISE, plusDays } from '../oracle/rulebook';
 
 const undoing = (entry) => ({ ...entry, amountPaise: -leftOf(entry) });
 /** Until a successor is approved, the dues that it stands for are still its predecessor's. */
 const takesEntries = ({ row, standsForPaise }) => row?.approved_at || standsForPaise === 0;
 
 /** Nobody owes it, and the same sale was sent again since. */
-const wasTriedAgain = (mandate) => !holdsDues(mandate) && mandate.sale?.latestTry !== mandate;
+const wasTriedAgain = (mandate) => !holdsDues(mandate) && mandate.sale?.tries.at(-1) !== mandate;
 
 /** What merchants enter in the books. Each tap tells the oracle which rows it should have written. */
 export function createBookkeeping(world, servers) {
@@ -122,20 +123,39 @@ export function createBookkeeping(world, servers) {
       if (isCharging) world.hit('Cancel while processing');
     }, delayMs);
 
+  /** Cash that a later try at the sale allowed for is owed on that try once it is undone. */
+  function expectUndone(rows) {
+    const owing = [];
+    for (const [mandate, cash] of groupBy(rows, ({ debit }) => debit.mandate)) {
+      const { tries, owedOn: holder = tries.at(-1) } = mandate.sale;
+      const { source, receivedOn: date } = cash[0];
+      const isLater = tries.indexOf(holder) > tries.indexOf(mandate);
+      if (source !== 'paid_outside' || !isLater || -sum(cash) < LEAST_DEBIT_PAISE) continue;
+      holder.undone = { leftPaise: -sum(cash), date };
+      owing.push(holder);
+    }
+    world.asked = () => {
+      for (const { id, undone } of owing) {
+        world.check(undone.leftPaise === 0, 'cash that is undone is owed again', id);
+      }
+      return rows;
+    };
+  }
+
   const undo = ({ paymentId, debit }, delayMs) =>
     servers.run(async (context) => {
       const debits = debit.mandate.customer.mandates.flatMap((mandate) => mandate.debits);
       const entries = debits.flatMap((one) => standingEntries(one, BY_MERCHANT));
       const rows = entries.filter((entry) => entry.paymentId === paymentId).map(undoing);
       await undoPayment(context, debit.mandate.business.id, paymentId);
-      world.asked = () => rows;
+      expectUndone(rows);
     }, delayMs);
 
   const restore = ({ debit }, delayMs) =>
     servers.run(async (context) => {
       const rows = standingEntries(debit, BY_MERCHANT).slice(-1).map(undoing);
       await restoreDebit(context, debit.mandate.business.id, debit.id);
-      world.asked = () => rows;
+      expectUndone(rows);
     }, delayMs);
 
   const refund = ({ debit }, delayMs) =>
@@ -167,6 +187,12 @@ export function createBookkeeping(world, servers) {
 
   for (const source of BY_MERCHANT) news.on(`row ${source}`, thinkAgain);
   for (const kind of [...BY_PROVIDER, 'undo']) news.on(`row ${kind}`, chooseOnOverpaid);
+  // A cheque that was taken on an earlier try bounces.
+  news.on('mandate pending_authorisation', ({ sale }) => {
+    const debits = sale.tries.slice(0, -1).flatMap((earlier) => earlier.debits);
+    const [cheque] = debits.flatMap((debit) => standingEntries(debit, ['paid_outside']));
+    if (cheque) random.pick([undo, restore])(cheque, random.pick([0, within(3 * DAY_MS)]));
+  });
   news.on('case refund_failed', ({ debit_id }) => {
     if (debit_id) chooseOnOverpaid({ debit: world.ours.debits.get(debit_id) });
   });

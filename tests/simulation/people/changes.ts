@@ -2,7 +2,7 @@ import { DAY_MS, indianDay, MINUTE_MS, startOfIndianDay } from '../../../sandbox
 import { changeDebitTerms } from '../../../server/actions/debits/change-debit-terms';
 import { changeTerms } from '../../../server/actions/mandates/change-terms';
 import { collectNow } from '../../../server/actions/mandates/collect-now';
-import { sum } from '../oracle/dues';
+import { isCollectedByHand, owedOn, sum } from '../oracle/dues';
 import { dateOfPeriod, plusDays } from '../oracle/rulebook';
 import { changeDebit, maximumOf } from '../oracle/terms';
 
@@ -36,16 +36,19 @@ export function createChanges(world, servers) {
       changeDebit(world, debit, amountPaise, date);
     }, delayMs);
 
+  function isAhead(debit) {
+    const { mandate, hasFailed, row, date } = debit;
+    if (hasFailed) return false;
+    if (!isCollectedByHand(mandate)) return ['scheduled', 'notified'].includes(row.status);
+    return owedOn(debit) > 0 && date >= indianDay(scheduler.now);
+  }
+
   const changeRest = (debit, delayMs) =>
     servers.run(async (context) => {
       const { mandate } = debit;
       const from = random.pick([debit, null]);
       const rest = mandate.debits.filter(
-        ({ isInstalment, period, hasFailed, row }) =>
-          isInstalment &&
-          period >= (from?.period ?? 1) &&
-          !hasFailed &&
-          ['scheduled', 'notified'].includes(row.status),
+        (one) => one.isInstalment && one.period >= (from?.period ?? 1) && isAhead(one),
       );
       const [first = debit] = rest;
       const { amountPaise, date } = drawChange(first);
@@ -87,6 +90,12 @@ export function createChanges(world, servers) {
       addBill(mandate, delayMs);
       addBill(mandate, delayMs + within(DAY_MS / 2));
     }
+  });
+  // A society raises the maintenance of a flat that never approved, and levies it too.
+  news.on('mandate failed', (mandate) => {
+    if (!mandate.debits[0] || !random.chance(0.5)) return;
+    changeRest(random.pick(mandate.debits), within(10 * DAY_MS));
+    addBill(mandate, within(10 * DAY_MS));
   });
   // A skip frees its period's room, which its undoing then needs back.
   news.on('debit skipped', ({ mandate }) => random.chance(0.03) && addBill(mandate, 0));
