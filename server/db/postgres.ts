@@ -18,9 +18,9 @@ export function openPostgres(
     max: connections,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_IN_TRANSACTION_MS,
-    // Compiling costs more than it saves on short statements, and at the default page cost, which is
-    // a spinning disk's, searches scan the table.
-    options: '-c jit=off -c random_page_cost=1.1',
+    // Compiling and parallel workers cost more than they save on short statements, and at the default
+    // page cost, which is a spinning disk's, searches scan the table.
+    options: '-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1',
     types: TYPES,
   });
   // A connection that the server drops emits an error, which unheard would end the process. The

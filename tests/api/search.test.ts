@@ -111,7 +111,9 @@ test("rare and common terms alike give what the app's offline rule gives", async
   const [customers, mandates] = [await own.list('/customers'), await own.list('/mandates')];
 
   const sizes = [];
-  for (const q of ['a', 'flat', 'a inv/', 'sharma', 'पटेल', 'zo', '482', '+91 9', 'flat gupta']) {
+  const byOverdue = await own.list('/customers?sort=overdue');
+  const words = ['a', 'd', 'flat', 'sharma', 'पटेल', 'zo', '482'];
+  for (const q of [...words, '+91 9', 'a inv/', 'flat gupta', 'sharma d', 'ramesh kumar']) {
     const expected = mandates.filter(({ customerName: name, customerMobile: mobile, label }) =>
       matchesSearch(q, { name, mobile, label }),
     );
@@ -120,6 +122,9 @@ test("rare and common terms alike give what the app's offline rule gives", async
     expect(idsOf(await search(own, 'mandates', q)), q).toEqual(idsOf(expected));
     expect(idsOf(await search(own, 'customers', q)), q).toEqual(
       idsOf(customers).filter((id) => theirCustomers.has(id)),
+    );
+    expect(idsOf(await own.list(`/customers?sort=overdue&q=${encodeURIComponent(q)}`)), q).toEqual(
+      idsOf(byOverdue).filter((id) => theirCustomers.has(id)),
     );
   }
   expect(Math.min(...sizes)).toBeGreaterThan(0);

@@ -69,17 +69,19 @@ export const BY_NAME: Order = { keys: [[sql`lower(name collate "C")`, 'text'], B
 const RECENT_FIRST: Order = { keys: [[sql`last_used_at`, 'timestamptz'], BY_ID], descending: true };
 
 export async function listCustomers(view: View, query: CustomerQuery): Promise<Page<Customer>> {
-  const listed = sql`customers where deleted_at is null and ${await customerSearch(view, query.q)}`;
+  const { condition, ids: few } = await customerSearch(view, query.q);
+  const listed = sql`customers where deleted_at is null and ${condition}`;
   const load = (ids: string[]): Promise<Customer[]> => loadCustomers(view, ids);
   if (query.sort !== 'overdue') {
     const order = query.sort === 'recent' ? RECENT_FIRST : BY_NAME;
     return readPage(view.db, { sources: [listed], ...order }, query, load);
   }
 
+  const among = few ? sql`customer_id = any(${few})` : sql`business_id = ${view.businessId}`;
   const owing = sql`(
       select customer_id as id, overdue_paise from customer_totals
-      where business_id = ${view.businessId} and overdue_paise > 0) as owing
-    where (select true from ${listed} and customers.id = owing.id)`;
+      where ${among} and overdue_paise > 0) as owing
+    where (select deleted_at is null and ${condition} from customers where id = owing.id)`;
   const clear = allOf(
     listed,
     sql`(select overdue_paise > 0 from customer_totals where customer_id = customers.id) is not true`,

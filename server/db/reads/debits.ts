@@ -58,17 +58,22 @@ function expectedToday({ businessId, now }: View): Listing {
   const triedOn = sql`(attempted_at at time zone interval '05:30')::date`;
   const missed = sql`missed_on = ${today} and outstanding_paise > 0`;
   const ranOrMissed = sql`(${triedOn} = ${today} or (${missed}))`;
+  // A range, and a key, though it is today in each: by id alone, the planner may walk every debit.
+  const todayBy = (day: Sql, condition: Sql): Sql => sql`(
+    select id, ${day} as day from debits
+    where ${own} and ${day} between ${today} and ${today} and ${condition}) as today where true`;
   const sources = [
     ...DEBIT_STATUSES.map((status) =>
-      shownAmong(allOf(own, ranOrMissed), { status, from: today, to: today }),
+      todayBy(sql`scheduled_date`, sql`status = ${status} and ${ranOrMissed}`),
     ),
-    sql`debits where ${own} and ${triedOn} = ${today} and ${triedOn} <> scheduled_date`,
-    sql`debits where ${own} and ${missed} and missed_on <> scheduled_date
-      and (${triedOn} = ${today}) is not true`,
-    sql`debits where ${own} and ${IS_UPCOMING} and run_date = ${today}
-      and ${ranOrMissed} is not true`,
+    todayBy(triedOn, sql`${triedOn} <> scheduled_date`),
+    todayBy(
+      sql`missed_on`,
+      sql`outstanding_paise > 0 and missed_on <> scheduled_date and (${triedOn} = ${today}) is not true`,
+    ),
+    todayBy(sql`run_date`, sql`${IS_UPCOMING} and ${ranOrMissed} is not true`),
   ];
-  return { sources, keys: [BY_ID] };
+  return { sources, keys: [[sql`day`, 'date'], BY_ID] };
 }
 
 const FIGURE_LISTS = { failed: failedAndOwed, expected: expectedToday };

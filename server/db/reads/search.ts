@@ -27,6 +27,7 @@ function customerHas(word: SearchWord): Sql {
   );
 }
 
+const customerHasAll = (words: SearchWord[]): Sql => allOf(...words.map(customerHas));
 const eitherHasAll = (words: SearchWord[]): Sql =>
   allOf(...words.map((word) => anyOf(labelHas(word), customerHas(word))));
 
@@ -34,6 +35,12 @@ interface Match {
   customerId: string;
   /** Null where the customer matches with no label's help. */
   mandateId: string | null;
+}
+
+/** Each is null when they are many. */
+interface FewMatches {
+  byThemselves: Match[] | null;
+  withLabel: Match[] | null;
 }
 
 const CUSTOMER_TEXT = sql`customers.search_text || ' ' || mobile`;
@@ -59,54 +66,68 @@ function mayHave(view: View, text: Sql, word: SearchWord): Sql {
   );
 }
 
-/** Null when they are many. Every match has the rarest word in its customer or in its label. */
-async function fewMatches(view: View, words: SearchWord[]): Promise<Match[] | null> {
+const labelsWith = (view: View, word: SearchWord): Sql =>
+  sql`labels as mandates where ${mayHave(view, sql`search_text`, word)} and ${labelHas(word)}`;
+
+/** Every match has the rarest word in its customer or in its label. */
+async function fewMatches(view: View, words: SearchWord[]): Promise<FewMatches> {
   const rarest = words.reduce((best, word) => (rarity(word) > rarity(best) ? word : best));
+  const others = words.filter((word) => word !== rarest);
   const customers = sql`customers where ${mayHave(view, CUSTOMER_TEXT, rarest)}`;
-  const labels = sql`labels as mandates where ${mayHave(view, sql`search_text`, rarest)}`;
-  const customerHasAll = allOf(...words.map(customerHas));
-  const ways =
-    words.length === 1
-      ? [
-          sql`select id as customer_id, null as mandate_id from ${customers} and ${customerHasAll}`,
-          sql`select customer_id, id from ${labels} and ${labelHas(rarest)}`,
-        ]
-      : [
-          sql`select id as customer_id, unnest(case when ${customerHasAll} then array[null] else array(
-              select id from mandates where customer_id = customers.id and ${eitherHasAll(words)}) end
-            ) as mandate_id from ${customers} and ${customerHas(rarest)}`,
-          sql`select customer_id, id from ${labels} and ${labelHas(rarest)}
-            and (select ${eitherHasAll(words)} from customers where id = mandates.customer_id)`,
-        ];
-  const { rows } = await sql<Match>`${sql.join(ways, sql` union all `)} limit ${FEW + 1}`.execute(
-    view.db,
-  );
-  return rows.length > FEW ? null : rows;
+  const inLabel = sql`select customer_id, id from ${labelsWith(view, rarest)}`;
+  const labelled =
+    others.length === 0
+      ? inLabel
+      : sql`${inLabel} and (select ${eitherHasAll(others)} from customers where id = mandates.customer_id)
+        union all
+        select id, unnest(array(
+          select id from mandates where customer_id = customers.id and ${eitherHasAll(others)}))
+        from ${customers} and ${customerHas(rarest)} and not (${customerHasAll(others)})
+          and ${anyOf(...others.map((word) => sql`exists (select from ${labelsWith(view, word)})`))}`;
+  const { rows } = await sql<Match>`
+    (select id as customer_id, null as mandate_id from ${customers} and ${customerHasAll(words)}
+      limit ${FEW + 1})
+    union all (${labelled} limit ${FEW + 1})`.execute(view.db);
+  const ifFew = (matches: Match[]): Match[] | null => (matches.length > FEW ? null : matches);
+  return {
+    byThemselves: ifFew(rows.filter(({ mandateId }) => mandateId === null)),
+    withLabel: ifFew(rows.filter(({ mandateId }) => mandateId !== null)),
+  };
 }
 
-/** A condition on `customers`: the business's own, found by themselves or with one of their labels. */
-export async function customerSearch(view: View, typed: string | null): Promise<Sql> {
+const customerIdsOf = (matches: Match[]): string[] => matches.map(({ customerId }) => customerId);
+
+/**
+ * A condition on `customers`: the business's own, found by themselves or with one of their labels.
+ * `ids` names them when they are few.
+ */
+export async function customerSearch(
+  view: View,
+  typed: string | null,
+): Promise<{ condition: Sql; ids?: string[] }> {
   const words = searchWords(typed ?? '');
-  if (words.length === 0) return ofBusiness(view);
-  const matches = await fewMatches(view, words);
-  if (matches) {
-    const ids = matches.map(({ customerId }) => customerId);
-    return sql`id = any(${ids}) and ${ownedBy(view, 'customers')}`;
+  if (words.length === 0) return { condition: ofBusiness(view) };
+  const { byThemselves, withLabel } = await fewMatches(view, words);
+  if (byThemselves && withLabel) {
+    const ids = customerIdsOf([...byThemselves, ...withLabel]);
+    return { condition: sql`id = any(${ids}) and ${ownedBy(view, 'customers')}`, ids };
   }
-  const withLabel = sql`(
-    select true from mandates where customer_id = customers.id and ${eitherHasAll(words)} limit 1)`;
-  return allOf(ofBusiness(view), anyOf(allOf(...words.map(customerHas)), withLabel));
+  // All who share a first name stand together, maybe last, so the walk must not open each row.
+  const byLabel = withLabel
+    ? sql`id = any(${customerIdsOf(withLabel)})`
+    : sql`(select true from mandates
+        where customer_id = customers.id and ${eitherHasAll(words)} limit 1)`;
+  return { condition: allOf(ofBusiness(view), anyOf(customerHasAll(words), byLabel)) };
 }
 
 /** A condition on `mandates`: the business's own, found by their label and their customer. */
 export async function mandateSearch(view: View, typed: string | null): Promise<Sql> {
   const words = searchWords(typed ?? '');
   if (words.length === 0) return ofBusiness(view);
-  const matches = await fewMatches(view, words);
-  if (matches) {
-    const customerIds = matches.flatMap((match) => (match.mandateId ? [] : match.customerId));
-    const mandateIds = matches.flatMap(({ mandateId }) => mandateId ?? []);
-    return sql`(customer_id = any(${customerIds}) or id = any(${mandateIds}))
+  const { byThemselves, withLabel } = await fewMatches(view, words);
+  if (byThemselves && withLabel) {
+    const mandateIds = withLabel.map(({ mandateId }) => mandateId);
+    return sql`(customer_id = any(${customerIdsOf(byThemselves)}) or id = any(${mandateIds}))
       and ${ownedBy(view, 'mandates')}`;
   }
   return sql`${ofBusiness(view)}
