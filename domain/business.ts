@@ -12,14 +12,18 @@ export function isPersonalPan(pan: string): boolean {
   return pan[3] === 'P';
 }
 
-type Standing = Pick<Business, 'status' | 'suspended' | 'bankUnlocked' | 'pan'>;
+type BankDetailsState = Pick<Business, 'status' | 'suspended' | 'bankUnlocked' | 'pan'>;
 
 /** Once they are approved, only the operator opens them, so that a stolen phone redirects no money. */
-export function mayChangeBankDetails({ status, suspended, bankUnlocked }: Standing): boolean {
+export function mayChangeBankDetails({
+  status,
+  suspended,
+  bankUnlocked,
+}: BankDetailsState): boolean {
   return bankUnlocked || (status !== 'active' && !suspended);
 }
 
 /** An impossible PAN can be put right by itself, while the bank account stays locked. */
-export function mayMendPan({ pan, suspended }: Standing): boolean {
+export function mayMendPan({ pan, suspended }: BankDetailsState): boolean {
   return !isPossiblePan(pan) && !suspended;
 }

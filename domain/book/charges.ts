@@ -7,7 +7,7 @@ import { outstanding } from './dues';
 import { followOutstanding } from './follow-outstanding';
 import { guardRefusal } from './guard';
 import { moveDebit, raiseCase } from './moves';
-import type { Payment } from './payments';
+import type { AttemptInBook } from './payments';
 import { backOff } from './timing';
 
 /** An eNACH result can take two working days. */
@@ -43,7 +43,7 @@ export function startAttempt(book: Book, debit: DebitState): Attempt | string {
 }
 
 /** Its only call certainly never left, so the attempt is not spent. The next has the same key. */
-export function unsendAttempt({ book, debit, attempt }: Payment): void {
+export function unsendAttempt({ book, debit, attempt }: AttemptInBook): void {
   book.attempts = book.attempts.filter((other) => other !== attempt);
   const earlier = attemptsOf(book, debit);
   debit.attempts = Math.max(0, ...earlier.map(({ attemptNo }) => attemptNo));
@@ -61,7 +61,7 @@ export function unsendAttempt({ book, debit, attempt }: Payment): void {
 
 /** Books the next look at an attempt that has no result, and raises one that has waited too long. */
 export function followUp(
-  { book, debit, attempt }: Payment,
+  { book, debit, attempt }: AttemptInBook,
   { canLookUp }: { canLookUp: boolean },
 ): void {
   const { now } = book;

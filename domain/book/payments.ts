@@ -14,13 +14,13 @@ import { moveDebit, raiseCase } from './moves';
 import { bookReceipt, isBooked } from './receipts';
 import { retryAutomatically } from './retries';
 
-export interface Payment {
+export interface AttemptInBook {
   book: Book;
   debit: DebitState;
   attempt: Attempt;
 }
 
-export function keepPaymentRef({ debit, attempt }: Payment, paymentRef: string | null): void {
+export function keepPaymentRef({ debit, attempt }: AttemptInBook, paymentRef: string | null): void {
   attempt.paymentRef ??= paymentRef;
   if (attempt.attemptNo === debit.attempts) debit.providerPaymentRef = attempt.paymentRef;
 }
@@ -29,7 +29,7 @@ const isAnotherPayment = (attempt: Attempt, paymentRef: string | null): boolean 
   attempt.paymentRef !== null && paymentRef !== null && paymentRef !== attempt.paymentRef;
 
 /** `at` is the provider's own time for the result. */
-export function applyResult(payment: Payment, result: PaymentResult, at: Date): void {
+export function applyResult(payment: AttemptInBook, result: PaymentResult, at: Date): void {
   keepPaymentRef(payment, result.paymentRef);
   if (result.kind === 'failed') applyFailure(payment, result);
   else if (result.amountPaise === payment.attempt.amountPaise) applySuccess(payment, result, at);
@@ -37,7 +37,7 @@ export function applyResult(payment: Payment, result: PaymentResult, at: Date): 
 }
 
 function closeAttempt(
-  { book, debit, attempt }: Payment,
+  { book, debit, attempt }: AttemptInBook,
   state: 'succeeded' | 'failed' | 'disputed',
 ): void {
   const wasAwaited = awaitsResult(attempt);
@@ -48,7 +48,7 @@ function closeAttempt(
 
 type Success = Extract<PaymentResult, { kind: 'succeeded' }>;
 
-function applySuccess(payment: Payment, result: Success, at: Date): void {
+function applySuccess(payment: AttemptInBook, result: Success, at: Date): void {
   const { book, debit, attempt } = payment;
   if (attempt.state === 'succeeded' && !isAnotherPayment(attempt, result.paymentRef)) return;
   closeAttempt(payment, 'succeeded');
@@ -75,7 +75,7 @@ function overpaymentCase(debit: DebitState): CaseKind {
 }
 
 /** Money moved, so nothing may run again; but not this debit's money, so it is not paid either. */
-function applyWrongAmount(payment: Payment, takenPaise: number): void {
+function applyWrongAmount(payment: AttemptInBook, takenPaise: number): void {
   const { book, debit, attempt } = payment;
   const detail = `The provider took ${formatRupees(takenPaise)}, not ${formatRupees(attempt.amountPaise)}.`;
   raiseCase(book, 'wrong_amount', attempt, detail);
@@ -88,7 +88,10 @@ function applyWrongAmount(payment: Payment, takenPaise: number): void {
   }
 }
 
-function applyFailure(payment: Payment, result: Extract<PaymentResult, { kind: 'failed' }>): void {
+function applyFailure(
+  payment: AttemptInBook,
+  result: Extract<PaymentResult, { kind: 'failed' }>,
+): void {
   const { book, debit, attempt } = payment;
   if (attempt.state === 'failed' || isAnotherPayment(attempt, result.paymentRef)) return;
   if (attempt.state === 'succeeded' || attempt.state === 'disputed') {
@@ -115,7 +118,7 @@ function applyFailure(payment: Payment, result: Extract<PaymentResult, { kind: '
 }
 
 export function settleByOperator(
-  payment: Payment,
+  payment: AttemptInBook,
   result: 'succeeded' | 'failed',
   note: string,
 ): void {

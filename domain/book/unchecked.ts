@@ -1,6 +1,6 @@
 import type { Book } from './book';
 
-type Standing = Pick<Book, 'upiUnchecked' | 'resumedAt'> & {
+type RestoreFacts = Pick<Book, 'upiUnchecked' | 'resumedAt'> & {
   business: Pick<Book['business'], 'upiAccount'>;
   mandate: Pick<Book['mandate'], 'createdAt'>;
 };
@@ -10,6 +10,11 @@ type Standing = Pick<Book, 'upiUnchecked' | 'resumedAt'> & {
  * paid all that was left. No key stops a debit from following one, so until the report is read
  * nothing collects on a mandate from before the hold was lifted.
  */
-export function mayBePaidUnseen({ upiUnchecked, resumedAt, business, mandate }: Standing): boolean {
+export function mayBePaidUnseen({
+  upiUnchecked,
+  resumedAt,
+  business,
+  mandate,
+}: RestoreFacts): boolean {
   return upiUnchecked && !!resumedAt && !!business.upiAccount && mandate.createdAt <= resumedAt;
 }
