@@ -36,9 +36,12 @@ export interface Chargeback {
   chargebackRef: string;
   amountPaise: number;
   detail: string;
+  /** The payer's bank has reopened a dispute that the merchant had won. */
+  isSecond?: boolean;
 }
 
-export type PaymentEvent = AttemptNames & (PaymentResult | ({ kind: 'chargeback' } & Chargeback));
+export type PaymentEvent = AttemptNames &
+  (PaymentResult | ({ kind: 'chargeback' | 'chargeback_won' } & Chargeback));
 
 /** A bank can send a refund back, so `not_refunded` may follow `refunded`. It is the last word. */
 export type RefundResult = { kind: 'refunded' } | { kind: 'not_refunded'; detail: string };
@@ -54,7 +57,7 @@ export type RefundEvent = RefundResult & {
 export type LinkPaymentEvent = { payRequestId: string; paymentRef: string } & (
   | { kind: 'link_paid'; amountPaise: number }
   | { kind: 'link_failed'; detail: string }
-  | ({ kind: 'link_charged_back' } & Chargeback)
+  | ({ kind: 'link_charged_back' | 'link_chargeback_won' } & Chargeback)
 );
 
 export type KycEvent = { kind: 'kyc'; verdict: 'approved' | 'rejected'; detail: string | null };
@@ -66,3 +69,9 @@ export type RailEvent = {
   /** The event's own time. */
   at: string;
 } & (MandateEvent | PaymentEvent | RefundEvent | LinkPaymentEvent | KycEvent | { kind: 'ignored' });
+
+export const isAboutDispute = (event: RailEvent): event is RailEvent & Chargeback =>
+  ['chargeback', 'chargeback_won', 'link_charged_back', 'link_chargeback_won'].includes(event.kind);
+
+export const isWin = ({ kind }: Pick<RailEvent, 'kind'>): boolean =>
+  kind === 'chargeback_won' || kind === 'link_chargeback_won';

@@ -137,7 +137,7 @@ export const PAYMENT_SOURCES = [
 ] as const;
 export type PaymentSource = (typeof PAYMENT_SOURCES)[number];
 
-export const REVERSAL_KINDS = ['undo', 'chargeback', 'refund'] as const;
+export const REVERSAL_KINDS = ['undo', 'chargeback', 'chargeback_won', 'refund'] as const;
 export type ReversalKind = (typeof REVERSAL_KINDS)[number];
 
 export const PAYMENT_KINDS = [...PAYMENT_SOURCES, ...REVERSAL_KINDS] as const;
@@ -224,6 +224,7 @@ export const HISTORY_CAUSES = [
   'refund_dropped',
   'refunded',
   'refund_failed',
+  'chargeback_won',
   'link_texted',
   'failure_texted',
   'reminder_texted',

@@ -17,7 +17,7 @@ import {
   failTry,
   revokeLink,
 } from './razorpay/registration';
-import { bookChargeback } from './refund-rules';
+import { bookChargeback, bookWin } from './refund-rules';
 import { readInstant, type SentEvent, type TestEvent } from './script';
 import type { World } from './world';
 
@@ -60,8 +60,14 @@ function chargebackEvent(world: World, event: TestEvent, at: number): Webhook[] 
   const { providerRef, reason = DEFAULT_DISPUTE } = event;
   const taken = world.books.charges.get(providerRef) ?? world.books.linkPayments.get(providerRef);
   if (!taken) return undefined;
-  const chargeback = bookChargeback(world, taken, event.amountPaise);
-  return (isEnach(world, providerRef) ? dispute : chargeBack)(world, chargeback, reason, at);
+  const chargeback =
+    event.type === 'chargeback'
+      ? bookChargeback(world, taken, event.amountPaise)
+      : bookWin(world, providerRef);
+  return (
+    chargeback &&
+    (isEnach(world, providerRef) ? dispute : chargeBack)(world, chargeback, reason, at)
+  );
 }
 
 /** It names a payment, and decides that payment's latest refund. */
@@ -100,6 +106,7 @@ function applyEvent(world: World, event: TestEvent): Webhook[] | undefined {
     case 'link_failed':
       return decideLinkPayment(world, providerRef, failureOf(event, 'wrong_pin'), at);
     case 'chargeback':
+    case 'chargeback_won':
       return chargebackEvent(world, event, at);
     case 'refund_succeeded':
     case 'refund_failed':

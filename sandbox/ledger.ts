@@ -1,5 +1,5 @@
 import type { Books } from './books/books';
-import type { Charge, Chargeback, Message, Notice, Taken, Token, Violation } from './books/records';
+import type { Charge, Message, Notice, Taken, Token, Violation } from './books/records';
 import type { Table } from './books/table';
 import { iso } from './time';
 
@@ -11,7 +11,7 @@ export interface Ledger {
   charges: Dated<Omit<Charge, 'token' | 'noticeId' | 'failure'>>[];
   linkPayments: Dated<Taken>[];
   refunds: Dated<Taken>[];
-  chargebacks: Dated<Omit<Chargeback, 'id'>>[];
+  chargebacks: (Dated<Omit<Taken, 'status'>> & { wonAt?: string })[];
   /** Every SMS but sign-in codes. */
   messages: Dated<Message>[];
   tokens: { mandateRef: string; token: string; status: Token['status'] }[];
@@ -58,7 +58,10 @@ export function readLedger(books: Books): Ledger {
     })),
     linkPayments: byTime(books.linkPayments).map(moneyRow),
     refunds: byTime(refunds).map(moneyRow),
-    chargebacks: byTime(chargebacks).map(({ id: _id, ...chargeback }) => dated(chargeback)),
+    chargebacks: byTime(chargebacks).map(({ paymentRef, mandateRef, amountPaise, at, wonAt }) => ({
+      ...dated({ paymentRef, mandateRef, amountPaise, at }),
+      ...(wonAt === undefined ? {} : { wonAt: iso(wonAt) }),
+    })),
     messages: byTime(messages).map(dated),
     tokens: byTime(tokens).map(({ mandateRef, id, status }) => ({ mandateRef, token: id, status })),
     violations: byTime(violations).map(dated),

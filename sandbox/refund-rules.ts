@@ -40,13 +40,32 @@ export function bookRefundResult(world: World, refund: Refund, status: RefundRes
   if (refund.status !== 'failed') world.books.refunds.update(refund.id, { status });
 }
 
-export function bookChargeback(
-  world: World,
-  taken: Taken,
-  amountPaise = taken.amountPaise,
-): Chargeback {
+const chargebacksOf = ({ books }: World, paymentRef: string): Chargeback[] =>
+  books.chargebacks.all().filter((one) => one.paymentRef === paymentRef);
+
+/** Straight after a win, it is that dispute's second chargeback. */
+export function bookChargeback(world: World, taken: Taken, partPaise?: number): Chargeback {
   const { chargebacks, payments } = world.books;
   const { paymentRef, mandateRef } = taken;
+  const last = chargebacksOf(world, paymentRef).at(-1);
+  const won = last?.wonAt === undefined ? undefined : last;
+  const amountPaise = partPaise ?? (won ?? taken).amountPaise;
   const id = payments.get(paymentRef) ? world.newId('disp') : world.newReference();
-  return chargebacks.put(id, { id, paymentRef, mandateRef, amountPaise, at: world.now() });
+  const reopening = won && amountPaise <= won.amountPaise ? { reopens: won.id } : {};
+  return chargebacks.put(id, {
+    id,
+    paymentRef,
+    mandateRef,
+    amountPaise,
+    at: world.now(),
+    ...reopening,
+  });
+}
+
+/** The payment's latest chargeback that can still be won. A second chargeback is final. */
+export function bookWin(world: World, paymentRef: string): Chargeback | undefined {
+  const open = chargebacksOf(world, paymentRef).findLast(
+    (one) => one.wonAt === undefined && !one.reopens,
+  );
+  return open && world.books.chargebacks.update(open.id, { wonAt: world.now() });
 }

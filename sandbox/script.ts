@@ -63,6 +63,7 @@ export const testEventSchema = z
       'debit_succeeded',
       'debit_failed',
       'chargeback',
+      'chargeback_won',
       'refund_succeeded',
       'refund_failed',
       'kyc_approved',

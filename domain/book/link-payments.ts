@@ -1,35 +1,15 @@
 // What the provider's word on a Pay now request does to the book, in any order and however late.
 import { allocate } from '../allocation';
 import { earliest } from '../calendar';
-import { sumPaise } from '../money';
-import type { LinkPaymentEvent } from '../rail-events';
+import { type Chargeback, isWin, type LinkPaymentEvent } from '../rail-events';
 import type { Book, PaymentRow } from './book';
+import { bookDispute } from './disputes';
 import { outstanding } from './dues';
-import { rowsOf } from './ledger';
 import { openDues } from './open-dues';
-import {
-  addPayRequest,
-  debitsOf,
-  firstDebitOf,
-  holdDebits,
-  type PayRequest,
-  type PayShare,
-} from './pay-requests';
-import { bookChargeback, bookReceipt, chargebackId } from './receipts';
+import { addPayRequest, debitsOf, firstDebitOf, holdDebits, type PayRequest } from './pay-requests';
+import { bookReceipt, spread } from './receipts';
 
 type Result<Kind> = Extract<LinkPaymentEvent, { kind: Kind }>;
-
-/** Fills each share in turn. The last takes whatever is over, since every rupee is a row. */
-function spread(amountPaise: number, shares: readonly PayShare[]): Map<string, number> {
-  const parts = new Map<string, number>();
-  let leftPaise = amountPaise;
-  for (const share of shares) {
-    const partPaise = share === shares.at(-1) ? leftPaise : Math.min(leftPaise, share.amountPaise);
-    if (partPaise > 0) parts.set(share.debitId, partPaise);
-    leftPaise -= partPaise;
-  }
-  return parts;
-}
 
 const receiptsOf = ({ payments }: Book, paymentRef: string): PaymentRow[] =>
   payments.filter(({ kind, providerRef }) => kind === 'pay_link' && providerRef === paymentRef);
@@ -71,29 +51,14 @@ function bookPayment(book: Book, request: PayRequest, paid: Result<'link_paid'>,
   }
 }
 
-/** A part of the payment comes off its latest debits first. */
-function takeBack(book: Book, request: PayRequest, event: Result<'link_charged_back'>): boolean {
-  const receipts = receiptsOf(book, event.paymentRef);
-  if (!receipts[0]) return false;
-  const id = chargebackId(receipts[0], event.chargebackRef);
-  if (book.payments.some(({ paymentId }) => paymentId === id)) return true;
-
-  const receiptOn = new Map(receipts.map((row) => [row.debitId, row]));
-  const debits = debitsOf(book, request).filter((debit) => receiptOn.has(debit.id));
-  const standing = debits.toReversed().map((debit) => {
-    const rows = rowsOf(book, debit).filter(
-      ({ kind, providerRef }) =>
-        providerRef === event.paymentRef && (kind === 'pay_link' || kind === 'chargeback'),
-    );
-    return { debitId: debit.id, amountPaise: Math.max(0, sumPaise(rows)) };
-  });
-  const parts = spread(event.amountPaise, standing);
-  const names = { providerRef: event.paymentRef, attemptId: null };
-  for (const debit of debits) {
-    const amountPaise = parts.get(debit.id);
-    if (amountPaise) bookChargeback(book, debit, names, { ...event, amountPaise });
-  }
-  return true;
+function applyDispute(
+  book: Book,
+  request: PayRequest,
+  event: LinkPaymentEvent & Chargeback,
+): boolean {
+  const receiptOn = new Map(receiptsOf(book, event.paymentRef).map((row) => [row.debitId, row]));
+  const receipts = debitsOf(book, request).flatMap(({ id }) => receiptOn.get(id) ?? []);
+  return bookDispute(book, receipts, { ...event, won: isWin(event) });
 }
 
 /** The book is whole. Returns false for an event that fits nothing in it yet. */
@@ -110,7 +75,7 @@ export function applyLinkEvent(
     holdDebits(book);
     return true;
   }
-  if (event.kind === 'link_charged_back') return known ? takeBack(book, known, event) : false;
+  if (event.kind !== 'link_paid') return known ? applyDispute(book, known, event) : false;
   const request = known ?? recallRequest(book, event);
   if (request) bookPayment(book, request, event, new Date(event.at));
   return request !== null;

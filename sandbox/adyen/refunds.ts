@@ -79,10 +79,12 @@ export function decideAdyenRefund(
 
 export function chargeBack(
   world: World,
-  { id, paymentRef, amountPaise }: Chargeback,
+  { id, paymentRef, amountPaise, wonAt, reopens }: Chargeback,
   reason: string,
   at: number,
 ): Webhook[] {
-  const item = modificationItem(world, paymentRef, id, amountPaise);
-  return [standardWebhook({ ...item, reason, eventCode: 'CHARGEBACK', success: 'true' }, at)];
+  const item = modificationItem(world, paymentRef, reopens ?? id, amountPaise);
+  const taking = reopens ? 'SECOND_CHARGEBACK' : 'CHARGEBACK';
+  const eventCode = wonAt === undefined ? taking : 'CHARGEBACK_REVERSED';
+  return [standardWebhook({ ...item, reason, eventCode, success: 'true' }, at)];
 }

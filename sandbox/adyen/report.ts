@@ -30,6 +30,40 @@ function responseOf({ status, failure = 'other' }: Pick<Charge, 'status' | 'fail
   return reason === 'Refused' ? 'DECLINED' : reason.toUpperCase().replaceAll(' ', '_');
 }
 
+/** Before anything in the books. */
+const FIRST_TRADE_MS = Date.UTC(2020, 0, 1);
+
+/**
+ * A report's dates and accounts show only in its rows. So each account has two payments that are
+ * not the caller's: one long ago and one just now, both refused.
+ */
+function withOtherTrade(world: World, header: string[], rows: unknown[][]): string {
+  const { adyenResources, setupRequests } = world.books;
+  const accounts = new Set([
+    ...adyenResources.keys().filter((id) => adyenResources.require(id).kind === 'merchants'),
+    ...setupRequests.all().map((request) => setupItem(request).merchantAccountCode),
+  ]);
+  const refusedAt = (at: number): unknown[][] =>
+    [...accounts].map((account, index) => {
+      const cells: Record<string, string | undefined> = {
+        'Company Account': CREDENTIALS.ADYEN_COMPANY_ID,
+        'Merchant Account': account,
+        'Psp Reference': `T${Math.floor(at / 1000)}${String(index).padStart(5, '0')}`,
+        'Merchant Reference': 'other-trade',
+        'Creation Date': indianTime(at),
+        'Booking Date': indianTime(at),
+        'Creation Date Time Zone': 'IST',
+        TimeZone: 'IST',
+        Currency: 'INR',
+        Amount: '1.00',
+        'Acquirer Response': 'DECLINED',
+        'Record Type': 'Refused',
+      };
+      return header.map((heading) => cells[heading]);
+    });
+  return stringify([header, ...refusedAt(FIRST_TRADE_MS), ...rows, ...refusedAt(world.now())]);
+}
+
 /** The Received payment details report for the whole company, with the columns that UPI fills. */
 export function receivedPaymentsReport(world: World): string {
   const { charges, payments, linkPayments, setupRequests, tokens } = world.books;
@@ -60,7 +94,7 @@ export function receivedPaymentsReport(world: World): string {
       item.additionalData.shopperReference,
     ];
   });
-  return stringify([HEADER, ...rows]);
+  return withOtherTrade(world, HEADER, rows);
 }
 
 const ACCOUNTING_HEADER = [
@@ -84,9 +118,13 @@ export function accountingReport(world: World): string {
       ...refund,
       type: refund.status === 'failed' ? 'RefundFailed' : 'SentForRefund',
     })),
-    ...chargebacks
-      .all()
-      .map((chargeback) => ({ ...chargeback, type: 'Chargeback', reference: '' })),
+    ...chargebacks.all().flatMap(({ wonAt, reopens, ...chargeback }) => {
+      const type = reopens ? 'SecondChargeback' : 'Chargeback';
+      const taken = { ...chargeback, id: reopens ?? chargeback.id, type, reference: '' };
+      return wonAt === undefined
+        ? taken
+        : [taken, { ...taken, at: wonAt, type: 'ChargebackReversed' }];
+    }),
   ]
     .filter(({ paymentRef }) => !payments.get(paymentRef))
     .map(({ paymentRef, at, amountPaise, type, id, reference }) => {
@@ -94,5 +132,5 @@ export function accountingReport(world: World): string {
       const names = [item.merchantAccountCode, paymentRef, item.merchantReference];
       return [...names, indianTime(at), 'IST', (amountPaise / 100).toFixed(2), type, id, reference];
     });
-  return stringify([ACCOUNTING_HEADER, ...rows]);
+  return withOtherTrade(world, ACCOUNTING_HEADER, rows);
 }

@@ -68,6 +68,10 @@ export interface Chargeback extends Omit<Taken, 'status'> {
   /** The dispute's own reference. */
   id: string;
   at: number;
+  /** When the merchant won it, and had the money back. */
+  wonAt?: number;
+  /** The won chargeback that this one reopens. */
+  reopens?: string;
 }
 
 /** An SMS as its reader sees it. */

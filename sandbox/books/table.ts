@@ -61,11 +61,18 @@ export class Table<Row> {
     return [...keys].map((key) => this.require(key));
   }
 
-  all(): Readonly<Row>[] {
+  #placed(): Map<string, Placed<Row>> {
     const { archive, name } = this.#options;
     const filed = archive?.all<Placed<Row>>(name).map(([, key, row]) => [key, row] as const) ?? [];
-    const latest = [...new Map([...filed, ...this.#rows]).values()];
-    return latest.sort(([a], [b]) => a - b).map(([, row]) => row);
+    return new Map([...filed, ...this.#rows]);
+  }
+
+  all(): Readonly<Row>[] {
+    return [...this.#placed().values()].sort(([a], [b]) => a - b).map(([, row]) => row);
+  }
+
+  keys(): string[] {
+    return [...this.#placed().keys()];
   }
 
   /** The rows that are in memory, with their keys. */

@@ -90,7 +90,8 @@ export function decideRazorpayRefund(
   return announce(world, refund.paymentRef, `refund.${STATUSES[status]}`, parts, at);
 }
 
-export function disputeEntity({ id, paymentRef, amountPaise, at }: Chargeback): object {
+export function disputeEntity(chargeback: Chargeback): object {
+  const { id, paymentRef, amountPaise, at, wonAt, reopens } = chargeback;
   return {
     id,
     entity: 'dispute',
@@ -98,8 +99,9 @@ export function disputeEntity({ id, paymentRef, amountPaise, at }: Chargeback): 
     amount: amountPaise,
     currency: 'INR',
     reason_code: 'chargeback',
-    phase: 'chargeback',
-    status: 'open',
+    amount_deducted: 0,
+    phase: reopens ? 'pre_arbitration' : 'chargeback',
+    status: wonAt === undefined ? 'open' : 'won',
     created_at: unixSeconds(at),
   };
 }
@@ -112,5 +114,6 @@ export function dispute(
 ): Webhook[] {
   const entity = { ...disputeEntity(chargeback), reason_description: reason };
   const parts = { dispute: { entity } };
-  return announce(world, chargeback.paymentRef, 'payment.dispute.created', parts, at);
+  const event = `payment.dispute.${chargeback.wonAt === undefined ? 'created' : 'won'}`;
+  return announce(world, chargeback.paymentRef, event, parts, at);
 }

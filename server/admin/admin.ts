@@ -30,7 +30,9 @@ const HELP = `Usage: upi-autopay admin <job>
   transfer <business> <mobile>         Give it to another number, and sign the old one out
   unlock-sign-in <mobile>              Clear that number's limits on codes and tries
   reconcile [--adyen-report FILE] [--adyen-accounting-report FILE]
-                                       After a restore, book what the providers took meanwhile
+            [--report-from TIME --report-to TIME] [--report-all-accounts]
+                                       After a restore, book what the providers took meanwhile;
+                                       the last three say what the reports were made for
   resume [--no-adyen-report]           Lift the hold on everyone, after a restore or a clock's jump
   hold --since TIME                    Start that hold, for a disk snapshot taken at TIME
   cases [--all]                        The open cases
@@ -53,6 +55,9 @@ const OPTIONS = {
   repair: { type: 'boolean', default: false },
   'adyen-report': { type: 'string' },
   'adyen-accounting-report': { type: 'string' },
+  'report-from': { type: 'string' },
+  'report-to': { type: 'string' },
+  'report-all-accounts': { type: 'boolean', default: false },
   'no-adyen-report': { type: 'boolean', default: false },
   since: { type: 'string' },
   help: { type: 'boolean', short: 'h' },
@@ -136,7 +141,7 @@ function chooseJob([name, subject, target]: string[], values: Values): Job {
     case 'check':
       return (context) => checkBooks(context, values);
     case 'reconcile':
-      return reconciling(values['adyen-report'], values['adyen-accounting-report']);
+      return reconciling(values);
     case 'resume':
       return resuming(values['no-adyen-report']);
     case 'hold':

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { DAY_MS, later } from '../../domain/calendar';
+import { isAboutDispute } from '../../domain/rail-events';
 import { isolating } from '../actions/batching';
 import type { Context } from '../actions/context';
 import { applyEvents } from '../actions/events/apply-events';
@@ -21,9 +22,8 @@ const ageOf = ({ receivedAt }: ProviderEventRow, now: Date): number =>
 /** Each wait is as long as the event has waited so far, up to a day. */
 function nextLook(row: ProviderEventRow, now: Date): Date | null {
   const ageMs = ageOf(row, now);
-  const { kind } = row.payload.event;
-  const isChargeback = kind === 'chargeback' || kind === 'link_charged_back';
-  if (ageMs >= (isChargeback ? CHARGEBACK_WAITS_MS : RAISE_AFTER_MS)) return null;
+  if (ageMs >= (isAboutDispute(row.payload.event) ? CHARGEBACK_WAITS_MS : RAISE_AFTER_MS))
+    return null;
   return later(now, Math.min(DAY_MS, Math.max(SHORTEST_WAIT_MS, ageMs)));
 }
 

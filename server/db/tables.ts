@@ -17,7 +17,7 @@ import type { RailEvent } from '../../domain/rail-events';
 import type { RailName } from '../../domain/vocabulary';
 import type { AccountTables } from './account-tables';
 import type { BatchTables } from './batches/tables';
-import type { WatchRow } from './watch';
+import type { ReportSpanRow, WatchRow } from './watch';
 
 export interface StoredDebit extends DebitState {
   /** A worker is calling the provider about it, and no other takes it until then. */
@@ -68,6 +68,7 @@ export interface Tables extends AccountTables, BatchTables {
   messageCounts: { businessId: string; day: Day; sent: number };
   cases: CaseRow;
   watch: WatchRow;
+  reportSpans: ReportSpanRow;
   dailyTotals: DayTotals & { businessId: string; day: Day };
   customerTotals: { customerId: string; businessId: string; overduePaise: number };
   mandateTotals: { businessId: string; activeMandates: number };

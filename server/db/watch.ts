@@ -22,8 +22,17 @@ export interface WatchRow {
   restoreSeenAt: Date | null;
   reconciledAt: Date | null;
   resumedAt: Date | null;
-  /** Adyen's report has not been read since the latest restore. */
+  /** Adyen's reports of payments do not yet cover all that the restore lost. */
   upiUnchecked: boolean;
+}
+
+/** A time for which one of Adyen's reports has been read, on one merchant account. */
+export interface ReportSpanRow {
+  restoreSeenAt: Date;
+  report: 'received' | 'accounting';
+  account: string;
+  startsAt: Date;
+  endsAt: Date;
 }
 
 export interface Reading {

@@ -38,9 +38,15 @@ export type ListedDebit = PaymentState & {
 
 export type ListedPayment = ListedDebit | (RailEvent & { kind: 'link_paid' });
 
-/** Money that went back to the payer. */
+/** Money that went back to the payer, or came back from them. */
 export type ListedReversal = RailEvent & {
-  kind: 'refunded' | 'not_refunded' | 'chargeback' | 'link_charged_back';
+  kind:
+    | 'refunded'
+    | 'not_refunded'
+    | 'chargeback'
+    | 'chargeback_won'
+    | 'link_charged_back'
+    | 'link_chargeback_won';
 };
 
 export interface Merchant {

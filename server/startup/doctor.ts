@@ -68,7 +68,7 @@ async function checkHold(db: Database, tell: Tell): Promise<void> {
   const { hold } = standingOf(row);
   if (hold) tell('Collection', wrong(HOLD_WARNINGS[hold]));
   else if (row.upiUnchecked) {
-    tell('Collection', wrong('Since the restore, nobody has run: admin reconcile --adyen-report'));
+    tell('Collection', wrong('No report from Adyen covers the restore. Run: admin reconcile'));
   }
 }
 

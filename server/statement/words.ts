@@ -70,6 +70,7 @@ export const KIND_WORDS: Record<PaymentKind, Wording> = {
   carried_over: { en: 'Moved to a new mandate', hi: 'नए मैंडेट में शामिल' },
   undo: { en: 'Undone', hi: 'वापस लिया' },
   chargeback: { en: 'Chargeback', hi: 'चार्जबैक' },
+  chargeback_won: { en: 'Chargeback won', hi: 'चार्जबैक रद्द' },
   refund: { en: 'Refund', hi: 'रिफ़ंड' },
 };
 

@@ -32,6 +32,8 @@ const OPERATIONS = [
   'DELETE /storedPaymentMethods/{storedPaymentMethodId}',
   'AUTHORISATION',
   'CHARGEBACK',
+  'CHARGEBACK_REVERSED',
+  'SECOND_CHARGEBACK',
   'REFUND',
   'REFUND_FAILED',
   'recurring.token.created',

@@ -21,7 +21,8 @@ export async function recordAdyenTraffic() {
 
     const mandate = await rig.approved();
     const { paymentRef } = await rail.charge(await rig.notified(mandate));
-    await rig.send('chargeback', paymentRef);
+    for (const type of ['chargeback', 'chargeback_won', 'chargeback'])
+      await rig.send(type, paymentRef);
     const money = { account: mandate.account, amountPaise: 100_00 };
     await rail.refund({ ...money, paymentRef, refundId: newId() });
     await rig.send('refund_failed', paymentRef);

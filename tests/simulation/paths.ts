@@ -18,6 +18,7 @@ export const REQUIRED_PATHS = [
   ...each('row', 'autopay pay_link paid_outside waived carried_over'),
   ...['autopay', 'pay_link'].flatMap((source) => [
     `row: chargeback of ${source}`,
+    `row: chargeback_won of ${source}`,
     `row: refund of ${source}`,
   ]),
   ...['paid_outside', 'waived', 'pay_link'].map((source) => `row: undo of ${source}`),

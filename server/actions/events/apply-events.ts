@@ -1,11 +1,12 @@
 import { applyMandateEvent } from '../../../domain/book/approvals';
 import { bookForgottenAttempt } from '../../../domain/book/forgotten-attempts';
 import type { Book } from '../../../domain/book/book';
+import { bookDispute, receiptsOfAttempt } from '../../../domain/book/disputes';
 import { outstanding } from '../../../domain/book/dues';
 import { applyLinkEvent } from '../../../domain/book/link-payments';
 import { applyResult } from '../../../domain/book/payments';
-import { bookChargeback } from '../../../domain/book/receipts';
 import { applyRefundResult, doubtRefund, recallRefund } from '../../../domain/book/refunds';
+import { isAboutDispute, isWin } from '../../../domain/rail-events';
 import { lockMandates } from '../../db/books/locks';
 import type { Database } from '../../db/database';
 import type { ProviderEventRow } from '../../db/tables';
@@ -53,7 +54,10 @@ export async function applyEvents(
   }
   if (matched.length === 0) return applied;
 
-  const keys = matched.map(({ subject }) => subject);
+  // A win may have a Pay now payment refunded, and only the whole book holds its request.
+  const keys = matched.map(({ row, subject }): Subject =>
+    isWin(row.payload.event) ? { ...subject, holding: 'everything' } : subject,
+  );
   await lockMandates(
     trx,
     keys.map((key) => key.mandateId),
@@ -69,8 +73,10 @@ export async function applyEvents(
       if (!isApplied) applied.waiting.push(row);
       else if (event.kind === 'approved' || event.kind === 'payer_finished') {
         applied.learnt.push(event.token, event.mandateRef ?? event.token);
-      } else if (event.kind === 'chargeback' || event.kind === 'link_charged_back') {
-        await relistIfOwing(trx, open.book(subject.mandateId));
+      } else if (isAboutDispute(event)) {
+        // A later step of the dispute may have overtaken this one.
+        applied.learnt.push(String(row.providerRef));
+        if (!isWin(event)) await relistIfOwing(trx, open.book(subject.mandateId));
       }
     }
   });
@@ -108,9 +114,9 @@ function applyToBook(open: OpenBooks, subject: Subject, row: ProviderEventRow): 
   const { mandateId, debitId, attemptId } = subject;
   if (!debitId || !attemptId || !isAboutPayment(event)) return false;
   const { debit } = open.debit(mandateId, debitId);
-  if (event.kind === 'chargeback') {
-    const names = { providerRef: event.paymentRef, attemptId };
-    return bookChargeback(book, debit, names, event);
+  if (event.kind !== 'succeeded' && event.kind !== 'failed') {
+    const receipts = receiptsOfAttempt(book, debit, { providerRef: event.paymentRef, attemptId });
+    return bookDispute(book, receipts, { ...event, won: isWin(event) });
   }
   const at = new Date(event.at);
   const attempt = book.attempts.find(({ id }) => id === attemptId);

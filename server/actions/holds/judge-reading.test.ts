@@ -53,6 +53,16 @@ test('a copy made during a hold is as old as the first, and one made after it is
   expect(again).toMatchObject({ restoredTo: at(0), resumedAt: null });
 });
 
+test("a second restore keeps the first one's gap while no report has covered it", () => {
+  const stored = {
+    ...STORED,
+    restoredTo: at(-DAY_MS),
+    resumedAt: at(-HOUR_MS),
+    upiUnchecked: true,
+  };
+  expect(after(1000, { stored, identity: 'new' }).restoredTo).toEqual(at(-DAY_MS));
+});
+
 test.each([
   ['seen, ahead', 5.5 * HOUR_MS, running(1000)],
   ['unseen, a year ahead', 365 * DAY_MS, null],

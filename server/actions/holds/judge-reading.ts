@@ -20,7 +20,7 @@ export interface Witness {
 const between = (from: Date, to: Date): number => to.getTime() - from.getTime();
 
 export function restoreHold(stored: WatchRow, restoredTo: Date, now: Date): Partial<WatchRow> {
-  const earlier = isHeldForRestore(stored) ? stored.restoredTo : null;
+  const earlier = isHeldForRestore(stored) || stored.upiUnchecked ? stored.restoredTo : null;
   return {
     restoredTo: earliest(restoredTo, earlier ?? restoredTo),
     restoreSeenAt: now,

@@ -1,6 +1,12 @@
 // Which of the entries in a provider's records the books lack.
 import { sql } from 'kysely';
-import type { RailEvent } from '../../../domain/rail-events';
+import { disputeEntryId } from '../../../domain/book/disputes';
+import {
+  type Chargeback,
+  isAboutDispute,
+  isWin,
+  type RailEvent,
+} from '../../../domain/rail-events';
 import type { Database } from '../../db/database';
 import type { ListedDebit, ListedPayment, ListedReversal } from '../../providers/rail';
 import { isAboutLink, isAboutRefund } from '../events/find-subjects';
@@ -36,7 +42,44 @@ export async function paymentsNotBooked(db: Database, listed: Decided[]): Promis
   });
 }
 
-/** A report may name a chargeback otherwise than its webhook did, so a payment's are counted. */
+type ListedDispute = ListedReversal & Chargeback & { paymentRef: string | null };
+
+/** A report may name a chargeback or a win otherwise than its webhook did, so those are counted. */
+async function disputesNotBooked(
+  db: Database,
+  listed: ListedDispute[],
+): Promise<Set<ListedReversal>> {
+  const rows = await db
+    .selectFrom('payments')
+    .select(['providerRef', 'paymentId', 'kind', 'reversesId'])
+    .distinct()
+    .where('providerRef', '=', sql<string>`any(${listed.map(({ paymentRef }) => paymentRef)})`)
+    .execute();
+  const unclaimed = new Map<string | null, typeof rows>();
+  for (const row of rows)
+    unclaimed.set(row.providerRef, [...(unclaimed.get(row.providerRef) ?? []), row]);
+
+  const claimsRow = (dispute: ListedDispute, { byName }: { byName: boolean }): boolean => {
+    const won = isWin(dispute);
+    const ofPayment = unclaimed.get(dispute.paymentRef) ?? [];
+    const index = ofPayment.findIndex(
+      ({ kind, paymentId, reversesId }) =>
+        kind === (won ? 'chargeback_won' : 'chargeback') &&
+        (!byName || paymentId === disputeEntryId(String(reversesId), { ...dispute, won })),
+    );
+    return index >= 0 && ofPayment.splice(index, 1).length > 0;
+  };
+  // The merchant may take other payments through the same account.
+  const isOurs = (dispute: ListedDispute): boolean =>
+    unclaimed.has(dispute.paymentRef) || !('attemptRef' in dispute) || dispute.attemptRef !== null;
+  return new Set(
+    listed
+      .filter((dispute) => isOurs(dispute) && !claimsRow(dispute, { byName: true }))
+      // A row that is left over may be the first round's, which need not be listed.
+      .filter((dispute) => dispute.isSecond || !claimsRow(dispute, { byName: false })),
+  );
+}
+
 export async function reversalsNotBooked(
   db: Database,
   listed: ListedReversal[],
@@ -51,22 +94,14 @@ export async function reversalsNotBooked(
     )
     .execute();
   const refundStates = new Map(refunds.map(({ id, state }) => [id, state]));
-  const disputedRefs = listed.flatMap((each) => ('paymentRef' in each ? each.paymentRef : []));
-  const { rows } = await sql<{ providerRef: string; chargebacks: number }>`
-    select provider_ref, count(distinct payment_id) filter (where kind = 'chargeback') as chargebacks
-    from payments where provider_ref = any(${disputedRefs}) group by provider_ref`.execute(db);
-  const booked = new Map(rows.map((row) => [row.providerRef, row.chargebacks]));
+  const disputes = await disputesNotBooked(
+    db,
+    listed.filter((each): each is ListedDispute => isAboutDispute(each)),
+  );
 
   return listed.filter((reversal) => {
-    if (isAboutRefund(reversal)) {
-      const state = refundStates.get(reversal.refundId);
-      return state !== 'failed' && !(state === 'done' && reversal.kind === 'refunded');
-    }
-    const paymentRef = String(reversal.paymentRef);
-    const count = booked.get(paymentRef);
-    // The merchant may take other payments through the same account.
-    if (count === undefined) return reversal.kind !== 'chargeback' || reversal.attemptRef !== null;
-    booked.set(paymentRef, count - 1);
-    return count <= 0;
+    if (!isAboutRefund(reversal)) return disputes.has(reversal);
+    const state = refundStates.get(reversal.refundId);
+    return state !== 'failed' && !(state === 'done' && reversal.kind === 'refunded');
   });
 }

@@ -5,6 +5,7 @@ import type { Database } from '../../db/database';
 import { isHeldForRestore, type WatchRow } from '../../db/watch';
 import type { Context } from '../context';
 import { restoreHold } from './judge-reading';
+import { missingSpans } from './report-coverage';
 
 /** A mandate's own debit and a retry. */
 const NOTICES_A_DAY = 2;
@@ -44,10 +45,11 @@ async function passUsedNoticeNumbers(row: WatchRow, trx: Database, now: Date): P
   await trx.updateTable('watch').set({ reconciledAt: now }).execute();
 }
 
-export function noteReconciled(context: Context, upiChecked: boolean): Promise<void> {
+export function noteReconciled(context: Context): Promise<void> {
   return changeWatch(context, async (row, trx) => {
     await passUsedNoticeNumbers(row, trx, context.clock.now());
-    if (upiChecked) await trx.updateTable('watch').set({ upiUnchecked: false }).execute();
+    if ((await missingSpans(trx, row, 'received')).length > 0) return;
+    await trx.updateTable('watch').set({ upiUnchecked: false }).execute();
   });
 }
 
@@ -69,24 +71,17 @@ export type Resumed = 'nothing' | 'clock' | 'clock_only' | 'restore' | 'restore_
 
 const NOT_RECONCILED =
   'The hold stays, since payers may have paid after the backup. First run: upi-autopay admin reconcile';
-const NO_REPORT =
-  "The hold stays, since only Adyen's report shows who paid by UPI after the backup. First run: " +
-  'upi-autopay admin reconcile --adyen-report FILE\nIf you cannot get the report, resume with ' +
-  '--no-adyen-report. Then only new mandates collect, until it is read.';
+const noReport = (missing: string[]): string =>
+  [
+    "The hold stays, since only Adyen's report shows who paid by UPI after the backup. None covers:",
+    ...missing,
+    'First run: upi-autopay admin reconcile --adyen-report FILE',
+    'If you cannot get the report, resume with --no-adyen-report. Then only new mandates collect, until it is read.',
+  ].join('\n');
 
-async function hasSentMandate(
-  trx: Database,
-  { takingUpi }: { takingUpi: boolean },
-): Promise<boolean> {
-  const found = await trx
-    .selectFrom('mandates')
-    .innerJoin('businesses', 'businesses.id', 'mandates.businessId')
-    .select('mandates.id')
-    .where('mandates.status', '<>', 'draft')
-    .$if(takingUpi, (query) => query.where('providerMerchantId', 'is not', null))
-    .limit(1)
-    .execute();
-  return found.length > 0;
+async function hasSentMandate(trx: Database): Promise<boolean> {
+  const sent = trx.selectFrom('mandates').select('id').where('status', '<>', 'draft').limit(1);
+  return (await sent.execute()).length > 0;
 }
 
 /** Lifts one hold, the clock's first: a restore cannot be reconciled while the clock is in doubt. */
@@ -104,12 +99,10 @@ export function resumeCollection(
     if (!isHeldForRestore(row)) return 'nothing';
 
     const hasUpi = context.providers.rails.upi !== undefined;
-    const upiUnchecked =
-      row.upiUnchecked && hasUpi && (await hasSentMandate(trx, { takingUpi: true }));
-    if (upiUnchecked && !withoutReport) throw new Error(NO_REPORT);
-    if (!row.reconciledAt && (await hasSentMandate(trx, { takingUpi: false }))) {
-      throw new Error(NOT_RECONCILED);
-    }
+    const missing = row.upiUnchecked && hasUpi ? await missingSpans(trx, row, 'received') : [];
+    const upiUnchecked = missing.length > 0;
+    if (upiUnchecked && !withoutReport) throw new Error(noReport(missing));
+    if (!row.reconciledAt && (await hasSentMandate(trx))) throw new Error(NOT_RECONCILED);
     await watch.set({ resumedAt: latest(now, row.beatOnBooks ?? now), upiUnchecked }).execute();
     await trx.updateTable('cancellations').set({ dueAt: now }).where('dueAt', 'is', null).execute();
     return upiUnchecked ? 'restore_upi_unchecked' : 'restore';

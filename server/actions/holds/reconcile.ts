@@ -26,9 +26,8 @@ import { refuseWhileClockInDoubt } from './clock-in-doubt';
 import { type Decided, isDebit, paymentsNotBooked, reversalsNotBooked } from './not-yet-booked';
 import { noteReconciled } from './operate-hold';
 import { raiseLostMandates, recoverApprovals, type Recovered } from './recover-mandates';
+import { type Coverage, keepCoverage, LOOK_BACK_MS, missingSpans } from './report-coverage';
 
-/** Before the gap too, since a bank takes days to decide a payment that was started then. */
-const LOOK_BACK_MS = 10 * DAY_MS;
 const PAYMENTS_AT_ONCE = 500;
 const ACCOUNTS_AT_ONCE = 4;
 
@@ -38,6 +37,8 @@ export interface Reconciled extends Recovered {
   reversals: number;
   /** What names no record of ours, in words. */
   unmatched: string[];
+  /** What each of Adyen's reports has yet to cover, in words. */
+  missing: Record<Coverage['report'], string[]>;
 }
 
 /** Each is absent where the operator gave no such report. */
@@ -45,6 +46,7 @@ export interface AdyenReports {
   payments?: ListedPayment[];
   mandates?: ListedMandate[];
   reversals?: ListedReversal[];
+  coverage?: Coverage[];
 }
 
 type Entry = Decided | ListedReversal;
@@ -188,9 +190,11 @@ async function reconcileAccount(
 export async function reconcile(context: Context, adyen: AdyenReports): Promise<Reconciled> {
   refuseWhileClockInDoubt(context);
   const { db } = context;
-  const { restoredTo } = await readWatch(db);
+  const watch = await readWatch(db);
+  const { restoredTo } = watch;
   const counts = { payments: 0, failures: 0, reversals: 0, approvals: 0, lostMandates: 0 };
-  const tally: Reconciled = { ...counts, unmatched: [], unlisted: [] };
+  const missing = { received: [], accounting: [] };
+  const tally: Reconciled = { ...counts, unmatched: [], unlisted: [], missing };
   const reversals: [RailName, ListedReversal[]][] = [['upi', adyen.reversals ?? []]];
 
   await recoverApprovals(context, tally);
@@ -206,6 +210,9 @@ export async function reconcile(context: Context, adyen: AdyenReports): Promise<
   for (const [rail, listed] of reversals) {
     await bookEntries(context, rail, await reversalsNotBooked(db, oldestFirst(listed)), tally);
   }
-  await noteReconciled(context, adyen.payments !== undefined);
+  for (const read of adyen.coverage ?? []) await keepCoverage(db, watch, read);
+  tally.missing.received = await missingSpans(db, watch, 'received');
+  tally.missing.accounting = await missingSpans(db, watch, 'accounting');
+  await noteReconciled(context);
   return tally;
 }

@@ -2,7 +2,7 @@
 import { parseRupees } from '../../../domain/money';
 import type { ListedReversal } from '../rail';
 import { isAttemptRef, payRequestIdOf, refundIdOf } from './references';
-import { readReport, type Row, timeIn } from './report-file';
+import { type Extent, readExtent, readReport, type Row, timeIn } from './report-file';
 
 const COLUMNS = [
   'Merchant Account',
@@ -15,10 +15,11 @@ const COLUMNS = [
   'Modification Psp Reference',
   'Modification Merchant Reference',
 ];
+const REPORT = { name: 'Payment accounting', columns: COLUMNS };
 
 const REFUNDED = ['SentForRefund', 'Refunded'];
 const NOT_REFUNDED = ['RefundFailed', 'RefundedReversed'];
-const CHARGED_BACK = ['Chargeback', 'SecondChargeback'];
+const DISPUTED = ['Chargeback', 'ChargebackReversed', 'SecondChargeback'];
 
 function factsOf(row: Row): { account: string; at: string; amountPaise: number } {
   const amountPaise = parseRupees(row('Main Amount').replace(/^-/, ''));
@@ -38,16 +39,19 @@ function readRow(row: Row): ListedReversal | null {
 
   const reference = row('Merchant Reference');
   const payRequestId = payRequestIdOf(reference);
-  if (!CHARGED_BACK.includes(detail) || !(payRequestId || isAttemptRef(reference))) return null;
-  const second = detail === 'SecondChargeback' ? '-2' : '';
-  const chargebackRef = row('Modification Psp Reference') + second;
-  const chargeback = { ...factsOf(row), paymentRef, chargebackRef, detail };
+  if (!DISPUTED.includes(detail) || !(payRequestId || isAttemptRef(reference))) return null;
+  const [won, isSecond] = [detail === 'ChargebackReversed', detail === 'SecondChargeback'];
+  const chargebackRef = row('Modification Psp Reference') + (isSecond ? '-2' : '');
+  const chargeback = { ...factsOf(row), paymentRef, chargebackRef, isSecond, detail };
   return payRequestId
-    ? { kind: 'link_charged_back', payRequestId, ...chargeback }
-    : { kind: 'chargeback', attemptRef: reference, ...chargeback };
+    ? { kind: won ? 'link_chargeback_won' : 'link_charged_back', payRequestId, ...chargeback }
+    : { kind: won ? 'chargeback_won' : 'chargeback', attemptRef: reference, ...chargeback };
 }
 
 /** The refunds and chargebacks of our payments. */
 export function readAccountingReport(file: Buffer): ListedReversal[] {
-  return readReport(file, { name: 'Payment accounting', columns: COLUMNS }, readRow);
+  return readReport(file, REPORT, readRow);
 }
+
+export const extentOfAccounting = (file: Buffer): Extent =>
+  readExtent(file, REPORT, 'Booking Date');

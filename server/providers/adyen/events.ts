@@ -41,13 +41,19 @@ const detailOf = ({ eventCode, reason }: PaymentItem): string =>
 /** Every event of one dispute bears its reference, though a second chargeback takes money again. */
 function chargebackOf(item: PaymentItem): Chargeback & { paymentRef: string } {
   const { eventCode, pspReference, originalReference, amount } = item;
+  const isSecond = eventCode === 'SECOND_CHARGEBACK';
   return {
     paymentRef: originalReference || pspReference,
-    chargebackRef: eventCode === 'SECOND_CHARGEBACK' ? `${pspReference}-2` : pspReference,
+    chargebackRef: isSecond ? `${pspReference}-2` : pspReference,
+    isSecond,
     amountPaise: amount.value,
     detail: detailOf(item),
   };
 }
+
+/** Of the events that tell of a dispute going the merchant's way, only this one moves money. */
+const isReversed = ({ eventCode, success }: PaymentItem): boolean =>
+  eventCode === 'CHARGEBACK_REVERSED' && success === 'true';
 
 function readRefund(item: PaymentItem, refundId: string): Meaning {
   const names = { refundId, amountPaise: item.amount.value };
@@ -63,6 +69,7 @@ function readLinkPayment(item: PaymentItem, payRequestId: string): Meaning {
   if (CHARGEBACKS.includes(item.eventCode)) {
     return { kind: 'link_charged_back', payRequestId, ...chargebackOf(item) };
   }
+  if (isReversed(item)) return { kind: 'link_chargeback_won', payRequestId, ...chargebackOf(item) };
   if (item.eventCode !== 'AUTHORISATION') return IGNORED;
   const names = { payRequestId, paymentRef: item.pspReference };
   if (item.success === 'true')
@@ -82,6 +89,9 @@ export function readPaymentItem(item: PaymentItem): Meaning {
   const mandateRef = mandateOfSetUp(reference);
   if (CHARGEBACKS.includes(item.eventCode) && !mandateRef) {
     return { kind: 'chargeback', attemptRef, ...chargebackOf(item) };
+  }
+  if (isReversed(item) && !mandateRef) {
+    return { kind: 'chargeback_won', attemptRef, ...chargebackOf(item) };
   }
   if (item.eventCode === 'REFUND_FAILED' && mandateRef) {
     const detail = `The refund of set-up payment ${item.originalReference} failed.`;

@@ -39,6 +39,13 @@ function linesOf(file: Buffer, report: string): [Line, ...Line[]] {
   throw new Error(`This is not a ${report} report in CSV: no line has the heading Psp Reference.`);
 }
 
+/** A report states neither its dates nor its accounts. All that it shows of them is in its rows. */
+export interface Extent {
+  accounts: string[];
+  /** The times of its earliest and latest rows. Null without any. */
+  rows: { startsAt: Date; endsAt: Date } | null;
+}
+
 export function timeIn(row: Row, column: string): string {
   const zone = row('TimeZone');
   const offset = ZONES.get(zone.toUpperCase());
@@ -75,4 +82,25 @@ export function readReport<Item>(
       });
     }
   });
+}
+
+/** Anyone's payments count here, so a row that cannot be read is passed over. */
+export function readExtent(
+  file: Buffer,
+  report: { name: string; columns: readonly string[] },
+  dateColumn: string,
+): Extent {
+  const rows = readReport(file, report, (row) => {
+    try {
+      return { account: row('Merchant Account'), at: timeIn(row, dateColumn) };
+    } catch {
+      return null;
+    }
+  });
+  const times = rows.map(({ at }) => at).sort();
+  const [first, last] = [times[0], times.at(-1)];
+  return {
+    accounts: [...new Set(rows.map(({ account }) => account))],
+    rows: first && last ? { startsAt: new Date(first), endsAt: new Date(last) } : null,
+  };
 }

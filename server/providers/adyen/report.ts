@@ -3,7 +3,7 @@ import { parseRupees } from '../../../domain/money';
 import type { ListedMandate, ListedPayment, PaymentState } from '../rail';
 import { isAttemptRef, isOurShopper, mandateOfSetUp, payRequestIdOf } from './references';
 import { readRefusal } from './refusals';
-import { readReport, type Row, timeIn } from './report-file';
+import { type Extent, readExtent, readReport, type Row, timeIn } from './report-file';
 
 const COLUMNS = [
   'Merchant Account',
@@ -75,3 +75,5 @@ export function readAdyenMandates(file: Buffer): ListedMandate[] {
 export function readAdyenReport(file: Buffer): ListedPayment[] {
   return readReport(file, REPORT, readRow);
 }
+
+export const extentOfReceived = (file: Buffer): Extent => readExtent(file, REPORT, 'Creation Date');

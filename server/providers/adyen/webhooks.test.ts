@@ -88,7 +88,17 @@ test.each([
     { chargebackRef: 'PSP1', paymentRef: 'P0' },
   ],
   [{ eventCode: 'CHARGEBACK', originalReference: 'P0' }, { chargebackRef: 'PSP1' }],
-  [{ eventCode: 'SECOND_CHARGEBACK', originalReference: 'P0' }, { chargebackRef: 'PSP1-2' }],
+  [
+    { eventCode: 'SECOND_CHARGEBACK', originalReference: 'P0' },
+    { chargebackRef: 'PSP1-2', isSecond: true },
+  ],
+  [
+    { eventCode: 'CHARGEBACK_REVERSED', originalReference: 'P0' },
+    { kind: 'chargeback_won', paymentRef: 'P0', chargebackRef: 'PSP1' },
+  ],
+  [{ eventCode: 'CHARGEBACK_REVERSED' }, { kind: 'chargeback_won', paymentRef: 'PSP1' }],
+  [{ eventCode: 'CHARGEBACK_REVERSED', success: 'false' }, { kind: 'ignored' }],
+  [{ eventCode: 'ISSUER_RESPONSE_TIMEFRAME_EXPIRED' }, { kind: 'ignored' }],
   [{ eventCode: 'REFUNDED_REVERSED', merchantReference: `R${MANDATE}` }, { kind: 'not_refunded' }],
   [{ ...setUp, reason: 'Transaction timed out' }, { kind: 'ignored' }],
   [{ ...setUp, eventCode: 'OFFER_CLOSED' }, { kind: 'ignored' }],

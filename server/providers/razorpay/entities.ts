@@ -33,6 +33,7 @@ export const Payment = z.object({
   id: providerId,
   status: z.string(),
   amount: z.int(),
+  amount_refunded: z.catch(z.int(), 0),
   captured: z.catch(z.optional(z.boolean()), undefined),
   created_at: z.catch(z.number(), 0),
   invoice_id: optionalId,

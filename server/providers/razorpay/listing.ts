@@ -3,6 +3,7 @@ import { ok } from '../gateway';
 import { optionalId, providerId } from '../json';
 import type { ListedDebit, ListedMandate, ListedReversal, Outcome } from '../rail';
 import type { Api } from './api';
+import { chargebackOf, Dispute, winOf } from './disputes';
 import { listOf, Payment, seconds, stateOf, tokenOf } from './entities';
 import { Refund, refundState } from './refunds';
 
@@ -11,7 +12,7 @@ const PAGE_SIZE = 100;
 
 const OF_PAYMENT = { payment_id: providerId, created_at: z.number() };
 const ListedRefund = z.extend(Refund, OF_PAYMENT);
-const Dispute = z.object({ id: providerId, amount: z.int(), ...OF_PAYMENT });
+const ListedDispute = z.extend(Dispute, OF_PAYMENT);
 const PayersPayment = z.extend(Payment, { customer_id: optionalId });
 const OurLink = z.object({
   notes: z.catch(z.optional(z.object({ mandate: providerId })), undefined),
@@ -94,7 +95,7 @@ export async function listReversals(
 ): Promise<Outcome<ListedReversal[]>> {
   const refunds = await listAll(api, account, `/v1/refunds?from=${seconds(since)}&`, ListedRefund);
   if (refunds.kind !== 'ok') return refunds;
-  const disputes = await listAll(api, account, '/v1/disputes?', Dispute);
+  const disputes = await listAll(api, account, '/v1/disputes?', ListedDispute);
   if (disputes.kind !== 'ok') return disputes;
 
   const refunded = refunds.value.flatMap((refund): ListedReversal | [] => {
@@ -103,15 +104,17 @@ export async function listReversals(
     const { amount: amountPaise, payment_id: refundOf } = refund;
     return { ...state, account, at: timeOf(refund), refundId, refundOf, amountPaise };
   });
-  const disputed = disputes.value.map((dispute): ListedReversal => ({
-    kind: 'chargeback',
-    account,
-    at: timeOf(dispute),
-    attemptRef: null,
-    paymentRef: dispute.payment_id,
-    chargebackRef: dispute.id,
-    amountPaise: dispute.amount,
-    detail: 'Disputed by the payer',
-  }));
+  const disputed: ListedReversal[] = [];
+  for (const dispute of disputes.value) {
+    const { status, payment_id: paymentRef } = dispute;
+    const path = `/v1/payments/${paymentRef}`;
+    const payment =
+      status === 'closed' ? await api({ method: 'GET', path, account, reply: Payment }) : null;
+    if (payment && payment.kind !== 'ok') return payment;
+    const win = winOf(dispute, status, payment?.value.amount_refunded ?? 0);
+    const names = { account, at: timeOf(dispute), attemptRef: null, paymentRef };
+    disputed.push({ ...names, ...chargebackOf(dispute) });
+    if (win) disputed.push({ ...names, ...win });
+  }
   return ok([...refunded, ...disputed]);
 }

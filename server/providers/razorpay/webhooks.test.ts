@@ -24,6 +24,13 @@ const payment = (changes) => ({
   },
 });
 
+const disputed = (changes, refundedPaise = 0) => ({
+  ...payment({ amount_refunded: refundedPaise }),
+  dispute: {
+    entity: { id: 'disp_1', amount: 100, amount_deducted: 0, phase: 'chargeback', ...changes },
+  },
+});
+
 test("the signature is hex HMAC-SHA256, as in RFC 4231's second case", () => {
   const signature = '5bdcc146bf60754e6a042426089575c75a003f089d2739839dec58b964ec3843';
   expect(readText('what do ya want for nothing?', signature, 'Jefe')).toBe('malformed');
@@ -49,6 +56,20 @@ test.each([
   ['token.paused', { token: { entity: { id: 'token_1' } } }, { kind: 'ignored' }],
   ['account.suspended', {}, { kind: 'kyc', verdict: 'rejected', account: 'acc_1' }],
   ['product.payment_gateway.activated_kyc_pending', {}, { kind: 'ignored' }],
+  [
+    'payment.dispute.won',
+    disputed(),
+    { kind: 'chargeback_won', chargebackRef: 'disp_1', amountPaise: 100 },
+  ],
+  ['payment.dispute.won', disputed({ amount_deducted: 30 }), { amountPaise: 70 }],
+  ['payment.dispute.closed', disputed({ phase: 'fraud' }), { kind: 'chargeback_won' }],
+  ['payment.dispute.closed', disputed({ phase: 'fraud' }, 100), { kind: 'ignored' }],
+  ['payment.dispute.lost', disputed({ amount_deducted: 100 }), { kind: 'ignored' }],
+  [
+    'payment.dispute.lost',
+    disputed({ phase: 'pre_arbitration' }),
+    { kind: 'chargeback', chargebackRef: 'disp_1-2', isSecond: true },
+  ],
   ['invoice.expired', {}, { kind: 'ignored' }],
 ])('%s with %j means %j', (type, payload, event) => {
   expect(read(type, payload)[0].event).toMatchObject(event);

@@ -4,6 +4,7 @@ import { optionalId, parseJson, providerId } from '../json';
 import type { Rail, Webhook } from '../rail';
 import { redact, scrub } from '../redact';
 import { digest, eventTime, IGNORED, type Meaning } from '../webhook-parts';
+import { chargebackOf, Dispute, winOf } from './disputes';
 import { Created, Payment, readToken, stateOf, Token, tokenOf } from './entities';
 import { readRefund, Refund } from './refunds';
 import { Requirement } from './review';
@@ -22,7 +23,7 @@ const Body = z.object({
     invoice: part(Created),
     token: part(Token),
     refund: part(Refund),
-    dispute: part(z.object({ id: providerId, amount: z.int() })),
+    dispute: part(Dispute),
     merchant_product: z.catch(
       z.optional(z.object({ data: z.object({ requirements: z.array(Requirement) }) })),
       undefined,
@@ -37,9 +38,14 @@ const PAYMENT_STATUSES = new Map([
   ['payment.captured', 'captured'],
   ['payment.failed', 'failed'],
   ['payment.dispute.created', 'disputed'],
+  ['payment.dispute.won', 'won'],
+  ['payment.dispute.closed', 'closed'],
+  ['payment.dispute.lost', 'lost'],
   ['order.paid', 'captured'],
   ['invoice.paid', 'captured'],
 ]);
+
+const DISPUTE_STEPS = ['disputed', 'won', 'closed', 'lost'];
 
 /** A request for clarification is a rejection to us, because only then can details be corrected. */
 const KYC_VERDICTS = new Map<string, 'approved' | 'rejected'>([
@@ -63,16 +69,13 @@ function readPayment(
   const attemptRef = payment.notes?.attempt ?? null;
   // The merchant may take other payments through the same account.
   if (!attemptRef && !payment.token_id) return IGNORED;
-  if (status === 'disputed') {
+  if (DISPUTE_STEPS.includes(status)) {
     if (!dispute) return null;
-    return {
-      kind: 'chargeback',
-      attemptRef,
-      paymentRef: payment.id,
-      chargebackRef: dispute.entity.id,
-      amountPaise: dispute.entity.amount,
-      detail: 'Disputed by the payer',
-    };
+    const opened = chargebackOf(dispute.entity);
+    // A later round may go without an event of its own until it is lost.
+    const isTaken = status === 'disputed' || (status === 'lost' && opened.isSecond);
+    const step = isTaken ? opened : winOf(dispute.entity, status, payment.amount_refunded);
+    return step ? { ...step, attemptRef, paymentRef: payment.id } : IGNORED;
   }
   const state = stateOf(payment, status);
   return state.kind === 'pending' ? IGNORED : { ...state, attemptRef };

@@ -7,7 +7,7 @@ import { dotted, subjectOf } from './phrases';
 /** How the money came, or what else the entry is. */
 export function kindOf(t: TFunction, { kind, source, method, reason }: Payment): string {
   if (kind === 'undo') {
-    // Only a chargeback or a refund is ever undone on a provider's payment.
+    // Only a refund is ever undone on a provider's payment.
     const isProviders = source === 'autopay' || source === 'pay_link';
     if (isProviders) return t('payment.returned');
     return source === 'waived' ? t('payment.owedAgain') : t('payment.kind.undo');

@@ -2,8 +2,8 @@ import { describe, expect, test, vi } from 'vitest';
 import { unsendAttempt } from '../../../domain/book/charges';
 import { DAY_MS, later } from '../../../domain/calendar';
 import { changeDebit } from '../../../server/actions/change-books';
-import { reconcile } from '../../../server/actions/holds/reconcile';
 import { runJob } from '../../../server/admin/admin';
+import { reconcileWithReport } from '../../support/reconcile';
 import { settingForFile } from './setting';
 
 const at = settingForFile();
@@ -187,7 +187,7 @@ test("a notice that fell in a restore's hold never leads to a debit unasked", as
   await expect(admin('resume')).rejects.toThrow('admin reconcile --adyen-report FILE');
   await expect(admin('resume', '--no-adyen-report')).rejects.toThrow('The hold stays');
   expect(await at.debit(inHold)).toMatchObject({ canRetry: false, retryBar: 'collection_held' });
-  await reconcile(at.server.context, { payments: [] });
+  await reconcileWithReport(at.server);
   expect(await admin('resume')).toEqual(['Collection goes on.']);
   expect(await at.debit(inHold)).toMatchObject({ canRetry: true, retryBar: null });
   expect(await admin('resume')).toEqual(['Collection was not on hold.']);

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { holdForRestore, resumeCollection } from '../../../server/actions/holds/operate-hold';
-import { reconcile } from '../../../server/actions/holds/reconcile';
 import { messagePayer } from '../../../server/actions/mandates/message-payer';
 import { payNow } from '../../../server/actions/payments/pay-now';
 import { createMessenger } from '../../../server/collector/send-messages';
+import { reconcileWithReport } from '../../support/reconcile';
 import { newMobile } from '../../support/samples';
 import { HOUR } from '../collection/setting';
 import { messageSetting } from './setting';
@@ -188,7 +188,7 @@ describe('a restore', () => {
     const { mandate } = await at.withFailedDebit();
     await holdForRestore(at.server.context, await at.server.now());
     await at.moveTo(4, '12:00');
-    await reconcile(at.server.context, { payments: [] });
+    await reconcileWithReport(at.server);
     await resumeCollection(at.server.context, { withoutReport: false });
     await at.moveTo(7);
     expect(await at.times(mandate)).toEqual(['6 09:00']);

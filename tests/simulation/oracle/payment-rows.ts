@@ -30,7 +30,8 @@ function judgeProvidersRow(world, entry) {
   const booked = Math.abs(sum(payment.entries.filter((one) => one.kind === kind)));
   const most = {
     [payment.source]: payment.status === 'succeeded' ? payment.amountPaise : 0,
-    chargeback: payment.chargedBackPaise,
+    chargeback: payment.chargedBackPaise + payment.wonPaise,
+    chargeback_won: payment.wonPaise,
     refund: sum(payment.refunds.filter(({ hasSucceeded }) => hasSucceeded)),
     undo: sum(payment.refunds.filter(({ status }) => status === 'failed')),
   };

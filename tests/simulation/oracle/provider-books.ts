@@ -53,7 +53,15 @@ export class ProviderBooks {
   }
 
   #addPayment(row, source, debits) {
-    const payment = { ...row, source, debits, chargedBackPaise: 0, refunds: [], entries: [] };
+    const payment = {
+      ...row,
+      source,
+      debits,
+      chargedBackPaise: 0,
+      wonPaise: 0,
+      refunds: [],
+      entries: [],
+    };
     this.payments.set(row.paymentRef, payment);
     return payment;
   }
@@ -93,8 +101,11 @@ export class ProviderBooks {
     refund.hasSucceeded ||= row.status === 'succeeded';
   }
 
-  #followChargeback({ paymentRef, amountPaise }) {
-    this.payments.get(paymentRef).chargedBackPaise += amountPaise;
+  /** `chargedBackPaise` is net of what was won. */
+  #followChargeback({ paymentRef, amountPaise, wonAt }) {
+    const payment = this.payments.get(paymentRef);
+    payment.chargedBackPaise += wonAt ? -amountPaise : amountPaise;
+    if (wonAt) payment.wonPaise += amountPaise;
   }
 
   #followCharge(row) {

@@ -29,10 +29,16 @@ export function createBanks(world) {
     const isSecond = payment.debits.some(({ entries }) => entries.length > 0);
     if (!world.strikes('chargeback') && !(isSecond && random.chance(0.05))) return;
     const halfPaise = Math.floor(payment.amountPaise / 2);
-    for (const amountPaise of random.pick([[undefined], [halfPaise], [halfPaise, halfPaise]])) {
-      tell(random.pick([100, random.between(0, 5 * DAY_MS)]), 'chargeback', payment, {
-        amountPaise,
-      });
+    const parts = random.pick([[undefined], [halfPaise], [halfPaise, halfPaise]]);
+    for (const amountPaise of parts) {
+      // The merchant may win it, and the bank then present it a second time.
+      const length = random.pick(parts.length === 1 ? [1, 2, 3] : [1, 2]);
+      const steps = ['chargeback', 'chargeback_won', 'chargeback'].slice(0, length);
+      let delayMs = 0;
+      for (const type of steps) {
+        delayMs += random.pick([100, random.between(1, 5 * DAY_MS)]);
+        tell(delayMs, type, payment, { amountPaise });
+      }
     }
   });
   news.on('refund', (refund) => {
