@@ -1,4 +1,5 @@
 // What stays owed when a mandate is paused, cancelled, written off or sent again.
+import { payerOf } from '../support/payer';
 import { expect, test } from './support/fixtures';
 import { failedMandates, openMandate, recordPayment } from './support/steps';
 
@@ -152,4 +153,81 @@ test('what was paid while a successor waited is not shown as moved', async ({
   await app.tap(/^Asha Verma/, 'Customer');
   await expect(app.rows('Payments').filter({ hasText: 'Moved' })).toHaveText([/₹7,000/]);
   await expect(app.rows('Payments').filter({ hasText: 'Already settled' })).toHaveText([/₹500/]);
+});
+
+test('a flat that is collected by hand takes a rise and a levy', async ({
+  app,
+  shop,
+  calendar,
+}) => {
+  const mandate = await shop.pendingMandate({ keepDues: true });
+  await calendar.moveTo('01-09');
+  await openMandate(app, shop, mandate);
+  await app.choose('Change amount');
+  await app.fill({ 'New amount': '3000' });
+  await expect(app.text('goes from ₹5,000 to ₹6,000')).toBeVisible();
+  await expect(app.text('Nothing is debited.')).toBeVisible();
+  await app.tap('Save amount');
+  await app.expectToast('Changed to ₹3,000');
+  await app.choose('Add a bill');
+  await app.fill({ Amount: '10,000', 'Bill label': 'Lift levy' });
+  await expect(app.fact('Due on')).toContainText('9 Jan');
+  await app.tap('Add bill');
+  await app.expectToast(/₹10,000 is due on 9\sJan/);
+  await app.tap(/^Asha Verma/, 'Customer');
+  await expect(app.fact('Owes in all')).toHaveText('₹18,500');
+  await app.radio('Dues').check();
+  await expect(app.rows('Dues').nth(1)).toHaveText(/₹10,000.*Lift levy.*By hand/);
+});
+
+test('Pay off everything leaves out what a pause will skip, and warns of an open Pay now', async ({
+  app,
+  shop,
+  server,
+  calendar,
+}) => {
+  const mandate = await shop.activeMandate();
+  await shop.post(`/mandates/${mandate.id}/pause`, { until: calendar.day('01-20') });
+  await payerOf(server, mandate).tapPay('what=all');
+  await app.start(shop, `/customers/${mandate.customerId}`);
+  await expect(app.fact('Owes in all')).toHaveText('₹5,000');
+  await app.tap('Record payment');
+  await expect(app.button(/^Pay off everything\s*₹5,000$/)).toBeVisible();
+  await expect(app.text('they may pay twice')).toBeVisible();
+});
+
+test('an excess that eNACH cannot refund says so, and can be dismissed', async ({
+  app,
+  server,
+  calendar,
+}) => {
+  const shop = await server.merchant({ enach: true });
+  const [mandate] = await failedMandates({ shop, server, calendar }, ['Asha Verma'], {
+    rail: 'enach',
+    startDate: calendar.day('01-05'),
+  });
+  const [debit] = await shop.debitsOf(mandate.id);
+  await shop.put(`/debits/${debit.id}`, { amountPaise: 2499_50 });
+  await server.event('debit_succeeded', debit.providerPaymentRef);
+  await app.start(shop);
+  await expect(app.text('eNACH cannot refund under ₹1')).toBeVisible();
+  await expect(app.button('Refund')).toBeHidden();
+  await app.tap('Dismiss');
+  await expect(app.text('eNACH cannot refund under ₹1')).toBeHidden();
+
+  await app.visit(`/customers/${mandate.customerId}`);
+  await app.rows('Payments').filter({ hasText: 'Overpaid' }).getByRole('button').tap();
+  await expect(app.text('Give it back by hand')).toBeVisible();
+  await expect(app.button('Refund')).toBeHidden();
+});
+
+test('undoing the payment that completed a mandate leads to Send again', async ({ app, shop }) => {
+  const { customerId } = await shop.activeMandate();
+  await app.start(shop, `/customers/${customerId}`);
+  await recordPayment(app, '7500');
+  await app.answer('Record and close');
+  await app.tap('Undo');
+  await expect(app.text('₹7,500 is owed on a completed mandate')).toBeVisible();
+  await app.tap('Send again');
+  await expect(app.text('This covers all of the old ₹7,500.')).toBeVisible();
 });

@@ -5,6 +5,7 @@ import { LIVE_STATUSES } from '../../../domain/mandate-lifecycle';
 import type { RowValues } from '../../../domain/schemas/batches';
 import type { Party } from '../../../domain/sheets/bill-rows';
 import type { Known } from '../../../domain/sheets/find-existing';
+import { successorId } from '../reads/successors';
 import type { View } from '../reads/view';
 import { IS_TO_RUN } from './rows';
 
@@ -35,14 +36,17 @@ export async function knownPeople(view: View, mobiles: string[]): Promise<Known[
   );
 }
 
-export function liveParties({ db, businessId }: View): Promise<Party[]> {
+/** Also a mandate that is collected by hand, until its last day or until it is sent again. */
+export function liveParties({ db, businessId, now }: View): Promise<Party[]> {
+  const isByHand = sql<boolean>`keep_dues and approved_at is null and provider_mandate_ref is not null
+    and valid_until >= ${dayOf(now)} and deleted_at is null and ${successorId} is null`;
   return db
     .selectFrom('mandates')
     .innerJoin('customers', 'customers.id', 'mandates.customerId')
     .select(['mandates.id as mandateId', 'name', 'mobile', 'label', 'amountType'])
     .select(['amountPaise', 'maxAmountPaise'])
     .where('mandates.businessId', '=', businessId)
-    .where('status', 'in', LIVE_STATUSES)
+    .where((where) => where.or([where('status', 'in', LIVE_STATUSES), isByHand]))
     .execute();
 }
 

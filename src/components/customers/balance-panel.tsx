@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Day, daysBetween } from '../../../domain/calendar';
-import { formatRupees } from '../../../domain/money';
+import { formatRupees, MIN_DEBIT_PAISE } from '../../../domain/money';
 import type { Balance } from '../../../domain/schemas/records';
 import { useAppStatus } from '../app-status';
 import { Notice } from '../feedback/notice';
@@ -26,11 +26,15 @@ type Overpaid = Record<'overpaidPaise' | 'refundingPaise', number>;
 export function OverpaidNotice({ overpaidPaise, refundingPaise }: Overpaid): ReactNode {
   const { t } = useTranslation();
   const undecidedPaise = overpaidPaise - refundingPaise;
+  // Whether so little can be refunded depends on how it came, which only the payment knows.
+  const isLittle = undecidedPaise < MIN_DEBIT_PAISE;
   return (
     <>
       {undecidedPaise > 0 && (
         <Notice tone="waiting">
-          {t('balance.overpaidNote', { amount: formatRupees(undecidedPaise) })}
+          {t(isLittle ? 'balance.overpaidLittle' : 'balance.overpaidNote', {
+            amount: formatRupees(undecidedPaise),
+          })}
         </Notice>
       )}
       {refundingPaise > 0 && (

@@ -94,7 +94,9 @@ export function DebitNotices({ debit }: { debit: Debit }): ReactNode {
           {skipReason === 'paused' ? t('debit.skippedInPause') : t(`cause.${skipReason}`)}
         </Notice>
       )}
-      {status === 'removed' && debit.standing && <Notice>{t('debit.removedNote')}</Notice>}
+      {status === 'removed' && debit.standing && (
+        <Notice>{t(debit.billLabel ? 'debit.byHandNote' : 'debit.removedNote')}</Notice>
+      )}
       <OverpaidNotice {...debit} />
       {debit.carriedOver && <Notice>{t('problems.already_replaced')}</Notice>}
     </>

@@ -56,5 +56,11 @@ export function DebitPill({ debit }: { debit: Debit }): ReactNode {
   if (skipped === 'paid_outside' || (isClosed && debit.paidPaise > 0)) {
     return <Pill tone="good">{t('debit.paidOutside')}</Pill>;
   }
-  return <Pill tone={DEBIT_TONES[debit.status]}>{t(`debitStatus.${debit.status}`)}</Pill>;
+  // Such a bill may be on a mandate that is still live.
+  const isByHand = status === 'removed' && debit.billLabel !== null;
+  return (
+    <Pill tone={DEBIT_TONES[status]}>
+      {isByHand ? t('debit.byHand') : t(`debitStatus.${status}`)}
+    </Pill>
+  );
 }

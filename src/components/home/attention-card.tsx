@@ -8,8 +8,9 @@ import { MoneyRow } from '../lists/row';
 import { useDates } from '../wording/dates';
 import { dotted } from '../wording/phrases';
 
-export function causeOf(t: TFunction, { kind, debit, mandate }: AttentionRow): string {
+export function causeOf(t: TFunction, { kind, action, debit, mandate }: AttentionRow): string {
   if (kind === 'link_expiring') return t('attention.linkExpiring');
+  if (kind === 'overpaid' && action !== 'refund') return t('attention.money.tooSmall');
   if (kind === 'overpaid' || kind === 'charged_twice') return t(`attention.money.${kind}`);
   if (kind === 'debit_failed') return t(`cause.${debit?.failureReason ?? 'other'}`);
   if (kind === 'approval_declined' && mandate.endReason === 'approval_rejected') {
@@ -43,7 +44,7 @@ export function AttentionSummary({ row, onOpen }: SummaryProps): ReactNode {
         </span>
         {row.debit && <span>{dates.nearDay(row.debit.scheduledDate)}</span>}
       </span>
-      {action === 'call' && row.debit?.retryBar === 'attempts_exhausted' && (
+      {action === 'call' && kind !== 'overpaid' && row.debit?.retryBar === 'attempts_exhausted' && (
         <span className="quiet">{t('attention.askToPay')}</span>
       )}
       {lastTextedAt && (

@@ -38,7 +38,7 @@ export function TimelineRow({ entry }: { entry: TimelineEntry }): ReactNode {
   const dates = useDates();
   const { cause, debitId, sequenceNo, billLabel, change, to, at } = entry;
   const what = (): string => {
-    if (to === 'removed') return t('timeline.removed');
+    if (to === 'removed' && !change) return t('timeline.removed');
     return debitId && cause === 'paused' ? t('debit.skippedInPause') : t(`cause.${cause}`);
   };
   return (

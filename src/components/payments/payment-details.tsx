@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { Payment } from '../../../domain/schemas/payments';
+import { Notice } from '../feedback/notice';
 import { Facts } from '../layout/section';
 import { Avatar, Row } from '../lists/row';
 import { useDates } from '../wording/dates';
@@ -48,6 +49,7 @@ export function PaymentDetails({ payment, onOpenCustomer }: Props): ReactNode {
           [t('debit.reference'), payment.reference],
         ]}
       />
+      {payment.tooSmallToRefund && <Notice tone="waiting">{t('problems.refund_too_small')}</Notice>}
     </>
   );
 }

@@ -11,7 +11,8 @@ import { dotted, subjectOf } from '../wording/phrases';
 export function PaymentPill({ payment }: { payment: Payment }): ReactNode {
   const { t } = useTranslation();
   if (payment.reversed) return <Pill tone="neutral">{t('payment.reversed')}</Pill>;
-  if (payment.canRefund) return <Pill tone="waiting">{t('payment.overpaid')}</Pill>;
+  if (payment.canRefund || payment.tooSmallToRefund)
+    return <Pill tone="waiting">{t('payment.overpaid')}</Pill>;
   const isMoney = payment.source !== 'waived' && payment.source !== 'carried_over';
   if (!isMoney) return null;
   if (payment.amountPaise > 0) return <Pill tone="good">{t('payment.received')}</Pill>;

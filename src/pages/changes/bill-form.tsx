@@ -27,6 +27,14 @@ function Result({ preview, name }: { preview: BillPreview; name: string }): Reac
   const { t } = useTranslation();
   const dates = useDates();
   const { period, roomPaise, runDate, refusal } = preview;
+  if (preview.byHand) {
+    return (
+      <>
+        <Facts facts={[[t('collect.dueOn'), !refusal && dates.day(runDate, 'fullDate')]]} />
+        <p className="quiet">{t('collect.byHand', { name })}</p>
+      </>
+    );
+  }
   const [from, to] = [dates.day(period.from), dates.day(period.to)];
   return (
     <>
@@ -56,9 +64,9 @@ export function BillForm({ mandate, isBill, onClose }: Props): ReactNode {
     path: `/mandates/${mandate.id}/collect`,
     draftName: `bill ${mandate.id}`,
     async save(bill) {
-      const { amountPaise, scheduledDate } = await collectNow(mandate.id, bill);
+      const { amountPaise, scheduledDate, status } = await collectNow(mandate.id, bill);
       const booked = { amount: formatRupees(amountPaise), date: dates.day(scheduledDate) };
-      showToast(t('collect.booked', booked));
+      showToast(t(status === 'removed' ? 'collect.bookedByHand' : 'collect.booked', booked));
       onClose();
     },
   });

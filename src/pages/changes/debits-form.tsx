@@ -66,7 +66,9 @@ function Result({ preview, name }: { preview: ChangePreview; name: string }): Re
       )}
       {changed.some((debit) => debit.needsPin) && <PinNotice />}
       <ChangedDebits debits={debits} />
-      <p className="quiet">{t('collect.explanation', { name })}</p>
+      <p className="quiet">
+        {t(preview.byHand ? 'collect.byHand' : 'collect.explanation', { name })}
+      </p>
     </>
   );
 }

@@ -59,12 +59,13 @@ function useChangeSheets<Kind extends Change>(
 
 export function useMandateChanges(mandate: Mandate): ChangeSheets {
   const isApproved = mandate.status === 'active' || mandate.status === 'paused';
-  const hasInstalments = isApproved && mandate.amountType === 'fixed';
+  const isByHand = mandate.keepDues && mandate.linkExpired && !mandate.replacedByMandateId;
+  const isFixed = mandate.amountType === 'fixed';
   return useChangeSheets(
     {
-      amount: hasInstalments,
-      date: hasInstalments,
-      bill: mandate.status === 'active',
+      amount: isFixed && (isApproved || isByHand),
+      date: isFixed && isApproved,
+      bill: mandate.status === 'active' || isByHand,
       pause: isApproved,
     },
     (kind, onClose) => {
@@ -77,7 +78,8 @@ export function useMandateChanges(mandate: Mandate): ChangeSheets {
 
 export function useDebitChanges(debit: Debit): ChangeSheets {
   const { id: debitId, mandateId, customerName, canChange } = debit;
-  return useChangeSheets({ amount: canChange, date: canChange }, (kind, onClose) => {
+  const canMove = canChange && debit.status !== 'removed';
+  return useChangeSheets({ amount: canChange, date: canMove }, (kind, onClose) => {
     const Form = DEBIT_FORMS[kind];
     return <Form target={{ mandateId, customerName, debitId, scope: 'one' }} onClose={onClose} />;
   });

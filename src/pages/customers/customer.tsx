@@ -26,6 +26,7 @@ import { Remind } from '../mandates/remind';
 import { NewMandateBar } from '../new-mandate/new-mandate-bar';
 import { PaymentList } from '../payments/payment-list';
 import { RecordPayment } from '../payments/record-payment';
+import { OwedAfterCompletion } from './owed-after-completion';
 
 function Payments({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
@@ -131,6 +132,7 @@ export function CustomerPage({ id }: { id: string }): ReactNode {
       {balance && (
         <OverpaidNotice overpaidPaise={balance.overpaidPaise} refundingPaise={refundingPaise} />
       )}
+      <OwedAfterCompletion customerId={id} />
       <RecordPayment customerName={name} offered target={{ customerId: id }}>
         <Remind offered={loaded.data.overduePaise > 0} target={{ customerId: id }} />
       </RecordPayment>

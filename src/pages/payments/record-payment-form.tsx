@@ -37,7 +37,7 @@ export function RecordPaymentForm({ target, customerName, payable, onClose }: Pr
   const { today } = useAppStatus();
   const formId = useId();
   const { customerId, mandateId = null, debitId = null } = target;
-  const { payablePaise, overduePaise } = payable;
+  const { payablePaise, payOffPaise, overduePaise } = payable;
 
   const confirmCompletion = useConfirmCompletion(target, customerName);
   const isAnother = (earlier: Payment): Promise<boolean> =>
@@ -89,10 +89,15 @@ export function RecordPaymentForm({ target, customerName, payable, onClose }: Pr
 
   return (
     <Form id={formId} onSubmit={submit} onDiscardDraft={discardDraft}>
+      {payable.dues.some((due) => due.isBeingPaid) && (
+        <Notice tone="waiting" title={t('debit.beingPaid')}>
+          {t('debit.mayBePaidTwice')}
+        </Notice>
+      )}
       <AmountField {...field('amountPaise')} autoFocus />
       <div className="pair">
-        {overduePaise > 0 && overduePaise < payablePaise && fill(t('record.overdue'), overduePaise)}
-        {fill(t('record.everything'), payablePaise)}
+        {overduePaise > 0 && overduePaise < payOffPaise && fill(t('record.overdue'), overduePaise)}
+        {payOffPaise > 0 && fill(t('record.everything'), payOffPaise)}
       </div>
       <Choice
         look="segments"

@@ -1,6 +1,7 @@
 // A flat that never approved its mandate owes its maintenance and levies all the same.
 import { expect, test } from 'vitest';
 import { payerOf } from '../../support/payer';
+import { pasted, preview, runBatch } from '../../support/sheets';
 import { booksForFile } from './setting';
 
 const at = booksForFile();
@@ -64,4 +65,14 @@ test('a mandate that keeps no dues takes neither', async () => {
   expect(await at.refusal(`/mandates/${id}/collect`, { ...levy, amountPaise: 100 })).toBe(
     '409 mandate_not_active',
   );
+});
+
+test('a sheet of levies reaches it too', async () => {
+  const flat = await lapsedFlat();
+  const cells = [
+    ['Mobile', 'Bill no', 'Amount'],
+    [flat.customerMobile, 'Lift levy', 10_000],
+  ];
+  await runBatch(at.shop, await preview(at.shop, pasted(cells), 'bills'));
+  expect(await at.balance(flat)).toEqual({ overdue: 5000, uncollected: 15_000 });
 });

@@ -187,7 +187,8 @@ export function createBookkeeping(world, servers) {
 
   for (const source of BY_MERCHANT) news.on(`row ${source}`, thinkAgain);
   for (const kind of [...BY_PROVIDER, 'undo']) news.on(`row ${kind}`, chooseOnOverpaid);
-  // A cheque that was taken on an earlier try bounces.
+  // A cheque is taken on a try that came to nothing, and bounces once the sale is sent again.
+  news.on('mandate failed', ({ debits }) => debits[0] && random.chance(0.5) && pay(debits[0], 0));
   news.on('mandate pending_authorisation', ({ sale }) => {
     const debits = sale.tries.slice(0, -1).flatMap((earlier) => earlier.debits);
     const [cheque] = debits.flatMap((debit) => standingEntries(debit, ['paid_outside']));
