@@ -9,8 +9,8 @@ export type Deliver = (webhook: {
   body: string;
 }) => Promise<boolean>;
 
-/** Enough to keep a server's database pool busy without queueing past its timeouts. */
-const MAX_DELIVERIES_AT_ONCE = 32;
+/** Webhooks that arrive together share a transaction, and this many wait well within its timeouts. */
+const MAX_DELIVERIES_AT_ONCE = 128;
 /** Adyen's longest gap between redeliveries, and how long it keeps trying. */
 const MAX_BACK_OFF_MS = 8 * HOUR_MS;
 const GIVE_UP_AFTER_MS = 30 * DAY_MS;

@@ -24,6 +24,8 @@ export interface Call {
   /** By lower-case name. */
   headers: Record<string, string | undefined>;
   body: string;
+  /** The body, once `readBody` has parsed it. */
+  json?: unknown;
 }
 
 /** `ids` are the path's `:name` parts, in order. */
@@ -71,7 +73,7 @@ export function reply(body: unknown, status = 200): Reply {
 }
 
 export function readBody<Body>(call: Call, schema: z.ZodType<Body>): Body {
-  const parsed = schema.safeParse(parseJson(call.body));
+  const parsed = schema.safeParse((call.json ??= parseJson(call.body)));
   if (parsed.success) return parsed.data;
   const [issue] = parsed.error.issues;
   const field = issue?.path.join('.') || 'body';

@@ -66,9 +66,9 @@ test('deliveries overlap up to a bound, and every settle waits for all of them',
     },
   });
   await approve(shop);
-  for (let n = 0; n < 100; n++) shop.sandbox.sendEvent({ type: 'revoked', providerRef: 'M01' });
-  expect(await Promise.all([shop.sandbox.settle(), shop.sandbox.settle()])).toEqual([102, 102]);
-  expect(mostOpen).toBe(32);
+  for (let n = 0; n < 200; n++) shop.sandbox.sendEvent({ type: 'revoked', providerRef: 'M01' });
+  expect(await Promise.all([shop.sandbox.settle(), shop.sandbox.settle()])).toEqual([202, 202]);
+  expect(mostOpen).toBe(128);
 });
 
 test('books, clock, script and owed webhooks survive a death in mid-write', async () => {

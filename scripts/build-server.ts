@@ -1,6 +1,7 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
+import { SERVER_BUNDLE } from './server-bundle';
 
 const outdir = process.argv[2] ?? 'dist';
 
@@ -10,11 +11,6 @@ await build({
   entryPoints: { cli: 'server/cli.ts', 'server/sheet-reader': 'server/sheets/sheet-reader.ts' },
   outdir,
   chunkNames: 'server/[name]-[hash]',
-  bundle: true,
   splitting: true,
-  format: 'esm',
-  platform: 'node',
-  target: 'node20',
-  packages: 'external',
-  logLevel: 'warning',
+  ...SERVER_BUNDLE,
 });

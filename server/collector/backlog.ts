@@ -14,7 +14,10 @@ export async function measureBacklog({ db, clock, watch }: Context): Promise<Bac
   await clock.sync();
   const standing = await watch.check();
   const queues = QUEUES.filter((queue) => runsUnder(standing, queue));
-  const counts = await countWork(db, queues, clock.now());
-  const times = (await nextDueTimes(db, queues)).filter((time) => time !== null);
+  const now = clock.now();
+  const dueTimes = await nextDueTimes(db, queues);
+  const behind = queues.filter((_, index) => (dueTimes[index] ?? Infinity) <= now);
+  const counts = await countWork(db, behind, now);
+  const times = dueTimes.filter((time) => time !== null);
   return { ...counts, nextDueAt: times.length > 0 ? times.reduce(earliest) : null };
 }

@@ -50,8 +50,8 @@ export async function performJob(context: Context, job: DebitJob): Promise<Debit
   if (!rail) return { ...job, outcome: { kind: 'never_sent', detail: 'This rail has no keys.' } };
   try {
     return job.kind === 'notice'
-      ? { ...job, outcome: await rail.notify(job.call) }
-      : { ...job, outcome: await chargeOrLookUp(rail, job) };
+      ? { outcome: await rail.notify(job.call), ...job }
+      : { outcome: await chargeOrLookUp(rail, job), ...job };
   } catch (error) {
     context.log.error({ err: error, debitId: job.debitId }, 'An adapter threw');
     return { ...job, outcome: { kind: 'unknown', detail: 'The adapter failed.' } };

@@ -8,6 +8,7 @@ import { noticeKey, numberNotice } from '../../domain/book/notices';
 import { noticeMobiles } from '../../domain/book/payer-mobiles';
 import { postponeDebit } from '../../domain/book/plan';
 import { debitHours } from '../../domain/book/timing';
+import type { Hours } from '../../domain/sending-hours';
 import type { Context } from '../actions/context';
 import type { StoredDebit } from '../db/tables';
 import type { ChargeCall } from '../providers/rail';
@@ -62,15 +63,15 @@ function noticeJob(context: Context, book: Book, debit: StoredDebit): DebitJob |
   if (!debit.runDate) return null;
   numberNotice(book, debit);
   const call = {
-    ...debitCall(context, book, debit, noticeKey(debit), outstanding(debit)),
     billingDate: debit.runDate,
     businessName: book.business.name,
     language: book.business.language,
     mobiles: noticeMobiles(book),
     earlierNoticeRef: debit.noticeRef,
     paymentsBooked: attemptsOf(book, debit).filter(({ state }) => state === 'succeeded').length,
+    ...debitCall(context, book, debit, noticeKey(debit), outstanding(debit)),
   };
-  return { ...claim(context, book, debit), kind: 'notice', call };
+  return { kind: 'notice', call, ...claim(context, book, debit) };
 }
 
 function chargeJob(
@@ -82,12 +83,11 @@ function chargeJob(
 ): ChargeJob {
   if (!debit.noticeRef) throw new Error(`Debit ${debit.id} has an attempt but no notice.`);
   const call = {
-    ...debitCall(context, book, debit, attempt.id, attempt.amountPaise),
     noticeRef: debit.noticeRef,
     returnUrl: context.publicUrl,
-    sendBy: sendingDeadline(context, book.now, debitHours(book, debit)),
+    ...debitCall(context, book, debit, attempt.id, attempt.amountPaise, debitHours(book, debit)),
   };
-  return { ...claim(context, book, debit), kind, call, startedAt: attempt.startedAt };
+  return { kind, call, startedAt: attempt.startedAt, ...claim(context, book, debit) };
 }
 
 function claim(context: Context, book: Book, debit: StoredDebit): Omit<DebitJob, 'kind' | 'call'> {
@@ -107,6 +107,7 @@ function debitCall(
   debit: StoredDebit,
   ref: string,
   amountPaise: number,
+  hours?: Hours,
 ): Omit<ChargeCall, 'noticeRef' | 'returnUrl'> {
   const { providerAccount: account, providerMandateRef: mandateRef, token, payer } = mandate;
   if (!account || !mandateRef || !token || !payer) {
@@ -119,6 +120,6 @@ function debitCall(
     attemptRef: ref,
     noticeNo: debit.noticeNo ?? 0,
     amountPaise,
-    sendBy: sendingDeadline(context, now),
+    sendBy: sendingDeadline(context, now, hours),
   };
 }

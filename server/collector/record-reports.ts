@@ -45,9 +45,9 @@ function acceptedCharges(context: Context, reports: readonly DebitReport[]): Acc
   const now = context.clock.now();
   return reports.flatMap((report) => {
     if (report.kind !== 'charge' || report.outcome.kind !== 'pending') return [];
-    const { rail, call, outcome, leaseEnd, startedAt } = report;
+    const { rail, debitId, call, outcome, leaseEnd, startedAt } = report;
     const dueAt = nextLookAtPending(rail, startedAt, now, canLookUp(context, rail));
-    return { attemptId: call.attemptRef, paymentRef: outcome.paymentRef, leaseEnd, dueAt };
+    return { attemptId: call.attemptRef, debitId, paymentRef: outcome.paymentRef, leaseEnd, dueAt };
   });
 }
 

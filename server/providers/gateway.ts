@@ -90,7 +90,14 @@ export function createGateway(options: GatewayOptions): Gateway {
       const doubt = setback('unknown', `${provider} answered HTTP ${status} ${body}`);
       return status >= 500 && mayRepeat?.(headers) === false ? { ...doubt, final: true } : doubt;
     }
-    return { ...result, accepted: status < 300, json: parseJson(body) };
+    return {
+      kind: 'answered',
+      accepted: status < 300,
+      status,
+      headers,
+      body,
+      json: parseJson(body),
+    };
   }
 
   return {

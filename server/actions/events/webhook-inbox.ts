@@ -20,7 +20,7 @@ export function createWebhookInbox(context: Context): WebhookInbox {
     if (!Array.isArray(events)) return events;
     // The provider will send it again.
     refuseWhileClockInDoubt(context);
-    await Promise.all(events.map((event) => receive({ ...event, rail: rail.name })));
+    await Promise.all(events.map((event) => receive({ rail: rail.name, ...event })));
     return 'accepted';
   };
 }

@@ -4,6 +4,7 @@ import type { Database } from '../database';
 /** The provider took an attempt's first call, and will give its result later. */
 export interface AcceptedCharge {
   attemptId: string;
+  debitId: string;
   paymentRef: string | null;
   /** The lease under which the call was made. */
   leaseEnd: Date;
@@ -21,18 +22,19 @@ export async function saveAcceptedCharges(
 ): Promise<Set<string>> {
   if (charges.length === 0) return new Set();
   const { rows } = await sql<{ id: string }>`
-    with accepted as (
-      update attempts a set state = 'pending', payment_ref = answer."paymentRef"
-      from json_to_recordset(${JSON.stringify(charges)}::json) as answer(
-        "attemptId" text collate "C", "paymentRef" text, "leaseEnd" timestamptz, "dueAt" timestamptz)
-      where a.id = answer."attemptId" and (
-        select a.state = 'sending' and a.payment_ref is null and d.status = 'processing'
-          and d.attempts = a.attempt_no and d.leased_until = answer."leaseEnd"
-        from debits d where d.id = a.debit_id)
-      returning a.id, a.debit_id, a.payment_ref, answer."dueAt" as due_at)
-    update debits d
-    set provider_payment_ref = accepted.payment_ref, due_at = accepted.due_at, leased_until = null
-    from accepted where d.id = accepted.debit_id
-    returning accepted.id`.execute(trx);
+    with accepted as materialized (
+      select * from json_to_recordset(${JSON.stringify(charges)}::json) as answer(
+        "attemptId" text collate "C", "debitId" text collate "C", "paymentRef" text,
+        "leaseEnd" timestamptz, "dueAt" timestamptz)
+      where (select attempt_no from attempts
+             where id = "attemptId" and state = 'sending' and payment_ref is null)
+          = (select case when status = 'processing' and leased_until = "leaseEnd" then attempts end
+             from debits where id = "debitId")
+    ), pending as (
+      update attempts set state = 'pending', payment_ref = "paymentRef"
+      from accepted where id = "attemptId")
+    update debits set provider_payment_ref = "paymentRef", due_at = "dueAt", leased_until = null
+    from accepted where id = "debitId"
+    returning "attemptId" as id`.execute(trx);
   return new Set(rows.map(({ id }) => id));
 }

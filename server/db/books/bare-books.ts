@@ -52,7 +52,7 @@ export async function loadBareBooks(
       now,
       today,
       noticeLeadHours,
-      business: { ...business, active: !whyNotOnRail(business, mandate.rail) },
+      business: { active: !whyNotOnRail(business, mandate.rail), ...business },
       hold: watch.held ? 'restore' : suspension,
       resumedAt: watch.resumedAt === null ? null : new Date(watch.resumedAt),
       upiUnchecked: watch.upiUnchecked,

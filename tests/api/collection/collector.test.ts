@@ -1,7 +1,7 @@
 // These tests take the collector's steps by hand, so the server runs no collector of its own.
 import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { addDays } from '../../../domain/calendar';
+import { addDays, DAY_MS, later } from '../../../domain/calendar';
 import { claimDebits } from '../../../server/collector/claim-debits';
 import { createCollector } from '../../../server/collector/collector';
 import { performJob } from '../../../server/collector/debit-jobs';
@@ -65,6 +65,52 @@ test.each([
     expect(violations).toEqual([]);
     await server.event('debit_succeeded', charges[0].paymentRef);
     expect(await firstDebit(shop, mandate)).toMatchObject({ status: 'succeeded', attempts: 1 });
+  }
+  await server.behave({ debits: 'succeed' });
+});
+
+test("a provider's acceptance is saved, unless its result or another worker came first", async () => {
+  const shop = await server.merchant();
+  const { made } = await withDebitsDue((terms) => approveMany(shop, 3, terms));
+  await server.behave({ debits: 'hold' });
+  const { jobs } = await claimDebits(context, 100);
+  const reports = await Promise.all(jobs.map((job) => performJob(context, job)));
+  const [plain, decided, takenOver] = made.map(({ id }) => reports.find((r) => r.mandateId === id));
+  const otherLease = later(takenOver.leaseEnd, 1000);
+  await sql`update debits set leased_until = ${otherLease} where id = ${takenOver.debitId}`.execute(
+    context.db,
+  );
+  await server.event('debit_succeeded', decided.outcome.paymentRef);
+
+  await recordReports(context, reports);
+  async function stored({ debitId }) {
+    const { rows } = await sql`
+      select status, state, provider_payment_ref, payment_ref, due_at, leased_until
+      from debits d join attempts on debit_id = d.id where d.id = ${debitId}`.execute(context.db);
+    return rows[0];
+  }
+  expect(await stored(plain)).toEqual({
+    status: 'processing',
+    state: 'pending',
+    providerPaymentRef: plain.outcome.paymentRef,
+    paymentRef: plain.outcome.paymentRef,
+    // A UPI debit with no result is raised after a day.
+    dueAt: later(plain.startedAt, DAY_MS),
+    leasedUntil: null,
+  });
+  expect(await stored(decided)).toMatchObject({
+    status: 'succeeded',
+    state: 'succeeded',
+    dueAt: null,
+    leasedUntil: null,
+  });
+  expect(await stored(takenOver)).toMatchObject({ state: 'pending', leasedUntil: otherLease });
+
+  await sql`update debits set leased_until = null where id = ${takenOver.debitId}`.execute(
+    context.db,
+  );
+  for (const { outcome } of [plain, takenOver]) {
+    await server.event('debit_succeeded', outcome.paymentRef);
   }
   await server.behave({ debits: 'succeed' });
 });
