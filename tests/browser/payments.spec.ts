@@ -178,7 +178,7 @@ test('a payment from a debit goes to that debit alone', async ({ app, shop }) =>
   expect(debits.map((debit) => debit.outstandingPaise)).toEqual([2500_00, 2100_00, 2500_00]);
 });
 
-test('what was paid twice is refunded on a word, and a chargeback has no receipt', async ({
+test('what was paid twice is refunded on a word, and a chargeback has no receipt until it is won', async ({
   app,
   shop,
   server,
@@ -216,4 +216,11 @@ test('what was paid twice is refunded on a word, and a chargeback has no receipt
   await app.tap(/^Autopay.*Reversed/);
   await expect(app.fact('Left to pay')).toHaveText('₹5,000');
   await expect(app.button('Share receipt')).toBeHidden();
+
+  await server.event('chargeback_won', (await shop.debitsOf(mandate.id))[1].providerPaymentRef);
+  await app.page.reload();
+  await expect(app.rows('Payments').first()).toHaveText(/Chargeback won₹2,500.*Received/);
+  await app.tap(/^Autopay.*Feb.*Received|^Autopay.*Today.*Received/);
+  await expect(app.fact('Left to pay')).toHaveText('₹2,500');
+  await expect(app.button('Share receipt')).toBeVisible();
 });

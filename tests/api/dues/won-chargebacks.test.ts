@@ -57,7 +57,7 @@ describe.each(['upi', 'enach'])('on %s', (rail) => {
     expect(await at.debit(mandate)).toMatchObject({ status: 'succeeded', failureReason: null });
     expect(await attention()).toEqual([]);
     const { text } = await payer(mandate).open();
-    expect(text).toContain('Dispute closed: your payment stands');
+    expect(text).toContain('Restored by your bank');
     expect(text).toContain('₹0 overdue');
 
     await at.moveTo(20);

@@ -175,7 +175,7 @@ export const en = {
     carried_over: 'Counted on another autopay',
     undo: 'An earlier entry was undone',
     chargeback: 'Taken back by your bank',
-    chargeback_won: 'Dispute closed: your payment stands',
+    chargeback_won: 'Restored by your bank',
     refund: 'Refunded to you',
   } satisfies Record<PaymentKind, string>,
   refundReturned: 'The refund did not reach you',

@@ -152,7 +152,7 @@ export const hi: typeof en = {
     carried_over: 'दूसरे ऑटोपे में गिना गया',
     undo: 'पिछली एंट्री वापस ली गई',
     chargeback: 'आपके बैंक ने वापस लिया',
-    chargeback_won: 'विवाद बंद: आपका भुगतान मान्य है',
+    chargeback_won: 'आपके बैंक ने भुगतान बहाल किया',
     refund: 'आपको लौटाया गया',
   },
   refundReturned: 'लौटाई रकम आप तक नहीं पहुँची',
