@@ -3,6 +3,7 @@ import { receiveEvents } from '../../../server/actions/events/receive-events';
 import { reconcile } from '../../../server/actions/holds/reconcile';
 import { readAccountingReport } from '../../../server/providers/adyen/accounting-report';
 import { payerOf } from '../../support/payer';
+import { COLLECTED, columnPaise, statementOf, workbookOf } from '../reading';
 import { booksForFile } from './setting';
 
 const at = booksForFile();
@@ -56,6 +57,10 @@ describe.each(['upi', 'enach'])('on %s', (rail) => {
     expect(await at.balance(mandate)).toEqual(PAID);
     expect(await at.debit(mandate)).toMatchObject({ status: 'succeeded', failureReason: null });
     expect(await attention()).toEqual([]);
+    const [from, to] = [at.day(0), at.day(6)];
+    expect(columnPaise(await statementOf(at.shop, from, to), COLLECTED)).toBe(2500_00);
+    const { Payments } = await workbookOf(at.shop, `from=${from}&to=${to}`);
+    expect(Payments.at(-1)).toEqual(expect.arrayContaining(['Chargeback won', 2500]));
     const { text } = await payer(mandate).open();
     expect(text).toContain('Restored by your bank');
     expect(text).toContain('₹0 overdue');
