@@ -5,6 +5,7 @@ import { previewChange, previewPause } from '../../../domain/book/previews';
 import { resume } from '../../../domain/book/pauses';
 import { restorePaused } from '../../../domain/book/skips';
 import { groupBy } from '../../../domain/group-by';
+import { hasEnded } from '../../../domain/mandate-lifecycle';
 import { askForMessage } from '../../../domain/messages/queue-messages';
 import { changeByPercent } from '../../../domain/percent';
 import { type ProblemCode, Refusal, refusalOf } from '../../../domain/problems';
@@ -18,7 +19,7 @@ import { loadDebits } from '../../db/reads/debit-records';
 import type { View } from '../../db/reads/view';
 import type { Context } from '../context';
 import { proposeSuccessor } from '../mandates/propose-successor';
-import { readWholeBooks } from '../read-books';
+import { readBooks, readWholeBooks } from '../read-books';
 
 export type Row = Omit<PlannedRow, 'line'>;
 /** The rows for some mandates, in their order. */
@@ -52,43 +53,71 @@ function judged(row: Row, refusal: ({ code: string } & Limits) | null): Row {
   return { ...row, status: 'problem', problem };
 }
 
-async function withBooks(context: Context, mandates: Mandate[]): Promise<[Mandate, Book][]> {
+interface BookRule {
+  /** Reading books is most of a preview's time, so no more of one is read than the rule needs. */
+  read: typeof readWholeBooks;
+  /** The row of a mandate whose book need not be read at all. */
+  unread?(mandate: Mandate, request: BulkRequest): Row | false;
+  plan(mandate: Mandate, book: Book, request: BulkRequest): Row;
+}
+
+async function booksOf(
+  context: Context,
+  mandates: Mandate[],
+  read: BookRule['read'],
+): Promise<Map<string, Book>> {
   const ids = mandates.map(({ id }) => id);
-  const books = groupBy(await readWholeBooks(context, context.db, ids), (book) => book.mandate.id);
-  return mandates.flatMap(
-    (mandate) => books.get(mandate.id)?.map((book): [Mandate, Book] => [mandate, book]) ?? [],
-  );
+  return new Map((await read(context, context.db, ids)).map((book) => [book.mandate.id, book]));
 }
 
-function onBooks(plan: (mandate: Mandate, book: Book, request: BulkRequest) => Row): Planner {
-  return async (context, _view, mandates, request) =>
-    (await withBooks(context, mandates)).map(([mandate, book]) => plan(mandate, book, request));
+function onBooks({ read, unread, plan }: BookRule): Planner {
+  return async (context, _view, mandates, request) => {
+    const toRead = mandates.filter((mandate) => !unread?.(mandate, request));
+    const books = await booksOf(context, toRead, read);
+    return mandates.flatMap((mandate) => {
+      const book = books.get(mandate.id);
+      return book ? plan(mandate, book, request) : unread?.(mandate, request) || [];
+    });
+  };
 }
 
-const planPause = onBooks((mandate, book, { until }) => {
-  const isPaused = mandate.status === 'paused' && (!until || until === mandate.pausedUntil);
-  if (isPaused) return isSoAlready(rowFor(mandate, { until: mandate.pausedUntil }));
-  const { refusal, skippedPaise, stillOwedPaise } = previewPause(book, until);
-  return judged(rowFor(mandate, { until, skippedPaise, stillOwedPaise }), refusal);
+const planPause = onBooks({
+  read: readBooks,
+  unread: (mandate, { until }) =>
+    mandate.status === 'paused' &&
+    (!until || until === mandate.pausedUntil) &&
+    isSoAlready(rowFor(mandate, { until: mandate.pausedUntil })),
+  plan(mandate, book, { until }) {
+    const { refusal, skippedPaise, stillOwedPaise } = previewPause(book, until);
+    return judged(rowFor(mandate, { until, skippedPaise, stillOwedPaise }), refusal);
+  },
 });
 
-const planResume = onBooks((mandate, book) => {
-  const row = rowFor(mandate);
-  if (mandate.status === 'active') return isSoAlready(row);
-  return judged(
-    row,
-    refusalOf(() => resume(book)),
-  );
+const planResume = onBooks({
+  read: readBooks,
+  unread: (mandate) => mandate.status === 'active' && isSoAlready(rowFor(mandate)),
+  plan: (mandate, book) =>
+    judged(
+      rowFor(mandate),
+      refusalOf(() => resume(book)),
+    ),
 });
 
-const planRestore = onBooks((mandate, book, { from }) => {
-  let amountPaise = 0;
-  const refusal = refusalOf(() => (amountPaise = restorePaused(book, from)));
-  return judged(rowFor(mandate, { from, amountPaise }), refusal);
+const planRestore = onBooks({
+  read: readWholeBooks,
+  unread: (mandate, { from }) =>
+    mandate.skippedInPausePaise === 0 &&
+    judged(rowFor(mandate, { from, amountPaise: 0 }), { code: 'nothing_to_restore' }),
+  plan(mandate, book, { from }) {
+    let amountPaise = 0;
+    const refusal = refusalOf(() => (amountPaise = restorePaused(book, from)));
+    return judged(rowFor(mandate, { from, amountPaise }), refusal);
+  },
 });
 
 /** The row holds the figure, so a percentage is applied once however often the row runs. */
-const planChange = onBooks((mandate, book, { amountPaise: figure, percent, nextDate }) => {
+function changeRow(mandate: Mandate, book: Book, request: BulkRequest): Row {
+  const { amountPaise: figure, percent, nextDate } = request;
   const oldAmountPaise = mandate.amountPaise;
   const amountPaise = percent ? changeByPercent(oldAmountPaise, percent) : figure;
   const row = rowFor(mandate, {
@@ -102,15 +131,14 @@ const planChange = onBooks((mandate, book, { amountPaise: figure, percent, nextD
     (each) => each.newPaise === each.oldPaise && each.newDate === each.oldDate,
   );
   return !refusal && isSame ? isSoAlready(rowFor(mandate)) : judged(row, refusal);
-});
+}
 
 const planMessages: Planner = async (context, view, mandates) => {
-  const pairs = await withBooks(context, mandates);
-  const toldOf = await readTold(
-    view.db,
-    pairs.map(([, book]) => book),
-  );
-  return pairs.map(([mandate, book]) => {
+  const books = await booksOf(context, mandates, readBooks);
+  const toldOf = await readTold(view.db, [...books.values()]);
+  return mandates.flatMap((mandate) => {
+    const book = books.get(mandate.id);
+    if (!book) return [];
     const row = rowFor(mandate, {
       amountPaise: mandate.balance.overduePaise || mandate.amountPaise,
     });
@@ -152,6 +180,7 @@ const planRetries: Planner = async (_context, view, mandates) => {
 };
 
 async function successorRow(context: Context, mandate: Mandate): Promise<Row> {
+  if (!hasEnded(mandate.status)) return judged(rowFor(mandate), { code: 'wrong_mandate_status' });
   try {
     return rowFor(mandate, await proposeSuccessor(context, mandate.businessId, mandate.id));
   } catch (error) {
@@ -194,5 +223,5 @@ export const ACTION_PLANNERS: Record<BulkAction, Planner> = {
   restore: planRestore,
   send_again: planSendAgain,
   message: planMessages,
-  change: planChange,
+  change: onBooks({ read: readWholeBooks, plan: changeRow }),
 };

@@ -1,11 +1,11 @@
 import { type Day, dayOf } from '../../../domain/calendar';
 import { Refusal } from '../../../domain/problems';
 import type { BulkRequest } from '../../../domain/schemas/batches';
-import type { Page } from '../../../domain/schemas/records';
+import type { AttentionRow, Page } from '../../../domain/schemas/records';
 import { MAX_ROWS } from '../../../domain/sheets/sheet';
 import { replaceRows } from '../../db/batches/rows';
 import { listAttention } from '../../db/reads/attention';
-import { listMandates, loadMandates } from '../../db/reads/mandates';
+import { listMandateIds, loadMandates } from '../../db/reads/mandates';
 import { byId } from '../../db/reads/paging';
 import type { View } from '../../db/reads/view';
 import { viewIn, type Context } from '../context';
@@ -23,21 +23,26 @@ function checkFields(
   if (!amountPaise && !percent && !nextDate) throw new Refusal('nothing_to_change', 'amountPaise');
 }
 
-async function selectedIds(view: View, { mandateIds, filter }: BulkRequest): Promise<string[]> {
-  if (mandateIds) return [...new Set(mandateIds)];
-  if (!filter) throw new Refusal('required', 'mandateIds');
+/** It stops once it has more than a batch can take. */
+async function idsNeedingAttention(view: View): Promise<string[]> {
   const ids = new Set<string>();
   let cursor: string | null = null;
   do {
-    const query = { ...filter, limit: CHUNK_MANDATES, cursor };
-    const page: Page<{ id: string } | { mandateId: string }> = filter.attention
-      ? await listAttention(view, query)
-      : await listMandates(view, query);
-    for (const item of page.items) ids.add('mandateId' in item ? item.mandateId : item.id);
-    if (ids.size > MAX_ROWS) throw new Refusal('too_many_rows', 'filter');
+    const page: Page<AttentionRow> = await listAttention(view, { limit: CHUNK_MANDATES, cursor });
+    for (const { mandateId } of page.items) ids.add(mandateId);
     cursor = page.nextCursor;
-  } while (cursor);
+  } while (cursor && ids.size <= MAX_ROWS);
   return [...ids];
+}
+
+async function selectedIds(view: View, { mandateIds, filter }: BulkRequest): Promise<string[]> {
+  if (mandateIds) return [...new Set(mandateIds)];
+  if (!filter) throw new Refusal('required', 'mandateIds');
+  const ids = filter.attention
+    ? await idsNeedingAttention(view)
+    : await listMandateIds(view, filter, MAX_ROWS + 1);
+  if (ids.length > MAX_ROWS) throw new Refusal('too_many_rows', 'filter');
+  return ids;
 }
 
 export async function previewBulk(

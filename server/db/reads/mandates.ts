@@ -4,7 +4,7 @@ import { whyNotSettled } from '../../../domain/book/skips';
 import { dayOf } from '../../../domain/calendar';
 import { termsTotal } from '../../../domain/instalments';
 import { hasEnded } from '../../../domain/mandate-lifecycle';
-import type { MandateQuery } from '../../../domain/schemas/queries';
+import type { MandateQuery, PageQuery } from '../../../domain/schemas/queries';
 import type { Mandate, Page } from '../../../domain/schemas/records';
 import { whyNoSendAgain } from '../../../domain/send-again';
 import { debitSums } from './dues';
@@ -178,8 +178,10 @@ export async function hasMandates({ db, businessId }: View): Promise<boolean> {
   return first.length > 0;
 }
 
-export async function listMandates(view: View, query: MandateQuery): Promise<Page<Mandate>> {
-  const { status, purpose, customerId, q, replaced } = query;
+type MandateFilter = Omit<MandateQuery, keyof PageQuery>;
+
+async function mandateListing(view: View, filter: MandateFilter): Promise<Listing> {
+  const { status, purpose, customerId, q, replaced } = filter;
   const source = allOf(
     sql`mandates where ${await mandateSearch(view, q)}`,
     status && sql`status = ${status}`,
@@ -187,6 +189,20 @@ export async function listMandates(view: View, query: MandateQuery): Promise<Pag
     customerId && sql`customer_id = ${customerId}`,
     replaced !== 'show' && sql`not ${wasTriedAgain}`,
   );
-  const listing = { sources: [source], keys: SOONEST_THEN_NEWEST };
+  return { sources: [source], keys: SOONEST_THEN_NEWEST };
+}
+
+export async function listMandates(view: View, query: MandateQuery): Promise<Page<Mandate>> {
+  const listing = await mandateListing(view, query);
   return readPage(view.db, listing, query, (ids) => loadMandates(view, ids));
+}
+
+/** The first `count` in the list's order. */
+export async function listMandateIds(
+  view: View,
+  filter: MandateFilter,
+  count: number,
+): Promise<string[]> {
+  const listing = await mandateListing(view, filter);
+  return (await readPlaces(view.db, listing, { after: null, count })).map(({ id }) => id);
 }
