@@ -23,8 +23,12 @@ export function partyKey(name: string | undefined): string {
   return matchKey(name?.replace(/^m\/s\b/i, '').replaceAll('&', ' and '));
 }
 
+/** Most cells: they begin and end with a letter or digit, and are too long to stand for nothing. */
+const CLEAN = /^[A-Za-z\d][ -~]{3,}[A-Za-z\d]$/;
+
 /** Without the marks that keep a spreadsheet from converting a cell, or that stand for nothing. */
 export function cleanCell(cell: string): string {
+  if (CLEAN.test(cell)) return cell;
   return cell
     .replace(/[\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g, '')
     .trim()

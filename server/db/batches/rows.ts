@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import type { PlannedRow } from '../../../domain/sheets/planned-row';
-import { insertRows } from '../books/bulk';
 import type { Database } from '../database';
 import type { StoredRow } from './tables';
 
@@ -15,21 +14,27 @@ export async function replaceRows(
   rows: RowToSave[],
 ): Promise<void> {
   await trx.deleteFrom('batchRows').where('batchId', '=', batchId).execute();
-  const stored = rows.map((row) => ({
+  const records = rows.map((row) => ({
     id: row.id,
-    batchId,
     line: row.line,
     status: row.status,
-    fields: row.values,
-    amountPaise: row.status === 'ready' ? row.values.amountPaise : null,
+    amount_paise: row.status === 'ready' ? row.values.amountPaise : undefined,
     problem: row.problem,
-    leftOut: row.leftOut,
-    customerId: row.customerId,
-    mandateId: row.mandateId,
-    debitId: row.debitId,
-    dueAt: row.dueAt,
+    left_out: row.leftOut,
+    customer_id: row.customerId,
+    mandate_id: row.mandateId,
+    debit_id: row.debitId,
+    due_at: row.dueAt,
   }));
-  await insertRows(trx, 'batchRows', stored);
+  if (!records[0]) return;
+  const columns = sql.raw(Object.keys(records[0]).join(', '));
+  // The values are most of the bytes. Inside the records, PostgreSQL would parse them once more.
+  await sql`
+    insert into batch_rows (batch_id, fields, ${columns})
+    select ${batchId}, cells, ${columns} from rows from (
+      json_array_elements(${JSON.stringify(rows.map((row) => row.values))}::json),
+      json_populate_recordset(null::batch_rows, ${JSON.stringify(records)}::json)
+    ) as planned (cells)`.execute(trx);
 }
 
 export async function loadRows(trx: Database, batchId: string): Promise<PlannedRow[]> {
