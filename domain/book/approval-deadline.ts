@@ -1,7 +1,7 @@
 import { DAY_MS, earliest, HOUR_MS, later } from '../calendar';
 import type { Book } from './book';
+import { raiseCase } from './cases';
 import { endMandate } from './endings';
-import { raiseCase } from './moves';
 import { ENDING_RECHECK_MS } from './timing';
 
 export const APPROVAL_WINDOW_MS = DAY_MS;

@@ -1,8 +1,9 @@
 import { hasEnded } from '../mandate-lifecycle';
 import type { MandateEvent } from '../rail-events';
 import type { Book } from './book';
+import { raiseCase } from './cases';
 import { queueCancellation, endMandate } from './endings';
-import { moveMandate, note, raiseCase } from './moves';
+import { moveMandate, note } from './moves';
 
 type Approval = Extract<MandateEvent, { kind: 'approved' | 'payer_finished' }>;
 

@@ -1,3 +1,5 @@
+import type { Book } from './book';
+
 export type CaseKind =
   | 'unresolved_debit'
   | 'second_success'
@@ -23,4 +25,20 @@ export interface RaisedCase {
   debitId: string | null;
   detail: string;
   raisedAt: Date;
+}
+
+export function raiseCase(
+  book: Book,
+  kind: CaseKind,
+  about: { id: string; debitId?: string },
+  detail: string,
+): void {
+  book.cases.push({
+    kind,
+    subject: about.id,
+    mandateId: book.mandate.id,
+    debitId: about.debitId ?? null,
+    detail,
+    raisedAt: book.now,
+  });
 }

@@ -3,10 +3,11 @@ import { DAY_MS, earliest, HOUR_MS, later, MINUTE_MS } from '../calendar';
 import type { RailName } from '../vocabulary';
 import { attemptRef, attemptsOf } from './attempts';
 import type { Attempt, Book, DebitState } from './book';
+import { raiseCase } from './cases';
 import { outstanding } from './dues';
 import { followOutstanding } from './follow-outstanding';
 import { guardRefusal } from './guard';
-import { moveDebit, raiseCase } from './moves';
+import { moveDebit } from './moves';
 import type { AttemptInBook } from './payments';
 import { backOff } from './timing';
 

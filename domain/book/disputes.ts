@@ -2,9 +2,9 @@
 import { sumPaise } from '../money';
 import type { Chargeback } from '../rail-events';
 import type { Book, DebitState, PaymentRow } from './book';
+import { raiseCase } from './cases';
 import { followOutstanding } from './follow-outstanding';
 import { isFromProvider, reverseRow, rowsOf, standingRows } from './ledger';
-import { raiseCase } from './moves';
 import { spread } from './receipts';
 import { refundDoubleCharge } from './refunds';
 

@@ -5,7 +5,6 @@ import { Refusal } from '../problems';
 import type { HistoryChange } from '../schemas/term-changes';
 import type { HistoryCause, MandateStatus } from '../vocabulary';
 import type { Book, DebitState } from './book';
-import type { CaseKind } from './cases';
 
 export function statusAfter({ mandate }: Book, step: MandateStep): MandateStatus {
   const next = MANDATE_LIFECYCLE[mandate.status][step];
@@ -65,20 +64,4 @@ export function moveDebit(
   if (!next) throw new Refusal(from === 'processing' ? 'debit_processing' : 'wrong_debit_status');
   debit.status = next;
   record(book, debit, from, cause);
-}
-
-export function raiseCase(
-  book: Book,
-  kind: CaseKind,
-  about: { id: string; debitId?: string },
-  detail: string,
-): void {
-  book.cases.push({
-    kind,
-    subject: about.id,
-    mandateId: book.mandate.id,
-    debitId: about.debitId ?? null,
-    detail,
-    raisedAt: book.now,
-  });
 }

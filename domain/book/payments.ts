@@ -5,12 +5,12 @@ import { formatRupees } from '../money';
 import type { PaymentResult } from '../rail-events';
 import { attemptInFlight, awaitsResult, isWithBank } from './attempts';
 import type { Attempt, Book, DebitState } from './book';
-import type { CaseKind } from './cases';
+import { raiseCase, type CaseKind } from './cases';
 import { failDebit, setRunDate } from './debits';
 import { outstanding } from './dues';
 import { endMandate } from './endings';
 import { followOutstanding } from './follow-outstanding';
-import { moveDebit, raiseCase } from './moves';
+import { moveDebit } from './moves';
 import { bookReceipt, isBooked } from './receipts';
 import { retryAutomatically } from './retries';
 

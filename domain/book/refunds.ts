@@ -5,10 +5,11 @@ import { Refusal } from '../problems';
 import type { RefundEvent, RefundResult } from '../rail-events';
 import type { RailName } from '../vocabulary';
 import type { Book, DebitState, PaymentRow } from './book';
+import { raiseCase } from './cases';
 import { overpaid } from './dues';
 import { followOutstanding } from './follow-outstanding';
 import { isFromProvider, leftOf, reverseRow, rowsOf, standingRows } from './ledger';
-import { note, raiseCase } from './moves';
+import { note } from './moves';
 import { backOff } from './timing';
 
 /** Money to send back. Its payment row is added when the provider confirms it. */

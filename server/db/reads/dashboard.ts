@@ -10,13 +10,13 @@ import { hasMandates } from './mandates';
 import { found } from './paging';
 import type { View } from './view';
 
-type Standing = Pick<
+type FiguresNow = Pick<
   Dashboard,
   'overduePaise' | 'withBankPaise' | 'withBankDebits' | 'activeMandates'
 >;
 
-async function readStanding({ db, businessId }: View, today: Day): Promise<Standing> {
-  const { rows } = await sql<Standing>`
+async function readFiguresNow({ db, businessId }: View, today: Day): Promise<FiguresNow> {
+  const { rows } = await sql<FiguresNow>`
     select ${sumOf('overduePaise', sql`day <= ${today}`)} as overdue_paise,
       ${sumOf('processingPaise')} as with_bank_paise,
       ${sumOf('processingDebits')} as with_bank_debits,
@@ -31,7 +31,7 @@ export async function readDashboard(view: View, wantedMonth: string | null): Pro
   const today = dayOf(view.now);
   const month = wantedMonth ?? today.slice(0, 7);
   const ofMonth = await totalsOver(view, monthOf(`${month}-01`));
-  const standing = await readStanding(view, today);
+  const figuresNow = await readFiguresNow(view, today);
   const dates = Array.from({ length: UPCOMING_DAYS }, (_, ahead) => addDays(today, ahead));
   const days = await view.db
     .selectFrom('dailyTotals')
@@ -52,8 +52,8 @@ export async function readDashboard(view: View, wantedMonth: string | null): Pro
     collectedThisMonthPaise: ofMonth.collectedPaise,
     paidOutsideThisMonthPaise: ofMonth.paidOutsidePaise,
     failedThisMonthPaise: ofMonth.failedPaise,
-    ...standing,
-    hasMandates: standing.activeMandates > 0 || (await hasMandates(view)),
+    ...figuresNow,
+    hasMandates: figuresNow.activeMandates > 0 || (await hasMandates(view)),
     upcomingDays: dates.map((date) => ({
       date,
       amountPaise: on(date).upcomingPaise,

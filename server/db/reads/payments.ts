@@ -2,6 +2,7 @@
 import { sql } from 'kysely';
 import { isByMerchant } from '../../../domain/book/ledger';
 import { dayOf } from '../../../domain/calendar';
+import { groupBy } from '../../../domain/group-by';
 import { sumPaise } from '../../../domain/money';
 import type { Cover, ListedPayment, Payment } from '../../../domain/schemas/payments';
 import type {
@@ -80,10 +81,7 @@ function toPayment(shares: Share[]): ListedPayment {
 }
 
 export async function loadPayments(view: View, ids: string[]): Promise<ListedPayment[]> {
-  const sharesOf = new Map<string, Share[]>();
-  for (const share of await readShares(view, ids)) {
-    sharesOf.set(share.id, [...(sharesOf.get(share.id) ?? []), share]);
-  }
+  const sharesOf = groupBy(await readShares(view, ids), (share) => share.id);
   return [...sharesOf.values()].map(toPayment);
 }
 
