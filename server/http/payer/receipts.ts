@@ -36,7 +36,9 @@ function receipt({ texts, link }: Visit, entry: Entry, debits: Map<string, Debit
   const amount = formatRupees(sumPaise(entry));
   const isMoney = first.source !== 'waived' && first.source !== 'carried_over';
   const isReceipt = isMoney && first.reversesId === null;
-  const covered = entry.flatMap(({ debitId }) => debits.get(debitId) ?? []);
+  const covered = entry
+    .flatMap(({ debitId }) => debits.get(debitId) ?? [])
+    .sort((one, other) => one.sequenceNo - other.sequenceNo);
   const labels = covered.flatMap(({ billLabel }) => billLabel ?? []).join(', ');
   const bills = labels && markup`<bdi>${labels}</bdi> · `;
   return markup`<details><summary class="row"><span>${texts.date(first.receivedOn)}

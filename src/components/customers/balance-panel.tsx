@@ -32,9 +32,13 @@ export function OverpaidNotice({ overpaidPaise, refundingPaise }: Overpaid): Rea
     <>
       {undecidedPaise > 0 && (
         <Notice tone="waiting">
-          {t(isLittle ? 'balance.overpaidLittle' : 'balance.overpaidNote', {
-            amount: formatRupees(undecidedPaise),
-          })}
+          {isLittle
+            ? t('balance.overpaidLittle', {
+                amount: formatRupees(undecidedPaise),
+              })
+            : t('balance.overpaidNote', {
+                amount: formatRupees(undecidedPaise),
+              })}
         </Notice>
       )}
       {refundingPaise > 0 && (

@@ -95,7 +95,7 @@ export function DebitNotices({ debit }: { debit: Debit }): ReactNode {
         </Notice>
       )}
       {status === 'removed' && debit.standing && (
-        <Notice>{t(debit.billLabel ? 'debit.byHandNote' : 'debit.removedNote')}</Notice>
+        <Notice>{debit.billLabel ? t('debit.byHandNote') : t('debit.removedNote')}</Notice>
       )}
       <OverpaidNotice {...debit} />
       {debit.carriedOver && <Notice>{t('problems.already_replaced')}</Notice>}
@@ -120,7 +120,7 @@ export function DebitFacts({ debit }: { debit: Debit }): ReactNode {
         [t('debit.noticeSent'), noticeSentAt ? dates.moment(noticeSentAt) : t('debit.notSent')],
         [t('debit.attempts'), String(debit.attempts)],
         [t('debit.paidAt'), status === 'succeeded' && settledAt && dates.moment(settledAt)],
-        [t('field.rail'), t(`rail.${debit.rail}`)],
+        [t('field.rail'), debit.status === 'removed' ? t('debit.byHand') : t(`rail.${debit.rail}`)],
         [t('debit.reference'), debit.providerPaymentRef],
       ]}
     />

@@ -66,7 +66,9 @@ export function BillForm({ mandate, isBill, onClose }: Props): ReactNode {
     async save(bill) {
       const { amountPaise, scheduledDate, status } = await collectNow(mandate.id, bill);
       const booked = { amount: formatRupees(amountPaise), date: dates.day(scheduledDate) };
-      showToast(t(status === 'removed' ? 'collect.bookedByHand' : 'collect.booked', booked));
+      showToast(
+        status === 'removed' ? t('collect.bookedByHand', booked) : t('collect.booked', booked),
+      );
       onClose();
     },
   });

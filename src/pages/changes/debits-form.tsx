@@ -67,7 +67,7 @@ function Result({ preview, name }: { preview: ChangePreview; name: string }): Re
       {changed.some((debit) => debit.needsPin) && <PinNotice />}
       <ChangedDebits debits={debits} />
       <p className="quiet">
-        {t(preview.byHand ? 'collect.byHand' : 'collect.explanation', { name })}
+        {preview.byHand ? t('collect.byHand', { name }) : t('collect.explanation', { name })}
       </p>
     </>
   );
