@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../actions/context';
 import { nextDueTimes } from '../db/books/due-work';
 import { createLane, type Lane, type LaneName } from './lanes';
-import { QUEUES, runsUnder } from './queues';
+import { type Queue, QUEUES, runsUnder } from './queues';
 
 export interface Collector {
   /** Keeps doing whatever falls due, until `stop`. */
@@ -46,10 +46,11 @@ export function createCollector(
     while (!condition()) await new Promise<void>((resolve) => (onChange = resolve));
   }
 
-  function follow(task: Promise<void>, lane: Lane): void {
+  function follow(task: Promise<void>, queue: Queue, lane: Lane): void {
     lane.unfinished += 1;
     void task.catch(report).then(() => {
       lane.unfinished -= 1;
+      if (queue.handsOn) woken = true;
       onChange();
     });
   }
@@ -70,7 +71,7 @@ export function createCollector(
       const tasks = room > 0 ? await claim(room) : [];
       if (tasks) found.busy.push(lane);
       else found.contended = true;
-      for (const task of tasks ?? []) follow(task, lane);
+      for (const task of tasks ?? []) follow(task, queue, lane);
     }
     return found;
   }

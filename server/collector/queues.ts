@@ -23,6 +23,8 @@ export interface Queue extends DueRows {
   lane: LaneName;
   /** Its rows stay due, untouched, while a restore holds collection. */
   waitsOutRestore?: true;
+  /** Its work can end by making another row due, which should not wait for the next tick. */
+  handsOn?: true;
   /** Called once by each collector. */
   open(context: Context, lane: Lane): Claimer;
 }
@@ -87,7 +89,7 @@ const messages = leased<Message>(
 
 /** A batch keeps only a few of its rows due, so they need no slots. */
 const batchRows = leased<StoredRow>(
-  { table: 'batchRows', lane: 'batches', waitsOutRestore: true },
+  { table: 'batchRows', lane: 'batches', waitsOutRestore: true, handsOn: true },
   (context) => {
     const run = createRowRunner(context);
     return (rows) => rows.map(run);
