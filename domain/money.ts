@@ -20,13 +20,15 @@ export function parseRupees(text: string): number | null {
   return Number(whole.replace(/[, ]/g, '') + fraction.padEnd(2, '0'));
 }
 
-const grouping = new Intl.NumberFormat('en-IN');
+// Made at its first use, by when the app has had the locales loaded on another thread.
+let grouping: Intl.NumberFormat | undefined;
 
 /** "1,50,000.00" with `grouped`, else "150000.00". */
 export function decimalRupees(paise: number, { grouped = false } = {}): string {
   if (paise < 0) return `-${decimalRupees(-paise, { grouped })}`;
   const whole = Math.trunc(paise / 100);
-  return `${grouped ? grouping.format(whole) : whole}.${String(paise % 100).padStart(2, '0')}`;
+  const rupees = grouped ? (grouping ??= new Intl.NumberFormat('en-IN')).format(whole) : whole;
+  return `${rupees}.${String(paise % 100).padStart(2, '0')}`;
 }
 
 /** "₹1,00,000", or "₹159.20" where there are paise. */

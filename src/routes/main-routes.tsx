@@ -14,6 +14,13 @@ const WideRoutes = lazyPart(async () => (await import('./wide-routes')).WideRout
 
 export const MAIN_PATHS = [...TABS.map((tab) => tab.path), ...Object.keys(PUSHED)];
 
+// Made once, since Ionic draws each route three times for a move and the tabs need only one.
+const tabsRoute = (
+  <Route path={paths.tabs}>
+    <Tabs />
+  </Route>
+);
+
 // The id comes from the page's own match and keys it, so no page ever holds another record's state.
 const pushedRoutes = Object.entries(PUSHED).map(([path, draw]) => (
   <Route
@@ -63,7 +70,7 @@ function PhoneRoutes(): ReactNode {
   useAddressAsTruth();
   return (
     <IonRouterOutlet>
-      <Route path={paths.tabs} component={Tabs} />
+      {tabsRoute}
       {pushedRoutes}
     </IonRouterOutlet>
   );

@@ -1,10 +1,12 @@
 import { IonPage } from '@ionic/react';
-import { type ReactNode, useDeferredValue, useEffect, useRef } from 'react';
+import { type ReactNode, use, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useLocation } from 'react-router-dom';
 import { CrashBoundary } from '../components/feedback/crash-boundary';
 import { StartingPage } from '../components/feedback/placeholders';
+import { OPENING_MS, useDelayed } from '../components/use-delayed';
 import { reportCrash } from '../store/crash-reports/crash-reports';
-import { MayNavigate, PageShown } from '../store/navigation/page-shown';
+import { afterNextPaint } from '../store/device/after-drawing';
+import { MayNavigate, PageReads, PageShown } from '../store/navigation/page-shown';
 
 interface PageFrameProps {
   /** The page's own address, where it stays mounted under others. */
@@ -27,14 +29,23 @@ export function PageFrame({ path, deferred = false, visit, children }: PageFrame
       mayNavigate.current = false;
     };
   }, [shown, visit]);
-  // Being covered or uncovered redraws the whole page, which can wait until the tap is answered.
   const shownLately = useDeferredValue(shown);
-  const ready = useDeferredValue(true, !deferred);
+  // Starting or ceasing to read redraws the whole page. That waits until the tap is answered, and
+  // for a page that is being covered until the next one is open.
+  const wasShown = useDelayed(shown, OPENING_MS);
+  const reads = use(PageReads) && (shownLately || wasShown);
+  const [ready, setReady] = useState(!deferred);
+  // In one go: drawn in slices, it would wait for a frame between each two.
+  useEffect(() => (deferred ? afterNextPaint(() => setReady(true)) : undefined), [deferred]);
   return (
     <IonPage>
       <MayNavigate value={mayNavigate}>
         <PageShown value={shownLately}>
-          <CrashBoundary onCrash={reportCrash}>{ready ? children : <StartingPage />}</CrashBoundary>
+          <PageReads value={reads}>
+            <CrashBoundary onCrash={reportCrash}>
+              {ready ? children : <StartingPage />}
+            </CrashBoundary>
+          </PageReads>
         </PageShown>
       </MayNavigate>
     </IonPage>

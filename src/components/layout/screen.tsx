@@ -1,23 +1,20 @@
-import { IonBackButton, IonContent, IonFooter, IonHeader } from '@ionic/react';
+import { IonContent } from '@ionic/react';
+import { arrowBackSharp } from 'ionicons/icons';
 import { createContext, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '../controls/button';
 import { lazyPart } from '../lazy-part';
+import { useDelayed } from '../use-delayed';
 
 /** The element that scrolls the screen, for lists that draw only the rows in view. */
 export const Scroller = createContext<HTMLElement | null>(null);
 
-/** Ionic's arrow, which the hardware button presses, without its own idea of where Back leads. */
+/** Android's own button presses it too. */
 function BackArrow({ onBack }: { onBack: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
-    <span
-      className="back-arrow"
-      onClickCapture={(event) => {
-        event.stopPropagation();
-        onBack();
-      }}
-    >
-      <IonBackButton aria-label={t('common.back')} defaultHref="/" />
+    <span className="back-arrow">
+      <IconButton label={t('common.back')} icon={arrowBackSharp} onClick={() => onBack()} />
     </span>
   );
 }
@@ -33,12 +30,7 @@ const PULL_READY_AFTER_MS = 600;
 
 /** Nobody pulls a screen as it appears, so its code and its gesture wait until it has. */
 function LatePullToRefresh({ onRefresh }: { onRefresh: () => Promise<unknown> }): ReactNode {
-  const [ready, setReady] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setReady(true), PULL_READY_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return ready && <PullToRefresh onRefresh={onRefresh} />;
+  return useDelayed(true, PULL_READY_AFTER_MS, false) && <PullToRefresh onRefresh={onRefresh} />;
 }
 
 interface ScreenProps {
@@ -71,21 +63,21 @@ export function Screen(props: ScreenProps): ReactNode {
 
   return (
     <>
-      <IonHeader className="ion-no-border" data-scrolled={String(scrolled)}>
+      <header data-scrolled={String(scrolled)}>
         <div className={`column top-bar ${onBack ? 'pushed' : ''}`}>
           {onBack && <BackArrow onBack={onBack} />}
           <h1 className="grow one-line">{title}</h1>
           {headerEnd}
         </div>
         {tools && <div className="column tools">{tools}</div>}
-      </IonHeader>
+      </header>
       <IonContent ref={content}>
         {onRefresh && <LatePullToRefresh onRefresh={onRefresh} />}
         <div className="column stack screen-body">
           <Scroller value={scroller}>{children}</Scroller>
         </div>
       </IonContent>
-      {footer && <IonFooter className="ion-no-border">{footer}</IonFooter>}
+      {footer && <footer>{footer}</footer>}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { IonModal } from '@ionic/react';
 import { close } from 'ionicons/icons';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../controls/button';
 
@@ -14,6 +14,10 @@ interface SheetProps {
 export function Sheet({ title, open, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const body = useRef<HTMLDivElement>(null);
+  // A screen has up to eight sheets, and each of Ionic's takes time to make even while it is closed.
+  const [wasOpened, setWasOpened] = useState(open);
+  if (open && !wasOpened) setWasOpened(true);
+  if (!wasOpened) return null;
   return (
     <IonModal
       className="sheet"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../feedback/notice';
 import { NotLoaded } from '../feedback/placeholders';
 import { Scroller } from '../layout/screen';
+import { OPENING_MS, useDelayed } from '../use-delayed';
 
 const USUAL_ROW_PX = 72;
 /** Rows drawn beyond each edge of the screen: a fast flick's worth, and a year's schedule. */
@@ -27,29 +28,40 @@ interface LongListProps<Item> {
 }
 
 /** How far below the top of the scrolled content an element starts. */
-function useOffset(element: RefObject<HTMLElement | null>): number {
+function useOffset(element: RefObject<HTMLElement | null>, enabled: boolean): number {
   const [offset, setOffset] = useState(0);
   useEffect(() => {
     const body = element.current?.closest('.screen-body');
-    if (!body) return;
+    if (!body || !enabled) return;
     const observer = new ResizeObserver(() => {
       if (!element.current?.offsetParent) return;
       setOffset(element.current.getBoundingClientRect().top - body.getBoundingClientRect().top);
     });
     observer.observe(body);
     return () => observer.disconnect();
-  }, [element]);
+  }, [element, enabled]);
   return offset;
 }
 
 interface RowsInView {
   /** The indexes of the rows to draw, each of which takes `measure` as its ref. */
   rows: number[];
-  measure: (row: Element | null) => void;
+  measure?: (row: Element | null) => void;
   /** The room of the rows that are not drawn. */
   beforePx: number;
   afterPx: number;
   totalPx: number;
+}
+
+/** As many as fill the screen. */
+function firstRows(count: number, usualRowPx: number): RowsInView {
+  const length = Math.min(count, Math.ceil(screen.height / usualRowPx));
+  return {
+    rows: Array.from({ length }, (_, index) => index),
+    beforePx: 0,
+    afterPx: (count - length) * usualRowPx,
+    totalPx: count > length ? count * usualRowPx : 0,
+  };
 }
 
 /** Reads the next page as the last rows come near the screen. */
@@ -60,9 +72,12 @@ export function useRowsInView(
   usualRowPx: number,
 ): RowsInView {
   const scroller = use(Scroller);
-  const offset = useOffset(element);
+  // Measuring draws a list several times over, so that waits until its first rows are in sight.
+  const enabled = useDelayed(true, OPENING_MS, false);
+  const offset = useOffset(element, enabled);
   // oxlint-disable-next-line react/incompatible-library -- nothing here is memoised.
   const virtualizer = useVirtualizer({
+    enabled,
     count,
     getScrollElement: () => scroller,
     estimateSize: () => usualRowPx,
@@ -70,7 +85,7 @@ export function useRowsInView(
     measureElement: (row, entry, self) =>
       measureElement(row, entry, self) ||
       (self.measurementsCache[self.indexFromElement(row)]?.size ?? usualRowPx),
-    initialRect: { width: 0, height: usualRowPx },
+    initialRect: { width: 0, height: screen.height },
     overscan: SPARE_ROWS,
     scrollMargin: offset,
     useFlushSync: false,
@@ -83,6 +98,7 @@ export function useRowsInView(
     if (nearEnd && hasMore && !problem) loadMore();
   }, [nearEnd, hasMore, problem, loadMore, count]);
 
+  if (!enabled) return firstRows(count, usualRowPx);
   const totalPx = virtualizer.getTotalSize();
   return {
     rows: rows.map(({ index }) => index),

@@ -39,11 +39,17 @@ ion-tabs {
   --bottom-inset: 0px;
 }
 
-ion-header {
+.ion-page > :is(header, footer) {
+  position: relative;
+  z-index: 10;
+  width: 100%;
+}
+
+.ion-page > header {
   border-bottom: 1px solid transparent;
 }
 
-ion-header[data-scrolled='true'] {
+.ion-page > header[data-scrolled='true'] {
   border-color: var(--hairline);
 }
 
@@ -64,24 +70,6 @@ ion-header[data-scrolled='true'] {
   font-size: 1.125rem;
 }
 
-.back-arrow ion-back-button {
-  --color: var(--text);
-  --min-height: var(--target);
-  --min-width: var(--target);
-  --icon-font-size: 24px;
-  --padding-start: 0;
-  --padding-end: 0;
-  width: var(--target);
-  height: var(--target);
-  /* Ionic gives it the class `button`, which is also ours. */
-  padding: 0;
-}
-
-.back-arrow ion-back-button::part(native) {
-  height: var(--target);
-  padding: 0;
-}
-
 .back-arrow {
   align-items: center;
   display: flex;
@@ -100,7 +88,7 @@ ion-header[data-scrolled='true'] {
   text-align: end;
 }
 
-ion-header[data-scrolled='true'] .top-bar-note {
+.ion-page > header[data-scrolled='true'] .top-bar-note {
   visibility: visible;
 }
 

@@ -73,7 +73,7 @@ ion-app:has(.wide) .strip .strip-line {
   max-width: 800px;
 }
 
-.wide > main ion-header {
+.wide > main .ion-page > header {
   display: flex;
   flex-wrap: wrap;
   align-items: center;

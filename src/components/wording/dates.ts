@@ -20,7 +20,7 @@ type Style = keyof typeof STYLES;
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
 /** Always as in India, whatever zone the phone is in. */
-export function formatInstant(instant: Date, language: string, style: Style): string {
+function formatInstant(instant: Date, language: string, style: Style): string {
   const key = `${language} ${style}`;
   const clock = 'hour' in STYLES[style] && clockStyle(language);
   const formatter =

@@ -7,6 +7,7 @@ import type { SuccessorProposal } from '../../../domain/schemas/successor';
 import { Form } from '../../components/controls/form';
 import { Notice } from '../../components/feedback/notice';
 import { Screen } from '../../components/layout/screen';
+import { OPENING_MS, useDelayed } from '../../components/use-delayed';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import type { KeptForm, MandateForm } from '../../store/new-mandate/mandate-form';
@@ -42,6 +43,11 @@ function ForWhom(): ReactNode {
       <span className="one-line">{t(`purpose.${purpose}`)}</span>
     </span>
   );
+}
+
+/** These steps start out of sight, so the form opens without them. */
+function BelowTheFold({ children }: { children: ReactNode }): ReactNode {
+  return useDelayed(true, OPENING_MS, false) && children;
 }
 
 export function MandateFormScreen({ title, config, proposal, ...start }: Props): ReactNode {
@@ -83,9 +89,11 @@ export function MandateFormScreen({ title, config, proposal, ...start }: Props):
           <AmountStep calendar={config} />
           <PurposeStep />
           <FrequencyStep />
-          <DatesStep calendar={config} />
-          <MoreTerms owesAlready={Boolean(proposal?.owedPaise)} />
-          <RailStep config={config} />
+          <BelowTheFold>
+            <DatesStep calendar={config} />
+            <MoreTerms owesAlready={Boolean(proposal?.owedPaise)} />
+            <RailStep config={config} />
+          </BelowTheFold>
         </Form>
       </Screen>
     </FormProvider>

@@ -1,4 +1,4 @@
-import { type ReactNode, startTransition, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocation } from 'react-router-dom';
 import type { Customer, Mandate } from '../../../domain/schemas/records';
@@ -41,7 +41,7 @@ function Start({ customer, proposal, draft }: Source & { customer?: Customer }):
   const [start, setStart] = useState<FormStart>();
   const { category } = business;
   useEffect(() => {
-    void readFormStart(path, category).then((read) => startTransition(() => setStart(read)));
+    void readFormStart(path, category).then(setStart);
   }, [path, category]);
 
   function startingForm(calendar: Calendar, presets: Presets): MandateForm {

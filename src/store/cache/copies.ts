@@ -8,9 +8,22 @@ const hasFields = (value: unknown): value is Fields => typeof value === 'object'
 /** Every record in an answer, however deep. Ids are unique across all kinds of record. */
 function recordsIn(value: unknown, found = new Map<string, Fields>()): Map<string, Fields> {
   if (!hasFields(value)) return found;
-  if (typeof value.id === 'string') found.set(value.id, { ...found.get(value.id), ...value });
+  if (typeof value.id === 'string') {
+    const other = found.get(value.id);
+    found.set(value.id, other ? { ...other, ...value } : value);
+  }
   for (const part of Object.values(value)) recordsIn(part, found);
   return found;
+}
+
+const knownIds = new WeakMap<Fields, Set<string>>();
+
+/** An answer never changes, so it is searched once, and not each time that another arrives. */
+function idsIn(answer: unknown): Set<string> {
+  if (!hasFields(answer)) return new Set();
+  const ids = knownIds.get(answer) ?? new Set(recordsIn(answer).keys());
+  knownIds.set(answer, ids);
+  return ids;
 }
 
 /** Each copy keeps its own fields, and whatever has not changed stays the same object. */
@@ -43,10 +56,13 @@ export function keepCopiesAlike(cache: QueryCache): void {
     if (action.manual) askedAt.set(query, Date.now());
 
     const newer = recordsIn(query.state.data);
-    if (newer.size === 0) return;
+    const newIds = [...newer.keys()];
+    if (newIds.length === 0) return;
     for (const other of cache.getAll()) {
       // A slow answer can be older than one that came before it.
       if (other === query || other.state.dataUpdatedAt > askedAt.get(query)!) continue;
+      const ids = idsIn(other.state.data);
+      if (!newIds.some((id) => ids.has(id))) continue;
       const data = withNewer(other.state.data, newer);
       if (data !== other.state.data) other.setState({ data });
     }
@@ -55,6 +71,6 @@ export function keepCopiesAlike(cache: QueryCache): void {
 
 /** When this record was last read, in any answer. */
 export function copyReadAt(cache: QueryCache, id: string): number {
-  const holders = cache.getAll().filter(({ state }) => recordsIn(state.data).has(id));
+  const holders = cache.getAll().filter(({ state }) => idsIn(state.data).has(id));
   return Math.max(0, ...holders.map(({ state }) => state.dataUpdatedAt));
 }

@@ -1,10 +1,10 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
+import { use, useCallback, useMemo } from 'react';
 import { MINUTE_MS } from '../../../domain/calendar';
 import type { Page } from '../../../domain/schemas/records';
 import { problemText } from '../api/problem-text';
 import { type Query, request } from '../api/request';
-import { usePageShown } from '../navigation/page-shown';
+import { PageReads } from '../navigation/page-shown';
 import { listKey, type Pages, queryClient, staleBefore, usualPollMs } from './query-client';
 import { useLastError } from './use-last-error';
 import type { Loaded } from './use-record';
@@ -72,7 +72,7 @@ export function useList<Item>(path: string, options: ListOptions<Item> = {}): Li
     staleTime: ({ state }) => ((state.data?.pages.length ?? 1) - 1) * FRESH_MS_PER_LATER_PAGE,
     refetchInterval: ({ state }) => usualPollMs(state.error) * (state.data?.pages.length ?? 1),
     placeholderData: firstPage ? undefined : keepPreviousData,
-    subscribed: usePageShown(),
+    subscribed: use(PageReads),
   });
   const { data, refetch, hasNextPage, fetchNextPage, isPlaceholderData } = result;
   const error = useLastError(result);

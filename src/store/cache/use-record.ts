@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { isRefusal } from '../api/errors';
 import { problemText } from '../api/problem-text';
 import { request } from '../api/request';
-import { usePageShown } from '../navigation/page-shown';
+import { PageReads } from '../navigation/page-shown';
 import { copyReadAt } from './copies';
 import { queryClient, recordKey, staleBefore, usualPollMs } from './query-client';
 import { useLastError } from './use-last-error';
@@ -57,7 +57,7 @@ export function useRecord<Item>(
       copyReadAt(queryClient.getQueryCache(), path.slice(path.lastIndexOf('/') + 1)),
     refetchOnMount: 'always',
     refetchInterval: ({ state }) => pollMs?.(state.data) || usualPollMs(state.error),
-    subscribed: usePageShown(),
+    subscribed: use(PageReads),
     // An answer that changes nothing must still open the form.
     notifyOnChangeProps: fresh ? 'all' : undefined,
   });

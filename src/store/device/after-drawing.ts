@@ -8,3 +8,13 @@ export async function afterDrawing(): Promise<void> {
   await pause(0);
   await pause(SETTLE_MS);
 }
+
+/** Returns a way to call it off. */
+export function afterNextPaint(work: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const frame = requestAnimationFrame(() => (timer = setTimeout(work)));
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(timer);
+  };
+}

@@ -8,8 +8,7 @@ const announce = (connected) => Network.addListener.mock.lastCall[1]({ connected
 
 async function watch() {
   const states = [];
-  watchNetwork((connected) => states.push(connected));
-  await vi.dynamicImportSettled();
+  await watchNetwork((connected) => states.push(connected));
   return states;
 }
 

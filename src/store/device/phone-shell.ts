@@ -18,7 +18,7 @@ function followColourScheme(): void {
 
 /** Does what the screen's own back arrow does. A screen without one is a root, so the app leaves. */
 function goBackOrLeave(): void {
-  const arrows = [...document.querySelectorAll<HTMLElement>('ion-back-button')];
+  const arrows = [...document.querySelectorAll<HTMLElement>('.back-arrow button')];
   // Ionic keeps earlier screens in the page, hidden.
   const arrow = arrows.filter((each) => each.offsetParent !== null).pop();
   if (arrow) arrow.click();

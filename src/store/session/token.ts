@@ -33,6 +33,13 @@ export async function restoreToken(): Promise<void> {
   setToken((await Preferences.get({ key: KEY })).value);
 }
 
+/** Not once this sign-in has ended, here or in another of the browser's tabs. */
+export async function ownsStorage(): Promise<boolean> {
+  const { token, ended } = currentSignIn();
+  const { value } = await Preferences.get({ key: KEY });
+  return token !== null && token === value && !ended.aborted;
+}
+
 export async function keepToken(token: string): Promise<void> {
   await Preferences.set({ key: KEY, value: token });
   useSignInExpired.setState(false);
