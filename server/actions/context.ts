@@ -11,7 +11,7 @@ export interface Clock {
   sync(): Promise<void>;
 }
 
-export interface Standing extends Pick<WatchRow, 'restoredTo' | 'resumedAt'> {
+export interface HoldState extends Pick<WatchRow, 'restoredTo' | 'resumedAt'> {
   /** Why collection is on hold for everyone. `own_clock` stops this process alone. */
   hold: 'own_clock' | 'clock' | 'restore' | null;
 }
@@ -19,7 +19,7 @@ export interface Standing extends Pick<WatchRow, 'restoredTo' | 'resumedAt'> {
 /** Looks out for a restored database and a wrong clock. */
 export interface Watch {
   /** Looks afresh, and keeps the heartbeat. Never call it inside a transaction. */
-  check(): Promise<Standing>;
+  check(): Promise<HoldState>;
   /** By the last check, and false at once if this machine's clock has been set since. */
   trustsClock(): boolean;
 }

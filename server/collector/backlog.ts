@@ -12,8 +12,8 @@ export interface Backlog {
 
 export async function measureBacklog({ db, clock, watch }: Context): Promise<Backlog> {
   await clock.sync();
-  const standing = await watch.check();
-  const queues = QUEUES.filter((queue) => runsUnder(standing, queue));
+  const holdState = await watch.check();
+  const queues = QUEUES.filter((queue) => runsUnder(holdState, queue));
   const now = clock.now();
   const dueTimes = await nextDueTimes(db, queues);
   const behind = queues.filter((_, index) => (dueTimes[index] ?? Infinity) <= now);

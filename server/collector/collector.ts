@@ -59,14 +59,14 @@ export function createCollector(
   async function claimDueWork(): Promise<{ busy: Lane[]; contended: boolean }> {
     await context.clock.sync();
     const now = context.clock.now();
-    const [standing, dueTimes] = await Promise.all([
+    const [holdState, dueTimes] = await Promise.all([
       context.watch.check(),
       nextDueTimes(context.db, QUEUES),
     ]);
     const found = { busy: [] as Lane[], contended: false };
     for (const [index, { queue, lane, claim }] of served.entries()) {
       const dueAt = dueTimes[index];
-      if (!dueAt || dueAt > now || !runsUnder(standing, queue)) continue;
+      if (!dueAt || dueAt > now || !runsUnder(holdState, queue)) continue;
       const room = lane.room();
       const tasks = room > 0 ? await claim(room) : [];
       if (tasks) found.busy.push(lane);

@@ -5,7 +5,7 @@ import type { Refund } from '../../domain/book/refunds';
 import type { Message } from '../../domain/messages/message';
 import { RAILS, type RailName } from '../../domain/vocabulary';
 import { batched } from '../actions/batching';
-import type { Context, Standing } from '../actions/context';
+import type { Context, HoldState } from '../actions/context';
 import type { StoredRow } from '../db/batches/tables';
 import { type DueRows, leaseDueRows } from '../db/books/due-work';
 import type { CancellationRow, ProviderEventRow } from '../db/tables';
@@ -107,6 +107,6 @@ export const QUEUES: readonly Queue[] = [
 ];
 
 /** With a clock in doubt, nothing is known to be due. */
-export function runsUnder({ hold }: Standing, queue: Queue): boolean {
+export function runsUnder({ hold }: HoldState, queue: Queue): boolean {
   return hold === null || (hold === 'restore' && !queue.waitsOutRestore);
 }

@@ -3,7 +3,7 @@ import { accessSync, constants, existsSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
 import { sql } from 'kysely';
 import { judgeReading } from '../actions/holds/judge-reading';
-import { HOLD_WARNINGS, MAX_SKEW_MS, standingOf } from '../actions/holds/watch';
+import { HOLD_WARNINGS, MAX_SKEW_MS, holdStateOf } from '../actions/holds/watch';
 import { VERDICT_COLUMNS } from '../db/account-tables';
 import type { Database } from '../db/database';
 import { takeReading } from '../db/watch';
@@ -65,7 +65,7 @@ async function checkHold(db: Database, tell: Tell): Promise<void> {
   if (rows.length === 0) return;
   const reading = await takeReading(db);
   const row = { ...reading.stored, ...judgeReading(reading, reading.databaseNow, null) };
-  const { hold } = standingOf(row);
+  const { hold } = holdStateOf(row);
   if (hold) tell('Collection', wrong(HOLD_WARNINGS[hold]));
   else if (row.upiUnchecked) {
     tell('Collection', wrong('No report from Adyen covers the restore. Run: admin reconcile'));

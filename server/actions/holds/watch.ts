@@ -1,13 +1,13 @@
 import type { Logger } from 'pino';
 import type { Database } from '../../db/database';
 import { isHeldForRestore, readWatch, saveWatch, takeReading, type WatchRow } from '../../db/watch';
-import type { Clock, Standing, Watch } from '../context';
+import type { Clock, HoldState, Watch } from '../context';
 import { judgeReading, type Witness } from './judge-reading';
 
 /** Clocks under NTP agree within milliseconds. */
 export const MAX_SKEW_MS = 5000;
 
-type Hold = NonNullable<Standing['hold']>;
+type Hold = NonNullable<HoldState['hold']>;
 
 export const HOLD_WARNINGS: Record<Hold, string> = {
   own_clock:
@@ -20,7 +20,7 @@ export const HOLD_WARNINGS: Record<Hold, string> = {
     'Run upi-autopay admin reconcile --adyen-report FILE, and then upi-autopay admin resume',
 };
 
-export function standingOf(row: WatchRow): Standing {
+export function holdStateOf(row: WatchRow): HoldState {
   if (row.clockDoubtedAt) return { ...row, hold: 'clock' };
   return { ...row, hold: isHeldForRestore(row) ? 'restore' : null };
 }
@@ -30,27 +30,27 @@ const clockSetting = (): number => Date.now() - performance.now();
 
 /** The embedded database runs on its process's own clock, and is copied with the sandbox's books. */
 export function embeddedWatch(db: Database): Watch {
-  return { check: async () => standingOf(await readWatch(db)), trustsClock: () => true };
+  return { check: async () => holdStateOf(await readWatch(db)), trustsClock: () => true };
 }
 
 export function postgresWatch(db: Database, clock: Clock, log: Logger): Watch {
   let hold: Hold | null = null;
   let checkedSetting = clockSetting();
   let seen: { databaseAheadMs: number; beatOnBooks: Date } | null = null;
-  let checking: Promise<Standing> | undefined;
+  let checking: Promise<HoldState> | undefined;
 
   const witness = (): Witness | null =>
     seen && { ...seen, expectedNow: new Date(performance.now() + seen.databaseAheadMs) };
 
-  function conclude(standing: Standing, details: object): Standing {
-    const found = standing.hold;
+  function conclude(holdState: HoldState, details: object): HoldState {
+    const found = holdState.hold;
     if (found && found !== hold) log.error(details, HOLD_WARNINGS[found]);
     if (hold && !found) log.warn('Collection is no longer on hold');
     hold = found;
-    return standing;
+    return holdState;
   }
 
-  async function check(): Promise<Standing> {
+  async function check(): Promise<HoldState> {
     const [setting, askedAt] = [clockSetting(), Date.now()];
     const reading = await takeReading(db);
     const databaseMs = reading.databaseNow.getTime();
@@ -70,7 +70,7 @@ export function postgresWatch(db: Database, clock: Clock, log: Logger): Watch {
     const { beatOnBooks } = row;
     seen = beatOnBooks && !row.clockDoubtedAt ? { databaseAheadMs, beatOnBooks } : null;
     checkedSetting = setting;
-    return conclude(standingOf(row), { lastHeartbeat: row.beatAt, restoredTo: row.restoredTo });
+    return conclude(holdStateOf(row), { lastHeartbeat: row.beatAt, restoredTo: row.restoredTo });
   }
 
   return {

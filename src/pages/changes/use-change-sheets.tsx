@@ -1,6 +1,7 @@
 import { calendarOutline, pauseOutline, pricetagOutline, receiptOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isInForce } from '../../../domain/mandate-lifecycle';
 import type { Debit, Mandate } from '../../../domain/schemas/records';
 import { Sheet } from '../../components/layout/sheet';
 import { usePageShown } from '../../store/navigation/page-shown';
@@ -58,7 +59,7 @@ function useChangeSheets<Kind extends Change>(
 }
 
 export function useMandateChanges(mandate: Mandate): ChangeSheets {
-  const isApproved = mandate.status === 'active' || mandate.status === 'paused';
+  const isApproved = isInForce(mandate.status);
   const isByHand = mandate.keepDues && mandate.linkExpired && !mandate.replacedByMandateId;
   const isFixed = mandate.amountType === 'fixed';
   return useChangeSheets(
