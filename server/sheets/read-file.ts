@@ -7,8 +7,6 @@ import type { Sheet } from '../../domain/sheets/sheet';
 import type { ReaderReply } from './sheet-reader';
 
 const MAX_HEAP_MB = 512;
-/** The library's cells all outlive the default nursery, and copying them is a third of a read. */
-const NURSERY_MB = 64;
 const MAX_READ_MS = 20_000;
 /** Long enough for the merchant's next try to find the reader running. */
 const IDLE_MS = 60_000;
@@ -30,12 +28,7 @@ function takeReader(): ChildProcess {
 
   const loader = EXTENSION === '.ts' ? ['--import', import.meta.resolve('tsx')] : [];
   const reader = fork(READER, {
-    execArgv: [
-      ...loader,
-      `--max-old-space-size=${MAX_HEAP_MB}`,
-      `--min-semi-space-size=${NURSERY_MB}`,
-      `--max-semi-space-size=${NURSERY_MB}`,
-    ],
+    execArgv: [...loader, `--max-old-space-size=${MAX_HEAP_MB}`],
     // It reads strangers' files, so it is given none of our keys.
     env: { TZ: 'UTC' },
     serialization: 'advanced',

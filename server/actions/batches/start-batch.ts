@@ -9,9 +9,10 @@ import { lockBatch } from './previews';
 
 /**
  * Only this many of a batch's rows are due at a time, so a large batch stands in nobody's way. It is
- * enough for a hundred calls a second to a provider that takes 300 ms over each.
+ * enough for a hundred calls a second to a provider that takes 300 ms over each. With more than half
+ * a second's calls in line, the collector would claim no debits for that provider.
  */
-const ROWS_UNDER_WAY = 40;
+const ROWS_UNDER_WAY = 45;
 const MAX_RUNNING_BATCHES = 3;
 
 /** Starts of one business take turns, so that each sees the rows of the one before. */
