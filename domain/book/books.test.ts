@@ -12,13 +12,13 @@ import { changeOneDebit, changeRemaining } from './changes';
 import { startAttempt, unsendAttempt } from './charges';
 import { closeBook } from './close-book';
 import { addDebit } from './debits';
+import { bookDispute } from './disputes';
 import { endMandate } from './endings';
 import { isFromProvider } from './ledger';
 import { acceptNotice, numberNotice } from './notices';
 import { endPauseIfDue, pause, resume } from './pauses';
 import { applyResult } from './payments';
 import { planDebit } from './plan';
-import { bookChargeback } from './receipts';
 import { recordPayment, undoEntry, writeOff } from './recorded-payments';
 import { applyRefundResult, refundByHand } from './refunds';
 import { retryByHand } from './retries';
@@ -170,7 +170,7 @@ const WORLD = {
   ),
   chargeBack: on(
     (book) => book.payments.filter(({ kind }) => kind === 'autopay'),
-    ({ book, debit }, row) => bookChargeback(book, debit, row, { detail: '' }),
+    ({ book }, row) => bookDispute(book, [row], { detail: '', won: false }),
   ),
   answerRefund: on(
     (book) => book.refunds,
