@@ -18,9 +18,8 @@ export async function isolating<Item>(
   }
 }
 
-const MAX_BATCH = 500;
 /** While one batch waits for the database, the next can be prepared. */
-const BATCHES_AT_ONCE = 2;
+const USUAL_BATCHES = { maxSize: 500, atOnce: 2 };
 
 /**
  * Gathers items that arrive while earlier ones are being written, so that a busy moment shares
@@ -28,13 +27,14 @@ const BATCHES_AT_ONCE = 2;
  */
 export function batched<Item>(
   write: (items: Item[]) => Promise<void>,
+  { maxSize, atOnce } = USUAL_BATCHES,
 ): (item: Item) => Promise<void> {
   const waiting: { item: Item; resolve(): void; reject(error: unknown): void }[] = [];
   let writers = 0;
 
   async function writeAll(): Promise<void> {
     while (waiting.length > 0) {
-      const batch = waiting.splice(0, MAX_BATCH);
+      const batch = waiting.splice(0, maxSize);
       await write(batch.map(({ item }) => item)).then(
         () => batch.forEach(({ resolve }) => resolve()),
         (error: unknown) => batch.forEach(({ reject }) => reject(error)),
@@ -46,7 +46,7 @@ export function batched<Item>(
   return (item) =>
     new Promise((resolve, reject) => {
       waiting.push({ item, resolve, reject });
-      if (writers === BATCHES_AT_ONCE) return;
+      if (writers === atOnce) return;
       writers += 1;
       setImmediate(writeAll);
     });

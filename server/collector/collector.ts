@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../actions/context';
 import { nextDueTimes } from '../db/books/due-work';
-import { createLane, type Lane, type LaneName } from './lanes';
+import { type Claimer, createLane, type Lane, type LaneName } from './lanes';
 import { type Queue, QUEUES, runsUnder } from './queues';
 
 export interface Collector {
@@ -18,6 +18,8 @@ export interface Collector {
 const TICK_MS = 250;
 /** The wait when work is due but another transaction holds all of it. */
 const CONTENDED_WAIT_MS = 10;
+/** A busy queue claims this often before the holds and the other queues are looked at again. */
+const CLAIMS_IN_A_ROW = 4;
 
 /** It keeps no state that matters: any number may run on one database, and any may be killed. */
 export function createCollector(
@@ -55,6 +57,19 @@ export function createCollector(
     });
   }
 
+  /** False when the lane had room and nothing could be claimed. */
+  async function fillLane(queue: Queue, lane: Lane, claim: Claimer): Promise<boolean> {
+    for (let claims = 0; claims < CLAIMS_IN_A_ROW && !stopping; claims += 1) {
+      const room = lane.room();
+      if (room === 0) break;
+      const tasks = await claim(room);
+      if (!tasks) return claims > 0;
+      for (const task of tasks) follow(task, queue, lane);
+      if (tasks.length < room) break;
+    }
+    return true;
+  }
+
   /** `busy` lanes may have more due. `contended` means that some due rows were all locked. */
   async function claimDueWork(): Promise<{ busy: Lane[]; contended: boolean }> {
     await context.clock.sync();
@@ -67,11 +82,8 @@ export function createCollector(
     for (const [index, { queue, lane, claim }] of served.entries()) {
       const dueAt = dueTimes[index];
       if (!dueAt || dueAt > now || !runsUnder(holdState, queue)) continue;
-      const room = lane.room();
-      const tasks = room > 0 ? await claim(room) : [];
-      if (tasks) found.busy.push(lane);
+      if (await fillLane(queue, lane, claim)) found.busy.push(lane);
       else found.contended = true;
-      for (const task of tasks ?? []) follow(task, queue, lane);
     }
     return found;
   }

@@ -45,10 +45,12 @@ export function createLane(
     claiming: 0,
     room() {
       const waiting = slots.pendingCount + lane.claiming;
+      // While no call waits for a slot, the database sets the pace, so it is given more at once.
+      const extra = slots.pendingCount === 0 ? Math.min(lane.claiming, 2 * batchSize) : 0;
       // Claiming ahead keeps every slot busy, and the bound keeps a slow database from piling up answers.
       const isFull =
-        slots.activeCount + waiting >= callsInFlight + batchSize ||
-        lane.unfinished > callsInFlight + 3 * batchSize;
+        slots.activeCount + waiting >= callsInFlight + batchSize + extra ||
+        lane.unfinished > callsInFlight + 3 * batchSize + extra;
       const byRate = LANES[name].map((provider) => providers.room(provider) - waiting);
       return isFull ? 0 : Math.max(0, Math.min(batchSize, ...byRate));
     },

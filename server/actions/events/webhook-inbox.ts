@@ -8,9 +8,12 @@ export type WebhookInbox = (
   webhook: Webhook,
 ) => Promise<'accepted' | 'bad_signature' | 'malformed' | 'unknown_endpoint'>;
 
+/** A sender waits for each answer before its next, so smaller batches keep both sides busy. */
+const BATCHES = { maxSize: 170, atOnce: 3 };
+
 /** Answers `accepted` only once the webhook's events are committed. */
 export function createWebhookInbox(context: Context): WebhookInbox {
-  const receive = batched<InboundEvent>((events) => receiveEvents(context, events));
+  const receive = batched<InboundEvent>((events) => receiveEvents(context, events), BATCHES);
   const rails = Object.values(context.providers.rails);
 
   return async (webhook) => {

@@ -10,7 +10,7 @@ import { optionalId } from '../json';
 import type { Outcome, PaymentState, Rail } from '../rail';
 import type { AdyenSettings } from '../settings';
 import { detailsOfToken } from './events';
-import { connect, type CallOptions } from './library';
+import { connect, type CallOptions, postPlain } from './library';
 import { createOnboarding } from './onboarding';
 import { shopperReferenceOf, trialRequestId } from './references';
 import { readRefusal } from './refusals';
@@ -120,7 +120,9 @@ export function createAdyenRail(settings: AdyenSettings, gateway: Gateway, now: 
 
     async charge(call) {
       const options: CallOptions = { idempotencyKey: call.attemptRef, sendBy: call.sendBy };
-      const sent = await payments((api) => api.payments(debitRequest(call), options));
+      const sent = await payments((api) =>
+        postPlain<PaymentResponse>(api, '/payments', debitRequest(call), options),
+      );
       // It may not be sent again, so only a webhook or the operator can tell what became of it.
       if (sent.kind === 'unknown' && sent.final) return { kind: 'pending', paymentRef: null };
       if (sent.kind !== 'ok') return sent;

@@ -1,5 +1,8 @@
 import { createRequire } from 'node:module';
 import type Client from '@adyen/api-library/lib/src/client';
+import type getJsonResponse from '@adyen/api-library/lib/src/helpers/getJsonResponse';
+import type AnyService from '@adyen/api-library/lib/src/service';
+import type Resource from '@adyen/api-library/lib/src/services/resource';
 import type { IRequest } from '@adyen/api-library/lib/src/typings/requestOptions';
 import * as z from 'zod/mini';
 import { ok, type Answer, type Gateway } from '../gateway';
@@ -110,4 +113,24 @@ export function connect<Service>(endpoint: Endpoint, path: string, name: string)
       return error instanceof SetbackError ? error.setback : endpoint.gateway.unreadable();
     }
   };
+}
+
+const posting = once(() => ({
+  Resource: loadModule<{ default: typeof Resource }>('services/resource').default,
+  send: loadModule<{ default: typeof getJsonResponse }>('helpers/getJsonResponse').default,
+}));
+
+/**
+ * What an API class's own method does, less its serializer, which took a tenth of a worker's time.
+ * It is for a request and an answer with no dates in them, which the serializer leaves as they are.
+ */
+export function postPlain<Response>(
+  service: AnyService,
+  path: string,
+  request: object,
+  options: CallOptions,
+): Promise<Response> {
+  const { Resource, send } = posting();
+  const resource = new Resource(service, path);
+  return send(resource, request, { method: 'POST', ...options }) as Promise<Response>;
 }

@@ -62,22 +62,23 @@ export function noticeRequest(call: NoticeCall): NotifyShopperRequest {
   };
 }
 
+/** Its fields are in the library's order, so that the body is the one that the library would send. */
 export function debitRequest(call: ChargeCall): PaymentRequest {
   return {
-    merchantAccount: call.mandate.account,
-    reference: call.attemptRef,
-    shopperReference: call.mandate.mandateRef,
-    countryCode: 'IN',
-    returnUrl: call.returnUrl,
     amount: inRupees(call.amountPaise),
+    countryCode: 'IN',
+    merchantAccount: call.mandate.account,
     paymentMethod: {
-      type: call.mandate.details.upiType ?? 'upi_qr',
-      storedPaymentMethodId: call.mandate.token,
-      shopperNotificationReference: call.noticeRef,
       billingSequenceNumber: sequenceNumber(call.noticeNo),
+      shopperNotificationReference: call.noticeRef,
+      storedPaymentMethodId: call.mandate.token,
+      type: call.mandate.details.upiType ?? 'upi_qr',
     },
-    shopperInteraction: 'ContAuth',
     recurringProcessingModel: 'UnscheduledCardOnFile',
+    reference: call.attemptRef,
+    returnUrl: call.returnUrl,
+    shopperInteraction: 'ContAuth',
+    shopperReference: call.mandate.mandateRef,
   } as PaymentRequest;
 }
 
