@@ -38,6 +38,8 @@ export function createLane(
   onSlotFree: () => void,
 ): Lane {
   const batchSize = Math.min(MAX_BATCH, callsInFlight);
+  // A claim puts a debit past stopping, so only a worker that is set for speed claims further ahead.
+  const mostExtra = callsInFlight >= MAX_BATCH ? 2 * MAX_BATCH : 0;
   const slots = pLimit(callsInFlight);
   const lane: Lane = {
     inSlot: (call) => slots(call).finally(onSlotFree),
@@ -46,7 +48,7 @@ export function createLane(
     room() {
       const waiting = slots.pendingCount + lane.claiming;
       // While no call waits for a slot, the database sets the pace, so it is given more at once.
-      const extra = slots.pendingCount === 0 ? Math.min(lane.claiming, 2 * batchSize) : 0;
+      const extra = slots.pendingCount === 0 ? Math.min(lane.claiming, mostExtra) : 0;
       // Claiming ahead keeps every slot busy, and the bound keeps a slow database from piling up answers.
       const isFull =
         slots.activeCount + waiting >= callsInFlight + batchSize + extra ||
