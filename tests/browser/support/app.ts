@@ -191,8 +191,9 @@ export class App {
     return text.replaceAll('\u00A0', ' ');
   }
 
-  /** All that the app has stored on the phone. */
-  saved() {
+  /** All that the app has stored on the phone, once it has been told to save what it holds. */
+  async saved() {
+    await this.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
     return this.page.evaluate(() => JSON.stringify({ ...localStorage }));
   }
 }
