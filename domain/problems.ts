@@ -115,6 +115,8 @@ export const PROBLEMS = {
   already_undone: 'This has already been undone.',
   nothing_to_refund: 'Only an overpayment that came by autopay or pay link can be refunded.',
   refund_too_small: 'eNACH cannot refund under ₹1. Give it back by hand, or undo your own entry.',
+  dues_changed:
+    'What is unpaid on the old mandate has just changed. Check the amounts and send again.',
   already_replaced: 'These dues have moved to a new mandate.',
   nothing_failed: 'This mandate has no failed debit.',
   messages_unavailable:

@@ -48,6 +48,8 @@ export interface MandateState {
   replacesMandateId: string | null;
   /** How much of its predecessor's dues its terms stand for. */
   takesOverPaise: number;
+  /** What was unpaid, when this was drafted, of a sale that nobody had approved. */
+  unpaidPaise?: number | null;
   /** Its debits are owed even if it is never approved. */
   keepDues: boolean;
   status: MandateStatus;

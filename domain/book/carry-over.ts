@@ -8,7 +8,7 @@ import { followOutstanding } from './follow-outstanding';
 import { addRow } from './ledger';
 import { openDues } from './open-dues';
 
-export type Succession = Pick<MandateState, 'replacesMandateId' | 'takesOverPaise'>;
+export type Succession = Pick<MandateState, 'replacesMandateId' | 'takesOverPaise' | 'unpaidPaise'>;
 
 /** At Send. The terms still stand for what was owed when they were drafted, even if less is now. */
 export function fixSuccession(mandate: MandateState, atSend: Succession): void {

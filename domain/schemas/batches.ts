@@ -23,7 +23,11 @@ function changesTo<Shape extends Record<string, z.ZodMiniType>>(shape: Shape): C
 }
 
 /** All that `POST /mandates` takes but whose mandate it is. */
-export const importedTerms = z.omit(mandateRequest, { customerId: true, replacesMandateId: true });
+export const importedTerms = z.omit(mandateRequest, {
+  customerId: true,
+  replacesMandateId: true,
+  unpaidPaise: true,
+});
 
 export const importedCustomer = z.pick(customerRequest, { name: true, mobile: true, email: true });
 

@@ -87,6 +87,8 @@ export const mandateRequest = z.object({
   label: field.orBlank(field.line(field.MAX_LABEL_LENGTH)),
   /** Send again: the ended mandate whose dues this one takes over. */
   replacesMandateId: field.orBlank(field.id),
+  /** Send again: the offer's figure. The request is refused if another amount is unpaid by now. */
+  unpaidPaise: z.optional(z.nullable(z.int('invalid_value'))),
   /** Its debits are owed even if it is never approved. */
   keepDues: z._default(z.boolean('invalid_value'), false),
 });

@@ -17,5 +17,7 @@ export const successorProposal = z.object({
   replacesMandateId: z.string(),
   /** On the old mandate. What the new terms do not cover stays owed there. */
   owedPaise: z.int(),
+  /** What the terms were worked out from: that, or what is unpaid of a sale that nobody owes. */
+  unpaidPaise: z.int(),
 });
 export type SuccessorProposal = z.output<typeof successorProposal>;

@@ -31,6 +31,7 @@ export function editDraft(
       .set({
         ...draftColumns(request),
         takesOverPaise: succession.takesOverPaise,
+        unpaidPaise: succession.unpaidPaise,
         updatedAt: context.clock.now(),
       })
       .where('id', '=', id)

@@ -14,7 +14,8 @@ import type { Context } from '../context';
 import { availableRail } from '../provider-failure';
 import { findPredecessor } from './find-predecessor';
 
-type Proposal = Terms & Pick<MandateState, 'businessId' | 'customerId' | 'replacesMandateId'>;
+type Proposal = Terms &
+  Pick<MandateState, 'businessId' | 'customerId' | 'replacesMandateId' | 'unpaidPaise'>;
 
 const readBusinesses = gathered((trx, ids: string[]) =>
   trx
@@ -79,9 +80,20 @@ async function checkSuccessor(
   proposal: Proposal,
 ): Promise<Succession> {
   const { businessId, replacesMandateId } = proposal;
-  if (!replacesMandateId) return { replacesMandateId, takesOverPaise: 0 };
-  const { book, owedPaise } = await findPredecessor(context, trx, businessId, replacesMandateId);
+  if (!replacesMandateId) return { replacesMandateId, takesOverPaise: 0, unpaidPaise: null };
+  const { book, owedPaise, unpaidPaise } = await findPredecessor(
+    context,
+    trx,
+    businessId,
+    replacesMandateId,
+  );
   const { id, customerId } = book.mandate;
   if (customerId !== proposal.customerId) throw new Refusal('other_customer', 'customerId');
-  return { replacesMandateId: id, takesOverPaise: duesTakenOver(proposal, owedPaise) };
+  if ((proposal.unpaidPaise ?? unpaidPaise) !== unpaidPaise) throw new Refusal('dues_changed');
+  return {
+    replacesMandateId: id,
+    takesOverPaise: duesTakenOver(proposal, owedPaise),
+    // Dues that change after the draft are put right on approval. A sale that nobody owes is not.
+    unpaidPaise: owedPaise > 0 ? null : unpaidPaise,
+  };
 }

@@ -66,6 +66,7 @@ export function createMandate(
       providerDetails: {},
       awaitingBank: false,
       takesOverPaise: succession.takesOverPaise,
+      unpaidPaise: succession.unpaidPaise,
       noticesSent: 0,
       lastDebitPaid: false,
       dismissed: false,

@@ -3,10 +3,13 @@ import { sumOutstanding } from '../../../domain/allocation';
 import type { Book } from '../../../domain/book/book';
 import { holdsDues } from '../../../domain/book/dues';
 import { openDues } from '../../../domain/book/open-dues';
+import { termsTotal } from '../../../domain/instalments';
+import { sumPaise } from '../../../domain/money';
 import { Refusal } from '../../../domain/problems';
 import { type Predecessor, whyNoSendAgain } from '../../../domain/send-again';
 import type { Database } from '../../db/database';
-import { successorFacts } from '../../db/reads/successors';
+import { found } from '../../db/reads/paging';
+import { successorFacts, wasTriedAgain } from '../../db/reads/successors';
 import type { Context } from '../context';
 import { readBooks } from '../read-books';
 
@@ -22,6 +25,40 @@ export async function successorsOf(
   return facts;
 }
 
+/** Of a sale that was never approved. It has the merchant's corrections, and the last cash. */
+async function readLatestTry(context: Context, db: Database, first: Book): Promise<Book> {
+  const latest = await db
+    .selectFrom('mandates')
+    .select('id')
+    .where('replacesMandateId', '=', first.mandate.id)
+    .where('providerMandateRef', 'is not', null)
+    .where('endedAt', 'is not', null)
+    .where((where) => where.not(wasTriedAgain))
+    .executeTakeFirst();
+  return latest ? found(await readBooks(context, db, [latest.id])) : first;
+}
+
+interface Found {
+  book: Book;
+  /** Whose terms are offered again. Where the book holds dues, it is the book. */
+  latestTry: Book;
+  owedPaise: number;
+  /** On the latest try, where nobody owes the sale. */
+  paidPaise: number;
+  /** What is owed, or else what is left of the sale. */
+  unpaidPaise: number;
+}
+
+async function saleOf(context: Context, db: Database, book: Book): Promise<Found> {
+  const latestTry = await readLatestTry(context, db, book);
+  const { mandate, loadedDebits } = latestTry;
+  // On a try that nobody approved, a bill is an earlier try's cash that was undone.
+  const undonePaise = sumPaise(loadedDebits.filter(({ billLabel }) => billLabel !== null));
+  const paidPaise = loadedDebits.reduce((sum, debit) => sum + debit.paidPaise, -undonePaise);
+  const totalPaise = mandate.amountType === 'fixed' ? termsTotal(mandate, mandate.periodCount) : 0;
+  return { book, latestTry, owedPaise: 0, paidPaise, unpaidPaise: totalPaise - paidPaise };
+}
+
 /**
  * The mandate that Send again replaces, or a refusal. A successor that came to nothing stands for
  * its own predecessor, which still holds any dues.
@@ -31,7 +68,7 @@ export async function findPredecessor(
   db: Database,
   businessId: string,
   mandateId: string,
-): Promise<{ book: Book; owedPaise: number }> {
+): Promise<Found> {
   const [book] = await readBooks(context, db, [mandateId]);
   if (book?.mandate.businessId !== businessId) throw new Refusal('not_found');
   const { mandate } = book;
@@ -49,5 +86,6 @@ export async function findPredecessor(
     ...(await successorsOf(db, mandate.id)),
   });
   if (refusal) throw new Refusal(refusal);
-  return { book, owedPaise };
+  if (!holdsDues(mandate)) return saleOf(context, db, book);
+  return { book, latestTry: book, owedPaise, paidPaise: 0, unpaidPaise: owedPaise };
 }

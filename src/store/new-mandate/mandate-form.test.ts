@@ -23,6 +23,7 @@ test('the presets and an amount are a whole mandate', () => {
     totalDebits: 12,
     label: null,
     replacesMandateId: null,
+    unpaidPaise: null,
     keepDues: false,
   });
 });

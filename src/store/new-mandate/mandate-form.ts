@@ -36,6 +36,8 @@ export interface MandateForm extends TypedAmounts {
   /** The merchant's choice. `railOf` gives the rail that will be used. */
   rail: RailName;
   replacesMandateId: string;
+  /** What Send again worked these terms out from. */
+  unpaidPaise: number | null;
 }
 
 export type Presets = Pick<MandateForm, 'purpose' | 'frequency' | 'totalDebits'>;
@@ -81,6 +83,7 @@ export function blankForm(presets: Presets, customer?: Customer): MandateForm {
     endDate: '',
     rail: 'upi',
     replacesMandateId: '',
+    unpaidPaise: null,
   };
 }
 
@@ -118,6 +121,7 @@ export function sendAgainForm(proposal: SuccessorProposal, customer: Customer): 
     rail,
     startDate: proposal.startDate,
     replacesMandateId: proposal.replacesMandateId,
+    unpaidPaise: proposal.unpaidPaise,
   };
 }
 

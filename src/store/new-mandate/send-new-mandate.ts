@@ -89,10 +89,12 @@ async function saveDraft(
   if (earlier?.status !== 'draft') {
     return write<Mandate>('/mandates', { body, keep: ({ id }) => steps.draft.write({ id }) });
   }
-  const asStored = { ...body, maxAmountPaise: body.maxAmountPaise ?? body.amountPaise };
-  const isUnchanged = Object.entries(asStored).every(
-    ([name, value]) => earlier[name as keyof Mandate] === value,
-  );
+  const { unpaidPaise: _, ...terms } = body;
+  const asStored = { ...terms, maxAmountPaise: body.maxAmountPaise ?? body.amountPaise };
+  // Saving a successor also tells the server that its terms stand for what is unpaid now.
+  const isUnchanged =
+    !body.replacesMandateId &&
+    Object.entries(asStored).every(([name, value]) => earlier[name as keyof Mandate] === value);
   return isUnchanged ? earlier : write<Mandate>(`/mandates/${earlier.id}`, { method: 'PUT', body });
 }
 

@@ -1,7 +1,7 @@
-import { type BaseSyntheticEvent, useEffect, useState } from 'react';
+import { type BaseSyntheticEvent, useEffect, useRef, useState } from 'react';
 import { type FieldErrors, useForm, type UseFormReturn } from 'react-hook-form';
 import type { Customer } from '../../../domain/schemas/records';
-import { ApiError } from '../api/errors';
+import { ApiError, isRefusal } from '../api/errors';
 import { useTask } from '../api/use-task';
 import { confirmTap } from '../device/haptics';
 import { checkForm } from './check-form';
@@ -56,9 +56,9 @@ export function useMandateForm(options: Options): MandateFormState {
     },
   });
 
-  const [startedFrom, setStartedFrom] = useState(blank);
+  const startedFrom = useRef(blank);
   const keepTyped = (): Promise<void> =>
-    unsentAt(path).form.write({ form: form.getValues(), blank: startedFrom });
+    unsentAt(path).form.write({ form: form.getValues(), blank: startedFrom.current });
 
   useEffect(
     () =>
@@ -68,13 +68,24 @@ export function useMandateForm(options: Options): MandateFormState {
           if (!name) return;
           const isWorthKeeping = values.amountPaise + values.price !== '' || values.isNewCustomer;
           const kept = unsentAt(path).form;
-          void (isWorthKeeping ? kept.write({ form: values, blank: startedFrom }) : kept.remove());
+          void (isWorthKeeping
+            ? kept.write({ form: values, blank: startedFrom.current })
+            : kept.remove());
         },
       }),
-    [form, path, startedFrom],
+    [form, path],
   );
 
+  // Only after a refusal, so that the amounts never change under a finger that is about to send.
+  const [isOutdated, setOutdated] = useState(false);
+  useEffect(() => {
+    if (!isOutdated || blank.unpaidPaise === startedFrom.current.unpaidPaise) return;
+    form.reset(resumeForm({ form: form.getValues(), blank: startedFrom.current }, blank));
+    startedFrom.current = blank;
+  }, [isOutdated, blank, form]);
+
   const task = useTask((error) => {
+    setOutdated(isRefusal(error, 'dues_changed'));
     const field = SHOWN_FIELDS.find((name) => error instanceof ApiError && error.field === name);
     if (field) form.setError(field, { message: (error as ApiError).code }, { shouldFocus: true });
     return field !== undefined;
@@ -110,7 +121,7 @@ export function useMandateForm(options: Options): MandateFormState {
 
   function discardDraft(): void {
     form.reset(blank);
-    setStartedFrom(blank);
+    startedFrom.current = blank;
     setRestored(false);
     void forgetUnsent(path);
   }

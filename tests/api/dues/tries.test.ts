@@ -118,6 +118,44 @@ describe('a cheque for ₹2,500 of ₹7,500 that bounces after the sale was sent
   });
 });
 
+describe('money that moves between the offer and Send', () => {
+  const REFUSED = /409.*dues_changed/;
+
+  async function cancelled(mandate) {
+    await at.shop.post(`/mandates/${mandate.id}/cancel`);
+    return proposalAfter(mandate);
+  }
+
+  test('a cheque that bounces is asked for after all', async () => {
+    const first = await at.shop.pendingMandate();
+    const cheque = await at.pay(first, 2500, { method: 'cheque' });
+    const offer = await cancelled(first);
+    await at.shop.post(`/payments/${cheque.id}/undo`);
+    await expect(at.shop.draftMandate(offer)).rejects.toThrow(REFUSED);
+    await at.shop.activeMandate(await proposalAfter(first));
+    expect(await at.balance(first)).toEqual({ toCome: 7500 });
+  });
+
+  test.each(['pendingMandate', 'activeMandate'])('cash on a %s is not debited', async (made) => {
+    const first = await at.shop[made]();
+    const offer = await cancelled(first);
+    await at.pay(first, 2500, { mandateId: first.id });
+    await expect(at.shop.draftMandate(offer)).rejects.toThrow(REFUSED);
+    await at.shop.activeMandate(await proposalAfter(first));
+    expect(await at.balance(first)).toEqual({ paid: 2500, toCome: 5000 });
+  });
+
+  test('a draft that waited is sent only once it is edited', async () => {
+    const first = await at.shop.pendingMandate();
+    const { unpaidPaise: _, ...offer } = await cancelled(first);
+    const { id } = await at.shop.draftMandate(offer);
+    await at.pay(first, 2500, { mandateId: first.id });
+    expect(await at.refusal(`/mandates/${id}/send`)).toBe('409 dues_changed');
+    await at.shop.put(`/mandates/${id}`, { ...offer, totalDebits: 2 });
+    expect(await at.shop.post(`/mandates/${id}/send`)).toMatchObject({ totalPaise: 5000_00 });
+  });
+});
+
 test('a Skip on an earlier try was never left out of the later one, so its undo adds nothing', async () => {
   const first = await at.shop.pendingMandate();
   const [{ id: debitId }] = await at.shop.debitsOf(first.id);

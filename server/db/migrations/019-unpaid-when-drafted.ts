@@ -1,0 +1,1 @@
+export const unpaidWhenDrafted: string[] = [`alter table mandates add unpaid_paise bigint`];
