@@ -90,8 +90,8 @@ const messages = leased<Message>(
 /** A batch keeps only a few of its rows due, so they need no slots. */
 const batchRows = leased<StoredRow>(
   { table: 'batchRows', lane: 'batches', waitsOutRestore: true, handsOn: true },
-  (context) => {
-    const run = createRowRunner(context);
+  ({ providers, ...rest }) => {
+    const run = createRowRunner({ ...rest, providers: { ...providers, ...providers.inBatches } });
     return (rows) => rows.map(run);
   },
 );

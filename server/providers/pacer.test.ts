@@ -92,3 +92,17 @@ test('beside a long line of background calls a tap goes first, and the rate stil
   expect(starts.at(-1)).toBeLessThan((200 / (0.9 * 25)) * 1000);
   expect(pacer.room()).toBe(23);
 });
+
+test('however many batches wait, the collector may claim, and has every other turn', async () => {
+  const pacer = pacerOf(25);
+  const batches = ask(pacer, 150, 'batch');
+  await vi.advanceTimersByTimeAsync(1000);
+  expect(pacer.room()).toBe(23);
+  const debits = ask(pacer, 23, 'background');
+  await vi.runAllTimersAsync();
+
+  // Of 23 turns a second, they have half.
+  expect((await debits).at(-1)).toBeLessThanOrEqual(2100);
+  expect((await debits).at(-1)).toBeGreaterThan(1900);
+  expect(await batches).not.toContain('no');
+});

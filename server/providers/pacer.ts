@@ -8,8 +8,8 @@ const KEPT_FOR_TAPS = 0.08;
 /** How late a timer may fire without the calls that it delayed losing their turns. */
 const TIMER_SLACK_MS = 20;
 
-/** `tap`: a person is waiting for the answer. */
-export type Urgency = 'tap' | 'background';
+/** `tap`: a person is waiting for the answer. `batch`: for a row of an import or a bulk action. */
+export type Urgency = 'tap' | 'background' | 'batch';
 
 export interface PacerOptions {
   /** At most this many calls start in any one second. */
@@ -28,6 +28,7 @@ export interface Pacer {
 }
 
 interface Waiter {
+  urgency: Urgency;
   giveUpAt: number;
   resolve(mayStart: boolean): void;
 }
@@ -67,7 +68,8 @@ export function createPacer({ rate, maxWaitMs, now }: PacerOptions): Pacer {
   const backgroundRate = rate - Math.floor(rate * KEPT_FOR_TAPS);
   const everyCall = new SlidingSecond(rate);
   const backgroundCalls = new SlidingSecond(backgroundRate);
-  const waiting: Record<Urgency, Waiter[]> = { tap: [], background: [] };
+  const waiting: Record<Urgency, Waiter[]> = { tap: [], background: [], batch: [] };
+  let isBatchNext = false;
   let timer: NodeJS.Timeout | undefined;
   /** Background calls that queue are spread over the second, so that a turn is never far off. */
   let spreadUntil = 0;
@@ -94,21 +96,26 @@ export function createPacer({ rate, maxWaitMs, now }: PacerOptions): Pacer {
     everyCall.add(at);
     if (urgency === 'tap') return;
     backgroundCalls.add(at);
-    if (waiting.background.length === 1) return;
+    isBatchNext = urgency === 'background';
+    if (waiting.background.length + waiting.batch.length === 1) return;
     spreadUntil = Math.max(spreadUntil, at - TIMER_SLACK_MS) + SECOND_MS / backgroundRate;
+  }
+
+  /** After taps, batches and the rest take turns, so that imports never keep a debit from its day. */
+  function nextWaiter(): Waiter | undefined {
+    const { tap, background, batch } = waiting;
+    return tap[0] ?? (isBatchNext ? (batch[0] ?? background[0]) : (background[0] ?? batch[0]));
   }
 
   function giveTurns(): void {
     clearTimeout(timer);
     const at = clock();
-    for (const urgency of ['tap', 'background'] as const) {
-      const line = waiting[urgency];
-      for (let first = line[0]; first; line.shift(), first = line[0]) {
-        const startsAt = nextStart(urgency);
-        if (startsAt > at && startsAt <= first.giveUpAt) return comeBack(startsAt, at);
-        if (startsAt <= at) start(urgency, at);
-        first.resolve(startsAt <= at);
-      }
+    for (let next = nextWaiter(); next; next = nextWaiter()) {
+      const startsAt = nextStart(next.urgency);
+      if (startsAt > at && startsAt <= next.giveUpAt) return comeBack(startsAt, at);
+      if (startsAt <= at) start(next.urgency, at);
+      waiting[next.urgency].shift();
+      next.resolve(startsAt <= at);
     }
   }
 
@@ -126,7 +133,7 @@ export function createPacer({ rate, maxWaitMs, now }: PacerOptions): Pacer {
     async takeTurn(urgency) {
       if (waiting[urgency].length >= rate * Math.ceil(maxWaitMs / SECOND_MS)) return false;
       return new Promise((resolve) => {
-        waiting[urgency].push({ giveUpAt: clock() + maxWaitMs, resolve });
+        waiting[urgency].push({ urgency, giveUpAt: clock() + maxWaitMs, resolve });
         giveTurns();
       });
     },

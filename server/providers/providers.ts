@@ -17,6 +17,8 @@ export type ProviderContext = Pick<GatewayOptions, 'transport' | 'now' | 'onSetb
 export interface PacedProviders extends Providers {
   /** The same providers, for the collector: these calls give way to a person's. */
   inBackground: Providers;
+  /** For a batch's rows, which share the collector's part of the rate. */
+  inBatches: Providers;
   /** How many more background calls the provider's rate can take within about a second. */
   room(provider: ProviderName): number;
 }
@@ -36,6 +38,7 @@ export function createProviders(
   return {
     ...calling('tap'),
     inBackground: calling('background'),
+    inBatches: calling('batch'),
     room: (provider) => pacers[provider].room(),
   };
 }
