@@ -34,6 +34,7 @@ interface Target {
 
 interface FormProps {
   target: Target;
+  standIn?: ChangePreview;
   onClose: () => void;
   /** The fields that choose the target. */
   children?: ReactNode;
@@ -73,12 +74,13 @@ function Result({ preview, name }: { preview: ChangePreview; name: string }): Re
   );
 }
 
-function AmountForm({ target, onClose, children }: FormProps): ReactNode {
+function AmountForm({ target, standIn, onClose, children }: FormProps): ReactNode {
   const { t } = useTranslation();
   const { mandateId, debitId, scope, customerName: name } = target;
   const fields = { amountPaise: typedAmount };
   const form = usePreviewedForm<typeof fields, ChangePreview>({
     ...previewOf(target),
+    standIn,
     fields,
     draftName: `amount ${location.pathname}`,
     async save({ amountPaise }) {
@@ -106,13 +108,14 @@ function AmountForm({ target, onClose, children }: FormProps): ReactNode {
   );
 }
 
-function DateForm({ target, onClose, children }: FormProps): ReactNode {
+function DateForm({ target, standIn, onClose, children }: FormProps): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
   const { mandateId, debitId, scope, customerName: name } = target;
   const fields = { nextDate: day };
   const form = usePreviewedForm<typeof fields, ChangePreview>({
     ...previewOf(target),
+    standIn,
     fields,
     apiNames: scope === 'one' ? { nextDate: 'scheduledDate' } : {},
     draftName: `date ${location.pathname}`,
@@ -170,9 +173,10 @@ export function InstalmentsForm({ what, mandate, onClose }: InstalmentsProps): R
   if (!debitId) return <Notice>{t('problems.no_debits_left')}</Notice>;
 
   const Form = DEBIT_FORMS[what];
+  const isAsOpened = chosenId === undefined && scope === 'rest';
   const target = { mandateId: mandate.id, customerName: mandate.customerName, debitId, scope };
   return (
-    <Form target={target} onClose={onClose}>
+    <Form target={target} standIn={isAsOpened ? open.data : undefined} onClose={onClose}>
       <SelectField
         label={t('change.which')}
         options={debits.map((debit) => ({

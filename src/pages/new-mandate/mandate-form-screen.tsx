@@ -88,8 +88,8 @@ export function MandateFormScreen({ title, config, proposal, ...start }: Props):
           />
           <AmountStep calendar={config} />
           <PurposeStep />
-          <FrequencyStep />
           <BelowTheFold>
+            <FrequencyStep />
             <DatesStep calendar={config} />
             <MoreTerms owesAlready={Boolean(proposal?.owedPaise)} />
             <RailStep config={config} />

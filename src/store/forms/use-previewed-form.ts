@@ -11,7 +11,7 @@ type Shape = Record<string, z.ZodMiniType<string | number | null>>;
 type Typed<Fields> = Record<keyof Fields & string, string>;
 type Body<Fields extends Shape> = { [Name in keyof Fields]: z.output<Fields[Name]> };
 
-interface Options<Fields extends Shape> {
+interface Options<Fields extends Shape, Answer> {
   /** Each field's rule, under the API's name for it. All start blank. */
   fields: Fields;
   /** The write whose preview is shown. */
@@ -21,6 +21,8 @@ interface Options<Fields extends Shape> {
   /** Where this write has another name for a field. */
   apiNames?: Partial<Typed<Fields>>;
   draftName: string;
+  /** A preview of the blank form that has been read already. */
+  standIn?: Answer;
   save: (body: Body<Fields>) => Promise<unknown>;
 }
 
@@ -40,7 +42,7 @@ export interface PreviewedForm<Name extends string, Answer> extends Pick<
 export function usePreviewedForm<
   Fields extends Shape,
   Answer extends { refusal: PreviewedRefusal },
->(options: Options<Fields>): PreviewedForm<keyof Fields & string, Answer> {
+>(options: Options<Fields, Answer>): PreviewedForm<keyof Fields & string, Answer> {
   const { fields, path, apiNames, draftName } = options;
   const inApi = (name: keyof Fields & string): string => apiNames?.[name] ?? name;
   const names = Object.keys(fields) as (keyof Fields & string)[];
@@ -60,7 +62,11 @@ export function usePreviewedForm<
   });
   const typed = useWatch({ control: form.control }) as Typed<Fields>;
   const readable = names.map((name) => [inApi(name), fields[name]!.safeParse(typed[name]).data]);
-  const preview = usePreview<Answer>(path, { ...options.query, ...Object.fromEntries(readable) });
+  const preview = usePreview<Answer>(
+    path,
+    { ...options.query, ...Object.fromEntries(readable) },
+    options.standIn,
+  );
   const refusal = preview.data?.refusal;
 
   return {

@@ -16,8 +16,15 @@ export interface Preview<Answer> extends Loaded<Answer> {
   isCurrent: boolean;
 }
 
-/** What the write at `path` would do. It is asked once typing pauses, and never saved. */
-export function usePreview<Answer>(path: string, query: Query = {}): Preview<Answer> {
+/**
+ * What the write at `path` would do. It is asked once typing pauses, and never saved.
+ * `standIn` shows until the first answer, and is never current.
+ */
+export function usePreview<Answer>(
+  path: string,
+  query: Query = {},
+  standIn?: Answer,
+): Preview<Answer> {
   const wanted = JSON.stringify([path, query]);
   const [asked, setAsked] = useState(wanted);
   useEffect(() => {
@@ -35,7 +42,7 @@ export function usePreview<Answer>(path: string, query: Query = {}): Preview<Ans
     gcTime: 0,
   });
   return {
-    data,
+    data: data ?? (error ? undefined : standIn),
     problem: error && problemText(error),
     reload: () => void refetch(),
     isCurrent: asked === wanted && data !== undefined && !isPlaceholderData,
