@@ -44,10 +44,12 @@ export function judgeText(world, { to, text, at }) {
   if (!token) return;
   const mandate = world.ours.byToken.get(token);
   const isApproval = !/Rs |₹/.test(text);
-  const isOnItsWay = ({ decidedAt, readAt }) =>
-    !readAt && at - decidedAt <= TIMEOUT_MS + SLOWEST_REQUEST_MS;
+  const isOnItsWay = ({ state, decidedAt, readAt }) =>
+    ['sending', 'unconfirmed'].includes(state) &&
+    !readAt &&
+    at - decidedAt <= TIMEOUT_MS + SLOWEST_REQUEST_MS;
   const message = [...mandate.messages.values()].find(
-    (one) => isOnItsWay(one) && one.state !== 'waiting' && (one.kind === 'approve') === isApproval,
+    (one) => isOnItsWay(one) && (one.kind === 'approve') === isApproval,
   );
   if (!message) return world.check(false, 'a message goes once', text);
   const { id, kind, amountPaise, retryDate } = message;
