@@ -33,6 +33,7 @@ export function AttentionSummary({ row, onOpen }: SummaryProps): ReactNode {
   const { lastTextedAt } = row.mandate;
   const about = dotted(
     row.label,
+    failedDebits <= 1 && row.debit?.billLabel,
     failedDebits > 1 && t('attention.failures', { number: failedDebits }),
   );
   return (

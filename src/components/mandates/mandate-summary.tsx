@@ -50,7 +50,9 @@ export function MandateSummary({ mandate, onOpenCustomer }: SummaryProps): React
         {room && <p className="quiet">{room}</p>}
         {holdsDues && (
           <>
-            <progress aria-hidden="true" value={mandate.paidDebits} max={mandate.periodCount} />
+            {mandate.amountType === 'fixed' && (
+              <progress aria-hidden="true" value={mandate.paidDebits} max={mandate.periodCount} />
+            )}
             <p className="headline-top quiet">
               <span>{progressOf(t, mandate)}</span>
               {status === 'active' && nextDebitDate && (

@@ -30,7 +30,9 @@ export function PaymentRow({ payment, withName, onOpen }: PaymentRowProps): Reac
   const { t } = useTranslation();
   const dates = useDates();
   const kind = kindOf(t, payment);
-  const subjects = new Set(payment.covers.map((cover) => subjectOf(t, cover)));
+  const subjects = new Set(
+    payment.covers.map((cover) => (cover.debits === 1 && cover.billLabels) || subjectOf(t, cover)),
+  );
   return (
     <MoneyRow
       title={withName ? payment.customerName : kind}

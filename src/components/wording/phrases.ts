@@ -46,8 +46,11 @@ export function nameDebit(t: TFunction, debit: Pick<Debit, 'billLabel' | 'sequen
   return debit.billLabel ?? t('debit.numbered', { number: debit.sequenceNo });
 }
 
-export function progressOf(t: TFunction, { paidDebits, periodCount }: Mandate): string {
-  return t('mandate.progress', { paid: paidDebits, total: periodCount });
+/** A variable mandate has no total to count toward: a period may hold several bills, or none. */
+export function progressOf(t: TFunction, { amountType, paidDebits, periodCount }: Mandate): string {
+  return amountType === 'fixed'
+    ? t('mandate.progress', { paid: paidDebits, total: periodCount })
+    : t('mandate.paidSoFar', { paid: paidDebits });
 }
 
 /** A debit is known by what is left of it, and once nothing is, by what it was for. */

@@ -32,7 +32,8 @@ function Schedule({ mandate }: { mandate: Mandate }): ReactNode {
   const { t } = useTranslation();
   const { status, amountType, endedAt } = mandate;
   const unsent = status === 'draft' && amountType === 'fixed';
-  const why = endedAt ? 'ended' : unsent ? 'draft' : 'variable';
+  const ending = mandate.owedPaise > 0 ? 'owed' : 'ended';
+  const why = endedAt ? ending : unsent ? 'draft' : 'variable';
   return (
     <DebitList
       inSchedule
