@@ -13,12 +13,15 @@ import { planDebit } from './plan';
 import { earliestRunDate, ENDING_RECHECK_MS, runTime } from './timing';
 
 /** The mandate as it was when the book was opened. */
-export type Opening = Pick<MandateState, 'status' | 'approvedAt' | 'keepDues'>;
+export type Opening = Pick<MandateState, 'status' | 'approvedAt' | 'keepDues' | 'pausedUntil'>;
 
 /** Whether `closeBook` must be given every debit that still owes something. */
 export function needsAllDues(book: Book, opening: Opening): boolean {
   const { mandate } = book;
-  const changed = mandate.status !== opening.status || holdsDues(mandate) !== holdsDues(opening);
+  const changed =
+    mandate.status !== opening.status ||
+    mandate.pausedUntil !== opening.pausedUntil ||
+    holdsDues(mandate) !== holdsDues(opening);
   return changed || mayComplete(book) || mayExpire(book);
 }
 

@@ -1,4 +1,5 @@
 import type { Due } from '../allocation';
+import type { Day } from '../calendar';
 import { isWithBank } from './attempts';
 import type { Book, DebitState } from './book';
 import { holdsDues, outstanding } from './dues';
@@ -9,11 +10,15 @@ export interface OpenDue extends Due {
   debit: DebitState;
 }
 
+/** It falls before the day on which a pause ends, and is no bill and no arrear. */
+export function fallsInPause(pausedUntil: Day | null, debit: DebitState): boolean {
+  if (!pausedUntil || debit.countedOverdue || debit.status === 'processing') return false;
+  return isSwallowedBy(pausedUntil, debit) && !outlivesBreak(debit);
+}
+
 /** The pause will skip it, unless the merchant resumes early. Money put on it would be a gift. */
 export function willBeSkipped(book: Book, debit: DebitState): boolean {
-  const { pausedUntil } = book.mandate;
-  if (!pausedUntil || debit.countedOverdue || isWithBank(book, debit)) return false;
-  return isSwallowedBy(pausedUntil, debit) && !outlivesBreak(debit);
+  return fallsInPause(book.mandate.pausedUntil, debit) && !isWithBank(book, debit);
 }
 
 /** The debits on which something can be entered. One that is with the bank is passed over. */

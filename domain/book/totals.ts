@@ -1,6 +1,7 @@
 import { type Day, dayOf } from '../calendar';
 import type { Attempt, DebitState, PaymentRow } from './book';
 import { isFromProvider } from './ledger';
+import { fallsInPause } from './open-dues';
 
 /** Home's figures for one business and day, kept in step with its books as they are saved. */
 export interface DayTotals {
@@ -17,7 +18,7 @@ export interface DayTotals {
   paidOutsidePaise: number;
 
   // By the day for which it was scheduled.
-  /** Less what was waived or carried over. */
+  /** Less what was waived or carried over, or falls in a pause that names its end. */
   billedPaise: number;
   outstandingPaise: number;
   failedPaise: number;
@@ -44,11 +45,13 @@ export const NO_TOTALS: Readonly<DayTotals> = {
 /** Is told of each figure that a record counts toward. */
 export type AddToDay = (day: Day, figure: keyof DayTotals, amount: number) => void;
 
-export function countDebit(debit: DebitState, add: AddToDay): void {
+export function countDebit(debit: DebitState, pausedUntil: Day | null, add: AddToDay): void {
   if (!debit.holdsDues) return;
   const { outstandingPaise, scheduledDate, runDate, failedOn } = debit;
-  add(scheduledDate, 'billedPaise', debit.amountPaise - debit.waivedPaise - debit.carriedPaise);
-  add(scheduledDate, 'outstandingPaise', outstandingPaise);
+  const letOffPaise = fallsInPause(pausedUntil, debit) ? outstandingPaise : 0;
+  const notDuePaise = debit.waivedPaise + debit.carriedPaise + letOffPaise;
+  add(scheduledDate, 'billedPaise', debit.amountPaise - notDuePaise);
+  add(scheduledDate, 'outstandingPaise', outstandingPaise - letOffPaise);
   if (debit.overdueFrom) add(debit.overdueFrom, 'overduePaise', outstandingPaise);
   if (failedOn) add(scheduledDate, 'failedPaise', outstandingPaise);
 

@@ -40,10 +40,11 @@ export class Tally {
   private readonly daysOf = new Map<string, Map<Day, Tables['dailyTotals']>>();
 
   count({ mandates, debits, attempts, payments }: Counted, sign: 1 | -1 = 1): this {
-    const customerOf = new Map<string, string>();
+    const mandateOf = new Map<string, Readonly<MandateState>>();
     const businessOf = new Map<string, string>();
-    for (const { id, businessId, customerId, status } of mandates) {
-      customerOf.set(id, customerId);
+    for (const mandate of mandates) {
+      const { id, businessId, status } = mandate;
+      mandateOf.set(id, mandate);
       if (status !== 'active') continue;
       const none = { businessId, activeMandates: 0 };
       this.row('mandateTotals', businessId, () => none).activeMandates += sign;
@@ -51,9 +52,9 @@ export class Tally {
     for (const debit of debits) {
       const { businessId } = debit;
       businessOf.set(debit.id, businessId);
-      countDebit(debit, this.addToDay(businessId, sign));
+      const { customerId = '', pausedUntil = null } = mandateOf.get(debit.mandateId) ?? {};
+      countDebit(debit, pausedUntil, this.addToDay(businessId, sign));
       if (!debit.countedOverdue) continue;
-      const customerId = customerOf.get(debit.mandateId) ?? '';
       const none = { customerId, businessId, overduePaise: 0 };
       this.row('customerTotals', customerId, () => none).overduePaise +=
         sign * debit.outstandingPaise;

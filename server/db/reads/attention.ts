@@ -101,7 +101,10 @@ export async function listAttention(view: View, query: PageQuery): Promise<Page<
       return debit && trouble ? debitRow(section, mandate, debit, trouble) : [];
     if (section !== 'unapproved') return mandateRow(section, mandate);
     const kind = mandate.endReason === 'approval_lapsed' ? 'approval_lapsed' : 'approval_declined';
-    return mandateRow(kind, predecessors.get(mandate.replacesMandateId ?? id) ?? mandate);
+    const first = predecessors.get(mandate.replacesMandateId ?? id) ?? mandate;
+    if (first.owedPaise > 0) return mandateRow(kind, first);
+    // A sale that nobody owes is known by its latest try, which has the merchant's corrections.
+    return { ...mandateRow(kind, first), label: mandate.label, amountPaise: mandate.amountPaise };
   });
   return { items, nextCursor };
 }

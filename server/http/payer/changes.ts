@@ -27,7 +27,8 @@ function describe({ cause, change }: TermChange, texts: Texts, debit?: DebitStat
 
 export function changesList(visit: Visit): Part {
   const { texts, changes, book } = visit;
-  return pagedList(visit, { name: 'changes', title: texts.changes, items: changes }, (entry) => {
+  const title = book.mandate.approvedAt ? texts.changes : texts.changesUnapproved;
+  return pagedList(visit, { name: 'changes', title, items: changes }, (entry) => {
     const debit = book.loadedDebits.find(({ id }) => id === entry.debitId);
     return markup`<div class="row"><span>${describe(entry, texts, debit)}
 <span class="small">${texts.date(dayOf(entry.at))}</span></span></div>`;

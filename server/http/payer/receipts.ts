@@ -1,6 +1,6 @@
 // Each payment as a row that opens into its receipt. The merchant's own notes stay out.
 import type { DebitState, PaymentRow } from '../../../domain/book/book';
-import { isFromProvider } from '../../../domain/book/ledger';
+import { isFromProvider, leftOf } from '../../../domain/book/ledger';
 import { groupBy } from '../../../domain/group-by';
 import { formatRupees, sumPaise } from '../../../domain/money';
 import { type Html, markup, type Part } from './html';
@@ -31,18 +31,25 @@ function whatFor(debits: DebitState[], texts: Texts): string {
   return texts.dueOn(from);
 }
 
-function receipt({ texts, link }: Visit, entry: Entry, debits: Map<string, DebitState>): Html {
+function receipt(
+  { texts, link, book }: Visit,
+  entry: Entry,
+  debits: Map<string, DebitState>,
+): Html {
   const [first] = entry;
   const amount = formatRupees(sumPaise(entry));
   const isMoney = first.source !== 'waived' && first.source !== 'carried_over';
-  const isReceipt = isMoney && first.reversesId === null;
+  const isPayment = isMoney && first.reversesId === null;
+  const isReversed = isPayment && entry.every((row) => leftOf(book, row) <= 0);
+  const isReceipt = isPayment && !isReversed;
+  const name = markup`${nameOf(first, texts)} · ${isReversed && `${texts.reversed} · `}`;
   const covered = entry
     .flatMap(({ debitId }) => debits.get(debitId) ?? [])
     .sort((one, other) => one.sequenceNo - other.sequenceNo);
   const labels = covered.flatMap(({ billLabel }) => billLabel ?? []).join(', ');
   const bills = labels && markup`<bdi>${labels}</bdi> · `;
   return markup`<details><summary class="row"><span>${texts.date(first.receivedOn)}
-<span class="small">${nameOf(first, texts)} · ${bills}<u>${isReceipt ? texts.receipt : texts.details}</u></span></span>
+<span class="small">${name}${bills}<u>${isReceipt ? texts.receipt : texts.details}</u></span></span>
 <b>${amount}</b></summary>${facts([
     [texts.paidTo, isReceipt && markup`<bdi>${link.business.name}</bdi>`],
     [texts.amount, amount],

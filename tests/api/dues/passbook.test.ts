@@ -253,6 +253,36 @@ test('in a pause that names its day, the merchant and the payer see the same amo
   expect(await at.balance(mandate)).toEqual(figures);
 });
 
+test('what a pause will skip is not due in the statement, as its day moves and after Resume', async () => {
+  const mandate = await at.shop.activeMandate({ frequency: 'weekly', startDate: at.day(3) });
+  const due = async () => {
+    const totals = await at.shop.get(`/statement?from=${at.day(0)}&to=${at.day(20)}`);
+    return [totals.duePaise / 100, totals.outstandingPaise / 100];
+  };
+  const pauseUntil = (day) => at.shop.post(`/mandates/${mandate.id}/pause`, { until: at.day(day) });
+  // ₹2,500 on days 3, 10 and 17. What was paid ahead on the first stays paid.
+  await at.pay(mandate, 500);
+  await pauseUntil(8);
+  expect(await due()).toEqual([5500, 5000]);
+  await pauseUntil(18);
+  expect(await due()).toEqual([500, 0]);
+  await at.shop.post(`/mandates/${mandate.id}/resume`);
+  expect(await due()).toEqual([7500, 7000]);
+  await pauseUntil(15);
+  await at.moveTo(14);
+  expect(await due()).toEqual([3000, 2500]);
+});
+
+test('a cheque that bounced has no receipt', async () => {
+  const mandate = await at.shop.activeMandate();
+  const cheque = await at.pay(mandate, 3000, { method: 'cheque' });
+  expect(await seen(mandate)).toContain('Cheque · Receipt');
+  await at.shop.post(`/payments/${cheque.id}/undo`);
+  const text = await seen(mandate);
+  expect(text).toContain('Cheque · Reversed · Details');
+  expect(text).not.toContain('Paid to');
+});
+
 test('the list of payments names the bills that each was for', async () => {
   const mandate = await at.shop.activeMandate({ maxAmountPaise: 5000_00, startDate: at.day(3) });
   for (const [index, label] of ['Lift levy', 'INV <7>'].entries()) {

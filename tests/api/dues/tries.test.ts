@@ -17,6 +17,9 @@ test('a correction survives a second lapse', async () => {
   const terms = { amountPaise: 2500_00, totalDebits: 3, label: 'Redmi' };
   expect(await proposalAfter(corrected)).toMatchObject(terms);
   expect(await proposalAfter(mistyped)).toMatchObject(terms);
+  expect(await at.shop.list('/attention')).toMatchObject([
+    { kind: 'approval_lapsed', amountPaise: 2500_00, label: 'Redmi' },
+  ]);
 });
 
 test('cash paid on any try is not asked for again', async () => {

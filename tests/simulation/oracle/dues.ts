@@ -56,7 +56,7 @@ export function balanceOf(world, debits) {
 }
 
 /** A pause that names its day lets off what falls before it, except bills and arrears. */
-function willBeSkipped({ mandate, row, label }) {
+export function willBeSkipped({ mandate, row, label }) {
   const { pausedUntil } = mandate;
   if (mandate.row.status !== 'paused' || !pausedUntil || !row.run_date) return false;
   return row.run_date < pausedUntil && !label && !row.counted_overdue;

@@ -4,7 +4,7 @@ import { findCustomer } from '../../../server/db/reads/customers';
 import { readDashboard } from '../../../server/db/reads/dashboard';
 import { loadMandates } from '../../../server/db/reads/mandates';
 import { readStatementTotals } from '../../../server/db/reads/statement';
-import { balanceOf, BY_PROVIDER, holdsDues, netOf, owedOn, sum } from './dues';
+import { balanceOf, BY_PROVIDER, holdsDues, netOf, owedOn, sum, willBeSkipped } from './dues';
 import { plusDays } from './rulebook';
 
 const debitsOf = (mandates) => mandates.flatMap(({ debits }) => debits);
@@ -15,9 +15,11 @@ function totalsBetween(debits, from, to) {
   const due = debits.filter(({ mandate, date }) => holdsDues(mandate) && isWithin(date));
   const entries = debits.flatMap((debit) => debit.entries);
   const received = { entries: entries.filter(({ receivedOn }) => isWithin(receivedOn)) };
+  const letOffPaise = sum(due.filter(isToRun).filter(willBeSkipped), owedOn);
+  const billed = (debit) => debit.amountPaise - netOf(debit, ['waived', 'carried_over']);
   return {
-    duePaise: sum(due, (debit) => debit.amountPaise - netOf(debit, ['waived', 'carried_over'])),
-    outstandingPaise: sum(due, owedOn),
+    duePaise: sum(due, billed) - letOffPaise,
+    outstandingPaise: sum(due, owedOn) - letOffPaise,
     failedPaise: sum(due, (debit) => (debit.hasFailed ? owedOn(debit) : 0)),
     collectedPaise: netOf(received, BY_PROVIDER),
     paidOutsidePaise: netOf(received, ['paid_outside']),

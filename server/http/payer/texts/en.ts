@@ -137,6 +137,7 @@ export const en = {
   showBefore: 'Back up the list',
 
   changes: 'Changes since you approved',
+  changesUnapproved: 'Changes to your dues',
   change: {
     aBill: 'A bill',
     bill: (label: string, amount: string, date: string): string =>
@@ -160,6 +161,7 @@ export const en = {
 
   passbook: 'Payments and receipts',
   receipt: 'Receipt',
+  reversed: 'Reversed',
   details: 'Details',
   paidTo: 'Paid to',
   amount: 'Amount',

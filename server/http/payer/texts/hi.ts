@@ -116,6 +116,7 @@ export const hi: typeof en = {
   showBefore: 'इससे पहले वाली देखें',
 
   changes: 'मंज़ूरी के बाद के बदलाव',
+  changesUnapproved: 'आपके बकाया में बदलाव',
   change: {
     aBill: 'बिल',
     bill: (label, amount, date) => `${label}: ${amount} जुड़े, तारीख़ ${date}`,
@@ -138,6 +139,7 @@ export const hi: typeof en = {
 
   passbook: 'भुगतान और रसीदें',
   receipt: 'रसीद',
+  reversed: 'वापस हुआ',
   details: 'ब्योरा',
   paidTo: 'किसे चुकाया',
   amount: 'रकम',
