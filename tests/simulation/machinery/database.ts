@@ -64,8 +64,11 @@ const WATCHERS = ['create sequence changes', ...Object.entries(WATCHED).flatMap(
 async function startPrepared(onChange) {
   const postgres = await startPostgres({
     settings: {
-      // Vacuuming would reorder rows at times that no seed decides.
+      // Background work would change where rows are stored, at times that no seed decides.
       autovacuum: 'off',
+      bgwriter_lru_maxpages: '0',
+      checkpoint_timeout: '1d',
+      max_wal_size: '2GB',
       jit: 'off',
       plan_cache_mode: 'force_generic_plan',
       enable_seqscan: 'off',
@@ -122,6 +125,7 @@ export async function openDatabase(engine = 'embedded') {
     db,
     async empty() {
       await sql`truncate ${tables} restart identity`.execute(db);
+      if (engine === 'postgres') await sql`checkpoint`.execute(db);
       changes.length = 0;
     },
     /** What was committed since the last call. */

@@ -45,7 +45,8 @@ function checkDebit(world, debit, isRaised) {
     Date.parse(mandate.row.approved_at) < world.calmAt &&
     !mandate.pausedOn;
   if (wasUndisturbed) checkWasReminded(world, debit);
-  const wasMissed = row.status === 'failed' && row.failure_reason === 'missed';
+  // One that was missed during the faults may have been moved to a date after them.
+  const wasMissed = row.status === 'failed' && debit.lastMissedAt > world.calmAt;
   world.check(!(wasUndisturbed && wasMissed), 'without faults no debit is missed', id);
 }
 

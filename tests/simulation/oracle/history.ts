@@ -6,6 +6,7 @@ function followFailure(world, debit, from, cause) {
   const { terms, business } = debit.mandate;
   debit.hasFailed = true;
   debit.failedOn ??= indianDay(world.scheduler.now);
+  if (cause === 'missed') debit.lastMissedAt = world.scheduler.now;
   if (cause === 'notice_void') return;
   // An undo can leave something owed after an attempt that succeeded, which is no failure to rest from.
   if (from === 'processing' && cause !== 'paid') {
