@@ -231,3 +231,49 @@ test('undoing the payment that completed a mandate leads to Send again', async (
   await app.tap('Send again');
   await expect(app.text('This covers all of the old ₹7,500.')).toBeVisible();
 });
+
+test('a cheque that bounces while Send again is open is in the terms that are sent', async ({
+  app,
+  shop,
+}) => {
+  const first = await shop.pendingMandate();
+  const paid = { amountPaise: 2500_00, method: 'cheque' };
+  const cheque = await shop.post(`/customers/${first.customerId}/payments`, paid);
+  await shop.post(`/mandates/${first.id}/cancel`);
+  await app.start(shop, `/mandates/${first.id}/send-again`);
+  await expect(app.text('total ₹5,000')).toBeVisible();
+  await app.fill({ 'Label (optional)': 'Redmi' });
+  await shop.post(`/payments/${cheque.id}/undo`);
+
+  await app.tap('Send');
+  await expect(app.text('What is unpaid on the old mandate has just changed.')).toBeVisible();
+  await expect(app.text('total ₹7,500')).toBeVisible();
+  await app.tap('Send', 'Mandate');
+  expect(await shop.list('/mandates?status=pending_authorisation')).toMatchObject([
+    { label: 'Redmi', totalPaise: 7500_00 },
+  ]);
+});
+
+test("a variable mandate's bills are counted without a total, and named where they are paid or disputed", async ({
+  app,
+  shop,
+  server,
+  calendar,
+}) => {
+  const mandate = await shop.activeMandate({ amountType: 'variable_max', totalDebits: 1 });
+  for (const [label, day] of [
+    ['INV-1', '01-06'],
+    ['INV-2', '01-07'],
+    ['INV-3', '01-08'],
+  ]) {
+    const bill = { amountPaise: 500_00, label, date: calendar.day(day) };
+    await shop.post(`/mandates/${mandate.id}/collect`, bill);
+  }
+  await calendar.moveTo('01-09');
+  await server.event('chargeback', (await shop.debitsOf(mandate.id))[2].providerPaymentRef);
+  await app.start(shop, `/customers/${mandate.customerId}`);
+  await expect(app.rows('Mandates')).toContainText(['2 paid so far']);
+  await expect(app.rows('Payments')).toContainText(['INV-3', 'INV-3', 'INV-2', 'INV-1']);
+  await app.visit('/attention');
+  await expect(app.text('INV-3')).toBeVisible();
+});
