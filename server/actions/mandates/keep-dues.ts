@@ -1,5 +1,5 @@
 import { keepDues } from '../../../domain/book/recorded-payments';
-import { requireCustomer } from '../payments/customer-books';
+import { requireCustomer, requireLatestTry } from '../payments/customer-books';
 import { changeMandate } from '../change-books';
 import type { Context } from '../context';
 import { successorsOf } from './find-predecessor';
@@ -12,7 +12,8 @@ export function keepMandateDues(
   return changeMandate(context, businessId, mandateId, async (book, trx) => {
     const { customerId, replacesMandateId } = book.mandate;
     await requireCustomer(trx, businessId, customerId);
-    // Another try at the same terms may have taken its place.
+    // Another try at the same terms may have taken its place, and has the cash paid since.
+    await requireLatestTry(trx, mandateId);
     const others = await successorsOf(trx, replacesMandateId ?? mandateId);
     const isOwnLink = book.mandate.status === 'pending_authorisation';
     keepDues(book, {

@@ -45,8 +45,7 @@ export function MandateMenu({ mandate, task }: { mandate: Mandate; task: Task })
     back();
   }
 
-  const hasDuesToKeep =
-    mandate.amountType === 'fixed' && !mandate.keepDues && !mandate.replacedByMandateId;
+  const hasDuesToKeep = mandate.amountType === 'fixed' && !mandate.keepDues && mandate.takesPayment;
   const isDraft = status === 'draft';
   return (
     <>
