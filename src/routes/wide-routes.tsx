@@ -3,10 +3,11 @@ import { type KeyboardEvent, type ReactNode, useEffect, useMemo, useRef, useStat
 import { useTranslation } from 'react-i18next';
 import { Link, Route, Switch, useHistory, useLocation } from 'react-router-dom';
 import { Icon } from '../components/controls/icon';
+import { DetailBeside } from '../components/lists/table';
 import '../components/theme/wide.css';
 import { TABLES } from '../pages/wide/tables';
 import { WideTables } from '../pages/wide/wide-tables';
-import { DetailBeside } from '../store/navigation/page-shown';
+import { ListAddress } from '../store/navigation/page-shown';
 import { paths } from '../store/navigation/paths';
 import { PageFrame } from './page-frame';
 import { PUSHED, PushedPage } from './pushed-pages';
@@ -110,7 +111,9 @@ export function WideRoutes(): ReactNode {
       <main>
         <WideTables value={TABLES}>
           <DetailBeside value={isList ? null : pathname}>
-            <PageAt path={listPath} />
+            <ListAddress value={listPath}>
+              <PageAt path={listPath} />
+            </ListAddress>
           </DetailBeside>
         </WideTables>
       </main>

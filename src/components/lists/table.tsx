@@ -1,10 +1,22 @@
-import { type KeyboardEvent, type ReactNode, useEffect, useRef, useState } from 'react';
+import {
+  type ComponentProps,
+  createContext,
+  type KeyboardEvent,
+  type ReactNode,
+  use,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { NotLoaded } from '../feedback/placeholders';
 import { ListEnds, type Source, useRowsInView } from './long-list';
 
 const USUAL_ROW_PX = 30;
 const CONTROLS = 'button, a, input';
 const STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
+
+/** The address of the detail that is open beside the table. */
+export const DetailBeside = createContext<string | null>(null);
 
 export interface Column<Item> {
   title: ReactNode;
@@ -20,8 +32,8 @@ interface TableProps<Item> {
   keyOf: (item: Item) => string | number;
   columns: Column<Item>[];
   empty: ReactNode;
-  /** Its detail is the one that shows. */
-  isOpen?: (item: Item) => boolean;
+  /** The address of its detail. */
+  pathOf?: (item: Item) => string;
   onOpen: (item: Item) => void;
 }
 
@@ -38,8 +50,13 @@ function moveByArrow(event: KeyboardEvent): void {
   next?.cells[cell.cellIndex]?.querySelector<HTMLElement>(CONTROLS)?.focus();
 }
 
+/** Only this is drawn again when another detail opens, and not its cells. */
+function Row({ path, ...row }: ComponentProps<'tr'> & { path: string | undefined }): ReactNode {
+  return <tr {...row} aria-current={path === use(DetailBeside) || undefined} />;
+}
+
 function Rows<Item>({ items, ...props }: TableProps<Item> & { items: Item[] }): ReactNode {
-  const { label, list, keyOf, columns, isOpen, onOpen } = props;
+  const { label, list, keyOf, columns, pathOf, onOpen } = props;
   const body = useRef<HTMLTableSectionElement>(null);
   const { rows, measure, beforePx, afterPx } = useRowsInView(
     body,
@@ -78,12 +95,12 @@ function Rows<Item>({ items, ...props }: TableProps<Item> & { items: Item[] }): 
           {rows.map((index) => {
             const item = items[index] as Item;
             return (
-              <tr
+              <Row
                 key={keyOf(item)}
                 ref={measure}
                 data-index={index}
                 aria-rowindex={index + 2}
-                aria-current={isOpen?.(item) || undefined}
+                path={pathOf?.(item)}
                 onFocus={() => setFocused(index)}
               >
                 {columns.map((column, place) => (
@@ -97,7 +114,7 @@ function Rows<Item>({ items, ...props }: TableProps<Item> & { items: Item[] }): 
                     )}
                   </td>
                 ))}
-              </tr>
+              </Row>
             );
           })}
           <tr aria-hidden="true" style={{ height: afterPx }} />

@@ -1,4 +1,4 @@
-import { type ReactNode, use } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { Payment } from '../../../domain/schemas/payments';
@@ -20,7 +20,6 @@ import {
   subjectOf,
 } from '../../components/wording/phrases';
 import type { List } from '../../store/cache/use-list';
-import { DetailBeside } from '../../store/navigation/page-shown';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import type { Selection } from '../../store/selection';
@@ -34,12 +33,11 @@ interface Props<Item> {
 }
 
 function useOpening<Item>(pathOf: (item: Item) => string): {
-  isOpen: (item: Item) => boolean;
+  pathOf: (item: Item) => string;
   onOpen: (item: Item) => void;
 } {
   const { open } = useNavigation();
-  const detail = use(DetailBeside);
-  return { isOpen: (item) => pathOf(item) === detail, onOpen: (item) => open(pathOf(item)) };
+  return { pathOf, onOpen: (item) => open(pathOf(item)) };
 }
 
 function ticks<Item>(

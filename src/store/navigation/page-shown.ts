@@ -13,5 +13,5 @@ export function usePageShown(): boolean {
   return use(PageShown);
 }
 
-/** For the wide layout's list: the address of the detail that is open beside it. */
-export const DetailBeside = createContext<string | null>(null);
+/** For the wide layout's list: its own address. Any other is that of a detail beside it. */
+export const ListAddress = createContext<string | null>(null);

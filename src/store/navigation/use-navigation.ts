@@ -1,6 +1,6 @@
 import { use, useMemo } from 'react';
 import { useHistory } from 'react-router-dom';
-import { DetailBeside, MayNavigate } from './page-shown';
+import { ListAddress, MayNavigate } from './page-shown';
 import { paths } from './paths';
 
 export interface Navigation {
@@ -15,7 +15,7 @@ export function useNavigation(parent: string = paths.home): Navigation {
   // The mark lives in the browser's history entry, so it outlives a reload.
   const history = useHistory<{ pushed: true } | undefined>();
   const mayNavigate = use(MayNavigate);
-  const hasDetail = use(DetailBeside) !== null;
+  const listAddress = use(ListAddress);
 
   return useMemo(() => {
     // Neither a second tap nor a slow answer may navigate from a page that has been left.
@@ -26,15 +26,21 @@ export function useNavigation(parent: string = paths.home): Navigation {
         mayNavigate.current = false;
         go(...args);
       };
-    const replace = once((path: string) => history.replace(path, history.location.state));
-    // The next row's detail takes the place of the last, so that Back does not go through them all.
-    if (hasDetail) return { open: replace, replace, back: once(() => history.push(parent)) };
+    // Asked at the tap, so that opening a detail does not redraw its list.
+    const hasDetail = (): boolean =>
+      listAddress !== null && history.location.pathname !== listAddress;
+    const replace = (path: string): void => history.replace(path, history.location.state);
     return {
-      open: once((path: string) => history.push(path, { pushed: true })),
-      replace,
-      back: once(() =>
-        history.location.state?.pushed ? history.goBack() : history.replace(parent),
+      // The next row's detail takes the place of the last, so that Back does not go through them all.
+      open: once((path: string) =>
+        hasDetail() ? replace(path) : history.push(path, { pushed: true }),
       ),
+      replace: once(replace),
+      back: once(() => {
+        if (hasDetail()) history.push(parent);
+        else if (history.location.state?.pushed) history.goBack();
+        else history.replace(parent);
+      }),
     };
-  }, [history, mayNavigate, parent, hasDetail]);
+  }, [history, mayNavigate, parent, listAddress]);
 }
