@@ -116,9 +116,12 @@ describe('a restore that loses more than collections', () => {
     expect((await cluster.sandbox.ledger()).linkPayments).toHaveLength(4);
 
     await reconcile(['adyen-report']);
+    // A refund that a worker holds is not due, so the cluster can seem at rest before its case is raised.
+    await expect
+      .poll(() => cases('unresolved_refund'), { timeout: 30_000 })
+      .toMatchObject([{ mandateId: refunded[0].id }]);
     await cluster.rest();
     expect((await cluster.sandbox.ledger()).refunds).toHaveLength(4);
-    expect(await cases('unresolved_refund')).toMatchObject([{ mandateId: refunded[0].id }]);
     expect((await retry(paidInCash[0])).status).toBe(200);
 
     await reconcile();
