@@ -102,17 +102,18 @@ test('on Android, Back closes a dialog, then a screen, then the app', async ({ p
   await app.build({
     'main.tsx': `
       import '@ionic/react/css/core.css';
-      import { IonApp, IonBackButton, IonButton, IonPage, IonRouterOutlet, setupIonicReact, useIonAlert } from '@ionic/react';
+      import { IonApp, IonButton, IonPage, IonRouterOutlet, setupIonicReact, useIonAlert } from '@ionic/react';
       import { IonReactRouter } from '@ionic/react-router';
       import { createRoot } from 'react-dom/client';
       import { Route } from 'react-router-dom';
+      import { Screen } from './src/components/layout/screen';
       import { startShell } from './src/store/device/shell';
       setupIonicReact({ animated: false });
       startShell();
       const Root = () => <IonPage><IonButton routerLink="/app/screens/1">Push</IonButton></IonPage>;
-      function Pushed() {
+      function Pushed({ history }) {
         const [ask] = useIonAlert();
-        return <IonPage><IonBackButton defaultHref="/app/" /><IonButton onClick={() => ask('Sure?')}>Ask</IonButton></IonPage>;
+        return <IonPage><Screen title="Pushed" onBack={history.goBack}><IonButton onClick={() => ask('Sure?')}>Ask</IonButton></Screen></IonPage>;
       }
       createRoot(document.getElementById('root')).render(
         <IonApp><IonReactRouter><IonRouterOutlet>

@@ -11,6 +11,12 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** A field that was chosen while the sheet slid in keeps the typing. */
+function focusFirstField(body: HTMLElement | null): void {
+  if (body?.contains(document.activeElement)) return;
+  body?.querySelector<HTMLElement>('form input')?.focus();
+}
+
 export function Sheet({ title, open, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const body = useRef<HTMLDivElement>(null);
@@ -23,7 +29,7 @@ export function Sheet({ title, open, onClose, children }: SheetProps): ReactNode
       className="sheet"
       aria-label={title}
       isOpen={open}
-      onDidPresent={() => body.current?.querySelector<HTMLElement>('form input')?.focus()}
+      onDidPresent={() => focusFirstField(body.current)}
       onDidDismiss={onClose}
     >
       <div className="sheet-frame">
