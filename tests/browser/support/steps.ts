@@ -102,7 +102,9 @@ export async function chargesOf(server, mandate) {
 /** Drafts for Owner 101 of Flat 101, and so on. */
 export async function manyMandates(shop, count: number) {
   for (let flat = 101; flat < 101 + count; flat++) {
-    const { id: customerId } = await shop.addCustomer({ name: `Owner ${flat}` });
+    // A random mobile could hold another flat's number, and be found by a search for it.
+    const owner = { name: `Owner ${flat}`, mobile: `9000000${flat}` };
+    const { id: customerId } = await shop.addCustomer(owner);
     await shop.draftMandate({ customerId, label: `Flat ${flat}` });
   }
 }
