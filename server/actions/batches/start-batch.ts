@@ -9,8 +9,7 @@ import { lockBatch } from './previews';
 
 /**
  * Only this many of a batch's rows are due at a time, so a large batch stands in nobody's way. It is
- * enough for a hundred calls a second to a provider that takes 300 ms over each. With more than half
- * a second's calls in line, the collector would claim no debits for that provider.
+ * enough for a hundred calls a second to a provider that takes 300 ms over each.
  */
 const ROWS_UNDER_WAY = 45;
 const MAX_RUNNING_BATCHES = 3;

@@ -1,6 +1,7 @@
 // Which of the entries in a provider's records the books lack.
 import { sql } from 'kysely';
 import { disputeEntryId } from '../../../domain/book/disputes';
+import { groupBy } from '../../../domain/group-by';
 import {
   type Chargeback,
   isAboutDispute,
@@ -55,9 +56,7 @@ async function disputesNotBooked(
     .distinct()
     .where('providerRef', '=', sql<string>`any(${listed.map(({ paymentRef }) => paymentRef)})`)
     .execute();
-  const unclaimed = new Map<string | null, typeof rows>();
-  for (const row of rows)
-    unclaimed.set(row.providerRef, [...(unclaimed.get(row.providerRef) ?? []), row]);
+  const unclaimed = groupBy(rows, ({ providerRef }) => providerRef);
 
   const claimsRow = (dispute: ListedDispute, { byName }: { byName: boolean }): boolean => {
     const won = isWin(dispute);

@@ -10,6 +10,7 @@ import {
   msIntoDay,
   startOfDay,
 } from '../../../domain/calendar';
+import { groupBy } from '../../../domain/group-by';
 import { insertRows } from '../../db/books/bulk';
 import type { Database } from '../../db/database';
 import type { ReportSpanRow, WatchRow } from '../../db/watch';
@@ -100,16 +101,15 @@ export async function missingSpans(
     .where('report', '=', report)
     .orderBy('startsAt')
     .execute();
-  const covered = new Map<string, Span[]>();
-  for (const span of kept) covered.set(span.account, [...(covered.get(span.account) ?? []), span]);
+  const covered = groupBy(kept, ({ account }) => account);
 
-  const lacking = new Map<string, string[]>();
-  for (const needed of await neededSpans(db, watch)) {
-    for (const { startsAt, endsAt } of uncovered(needed, covered.get(needed.account) ?? [])) {
-      const span = `${indianTime(startsAt)} to ${indianTime(endsAt)}`;
-      if (lacking.get(span)?.push(needed.account) === undefined)
-        lacking.set(span, [needed.account]);
-    }
-  }
-  return [...lacking].map(([span, accounts]) => `  ${span} on ${accounts.join(', ')}`);
+  const holes = (await neededSpans(db, watch)).flatMap(({ account, ...needed }) =>
+    uncovered(needed, covered.get(account) ?? []).map(({ startsAt, endsAt }) => ({
+      account,
+      span: `${indianTime(startsAt)} to ${indianTime(endsAt)}`,
+    })),
+  );
+  return [...groupBy(holes, ({ span }) => span)].map(
+    ([span, lacking]) => `  ${span} on ${lacking.map(({ account }) => account).join(', ')}`,
+  );
 }
