@@ -105,7 +105,8 @@ test('search follows a new name, and a deleted customer leaves only their mandat
 });
 
 test("rare and common terms alike give what the app's offline rule gives", async () => {
-  const plan = { now: await server.now(), customers: 2000, debits: 2000, history: false };
+  // Enough that a common label, as well as a common name, has too many matches to be named first.
+  const plan = { now: await server.now(), customers: 3600, debits: 3600, history: false };
   const { ownerMobile } = await seedBusiness(server.context.db, new Random(5), plan);
   const own = await server.signIn(ownerMobile);
   const [customers, mandates] = [await own.list('/customers'), await own.list('/mandates')];

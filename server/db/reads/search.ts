@@ -5,8 +5,11 @@ import { type SearchWord, searchWords } from '../../../domain/search/search';
 import { allOf, type Sql } from './paging';
 import { ownedBy, type View } from './view';
 
-/** Above this many matches, walking the list in its own order is the quicker way. */
-const FEW = 400;
+/**
+ * Above this many matches, walking the list in its own order is the quicker way. A row costs about
+ * the same either way, and among 10,000 the walk opens as many to fill a page of 50.
+ */
+const FEW = 700;
 
 const anyOf = (...conditions: (Sql | false)[]): Sql =>
   sql`(${sql.join(conditions.filter(Boolean), sql` or `)})`;
@@ -31,16 +34,18 @@ const customerHasAll = (words: SearchWord[]): Sql => allOf(...words.map(customer
 const eitherHasAll = (words: SearchWord[]): Sql =>
   allOf(...words.map((word) => anyOf(labelHas(word), customerHas(word))));
 
-interface Match {
+interface OfCustomer {
   customerId: string;
-  /** Null where the customer matches with no label's help. */
-  mandateId: string | null;
+}
+
+interface OfMandate extends OfCustomer {
+  mandateId: string;
 }
 
 /** Each is null when they are many. */
 interface FewMatches {
-  byThemselves: Match[] | null;
-  withLabel: Match[] | null;
+  byThemselves: OfCustomer[] | null;
+  withLabel: OfMandate[] | null;
 }
 
 const CUSTOMER_TEXT = sql`customers.search_text || ' ' || mobile`;
@@ -69,12 +74,17 @@ function mayHave(view: View, text: Sql, word: SearchWord): Sql {
 const labelsWith = (view: View, word: SearchWord): Sql =>
   sql`labels as mandates where ${mayHave(view, sql`search_text`, word)} and ${labelHas(word)}`;
 
+async function ifFew<Match>({ db }: View, matches: Sql): Promise<Match[] | null> {
+  const { rows } = await sql<Match>`${matches} limit ${FEW + 1}`.execute(db);
+  return rows.length > FEW ? null : rows;
+}
+
 /** Every match has the rarest word in its customer or in its label. */
 async function fewMatches(view: View, words: SearchWord[]): Promise<FewMatches> {
   const rarest = words.reduce((best, word) => (rarity(word) > rarity(best) ? word : best));
   const others = words.filter((word) => word !== rarest);
   const customers = sql`customers where ${mayHave(view, CUSTOMER_TEXT, rarest)}`;
-  const inLabel = sql`select customer_id, id from ${labelsWith(view, rarest)}`;
+  const inLabel = sql`select customer_id, id as mandate_id from ${labelsWith(view, rarest)}`;
   const labelled =
     others.length === 0
       ? inLabel
@@ -84,18 +94,19 @@ async function fewMatches(view: View, words: SearchWord[]): Promise<FewMatches> 
           select id from mandates where customer_id = customers.id and ${eitherHasAll(others)}))
         from ${customers} and ${customerHas(rarest)} and not (${customerHasAll(others)})
           and ${anyOf(...others.map((word) => sql`exists (select from ${labelsWith(view, word)})`))}`;
-  const { rows } = await sql<Match>`
-    (select id as customer_id, null as mandate_id from ${customers} and ${customerHasAll(words)}
-      limit ${FEW + 1})
-    union all (${labelled} limit ${FEW + 1})`.execute(view.db);
-  const ifFew = (matches: Match[]): Match[] | null => (matches.length > FEW ? null : matches);
-  return {
-    byThemselves: ifFew(rows.filter(({ mandateId }) => mandateId === null)),
-    withLabel: ifFew(rows.filter(({ mandateId }) => mandateId !== null)),
-  };
+  // Side by side, since for a word with no trigram each sweeps an index.
+  const [byThemselves, withLabel] = await Promise.all([
+    ifFew<OfCustomer>(
+      view,
+      sql`select id as customer_id from ${customers} and ${customerHasAll(words)}`,
+    ),
+    ifFew<OfMandate>(view, labelled),
+  ]);
+  return { byThemselves, withLabel };
 }
 
-const customerIdsOf = (matches: Match[]): string[] => matches.map(({ customerId }) => customerId);
+const customerIdsOf = (matches: OfCustomer[]): string[] =>
+  matches.map(({ customerId }) => customerId);
 
 /**
  * A condition on `customers`: the business's own, found by themselves or with one of their labels.
