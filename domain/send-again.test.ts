@@ -83,8 +83,21 @@ test.each([
   '%s from 31 January, unpaid since %s, sent on %s, starts on %s',
   (frequency, oldestDueDate, today, start) => {
     const agreed = { ...ended, frequency, startDate: '2040-01-31' };
-    expect(successorStart(agreed, ended, { oldestDueDate, today, noticeLeadHours: 24 })).toBe(
-      start,
-    );
+    expect(
+      successorStart(agreed, ended, {
+        dueDates: ['2040-12-31', oldestDueDate],
+        today,
+        noticeLeadHours: 24,
+      }),
+    ).toBe(start);
   },
 );
+
+test.each([
+  [['2040-01-31', '2040-03-20', '2040-02-20'], '2040-03-20'],
+  [['2040-01-31', '2040-02-05'], '2040-02-12'],
+])('bills of %s, sent again on 10 February, are taken on %s', (dueDates, start) => {
+  const agreed = { ...ended, amountType: 'variable_max', startDate: '2040-01-01' };
+  const facts = { dueDates, today: '2040-02-10', noticeLeadHours: 24 };
+  expect(successorStart(agreed, ended, facts)).toBe(start);
+});

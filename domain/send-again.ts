@@ -86,17 +86,21 @@ export function successorTerms(ended: Ended): SuccessorTerms {
   };
 }
 
-/** The next agreed date that is still possible, and never before the oldest due that is unpaid. */
+/**
+ * The next agreed date that is still possible, and never before the oldest due that is unpaid. A
+ * variable mandate's bills are taken together, so there it is never before the last.
+ */
 export function successorStart(
   agreed: Schedule,
   successor: Pick<Terms, 'amountType' | 'rail'>,
-  facts: { oldestDueDate: Day | null; today: Day; noticeLeadHours: number },
+  facts: { dueDates: Day[]; today: Day; noticeLeadHours: number },
 ): Day {
   const { today, noticeLeadHours } = facts;
-  const oldest = facts.oldestDueDate ?? agreed.startDate;
+  const isVariable = agreed.amountType === 'variable_max';
+  const notBefore = facts.dueDates.toSorted().at(isVariable ? -1 : 0) ?? agreed.startDate;
   const possible = earliestStart(successor, today, noticeLeadHours);
-  if (oldest >= possible) return oldest;
-  if (agreed.frequency === 'one_time' || agreed.amountType === 'variable_max') {
+  if (notBefore >= possible) return notBefore;
+  if (agreed.frequency === 'one_time' || isVariable) {
     return defaultStart(successor, today, noticeLeadHours);
   }
   const period = periodOf(agreed, possible);

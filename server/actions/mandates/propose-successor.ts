@@ -22,13 +22,11 @@ export async function proposeSuccessor(
   const { latestTry: book, owedPaise, paidPaise, unpaidPaise } = old;
   const { mandate, today, noticeLeadHours } = book;
   const terms = successorTerms({ ...mandate, owedPaise, balance: { paidPaise } });
-  const [oldestDueDate = null] = openDues([book])
-    .map((due) => due.scheduledDate)
-    .sort();
+  const dueDates = openDues([book]).map((due) => due.scheduledDate);
   return {
     ...terms,
     startDate: successorStart(agreedSchedule(book), terms, {
-      oldestDueDate,
+      dueDates,
       today,
       noticeLeadHours,
     }),
