@@ -87,6 +87,8 @@ export const mandate = z.object({
   authUrl: maybeText,
   approveBy: z.nullable(instant),
   linkExpired: z.boolean(),
+  /** It ended unapproved and keeps its dues. Until it is sent again, it takes a new amount and bills. */
+  collectedByHand: z.boolean(),
   /** The payer has approved an eNACH mandate, and their bank is deciding. */
   awaitingBank: z.boolean(),
   providerMandateRef: maybeText,

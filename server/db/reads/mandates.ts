@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { isCollectedByHand } from '../../../domain/book/changeable';
 import { holdsDues } from '../../../domain/book/dues';
 import { whyNotSettled } from '../../../domain/book/skips';
 import { dayOf } from '../../../domain/calendar';
@@ -123,6 +124,7 @@ function toMandate(
     authUrl: wasSent(row) ? `${publicUrl}/a/${row.approvalToken}` : null,
     approveBy: row.approveBy?.toISOString() ?? null,
     linkExpired: wasSent(row) && !row.approvedAt && hasEnded(row.status),
+    collectedByHand: isCollectedByHand(row),
     awaitingBank: row.awaitingBank,
     providerMandateRef: row.providerMandateRef,
     nextDebitDate: row.nextDebitDate,

@@ -60,7 +60,7 @@ function useChangeSheets<Kind extends Change>(
 
 export function useMandateChanges(mandate: Mandate): ChangeSheets {
   const isApproved = isInForce(mandate.status);
-  const isByHand = mandate.keepDues && mandate.linkExpired && !mandate.replacedByMandateId;
+  const isByHand = mandate.collectedByHand && !mandate.replacedByMandateId;
   const isFixed = mandate.amountType === 'fixed';
   return useChangeSheets(
     {

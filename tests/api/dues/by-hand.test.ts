@@ -16,7 +16,8 @@ async function lapsedFlat(keepDues = true) {
 const levy = { amountPaise: 10_000_00, label: 'Lift levy' };
 
 test('Needs attention shows what is overdue', async () => {
-  await lapsedFlat();
+  const { id } = await lapsedFlat();
+  expect((await at.shop.mandate(id)).collectedByHand).toBe(true);
   expect(await at.shop.list('/attention')).toMatchObject([{ amountPaise: 5000_00 }]);
 });
 
@@ -59,6 +60,7 @@ test('a bill needs a label, an amount that the rail could take, and a customer',
 
 test('a mandate that keeps no dues takes neither', async () => {
   const { id } = await lapsedFlat(false);
+  expect((await at.shop.mandate(id)).collectedByHand).toBe(false);
   expect(await at.refusal(`/mandates/${id}/change`, { amountPaise: 2000_00 })).toBe(
     '409 mandate_not_active',
   );
