@@ -253,26 +253,6 @@ test('in a pause that names its day, the merchant and the payer see the same amo
   expect(await at.balance(mandate)).toEqual(figures);
 });
 
-test('what a pause will skip is not due in the statement, as its day moves and after Resume', async () => {
-  const mandate = await at.shop.activeMandate({ frequency: 'weekly', startDate: at.day(3) });
-  const due = async () => {
-    const totals = await at.shop.get(`/statement?from=${at.day(0)}&to=${at.day(20)}`);
-    return [totals.duePaise / 100, totals.outstandingPaise / 100];
-  };
-  const pauseUntil = (day) => at.shop.post(`/mandates/${mandate.id}/pause`, { until: at.day(day) });
-  // ₹2,500 on days 3, 10 and 17. What was paid ahead on the first stays paid.
-  await at.pay(mandate, 500);
-  await pauseUntil(8);
-  expect(await due()).toEqual([5500, 5000]);
-  await pauseUntil(18);
-  expect(await due()).toEqual([500, 0]);
-  await at.shop.post(`/mandates/${mandate.id}/resume`);
-  expect(await due()).toEqual([7500, 7000]);
-  await pauseUntil(15);
-  await at.moveTo(14);
-  expect(await due()).toEqual([3000, 2500]);
-});
-
 test('a cheque that bounced has no receipt', async () => {
   const mandate = await at.shop.activeMandate();
   const cheque = await at.pay(mandate, 3000, { method: 'cheque' });
@@ -296,16 +276,4 @@ test('the list of payments names the bills that each was for', async () => {
   const { body } = await payer(mandate).open();
   const row = /<summary class="row">.*?<\/summary>/s.exec(body)![0];
   expect(row).toContain('Lift levy, INV &#60;7&#62;');
-});
-
-test("Record payment is told which dues the payer's open request may pay", async () => {
-  const { mandate } = await at.withFailedDebit();
-  const beingPaid = async () => {
-    const { dues } = await at.shop.get(`/customers/${mandate.customerId}/payments/preview`);
-    return dues.map((due) => due.isBeingPaid);
-  };
-  await payer(mandate).tapPay();
-  expect(await beingPaid()).toEqual([true, false, false]);
-  await at.moveTo(3, '09:00');
-  expect(await beingPaid()).toEqual([false, false, false]);
 });

@@ -256,3 +256,15 @@ describe('Pay now', () => {
     expect(await at.balance(mandate)).toEqual({ paid: 7500 });
   });
 });
+
+test("Record payment is told which dues the payer's open request may pay", async () => {
+  const { mandate } = await at.withFailedDebit();
+  const beingPaid = async () => {
+    const { dues } = await at.shop.get(`/customers/${mandate.customerId}/payments/preview`);
+    return dues.map((due) => due.isBeingPaid);
+  };
+  await payer(mandate).tapPay();
+  expect(await beingPaid()).toEqual([true, false, false]);
+  await at.moveTo(3, '09:00');
+  expect(await beingPaid()).toEqual([false, false, false]);
+});

@@ -241,3 +241,23 @@ test('a failed ₹8,000 stays failed and overdue until it is paid', async () => 
   await at.server.event('debit_succeeded', (await at.debit(mandate)).providerPaymentRef);
   expect(await at.home(at.day(3))).toMatchObject({ failedThisMonthPaise: 0, overduePaise: 0 });
 });
+
+test('what a pause will skip is not due in the statement, as its day moves and after Resume', async () => {
+  const mandate = await at.shop.activeMandate({ frequency: 'weekly', startDate: at.day(3) });
+  const due = async () => {
+    const totals = await at.shop.get(`/statement?from=${at.day(0)}&to=${at.day(20)}`);
+    return [totals.duePaise / 100, totals.outstandingPaise / 100];
+  };
+  const pauseUntil = (day) => at.shop.post(`/mandates/${mandate.id}/pause`, { until: at.day(day) });
+  // ₹2,500 on days 3, 10 and 17. What was paid ahead on the first stays paid.
+  await at.pay(mandate, 500);
+  await pauseUntil(8);
+  expect(await due()).toEqual([5500, 5000]);
+  await pauseUntil(18);
+  expect(await due()).toEqual([500, 0]);
+  await at.shop.post(`/mandates/${mandate.id}/resume`);
+  expect(await due()).toEqual([7500, 7000]);
+  await pauseUntil(15);
+  await at.moveTo(14);
+  expect(await due()).toEqual([3000, 2500]);
+});
