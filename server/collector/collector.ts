@@ -49,11 +49,15 @@ export function createCollector(
   }
 
   function follow(task: Promise<void>, queue: Queue, lane: Lane): void {
-    lane.unfinished += 1;
-    void task.catch(report).then(() => {
+    function finish(): void {
       lane.unfinished -= 1;
       if (queue.handsOn) woken = true;
       onChange();
+    }
+    lane.unfinished += 1;
+    task.then(finish, (error: unknown) => {
+      report(error);
+      finish();
     });
   }
 
@@ -62,10 +66,9 @@ export function createCollector(
     for (let claims = 0; claims < CLAIMS_IN_A_ROW && !stopping; claims += 1) {
       const room = lane.room();
       if (room === 0) break;
-      const tasks = await claim(room);
-      if (!tasks) return claims > 0;
-      for (const task of tasks) follow(task, queue, lane);
-      if (tasks.length < room) break;
+      const claimed = await claim(room, (task) => follow(task, queue, lane));
+      if (claimed === 0) return claims > 0;
+      if (claimed < room) break;
     }
     return true;
   }

@@ -8,7 +8,7 @@ import type { Claimer, Lane } from './lanes';
 import { recordReports } from './record-reports';
 
 /**
- * A full claim hands back its tasks as soon as its rows are locked, so that the next is prepared
+ * A full claim returns as soon as its rows are locked, so that the next is prepared
  * while the database works on this one. Its calls still wait for its commit.
  */
 export function createDebitClaimer(context: Context, lane: Lane, rail: RailName): Claimer {
@@ -17,7 +17,7 @@ export function createDebitClaimer(context: Context, lane: Lane, rail: RailName)
     lane.inSlot(() => performJob(context, job)).then(record);
   let turn: Turn | null = null;
 
-  return async function claim(limit): ReturnType<Claimer> {
+  return async function claim(limit, follow): ReturnType<Claimer> {
     let onFull!: (locked: LockedDebits) => void;
     const full = new Promise<LockedDebits>((resolve) => (onFull = resolve));
     const committed = claimDebits(context, limit, turn, rail, (locked) => {
@@ -26,15 +26,14 @@ export function createDebitClaimer(context: Context, lane: Lane, rail: RailName)
     const wasMidLap = turn !== null;
     const { handled, nextTurn } = await Promise.race([full, committed]);
     turn = nextTurn;
-    if (handled === 0) return wasMidLap ? claim(limit) : null;
+    if (handled === 0) return wasMidLap ? claim(limit, follow) : 0;
 
     lane.claiming += handled;
-    const tasks = committed
-      .then(
-        ({ jobs }) => jobs.map(start),
-        (error: unknown) => [Promise.reject(error)],
-      )
-      .finally(() => (lane.claiming -= handled));
-    return Array.from({ length: handled }, async (_, index) => (await tasks)[index]);
+    follow(
+      committed
+        .then(({ jobs }) => jobs.map(start).forEach(follow))
+        .finally(() => (lane.claiming -= handled)),
+    );
+    return handled;
   };
 }

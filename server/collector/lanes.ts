@@ -16,8 +16,11 @@ export type LaneName = keyof typeof LANES;
 /** Runs a provider call when one of the lane's slots is free. */
 export type InSlot = <Result>(call: () => Promise<Result>) => Promise<Result>;
 
-/** Claims up to `limit` due rows and starts their work. Null when it found none to claim. */
-export type Claimer = (limit: number) => Promise<Promise<void>[] | null>;
+/** Counts a task as the lane's until it ends, and reports its error. */
+export type Follow = (task: Promise<void>) => void;
+
+/** Claims up to `limit` due rows, starts their work, and says how many it claimed. */
+export type Claimer = (limit: number, follow: Follow) => Promise<number>;
 
 export interface Lane {
   inSlot: InSlot;
@@ -42,7 +45,11 @@ export function createLane(
   const mostExtra = callsInFlight >= MAX_BATCH ? 2 * MAX_BATCH : 0;
   const slots = pLimit(callsInFlight);
   const lane: Lane = {
-    inSlot: (call) => slots(call).finally(onSlotFree),
+    inSlot(call) {
+      const result = slots(call);
+      void result.then(onSlotFree, onSlotFree);
+      return result;
+    },
     unfinished: 0,
     claiming: 0,
     room() {
@@ -52,7 +59,7 @@ export function createLane(
       // Claiming ahead keeps every slot busy, and the bound keeps a slow database from piling up answers.
       const isFull =
         slots.activeCount + waiting >= callsInFlight + batchSize + extra ||
-        lane.unfinished > callsInFlight + 3 * batchSize + extra;
+        lane.unfinished + lane.claiming > callsInFlight + 3 * batchSize + extra;
       const byRate = LANES[name].map((provider) => providers.room(provider) - waiting);
       return isFull ? 0 : Math.max(0, Math.min(batchSize, ...byRate));
     },

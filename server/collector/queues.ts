@@ -38,11 +38,12 @@ function leased<Row>(
     ...queue,
     open(context, { inSlot }) {
       const start = open(context, inSlot);
-      return async (limit) => {
+      return async (limit, follow) => {
         const now = context.clock.now();
         const lease = { now, leaseEnd: leaseEnd(context, now), limit };
         const rows = await leaseDueRows<Row>(context.db, queue, lease);
-        return rows.length > 0 ? start(rows) : null;
+        if (rows.length > 0) start(rows).forEach(follow);
+        return rows.length;
       };
     },
   };
