@@ -1,6 +1,7 @@
 import type { Book, DebitState } from '../../domain/book/book';
 import { closeBook, needsAllDues, predecessorToSettle } from '../../domain/book/close-book';
 import { Refusal } from '../../domain/problems';
+import { type Write, write } from '../db/books/bulk';
 import { lockMandates } from '../db/books/locks';
 import { LoadedBooks } from '../db/books/loaded-books';
 import type { Database } from '../db/database';
@@ -63,7 +64,16 @@ export async function changeLockedBooks<Result>(
   });
 
   await closeBooks(loaded);
-  await loaded.save();
+  return writeThenGive(trx, loaded.writes(), result);
+}
+
+/** A function of its own, so that nothing holds a batch's books while the database writes them. */
+async function writeThenGive<Result>(
+  trx: Database,
+  writes: Write[],
+  result: Result,
+): Promise<Result> {
+  await write(trx, writes);
   return result;
 }
 

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { auditBook, type Fault, recount } from '../../domain/book/audit';
 import { changeBooks } from '../actions/change-books';
 import type { Context } from '../actions/context';
+import { write } from '../db/books/bulk';
 import { LoadedBooks } from '../db/books/loaded-books';
 import { Tally, TOTALS_TABLES } from '../db/books/save-totals';
 import type { Database } from '../db/database';
@@ -67,7 +68,7 @@ async function mend(context: Context, businessId: string, { faults }: Findings):
     });
   }
   const { corrections } = await inspect(context, businessId);
-  await context.db.transaction().execute((trx) => corrections.save(trx));
+  await context.db.transaction().execute((trx) => write(trx, corrections.writes()));
 }
 
 /** Returns the lines to print, and throws if anything is left wrong. Rows are never changed. */

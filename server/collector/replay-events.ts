@@ -6,7 +6,7 @@ import type { Context } from '../actions/context';
 import { applyEvents } from '../actions/events/apply-events';
 import { unmatchedCase } from '../actions/events/unmatched-case';
 import { wakeWaitingEvents } from '../actions/events/wake-waiting-events';
-import { updateRows } from '../db/books/bulk';
+import { updating, write } from '../db/books/bulk';
 import { saveCases } from '../db/books/cases';
 import type { ProviderEventRow } from '../db/tables';
 
@@ -46,7 +46,7 @@ export async function replayEvents(
           row.processed = !applied.waiting.includes(row);
           row.dueAt = row.processed ? null : nextLook(row, now);
         }
-        await updateRows(trx, 'providerEvents', ['processed', 'dueAt'], rows);
+        await write(trx, updating('providerEvents', ['processed', 'dueAt'], rows));
         const unmatched = applied.waiting.filter((row) => ageOf(row, now) >= RAISE_AFTER_MS);
         for (const row of unmatched) await saveCases(trx, [await unmatchedCase(trx, row, now)]);
         return applied.learnt;

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { RailName } from '../../../domain/vocabulary';
-import { insertRows, updateRows } from '../../db/books/bulk';
+import { inserting, updating, write } from '../../db/books/bulk';
 import type { Database } from '../../db/database';
 import type { ProviderEventRow } from '../../db/tables';
 import type { ReceivedEvent } from '../../providers/rail';
@@ -18,7 +18,7 @@ async function storeOnce(
   rows: readonly ProviderEventRow[],
 ): Promise<ProviderEventRow[]> {
   const tail = sql`order by id on conflict do nothing returning id`;
-  const stored = await insertRows<{ id: string }>(db, 'providerEvents', rows, tail);
+  const stored = await write(db, inserting<{ id: string }>('providerEvents', rows, tail));
   const fresh = new Set(stored.map(({ id }) => id));
   return rows.filter(({ id }) => fresh.delete(id));
 }
@@ -53,11 +53,9 @@ export async function receiveEvents(
     async (batch) => {
       const learnt = await context.db.transaction().execute(async (trx) => {
         const applied = await applyEvents(context, trx, await storeOnce(trx, batch));
-        await updateRows(
+        await write(
           trx,
-          'providerEvents',
-          ['processed', 'dueAt'],
-          applied.waiting.map(forLater),
+          updating('providerEvents', ['processed', 'dueAt'], applied.waiting.map(forLater)),
         );
         return applied.learnt;
       });

@@ -5,7 +5,7 @@ import { applyMandateEvent } from '../../../domain/book/approvals';
 import { missDebitsOfGap } from '../../../domain/book/lost-approval';
 import { dayOf } from '../../../domain/calendar';
 import type { RailName } from '../../../domain/vocabulary';
-import { insertRows } from '../../db/books/bulk';
+import { inserting, write } from '../../db/books/bulk';
 import { isHeldForRestore, readWatch } from '../../db/watch';
 import { ok } from '../../providers/gateway';
 import type { ListedMandate, Outcome, Rail } from '../../providers/rail';
@@ -114,7 +114,7 @@ async function raiseLostMandate(
       details,
       dueAt,
     }));
-    await insertRows(trx, 'cancellations', rows);
+    await write(trx, inserting('cancellations', rows));
   });
 }
 

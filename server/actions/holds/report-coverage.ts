@@ -11,7 +11,7 @@ import {
   startOfDay,
 } from '../../../domain/calendar';
 import { groupBy } from '../../../domain/group-by';
-import { insertRows } from '../../db/books/bulk';
+import { inserting, write } from '../../db/books/bulk';
 import type { Database } from '../../db/database';
 import type { ReportSpanRow, WatchRow } from '../../db/watch';
 
@@ -69,7 +69,7 @@ export async function keepCoverage(db: Database, watch: WatchRow, read: Coverage
   const rows = (await neededSpans(db, watch))
     .filter(({ account }) => named.has(account) || (read.allAccounts && !mustBeNamed.has(account)))
     .map(({ account }) => ({ restoreSeenAt, report, account, startsAt, endsAt }));
-  await insertRows(db, 'reportSpans', rows, sql`on conflict do nothing`);
+  await write(db, inserting('reportSpans', rows, sql`on conflict do nothing`));
 }
 
 /** `covered` is in order of start. */

@@ -3,7 +3,7 @@ import type { MandateState } from '../../../domain/book/book';
 import { periodCount, validUntil } from '../../../domain/schedule';
 import type { MandateRequest } from '../../../domain/schemas/requests';
 import { searchText } from '../../../domain/search/search';
-import { insertRows } from '../../db/books/bulk';
+import { inserting, write } from '../../db/books/bulk';
 import { gathered } from '../../db/gathered';
 import type { Tables } from '../../db/tables';
 import type { Transact } from '../change-together';
@@ -36,7 +36,7 @@ const addDrafts = gathered(async (trx, drafts: Insertable<Tables['mandates']>[])
     at: createdAt,
   }));
   await trx.insertInto('mandates').values(drafts).execute();
-  await insertRows(trx, 'history', created);
+  await write(trx, inserting('history', created));
   // Locked in order, so that two transactions cannot deadlock.
   await sql`
     update customers set last_used_at = ${drafts.at(-1)?.createdAt}

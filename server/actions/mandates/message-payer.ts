@@ -1,13 +1,15 @@
 import { askForMessage } from '../../../domain/messages/queue-messages';
+import type { Message } from '../../../domain/messages/message';
 import { Refusal } from '../../../domain/problems';
-import { addMessages, loadMessages, readTold } from '../../db/books/messages';
+import { write } from '../../db/books/bulk';
+import { addingMessages, loadMessages, readTold } from '../../db/books/messages';
 import { gathered } from '../../db/gathered';
 import { changeMandate } from '../change-books';
 import type { Context } from '../context';
 
 const findAsked = gathered(loadMessages);
 const findTold = gathered(readTold);
-const addMessage = gathered(addMessages);
+const addMessage = gathered((trx, messages: Message[]) => write(trx, addingMessages(messages)));
 
 /** Queues the link to approve, or a reminder. Does nothing if `id` exists, so it can be repeated. */
 export async function messagePayer(

@@ -13,9 +13,9 @@ import type { Refund } from '../../../domain/book/refunds';
 import { messagesAfterChange } from '../../../domain/messages/queue-messages';
 import type { Database } from '../database';
 import { type BookTime, loadBareBooks } from './bare-books';
-import { insertRows } from './bulk';
-import { saveCases } from './cases';
-import { addMessages } from './messages';
+import { inserting, type Write } from './bulk';
+import { raisingCases } from './cases';
+import { addingMessages } from './messages';
 import { Tally } from './save-totals';
 import { TrackedRows } from './tracked-rows';
 
@@ -137,8 +137,8 @@ export class LoadedBooks {
     return this.mandates.loaded.get(mandate.id) ?? mandate;
   }
 
-  async save(): Promise<void> {
-    const { trx } = this;
+  /** What stores the books as they now are. */
+  writes(): Write[] {
     const books = [...this.books.values()];
     const all = <Row>(rowsIn: (book: Book) => Row[]): Row[] => books.flatMap(rowsIn);
     const after = {
@@ -166,16 +166,18 @@ export class LoadedBooks {
       asked.map((cancellation) => ({ ...cancellation, dueAt: now })),
     );
 
-    await this.mandates.save(trx, after.mandates);
-    await this.debits.save(trx, after.debits);
-    await this.attempts.save(trx, after.attempts);
-    await insertRows(trx, 'payments', after.payments);
-    await this.refunds.save(trx, refunds);
-    await this.payRequests.save(trx, payRequests);
-    await insertRows(trx, 'history', history);
-    await insertRows(trx, 'cancellations', cancellations);
-    await addMessages(trx, messages);
-    await saveCases(trx, cases);
-    await new Tally().count(before, -1).count(after).save(trx);
+    return [
+      ...this.mandates.writes(after.mandates),
+      ...this.debits.writes(after.debits),
+      ...this.attempts.writes(after.attempts),
+      ...inserting('payments', after.payments),
+      ...this.refunds.writes(refunds),
+      ...this.payRequests.writes(payRequests),
+      ...inserting('history', history),
+      ...inserting('cancellations', cancellations),
+      ...addingMessages(messages),
+      ...raisingCases(cases),
+      ...new Tally().count(before, -1).count(after).writes(),
+    ];
   }
 }

@@ -5,24 +5,25 @@ import { type Day, later, startOfDay } from '../../../domain/calendar';
 import type { Told } from '../../../domain/messages/judge-message';
 import { type Message, STALE_AFTER_MS } from '../../../domain/messages/message';
 import type { Database } from '../database';
-import { insertRows, updateRows } from './bulk';
+import { inserting, updating, type Write, write } from './bulk';
 
-export async function addMessages(trx: Database, messages: Message[]): Promise<void> {
+export function addingMessages(messages: Message[]): Write[] {
   const reminded = messages.flatMap(({ kind, debitId }) => (kind === 'reminder' && debitId) || []);
-  if (reminded.length > 0) {
-    await sql`
-      delete from messages
-      where debit_id = any(${reminded}) and kind = 'reminder' and state = 'waiting'`.execute(trx);
-  }
-  await insertRows(trx, 'messages', messages, sql`on conflict do nothing`);
+  const outdated = sql`
+    delete from messages
+    where debit_id = any(${reminded}) and kind = 'reminder' and state = 'waiting'`;
+  return [
+    ...(reminded.length > 0 ? [outdated] : []),
+    ...inserting('messages', messages, sql`on conflict do nothing`),
+  ];
 }
 
 export async function loadMessages(trx: Database, ids: string[]): Promise<Message[]> {
   return (await sql<Message>`select * from messages where id = any(${ids})`.execute(trx)).rows;
 }
 
-export function saveMessages(trx: Database, messages: Message[]): Promise<void> {
-  return updateRows(trx, 'messages', ['state', 'dueAt', 'sentAt', 'mobile', 'waits'], messages);
+export async function saveMessages(trx: Database, messages: Message[]): Promise<void> {
+  await write(trx, updating('messages', ['state', 'dueAt', 'sentAt', 'mobile', 'waits'], messages));
 }
 
 /**
@@ -35,11 +36,13 @@ export async function countMessages(
   counts: { businessId: string; sent: number }[],
 ): Promise<void> {
   const inOrder = counts.toSorted((one, other) => (one.businessId < other.businessId ? -1 : 1));
-  await insertRows(
+  await write(
     trx,
-    'messageCounts',
-    inOrder.map((count) => ({ ...count, day })),
-    sql`on conflict (business_id, day) do update set sent = message_counts.sent + excluded.sent`,
+    inserting(
+      'messageCounts',
+      inOrder.map((count) => ({ ...count, day })),
+      sql`on conflict (business_id, day) do update set sent = message_counts.sent + excluded.sent`,
+    ),
   );
 }
 

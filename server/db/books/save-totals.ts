@@ -8,9 +8,8 @@ import {
   NO_TOTALS,
 } from '../../../domain/book/totals';
 import type { Day } from '../../../domain/calendar';
-import type { Database } from '../database';
 import type { Tables } from '../tables';
-import { insertRows } from './bulk';
+import { inserting, type Write } from './bulk';
 
 /** Each debit comes with its mandate, and each attempt with its debit. */
 export interface Counted {
@@ -91,18 +90,18 @@ export class Tally {
   }
 
   // Workers share these rows, so each takes them in the same order, and last in its transaction.
-  async save(db: Database): Promise<void> {
-    for (const table of TOTALS_TABLES) {
+  writes(): Write[] {
+    return TOTALS_TABLES.flatMap((table) => {
       const rows = this.changes(table);
-      if (rows.length === 0) continue;
+      if (rows.length === 0) return [];
       const key = sql.join(TOTALS[table].keys.map((name) => sql.ref(name)));
       const sums = TOTALS[table].figures.map(
         (name) =>
           sql`${sql.ref(name)} = ${sql.ref(`${table}.${name}`)} + ${sql.ref(`excluded.${name}`)}`,
       );
       const tail = sql`order by ${key} on conflict (${key}) do update set ${sql.join(sums)}`;
-      await insertRows(db, table, rows, tail);
-    }
+      return inserting(table, rows, tail);
+    });
   }
 
   private addToDay(businessId: string, sign: number): AddToDay {

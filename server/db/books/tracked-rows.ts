@@ -1,5 +1,5 @@
-import type { Database } from '../database';
-import { insertRows, updateRows } from './bulk';
+import { sql } from 'kysely';
+import { inserting, updating, type Write } from './bulk';
 
 type Table = 'mandates' | 'debits' | 'attempts' | 'refunds' | 'payRequests';
 
@@ -22,8 +22,8 @@ export class TrackedRows<Row extends { id: string }> {
     return row;
   }
 
-  /** Makes the table hold `rows` in place of those that were loaded. */
-  async save(db: Database, rows: readonly Row[]): Promise<void> {
+  /** What makes the table hold `rows` in place of those that were loaded. */
+  writes(rows: readonly Row[]): Write[] {
     const added: Row[] = [];
     const changed: Row[] = [];
     const changedKeys = new Set<keyof Row & string>();
@@ -45,13 +45,11 @@ export class TrackedRows<Row extends { id: string }> {
       if (differs) changed.push(row);
     }
 
-    if (gone.size > 0) {
-      await db
-        .deleteFrom(this.table)
-        .where('id', 'in', [...gone])
-        .execute();
-    }
-    await insertRows(db, this.table, added);
-    await updateRows(db, this.table, [...changedKeys], changed);
+    const deleting = sql`delete from ${sql.table(this.table)} where id = any(${[...gone]})`;
+    return [
+      ...(gone.size > 0 ? [deleting] : []),
+      ...inserting(this.table, added),
+      ...updating(this.table, [...changedKeys], changed),
+    ];
   }
 }
