@@ -20,6 +20,9 @@ export function isRead({ queryKey }: { queryKey: QueryKey }): boolean {
   return queryKey[0] === 'record' || queryKey[0] === 'list';
 }
 
+// The default is a timer, and after a tap Chromium holds timers back for up to a tenth of a second.
+notifyManager.setScheduler((notify) => queueMicrotask(notify));
+
 export const queryClient = new QueryClient({
   // A request that fails is how the app learns that it is offline, so none is paused or retried.
   defaultOptions: { queries: { networkMode: 'always', retry: false, gcTime: DAY_MS } },
