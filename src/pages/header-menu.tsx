@@ -1,10 +1,10 @@
 import { ellipsisVertical } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../components/controls/button';
 import { Icon } from '../components/controls/icon';
 import { Sheet } from '../components/layout/sheet';
 import { useOffline } from '../store/api/connection';
+import { useTranslation } from '../store/language/use-translation';
 import { usePageShown } from '../store/navigation/page-shown';
 
 export interface MenuItem {

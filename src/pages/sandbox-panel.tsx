@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useRouteMatch } from 'react-router-dom';
 import { isLive, mandateAllows } from '../../domain/mandate-lifecycle';
 import { formatRupees } from '../../domain/money';
@@ -14,6 +13,7 @@ import { Sheet } from '../components/layout/sheet';
 import { useDates } from '../components/wording/dates';
 import { dotted } from '../components/wording/phrases';
 import { type Task, useTask } from '../store/api/use-task';
+import { useTranslation } from '../store/language/use-translation';
 import { paths } from '../store/navigation/paths';
 import { showToast } from './overlays';
 import { PayerTexts } from './sandbox-messages';

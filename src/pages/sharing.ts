@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../domain/money';
 import type { Payment } from '../../domain/schemas/payments';
 import type { Mandate } from '../../domain/schemas/records';
@@ -6,6 +5,7 @@ import { useDates } from '../components/wording/dates';
 import { receiptOf } from '../components/wording/payments';
 import { amountOf, dotted, roomOf, subjectOf } from '../components/wording/phrases';
 import { copyText, shareText } from '../store/device/share';
+import { useTranslation } from '../store/language/use-translation';
 import { showToast } from './overlays';
 import { useOwnBusiness } from '../store/records/business';
 

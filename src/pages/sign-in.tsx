@@ -1,5 +1,4 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { CodeSent } from '../../domain/schemas/accounts';
 import { codeRequest, verifyRequest } from '../../domain/schemas/requests';
 import { Button } from '../components/controls/button';
@@ -15,6 +14,7 @@ import { formatMobile } from '../components/wording/phrases';
 import { useTask } from '../store/api/use-task';
 import { useApiForm } from '../store/forms/use-api-form';
 import { chooseLanguage } from '../store/language/language';
+import { useTranslation } from '../store/language/use-translation';
 import { showToast } from './overlays';
 import { SupportLinks } from './support';
 import { requestCode, signIn } from '../store/session/session';

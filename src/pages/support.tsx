@@ -1,8 +1,8 @@
 import { callOutline, chatbubbleEllipsesOutline, mailOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../components/controls/button';
 import { Icon } from '../components/controls/icon';
+import { useTranslation } from '../store/language/use-translation';
 import { paths } from '../store/navigation/paths';
 import { useNavigation } from '../store/navigation/use-navigation';
 import { useConfig } from '../store/records/config';

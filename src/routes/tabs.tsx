@@ -1,10 +1,10 @@
 import { IonRouterOutlet, IonTabBar, IonTabButton, IonTabs } from '@ionic/react';
 import { documentTextOutline, homeOutline, peopleOutline, settingsOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Route } from 'react-router-dom';
 import { Icon } from '../components/controls/icon';
 import { HomePage } from '../pages/home/home';
+import { useTranslation } from '../store/language/use-translation';
 import { paths } from '../store/navigation/paths';
 import { pages } from './lazy-pages';
 import { PageFrame } from './page-frame';

@@ -1,12 +1,12 @@
 // From 1024 px: a side menu, a list, and beside it whatever the address names.
 import { type KeyboardEvent, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Link, Route, Switch, useHistory, useLocation } from 'react-router-dom';
+import { Link, matchPath, useHistory, useLocation } from 'react-router-dom';
 import { Icon } from '../components/controls/icon';
 import { DetailBeside } from '../components/lists/table';
 import '../components/theme/wide.css';
 import { TABLES } from '../pages/wide/tables';
 import { WideTables } from '../pages/wide/wide-tables';
+import { useTranslation } from '../store/language/use-translation';
 import { ListAddress } from '../store/navigation/page-shown';
 import { paths } from '../store/navigation/paths';
 import { PageFrame } from './page-frame';
@@ -22,29 +22,20 @@ function usualListFor(path: string): string {
   return /mandate|debit/.test(path) ? paths.mandates : paths.settings;
 }
 
-const ROUTES = [
-  ...TABS.map(({ path, page }) => (
-    <Route key={path} exact path={path}>
-      {page}
-    </Route>
-  )),
-  ...Object.entries(PUSHED).map(([path, draw]) => (
-    <Route
-      key={path}
-      exact
-      path={path}
-      render={({ match }) => <PushedPage draw={draw} id={(match.params as { id: string }).id} />}
-    />
-  )),
-];
+/** By the address that it is given, since a list's is not the browser's once a detail is open. */
+function pageAt(address: string): ReactNode {
+  for (const [path, draw] of Object.entries(PUSHED)) {
+    const match = matchPath<{ id: string }>(address, { path, exact: true });
+    if (match) return <PushedPage draw={draw} id={match.params.id} />;
+  }
+  return TABS.find(({ path }) => path === address)?.page;
+}
 
 function PageAt({ path }: { path: string }): ReactNode {
-  const location = useLocation();
-  // The list's own routes must match its address, and not that of the detail beside it.
-  const own = useMemo(() => ({ ...location, pathname: path }), [location, path]);
+  const page = useMemo(() => pageAt(path), [path]);
   return (
-    <PageFrame key={path} visit={location.key}>
-      <Switch location={own}>{ROUTES}</Switch>
+    <PageFrame key={path} visit={useLocation().key}>
+      {page}
     </PageFrame>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Batch, BatchRow } from '../../../domain/schemas/batches';
+import { useTranslation } from '../../store/language/use-translation';
 import { Pill } from '../feedback/status';
 import { amountOfRow, problemOfRow, termsOf } from '../wording/batches';
 import { useDates } from '../wording/dates';

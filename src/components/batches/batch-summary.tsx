@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { Batch } from '../../../domain/schemas/batches';
+import { useTranslation } from '../../store/language/use-translation';
 import { Pill } from '../feedback/status';
 import { countRows, formatCount } from '../wording/batches';
 import { type Approval, ApprovalPill } from './batch-row';

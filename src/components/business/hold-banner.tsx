@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Business, Config } from '../../../domain/schemas/accounts';
+import { useTranslation } from '../../store/language/use-translation';
 import { Notice } from '../feedback/notice';
 import { useDates } from '../wording/dates';
 

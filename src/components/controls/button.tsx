@@ -1,7 +1,7 @@
 import { IonSpinner } from '@ionic/react';
 import { callOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../store/language/use-translation';
 import { useAppStatus } from '../app-status';
 import { Icon } from './icon';
 

@@ -1,6 +1,6 @@
 import { chevronDown } from 'ionicons/icons';
 import { type ComponentProps, type ReactNode, useId } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../store/language/use-translation';
 import { wordProblem } from '../wording/refusals';
 import { Icon } from './icon';
 

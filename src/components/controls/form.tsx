@@ -1,5 +1,5 @@
 import type { BaseSyntheticEvent, KeyboardEvent, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../store/language/use-translation';
 import { Notice } from '../feedback/notice';
 import { Button } from './button';
 

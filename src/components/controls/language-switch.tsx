@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type Language, LANGUAGES } from '../../../domain/vocabulary';
+import { useTranslation } from '../../store/language/use-translation';
 import { Choice } from './choice';
 
 /** Each in its own script, so that it can be found from the other. */
 const NAMES: Record<Language, string> = { en: 'English', hi: 'हिन्दी' };
 
 export function LanguageSwitch({ onChange }: { onChange: (to: Language) => void }): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   return (
     <Choice
       look="segments"
       label={t('settings.language')}
       options={LANGUAGES.map((value) => ({ value, label: NAMES[value], lang: value }))}
-      value={i18n.language}
+      value={language}
       onChange={onChange}
     />
   );

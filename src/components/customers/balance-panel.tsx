@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type Day, daysBetween } from '../../../domain/calendar';
 import { formatRupees, MIN_DEBIT_PAISE } from '../../../domain/money';
 import type { Balance } from '../../../domain/schemas/records';
+import { useTranslation } from '../../store/language/use-translation';
 import { useAppStatus } from '../app-status';
 import { Notice } from '../feedback/notice';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { Customer } from '../../../domain/schemas/records';
+import { useTranslation } from '../../store/language/use-translation';
 import { Pill } from '../feedback/status';
 import { Avatar, Row } from '../lists/row';
 import { formatMobile } from '../wording/phrases';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Customer } from '../../../domain/schemas/records';
+import { useTranslation } from '../../store/language/use-translation';
 import { Button } from '../controls/button';
 import { Notice } from '../feedback/notice';
 

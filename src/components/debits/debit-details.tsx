@@ -1,8 +1,8 @@
 import { documentTextOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { Debit } from '../../../domain/schemas/records';
+import { useTranslation } from '../../store/language/use-translation';
 import { CallLink } from '../controls/button';
 import { Icon } from '../controls/icon';
 import { OverpaidNotice } from '../customers/balance-panel';

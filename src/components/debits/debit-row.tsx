@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Debit } from '../../../domain/schemas/records';
+import { useTranslation } from '../../store/language/use-translation';
 import { DebitPill } from '../feedback/status';
 import { MoneyRow } from '../lists/row';
 import { useDates } from '../wording/dates';

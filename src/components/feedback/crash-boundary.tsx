@@ -1,6 +1,6 @@
 import { alertCircleOutline } from 'ionicons/icons';
 import { Component, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../store/language/use-translation';
 import { useAppStatus } from '../app-status';
 import { Button } from '../controls/button';
 import { Empty } from './placeholders';

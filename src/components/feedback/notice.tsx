@@ -1,6 +1,6 @@
 import { alertCircle, checkmarkCircle, informationCircle } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../store/language/use-translation';
 import { Icon } from '../controls/icon';
 
 export type Tone = 'neutral' | 'good' | 'waiting' | 'bad';

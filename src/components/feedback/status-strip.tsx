@@ -1,6 +1,6 @@
 import { cloudOfflineOutline, flaskOutline, syncOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../store/language/use-translation';
 import { useAppStatus } from '../app-status';
 import { Icon } from '../controls/icon';
 import { useDates } from '../wording/dates';

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { AttentionRow } from '../../../domain/schemas/records';
+import { useTranslation } from '../../store/language/use-translation';
 import { Button, CallLink } from '../controls/button';
 import { MoneyRow } from '../lists/row';
 import { useDates } from '../wording/dates';

@@ -1,9 +1,9 @@
 import { chevronForward } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Figure } from '../../../domain/figures';
 import { formatRupees } from '../../../domain/money';
 import type { Dashboard } from '../../../domain/schemas/records';
+import { useTranslation } from '../../store/language/use-translation';
 import { Icon } from '../controls/icon';
 import { useFigureNames, valueOfFigure } from '../wording/figures';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Day } from '../../../domain/calendar';
+import { useTranslation } from '../../store/language/use-translation';
 import { Select } from '../controls/fields';
 import { useDates } from '../wording/dates';
 

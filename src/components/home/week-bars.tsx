@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { Dashboard } from '../../../domain/schemas/records';
+import { useTranslation } from '../../store/language/use-translation';
 import { useDates } from '../wording/dates';
 import { shortAmount } from '../wording/short-amount';
 

@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../store/language/use-translation';
 import { useAppStatus } from '../app-status';
 import { Notice } from '../feedback/notice';
 

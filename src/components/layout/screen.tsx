@@ -1,7 +1,7 @@
 import { IonContent } from '@ionic/react';
 import { arrowBackSharp } from 'ionicons/icons';
 import { createContext, type ReactNode, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../store/language/use-translation';
 import { IconButton } from '../controls/button';
 import { lazyPart } from '../lazy-part';
 import { useDelayed } from '../use-delayed';

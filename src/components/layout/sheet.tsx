@@ -1,7 +1,7 @@
 import { IonModal } from '@ionic/react';
 import { close } from 'ionicons/icons';
 import { type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../store/language/use-translation';
 import { IconButton } from '../controls/button';
 
 interface SheetProps {

@@ -1,6 +1,6 @@
 import { measureElement, useVirtualizer } from '@tanstack/react-virtual';
 import { type ReactNode, type RefObject, use, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../store/language/use-translation';
 import { Notice } from '../feedback/notice';
 import { NotLoaded } from '../feedback/placeholders';
 import { Scroller } from '../layout/screen';
@@ -70,6 +70,7 @@ export function useRowsInView(
   { hasMore, loadMore, problem }: Source<unknown>,
   count: number,
   usualRowPx: number,
+  spareRows = SPARE_ROWS,
 ): RowsInView {
   const scroller = use(Scroller);
   // Measuring draws a list several times over, so that waits until its first rows are in sight.
@@ -86,7 +87,7 @@ export function useRowsInView(
       measureElement(row, entry, self) ||
       (self.measurementsCache[self.indexFromElement(row)]?.size ?? usualRowPx),
     initialRect: { width: 0, height: screen.height },
-    overscan: SPARE_ROWS,
+    overscan: spareRows,
     scrollMargin: offset,
     useFlushSync: false,
   });

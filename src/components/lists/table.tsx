@@ -12,6 +12,8 @@ import { NotLoaded } from '../feedback/placeholders';
 import { ListEnds, type Source, useRowsInView } from './long-list';
 
 const USUAL_ROW_PX = 30;
+/** Fewer than a list's, since every row is laid out again when a detail opens beside it. */
+const SPARE_ROWS = 6;
 const CONTROLS = 'button, a, input';
 const STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
 
@@ -35,6 +37,8 @@ interface TableProps<Item> {
   /** The address of its detail. */
   pathOf?: (item: Item) => string;
   onOpen: (item: Item) => void;
+  /** As a row is pressed, so that its detail's data travels while the table is drawn anew. */
+  onPress?: (item: Item) => void;
 }
 
 const classOf = ({ kind, spare }: Column<never>): string => `cell-${kind} ${spare ? 'spare' : ''}`;
@@ -56,13 +60,14 @@ function Row({ path, ...row }: ComponentProps<'tr'> & { path: string | undefined
 }
 
 function Rows<Item>({ items, ...props }: TableProps<Item> & { items: Item[] }): ReactNode {
-  const { label, list, keyOf, columns, pathOf, onOpen } = props;
+  const { label, list, keyOf, columns, pathOf, onOpen, onPress } = props;
   const body = useRef<HTMLTableSectionElement>(null);
   const { rows, measure, beforePx, afterPx } = useRowsInView(
     body,
     list,
     items.length,
     USUAL_ROW_PX,
+    SPARE_ROWS,
   );
 
   // Tab stops in one row only, so that it leaves a table of hundreds in a few presses.
@@ -106,7 +111,12 @@ function Rows<Item>({ items, ...props }: TableProps<Item> & { items: Item[] }): 
                 {columns.map((column, place) => (
                   <td key={place} className={classOf(column)}>
                     {column.kind === 'name' ? (
-                      <button type="button" className="one-line" onClick={() => onOpen(item)}>
+                      <button
+                        type="button"
+                        className="one-line"
+                        onPointerDown={() => onPress?.(item)}
+                        onClick={() => onOpen(item)}
+                      >
                         {column.cell(item)}
                       </button>
                     ) : (

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isInForce } from '../../../domain/mandate-lifecycle';
 import { formatRupees } from '../../../domain/money';
 import type { Mandate } from '../../../domain/schemas/records';
+import { useTranslation } from '../../store/language/use-translation';
 import { MandatePill } from '../feedback/status';
 import { MoneyRow } from '../lists/row';
 import { useDates } from '../wording/dates';

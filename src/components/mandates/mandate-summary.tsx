@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { Mandate } from '../../../domain/schemas/records';
+import { useTranslation } from '../../store/language/use-translation';
 import { owedOf } from '../customers/balance-panel';
 import { MandatePill } from '../feedback/status';
 import { Facts } from '../layout/section';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatRupees, UPI_PIN_THRESHOLD_PAISE } from '../../../domain/money';
+import { useTranslation } from '../../store/language/use-translation';
 import { Notice } from '../feedback/notice';
 
 export function PinNotice({ action }: { action?: ReactNode }): ReactNode {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { TimelineEntry } from '../../../domain/schemas/records';
 import type { HistoryChange } from '../../../domain/schemas/term-changes';
+import { useTranslation } from '../../store/language/use-translation';
 import { useDates } from '../wording/dates';
 import { dotted, nameDebit } from '../wording/phrases';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { allocate } from '../../../domain/allocation';
 import { formatRupees, sumPaise } from '../../../domain/money';
 import type { PaymentPreview } from '../../../domain/schemas/payment-requests';
+import { useTranslation } from '../../store/language/use-translation';
 import { useDates } from '../wording/dates';
 import { dotted, subjectOf } from '../wording/phrases';
 

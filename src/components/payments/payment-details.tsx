@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { Payment } from '../../../domain/schemas/payments';
+import { useTranslation } from '../../store/language/use-translation';
 import { Notice } from '../feedback/notice';
 import { Facts } from '../layout/section';
 import { Avatar, Row } from '../lists/row';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { Payment } from '../../../domain/schemas/payments';
+import { useTranslation } from '../../store/language/use-translation';
 import { Pill } from '../feedback/status';
 import { MoneyRow } from '../lists/row';
 import { useDates } from '../wording/dates';

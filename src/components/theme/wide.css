@@ -12,9 +12,11 @@
   }
 }
 
-ion-app:has(.wide) .strip .strip-line {
-  max-width: none;
-  min-height: 32px;
+@media (min-width: 1024px) {
+  ion-app .strip .strip-line {
+    max-width: none;
+    min-height: 32px;
+  }
 }
 
 .side-menu {
@@ -297,7 +299,8 @@ td.cell-money {
     column-gap: 24px;
   }
 
-  .screen-body:has(> .figures) > * {
+  /* With :has() here, each row that is added anywhere would restyle its whole page. */
+  .screen-body > * {
     grid-column: 1 / -1;
   }
 

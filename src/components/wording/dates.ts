@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { type Day, daysBetween, startOfDay } from '../../../domain/calendar';
 import { clockStyle } from '../../../domain/words/clock-style';
+import { useTranslation } from '../../store/language/use-translation';
 import { useAppStatus } from '../app-status';
 
 const STYLES = {
@@ -43,10 +43,10 @@ export interface Dates {
 }
 
 export function useDates(): Dates {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const { today } = useAppStatus();
   const day: Dates['day'] = (date, style = 'date') =>
-    formatInstant(startOfDay(date), i18n.language, style);
+    formatInstant(startOfDay(date), language, style);
 
   return {
     day,
@@ -55,6 +55,6 @@ export function useDates(): Dates {
       if (today && daysBetween(today, date) === 1) return t('common.tomorrow');
       return day(date, date.slice(0, 4) === today?.slice(0, 4) ? 'dayAndMonth' : 'date');
     },
-    moment: (instant, style = 'moment') => formatInstant(new Date(instant), i18n.language, style),
+    moment: (instant, style = 'moment') => formatInstant(new Date(instant), language, style),
   };
 }

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import type { Day } from '../../../domain/calendar';
 import type { Figure } from '../../../domain/figures';
 import { formatRupees } from '../../../domain/money';
 import type { Dashboard } from '../../../domain/schemas/records';
+import { useTranslation } from '../../store/language/use-translation';
 import { useDates } from './dates';
 
 const FIELDS = {

@@ -1,6 +1,5 @@
 import { documentTextOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { RowStatus } from '../../../domain/batch-words';
 import type { Batch, BatchRow } from '../../../domain/schemas/batches';
 import { BatchRowView } from '../../components/batches/batch-row';
@@ -10,6 +9,7 @@ import { Empty } from '../../components/feedback/placeholders';
 import { Sheet } from '../../components/layout/sheet';
 import { LongList } from '../../components/lists/long-list';
 import { formatCount } from '../../components/wording/batches';
+import { useTranslation } from '../../store/language/use-translation';
 import { usePageShown } from '../../store/navigation/page-shown';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';

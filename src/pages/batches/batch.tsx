@@ -1,6 +1,5 @@
 import { downloadOutline, timeOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Batch } from '../../../domain/schemas/batches';
 import { BatchSummary } from '../../components/batches/batch-summary';
 import { Button } from '../../components/controls/button';
@@ -13,6 +12,7 @@ import { type Task, useTask } from '../../store/api/use-task';
 import { refreshShown } from '../../store/cache/query-client';
 import { confirmTap } from '../../store/device/haptics';
 import { shareFile } from '../../store/device/share';
+import { useTranslation } from '../../store/language/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { actOnBatch, readResult, useBatch } from '../../store/records/batches';

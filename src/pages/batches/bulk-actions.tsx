@@ -1,6 +1,5 @@
 import { type ReactNode, useEffect, useId, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { BULK_ACTIONS, type BulkAction } from '../../../domain/batch-words';
 import { addDays } from '../../../domain/calendar';
@@ -20,6 +19,7 @@ import { Sheet } from '../../components/layout/sheet';
 import { useTask } from '../../store/api/use-task';
 import { typedAmount } from '../../store/forms/typed-amount';
 import { useApiForm } from '../../store/forms/use-api-form';
+import { useTranslation } from '../../store/language/use-translation';
 import { usePageShown } from '../../store/navigation/page-shown';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Mandate } from '../../../domain/schemas/records';
 import { SearchBox } from '../../components/controls/search-box';
 import { NotLoaded } from '../../components/feedback/placeholders';
 import { Row } from '../../components/lists/row';
 import { amountOf, dotted, formatMobile } from '../../components/wording/phrases';
+import { useTranslation } from '../../store/language/use-translation';
 import { useMandate, useMandates } from '../../store/records/mandates';
 
 const PARTIES_SHOWN = 5;

@@ -1,6 +1,5 @@
 import { documentAttachOutline, downloadOutline } from 'ionicons/icons';
 import { type ChangeEvent, type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IMPORT_KINDS, type ImportKind } from '../../../domain/batch-words';
 import { BatchPill } from '../../components/batches/batch-summary';
 import { Button } from '../../components/controls/button';
@@ -15,6 +14,7 @@ import { useDates } from '../../components/wording/dates';
 import { dotted } from '../../components/wording/phrases';
 import { useTask } from '../../store/api/use-task';
 import { shareFile } from '../../store/device/share';
+import { useTranslation } from '../../store/language/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { importSheet, readSample, useRecentBatches } from '../../store/records/batches';

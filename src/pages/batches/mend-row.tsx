@@ -1,5 +1,4 @@
 import { type ReactNode, useId } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DATE_ORDERS } from '../../../domain/batch-words';
 import type { Batch, BatchRow } from '../../../domain/schemas/batches';
 import { Button } from '../../components/controls/button';
@@ -9,6 +8,7 @@ import { problemOfRow, type RowField } from '../../components/wording/batches';
 import { useDates } from '../../components/wording/dates';
 import { useTask } from '../../store/api/use-task';
 import { useValuesForm } from '../../store/forms/use-values-form';
+import { useTranslation } from '../../store/language/use-translation';
 import { changePreview } from '../../store/records/batches';
 import { ChooseParty } from './choose-party';
 import { ValueField } from './value-field';

@@ -1,6 +1,5 @@
 // What the merchant can say about a whole sheet.
 import { type ReactNode, useId, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { SheetField } from '../../../domain/batch-words';
 import type { Batch } from '../../../domain/schemas/batches';
 import type { Purpose } from '../../../domain/vocabulary';
@@ -15,6 +14,7 @@ import { useDates } from '../../components/wording/dates';
 import { dotted } from '../../components/wording/phrases';
 import type { Task } from '../../store/api/use-task';
 import { useValuesForm } from '../../store/forms/use-values-form';
+import { useTranslation } from '../../store/language/use-translation';
 import { usePageShown } from '../../store/navigation/page-shown';
 import { changePreview, useFirstCells } from '../../store/records/batches';
 import { ValueField } from './value-field';

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { BatchKind } from '../../../domain/batch-words';
 import { AMOUNT_TYPES, FREQUENCIES, PURPOSES, RAILS } from '../../../domain/vocabulary';
 import { DateField } from '../../components/controls/date-field';
@@ -8,6 +7,7 @@ import { optionsOf, SelectField, TextField } from '../../components/controls/fie
 import { AmountField, EmailField, MobileField } from '../../components/controls/typed-fields';
 import { nameField, type RowField } from '../../components/wording/batches';
 import type { ValuesForm } from '../../store/forms/use-values-form';
+import { useTranslation } from '../../store/language/use-translation';
 
 interface Props {
   form: ValuesForm;

@@ -1,11 +1,11 @@
 import { openOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FieldProblem } from '../../components/controls/fields';
 import { Icon } from '../../components/controls/icon';
 import { NotLoaded } from '../../components/feedback/placeholders';
 import { Section } from '../../components/layout/section';
 import type { FieldBinding } from '../../store/forms/use-api-form';
+import { useTranslation } from '../../store/language/use-translation';
 import { useEnachTerms } from '../../store/records/business';
 
 const PAGES = ['terms', 'privacy', 'agreement'] as const;

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { normaliseCode } from '../../../domain/normalise';
 import { businessRequest } from '../../../domain/schemas/requests';
@@ -8,6 +7,7 @@ import { optionsOf, SelectField } from '../../components/controls/fields';
 import { AccountField, CodeField, NameField } from '../../components/controls/typed-fields';
 import { Section } from '../../components/layout/section';
 import type { FieldBinding } from '../../store/forms/use-api-form';
+import { useTranslation } from '../../store/language/use-translation';
 
 /** An account number has no check digit, so only typing it twice catches a slip. */
 export const businessForm = z.pipe(

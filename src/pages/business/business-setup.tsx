@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { BusinessCategory } from '../../../domain/vocabulary';
 import { Button } from '../../components/controls/button';
 import { FormScreen } from '../../components/layout/form-screen';
 import { useApiForm } from '../../store/forms/use-api-form';
 import { currentLanguage } from '../../store/language/language';
+import { useTranslation } from '../../store/language/use-translation';
 import { createBusiness } from '../../store/records/business';
 import { signOut } from '../../store/session/session';
 import { BankFields, businessForm, IdentityFields } from './business-fields';

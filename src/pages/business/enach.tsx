@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { extend } from 'zod/mini';
 import { isPersonalPan, isPossiblePan } from '../../../domain/business';
 import type { Business } from '../../../domain/schemas/accounts';
@@ -20,6 +19,7 @@ import { FormScreen } from '../../components/layout/form-screen';
 import { Screen } from '../../components/layout/screen';
 import { Section } from '../../components/layout/section';
 import { useApiForm } from '../../store/forms/use-api-form';
+import { useTranslation } from '../../store/language/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { showToast } from '../overlays';

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { pick } from 'zod/mini';
 import { mayChangeBankDetails, mayMendPan } from '../../../domain/business';
 import type { Business } from '../../../domain/schemas/accounts';
@@ -11,6 +10,7 @@ import { FormScreen } from '../../components/layout/form-screen';
 import { Facts, Section } from '../../components/layout/section';
 import { formatMobile } from '../../components/wording/phrases';
 import { useApiForm } from '../../store/forms/use-api-form';
+import { useTranslation } from '../../store/language/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { showToast } from '../overlays';

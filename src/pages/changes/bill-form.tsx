@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import { MAX_LABEL_LENGTH, requiredLine } from '../../../domain/schemas/fields';
 import type { Mandate } from '../../../domain/schemas/records';
@@ -12,6 +11,7 @@ import { PinNotice } from '../../components/mandates/pin-notice';
 import { useDates } from '../../components/wording/dates';
 import { typedAmount } from '../../store/forms/typed-amount';
 import { usePreviewedForm } from '../../store/forms/use-previewed-form';
+import { useTranslation } from '../../store/language/use-translation';
 import { collectNow } from '../../store/records/changes';
 import { showToast } from '../overlays';
 import { ChangeForm } from './change-form';

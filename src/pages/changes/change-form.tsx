@@ -1,5 +1,4 @@
 import { type ReactNode, useId } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PreviewedRefusal } from '../../../domain/schemas/term-changes';
 import { Button } from '../../components/controls/button';
 import { Form } from '../../components/controls/form';
@@ -8,6 +7,7 @@ import { NotLoaded } from '../../components/feedback/placeholders';
 import { useDates } from '../../components/wording/dates';
 import { adviceOn, wordProblem } from '../../components/wording/refusals';
 import type { PreviewedForm } from '../../store/forms/use-previewed-form';
+import { useTranslation } from '../../store/language/use-translation';
 
 interface Props<Name extends string, Answer> {
   form: PreviewedForm<Name, Answer>;

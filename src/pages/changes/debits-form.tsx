@@ -1,6 +1,5 @@
 // Change amount and Move date, for one debit or for all from a chosen one on.
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import { day } from '../../../domain/schemas/fields';
 import type { Mandate } from '../../../domain/schemas/records';
@@ -18,6 +17,7 @@ import { dotted, nameDebit } from '../../components/wording/phrases';
 import type { Query } from '../../store/api/request';
 import { typedAmount } from '../../store/forms/typed-amount';
 import { usePreviewedForm } from '../../store/forms/use-previewed-form';
+import { useTranslation } from '../../store/language/use-translation';
 import { changeDebit, usePreview } from '../../store/records/changes';
 import { actOnMandate } from '../../store/records/mandates';
 import { showToast } from '../overlays';

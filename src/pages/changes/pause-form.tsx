@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { addDays } from '../../../domain/calendar';
 import { formatRupees } from '../../../domain/money';
 import { day } from '../../../domain/schemas/fields';
@@ -10,6 +9,7 @@ import { DateField } from '../../components/controls/date-field';
 import { Facts } from '../../components/layout/section';
 import { useDates } from '../../components/wording/dates';
 import { usePreviewedForm } from '../../store/forms/use-previewed-form';
+import { useTranslation } from '../../store/language/use-translation';
 import { actOnMandate } from '../../store/records/mandates';
 import { showToast } from '../overlays';
 import { ChangeForm } from './change-form';

@@ -1,9 +1,9 @@
 import { calendarOutline, pauseOutline, pricetagOutline, receiptOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isInForce } from '../../../domain/mandate-lifecycle';
 import type { Debit, Mandate } from '../../../domain/schemas/records';
 import { Sheet } from '../../components/layout/sheet';
+import { useTranslation } from '../../store/language/use-translation';
 import { usePageShown } from '../../store/navigation/page-shown';
 import type { MenuItem } from '../header-menu';
 import { BillForm } from './bill-form';

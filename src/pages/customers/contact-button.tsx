@@ -1,8 +1,8 @@
 import { personCircleOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/button';
 import { canPickContacts, pickContact } from '../../store/device/contacts';
+import { useTranslation } from '../../store/language/use-translation';
 import { showToast } from '../overlays';
 
 interface Props {

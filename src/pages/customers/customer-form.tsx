@@ -1,5 +1,4 @@
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWatch } from 'react-hook-form';
 import type { Customer } from '../../../domain/schemas/records';
 import { customerRequest } from '../../../domain/schemas/requests';
@@ -9,6 +8,7 @@ import { MobileInUse } from '../../components/customers/mobile-in-use';
 import { FormScreen } from '../../components/layout/form-screen';
 import { WaitingScreen } from '../../components/layout/waiting-screen';
 import { useApiForm } from '../../store/forms/use-api-form';
+import { useTranslation } from '../../store/language/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { showToast } from '../overlays';

@@ -1,6 +1,5 @@
 import { createOutline, trashOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import { Choice } from '../../components/controls/choice';
 import { BalancePanel, OverpaidNotice } from '../../components/customers/balance-panel';
@@ -12,6 +11,7 @@ import { WaitingScreen } from '../../components/layout/waiting-screen';
 import { paragraphs } from '../../components/wording/phrases';
 import { useTask } from '../../store/api/use-task';
 import { refreshShown } from '../../store/cache/query-client';
+import { useTranslation } from '../../store/language/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { ask, showToast } from '../overlays';

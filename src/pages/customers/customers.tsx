@@ -1,12 +1,12 @@
 import { peopleOutline, personAddOutline, searchOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/button';
 import { SearchBox } from '../../components/controls/search-box';
 import { Empty } from '../../components/feedback/placeholders';
 import { ActionBar } from '../../components/layout/action-bar';
 import { Screen } from '../../components/layout/screen';
 import { refreshShown } from '../../store/cache/query-client';
+import { useTranslation } from '../../store/language/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { useCustomers } from '../../store/records/customers';

@@ -1,6 +1,5 @@
 import { refreshOutline, shareSocialOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Debit } from '../../../domain/schemas/records';
 import { Button } from '../../components/controls/button';
 import { DebitFacts, DebitNotices, DebitSummary } from '../../components/debits/debit-details';
@@ -12,6 +11,7 @@ import { useDates } from '../../components/wording/dates';
 import { nameDebit, namesOfDebit } from '../../components/wording/phrases';
 import { useTask } from '../../store/api/use-task';
 import { refreshShown } from '../../store/cache/query-client';
+import { useTranslation } from '../../store/language/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { useDebitChanges } from '../changes/use-change-sheets';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { AttentionRow } from '../../../domain/schemas/records';
 import { AttentionButtons, AttentionSummary } from '../../components/home/attention-card';
 import { useTask } from '../../store/api/use-task';
+import { useTranslation } from '../../store/language/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { ask, showToast, toastProblem } from '../overlays';

@@ -1,12 +1,12 @@
 import { checkmarkCircleOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Empty } from '../../components/feedback/placeholders';
 import { AttentionSummary } from '../../components/home/attention-card';
 import { ActionBar } from '../../components/layout/action-bar';
 import { Screen } from '../../components/layout/screen';
 import { LongList } from '../../components/lists/long-list';
 import { refreshShown } from '../../store/cache/query-client';
+import { useTranslation } from '../../store/language/use-translation';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { useAttention } from '../../store/records/home';
 import { useSelection } from '../../store/selection';

@@ -1,6 +1,5 @@
 import { checkmarkCircleOutline, walletOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Figure } from '../../../domain/figures';
 import { formatRupees } from '../../../domain/money';
 import type { Dashboard } from '../../../domain/schemas/records';
@@ -11,6 +10,7 @@ import { useDates } from '../../components/wording/dates';
 import { useFigureNames, valueOfFigure } from '../../components/wording/figures';
 import { refreshShown } from '../../store/cache/query-client';
 import type { List } from '../../store/cache/use-list';
+import { useTranslation } from '../../store/language/use-translation';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { onlyOverdue, useFigureList } from '../../store/records/figures';
 import { useDashboard } from '../../store/records/home';

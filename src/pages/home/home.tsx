@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { AttentionRow } from '../../../domain/schemas/records';
 import { HoldBanner } from '../../components/business/hold-banner';
 import { KycBanner } from '../../components/business/kyc-banner';
@@ -10,6 +9,7 @@ import { Screen } from '../../components/layout/screen';
 import { Section } from '../../components/layout/section';
 import { lazyPart } from '../../components/lazy-part';
 import { refreshShown } from '../../store/cache/query-client';
+import { useTranslation } from '../../store/language/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { useOwnBusiness } from '../../store/records/business';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatRupees, sumPaise } from '../../../domain/money';
 import type { Dashboard } from '../../../domain/schemas/records';
 import { DebitRow } from '../../components/debits/debit-row';
@@ -7,6 +6,7 @@ import { WeekBars } from '../../components/home/week-bars';
 import { Section } from '../../components/layout/section';
 import { lazyPart } from '../../components/lazy-part';
 import { afterDrawing } from '../../store/device/after-drawing';
+import { useTranslation } from '../../store/language/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 

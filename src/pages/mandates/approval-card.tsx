@@ -1,7 +1,6 @@
 import { IonSpinner } from '@ionic/react';
 import { copyOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Mandate } from '../../../domain/schemas/records';
 import { Button, IconButton } from '../../components/controls/button';
 import { Choice } from '../../components/controls/choice';
@@ -9,6 +8,7 @@ import { lazyPart } from '../../components/lazy-part';
 import { useDates } from '../../components/wording/dates';
 import { useOffline } from '../../store/api/connection';
 import { problemText } from '../../store/api/problem-text';
+import { useTranslation } from '../../store/language/use-translation';
 import { usePageShown } from '../../store/navigation/page-shown';
 import { useUpiRequest } from '../../store/records/mandates';
 import { useSharing } from '../sharing';

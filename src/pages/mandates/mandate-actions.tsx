@@ -7,7 +7,6 @@ import {
   shareSocialOutline,
 } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { hasEnded, mandateAllows } from '../../../domain/mandate-lifecycle';
 import type { Mandate } from '../../../domain/schemas/records';
 import { earliestStart } from '../../../domain/terms';
@@ -17,6 +16,7 @@ import { ActionBar } from '../../components/layout/action-bar';
 import { Sheet } from '../../components/layout/sheet';
 import { useDates } from '../../components/wording/dates';
 import type { Task } from '../../store/api/use-task';
+import { useTranslation } from '../../store/language/use-translation';
 import { usePageShown } from '../../store/navigation/page-shown';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';

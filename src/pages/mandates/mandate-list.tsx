@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Mandate } from '../../../domain/schemas/records';
 import { byId, LongList } from '../../components/lists/long-list';
 import { MandateRow } from '../../components/mandates/mandate-row';
 import type { List } from '../../store/cache/use-list';
+import { useTranslation } from '../../store/language/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { type MandateFilters, useMandates } from '../../store/records/mandates';

@@ -6,7 +6,6 @@ import {
   trashOutline,
 } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isLive } from '../../../domain/mandate-lifecycle';
 import type { Mandate } from '../../../domain/schemas/records';
 import { owedOf } from '../../components/customers/balance-panel';
@@ -14,6 +13,7 @@ import { isUnapproved } from '../../components/mandates/is-unapproved';
 import { useDates } from '../../components/wording/dates';
 import { nameMandate, paragraphs } from '../../components/wording/phrases';
 import type { Task } from '../../store/api/use-task';
+import { useTranslation } from '../../store/language/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { forgetUnsentOf } from '../../store/new-mandate/unsent';

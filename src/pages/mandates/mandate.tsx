@@ -1,5 +1,4 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Mandate } from '../../../domain/schemas/records';
 import type { MandateStatus } from '../../../domain/vocabulary';
 import { Choice } from '../../components/controls/choice';
@@ -13,6 +12,7 @@ import { TimelineRow } from '../../components/mandates/timeline-row';
 import { useTask } from '../../store/api/use-task';
 import { refreshShown } from '../../store/cache/query-client';
 import { confirmTap } from '../../store/device/haptics';
+import { useTranslation } from '../../store/language/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { showToast } from '../overlays';

@@ -1,6 +1,5 @@
 import { documentTextOutline, searchOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   MANDATE_STATUSES,
   type MandateStatus,
@@ -13,6 +12,7 @@ import { SearchBox } from '../../components/controls/search-box';
 import { Empty } from '../../components/feedback/placeholders';
 import { Screen } from '../../components/layout/screen';
 import { refreshShown } from '../../store/cache/query-client';
+import { useTranslation } from '../../store/language/use-translation';
 import { useMandates } from '../../store/records/mandates';
 import { useSelection } from '../../store/selection';
 import { NewMandateBar } from '../new-mandate/new-mandate-bar';

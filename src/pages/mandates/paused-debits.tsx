@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { Debit, Mandate } from '../../../domain/schemas/records';
 import { Button } from '../../components/controls/button';
@@ -11,6 +10,7 @@ import { Row } from '../../components/lists/row';
 import { useDates } from '../../components/wording/dates';
 import { useTask } from '../../store/api/use-task';
 import { useWholeList } from '../../store/cache/use-whole-list';
+import { useTranslation } from '../../store/language/use-translation';
 import { usePageShown } from '../../store/navigation/page-shown';
 import { useSkippedDebits } from '../../store/records/debits';
 import { actOnMandate } from '../../store/records/mandates';

@@ -1,6 +1,5 @@
 import { logoWhatsapp, shareSocialOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { Mandate } from '../../../domain/schemas/records';
 import { Button } from '../../components/controls/button';
@@ -10,6 +9,7 @@ import { NotLoaded } from '../../components/feedback/placeholders';
 import { Sheet } from '../../components/layout/sheet';
 import { dotted, formatMobile, subjectOf } from '../../components/wording/phrases';
 import { useWholeList } from '../../store/cache/use-whole-list';
+import { useTranslation } from '../../store/language/use-translation';
 import { useOwnBusiness } from '../../store/records/business';
 import { useMandate, useMandates } from '../../store/records/mandates';
 import { useSharing } from '../sharing';

@@ -1,8 +1,8 @@
 import { chatbubbleOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/button';
 import { lazyPart } from '../../components/lazy-part';
+import { useTranslation } from '../../store/language/use-translation';
 import { usePageShown } from '../../store/navigation/page-shown';
 import type { RemindTarget } from './remind-sheet';
 

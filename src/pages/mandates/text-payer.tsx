@@ -1,12 +1,12 @@
 import { chatboxOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Mandate } from '../../../domain/schemas/records';
 import { Button } from '../../components/controls/button';
 import { Notice } from '../../components/feedback/notice';
 import { useDates } from '../../components/wording/dates';
 import { formatMobile } from '../../components/wording/phrases';
 import { useTask } from '../../store/api/use-task';
+import { useTranslation } from '../../store/language/use-translation';
 import { useConfig } from '../../store/records/config';
 import { actOnMandate } from '../../store/records/mandates';
 import { showToast } from '../overlays';

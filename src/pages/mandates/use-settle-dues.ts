@@ -1,5 +1,4 @@
 // The questions that decide what stays owed on a mandate: Cancel, Write off and Collect by hand.
-import { useTranslation } from 'react-i18next';
 import { sumOutstanding } from '../../../domain/allocation';
 import { formatRupees } from '../../../domain/money';
 import type { WriteOffScope } from '../../../domain/schemas/payment-requests';
@@ -7,6 +6,7 @@ import type { Mandate } from '../../../domain/schemas/records';
 import { useDates } from '../../components/wording/dates';
 import { nameMandate, paragraphs } from '../../components/wording/phrases';
 import { confirmTap } from '../../store/device/haptics';
+import { useTranslation } from '../../store/language/use-translation';
 import { forgetUnsentOf } from '../../store/new-mandate/unsent';
 import { actOnMandate } from '../../store/records/mandates';
 import { readPayableDues, undoWriteOff } from '../../store/records/payments';

@@ -2,7 +2,6 @@ import { personAddOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { flushSync } from 'react-dom';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { Customer } from '../../../domain/schemas/records';
 import { matchesSearch } from '../../../domain/search/search';
 import { Button } from '../../components/controls/button';
@@ -13,6 +12,7 @@ import { MobileInUse } from '../../components/customers/mobile-in-use';
 import { Section } from '../../components/layout/section';
 import { Avatar, Row } from '../../components/lists/row';
 import { formatMobile } from '../../components/wording/phrases';
+import { useTranslation } from '../../store/language/use-translation';
 import {
   type CustomerFields,
   customerFields,

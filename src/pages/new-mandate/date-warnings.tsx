@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { lastPeriodStart, periodCount } from '../../../domain/schedule';
 import { defaultStart } from '../../../domain/terms';
 import { leavesNoRoomToRetry, leavesNoTimeToApprove } from '../../../domain/terms-warnings';
 import { Button } from '../../components/controls/button';
 import { Notice } from '../../components/feedback/notice';
 import { useDates } from '../../components/wording/dates';
+import { useTranslation } from '../../store/language/use-translation';
 import { checkTerms } from '../../store/new-mandate/check-form';
 import type { Calendar, MandateForm } from '../../store/new-mandate/mandate-form';
 import { useChoice } from './form-fields';

@@ -1,6 +1,5 @@
 import { type ReactNode, useId } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { Config } from '../../../domain/schemas/accounts';
 import type { SuccessorProposal } from '../../../domain/schemas/successor';
@@ -8,6 +7,7 @@ import { Form } from '../../components/controls/form';
 import { Notice } from '../../components/feedback/notice';
 import { Screen } from '../../components/layout/screen';
 import { OPENING_MS, useDelayed } from '../../components/use-delayed';
+import { useTranslation } from '../../store/language/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import type { KeptForm, MandateForm } from '../../store/new-mandate/mandate-form';

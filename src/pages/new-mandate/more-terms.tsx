@@ -1,7 +1,6 @@
 import { chevronDown } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { type Frequency, LONG_FREQUENCIES } from '../../../domain/vocabulary';
 import { Choice } from '../../components/controls/choice';
 import { optionsOf } from '../../components/controls/fields';
@@ -9,6 +8,7 @@ import { Icon } from '../../components/controls/icon';
 import { AmountField } from '../../components/controls/typed-fields';
 import { Section } from '../../components/layout/section';
 import { Row } from '../../components/lists/row';
+import { useTranslation } from '../../store/language/use-translation';
 import { hasRareTerms, type MandateForm } from '../../store/new-mandate/mandate-form';
 import { useChoice, useTextField } from './form-fields';
 

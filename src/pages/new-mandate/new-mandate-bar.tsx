@@ -1,8 +1,8 @@
 import { add } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/button';
 import { ActionBar } from '../../components/layout/action-bar';
+import { useTranslation } from '../../store/language/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 

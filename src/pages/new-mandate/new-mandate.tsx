@@ -1,5 +1,4 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLocation } from 'react-router-dom';
 import type { Customer, Mandate } from '../../../domain/schemas/records';
 import type { SuccessorProposal } from '../../../domain/schemas/successor';
@@ -7,6 +6,7 @@ import { KycBanner } from '../../components/business/kyc-banner';
 import { Notice } from '../../components/feedback/notice';
 import { Screen } from '../../components/layout/screen';
 import { WaitingScreen } from '../../components/layout/waiting-screen';
+import { useTranslation } from '../../store/language/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import {

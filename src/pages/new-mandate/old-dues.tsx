@@ -1,10 +1,10 @@
 import { type ReactNode, useEffect } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { SuccessorProposal } from '../../../domain/schemas/successor';
 import { duesTakenOver } from '../../../domain/send-again';
 import { Notice } from '../../components/feedback/notice';
+import { useTranslation } from '../../store/language/use-translation';
 import { checkTerms } from '../../store/new-mandate/check-form';
 import type { Calendar, MandateForm } from '../../store/new-mandate/mandate-form';
 

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { whyNotOnRail } from '../../../domain/rail-standing';
 import type { Config } from '../../../domain/schemas/accounts';
 import { RAILS } from '../../../domain/vocabulary';
@@ -8,6 +7,7 @@ import { Choice } from '../../components/controls/choice';
 import { EmailField } from '../../components/controls/typed-fields';
 import { Notice } from '../../components/feedback/notice';
 import { Section } from '../../components/layout/section';
+import { useTranslation } from '../../store/language/use-translation';
 import { isAboveUpiLimit } from '../../store/new-mandate/check-form';
 import type { MandateForm } from '../../store/new-mandate/mandate-form';
 import { useOwnBusiness } from '../../store/records/business';

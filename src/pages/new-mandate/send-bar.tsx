@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { termsTotal } from '../../../domain/instalments';
 import { whyNotOnRail } from '../../../domain/rail-standing';
 import { lastPeriodStart, periodCount } from '../../../domain/schedule';
@@ -9,6 +8,7 @@ import { Button } from '../../components/controls/button';
 import { ActionBar } from '../../components/layout/action-bar';
 import { useDates } from '../../components/wording/dates';
 import { amountOf, instalmentsOf, roomOf } from '../../components/wording/phrases';
+import { useTranslation } from '../../store/language/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { checkTerms, railOf } from '../../store/new-mandate/check-form';

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { needsPin } from '../../../domain/instalments';
 import { formatRupees, MAX_DEBIT_PAISE, parseRupees } from '../../../domain/money';
 import { earliestStart } from '../../../domain/terms';
@@ -18,6 +17,7 @@ import { AmountField } from '../../components/controls/typed-fields';
 import { Notice } from '../../components/feedback/notice';
 import { Section } from '../../components/layout/section';
 import { PinNotice } from '../../components/mandates/pin-notice';
+import { useTranslation } from '../../store/language/use-translation';
 import { isAboveUpiLimit, splitAmountOf, startOf } from '../../store/new-mandate/check-form';
 import { type Calendar, isLong, type MandateForm } from '../../store/new-mandate/mandate-form';
 import { DateWarnings } from './date-warnings';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
+import { useTranslation } from '../../store/language/use-translation';
 import type { ConfirmDuplicate } from '../../store/new-mandate/send-new-mandate';
 import { ask } from '../overlays';
 

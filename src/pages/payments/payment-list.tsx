@@ -1,6 +1,5 @@
 import { arrowUndoOutline, shareSocialOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Payment } from '../../../domain/schemas/payments';
 import { Button } from '../../components/controls/button';
 import { Notice } from '../../components/feedback/notice';
@@ -12,6 +11,7 @@ import { useDates } from '../../components/wording/dates';
 import { namesOfPayment } from '../../components/wording/payments';
 import { useTask } from '../../store/api/use-task';
 import type { List } from '../../store/cache/use-list';
+import { useTranslation } from '../../store/language/use-translation';
 import { usePageShown } from '../../store/navigation/page-shown';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';

@@ -1,6 +1,5 @@
 import { type ReactNode, useId, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { formatRupees, parseRupees } from '../../../domain/money';
 import type { PaymentPreview } from '../../../domain/schemas/payment-requests';
 import type { Payment } from '../../../domain/schemas/payments';
@@ -20,6 +19,7 @@ import { confirmTap } from '../../store/device/haptics';
 import { typedPayment } from '../../store/forms/typed-payment';
 import { typedRupees } from '../../store/forms/typed-amount';
 import { useApiForm } from '../../store/forms/use-api-form';
+import { useTranslation } from '../../store/language/use-translation';
 import { type PaymentTarget, recordPayment, reversePayment } from '../../store/records/payments';
 import { ask, showToast } from '../overlays';
 import { useConfirmCompletion } from './use-confirm-completion';

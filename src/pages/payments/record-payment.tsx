@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/button';
 import { Notice } from '../../components/feedback/notice';
 import { NotLoaded } from '../../components/feedback/placeholders';
 import { Sheet } from '../../components/layout/sheet';
+import { useTranslation } from '../../store/language/use-translation';
 import { usePageShown } from '../../store/navigation/page-shown';
 import { type PaymentTarget, usePayableDues } from '../../store/records/payments';
 import { RecordPaymentForm } from './record-payment-form';

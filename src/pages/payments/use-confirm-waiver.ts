@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { WriteOffScope } from '../../../domain/schemas/payment-requests';
+import { useTranslation } from '../../store/language/use-translation';
 import { completesIfWaived, type PaymentTarget } from '../../store/records/payments';
 import { ask } from '../overlays';
 

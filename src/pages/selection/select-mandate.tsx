@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Mandate } from '../../../domain/schemas/records';
 import { Tick } from '../../components/lists/tick';
 import { dotted } from '../../components/wording/phrases';
+import { useTranslation } from '../../store/language/use-translation';
 import type { Selection } from '../../store/selection';
 
 interface Props {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { feedbackRequest } from '../../../domain/schemas/requests';
 import { FEEDBACK_CATEGORIES } from '../../../domain/vocabulary';
 import { Choice } from '../../components/controls/choice';
 import { optionsOf, TextArea } from '../../components/controls/fields';
 import { FormScreen } from '../../components/layout/form-screen';
 import { useApiForm } from '../../store/forms/use-api-form';
+import { useTranslation } from '../../store/language/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { showToast } from '../overlays';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Language } from '../../../domain/vocabulary';
 import { Button } from '../../components/controls/button';
 import { LanguageSwitch } from '../../components/controls/language-switch';
@@ -7,6 +6,7 @@ import { Section } from '../../components/layout/section';
 import { useOffline } from '../../store/api/connection';
 import { useTask } from '../../store/api/use-task';
 import { chooseLanguage } from '../../store/language/language';
+import { useTranslation } from '../../store/language/use-translation';
 import { changeBusiness } from '../../store/records/business';
 import { toastProblem } from '../overlays';
 

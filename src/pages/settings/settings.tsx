@@ -6,7 +6,6 @@ import {
   logOutOutline,
 } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/button';
 import { Icon } from '../../components/controls/icon';
 import { Screen } from '../../components/layout/screen';
@@ -16,6 +15,7 @@ import { dotted } from '../../components/wording/phrases';
 import { useOffline } from '../../store/api/connection';
 import { useTask } from '../../store/api/use-task';
 import { refreshShown } from '../../store/cache/query-client';
+import { useTranslation } from '../../store/language/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { ask, toastProblem } from '../overlays';

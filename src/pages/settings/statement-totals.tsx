@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Period } from '../../../domain/calendar';
 import { formatRupees } from '../../../domain/money';
 import { NotLoaded } from '../../components/feedback/placeholders';
 import { type Fact, Facts, Section } from '../../components/layout/section';
+import { useTranslation } from '../../store/language/use-translation';
 import { useStatementTotals } from '../../store/records/statement';
 
 export function StatementTotals({ period }: { period: Period }): ReactNode {

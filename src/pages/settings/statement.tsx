@@ -1,6 +1,5 @@
 import { downloadOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { addDays, type Day, monthOf, type Period } from '../../../domain/calendar';
 import { day as dayRule } from '../../../domain/schemas/fields';
 import { Button } from '../../components/controls/button';
@@ -11,6 +10,7 @@ import { WaitingScreen } from '../../components/layout/waiting-screen';
 import { useDates } from '../../components/wording/dates';
 import { useTask } from '../../store/api/use-task';
 import { shareFile } from '../../store/device/share';
+import { useTranslation } from '../../store/language/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { useOwnBusiness } from '../../store/records/business';

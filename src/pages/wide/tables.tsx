@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../../domain/money';
 import type { Payment } from '../../../domain/schemas/payments';
 import type { AttentionRow, Customer, Debit, Mandate } from '../../../domain/schemas/records';
@@ -20,8 +19,10 @@ import {
   subjectOf,
 } from '../../components/wording/phrases';
 import type { List } from '../../store/cache/use-list';
+import { useTranslation } from '../../store/language/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
+import { readBehindRow } from '../../store/records/read-ahead';
 import type { Selection } from '../../store/selection';
 import { AttentionActions, attentionKey, attentionPath } from '../home/attention-item';
 import { SelectAll, SelectMandate } from '../selection/select-mandate';
@@ -86,6 +87,7 @@ function Mandates({ selection, ...table }: Props<Mandate> & { selection?: Select
     <Table
       {...table}
       {...useOpening<Mandate>(({ id }) => paths.mandate(id))}
+      onPress={readBehindRow.mandate}
       keyOf={byId}
       columns={columns}
     />
@@ -121,6 +123,7 @@ function Customers(table: Props<Customer>): ReactNode {
     <Table
       {...table}
       {...useOpening<Customer>(({ id }) => paths.customer(id))}
+      onPress={readBehindRow.customer}
       keyOf={byId}
       columns={columns}
     />

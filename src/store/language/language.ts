@@ -1,9 +1,9 @@
 import i18next from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import { PROBLEMS } from '../../../domain/problems';
 import type { Language } from '../../../domain/vocabulary';
 import { saved } from '../saved';
 import english from './en';
+import { redrawIn } from './use-translation';
 
 const ENGLISH = { ...english, problems: PROBLEMS };
 
@@ -20,11 +20,12 @@ async function showLanguage(language: Language): Promise<void> {
     i18next.addResourceBundle(language, 'translation', (await import('./hi')).default);
   }
   await i18next.changeLanguage(language);
+  redrawIn(language);
   document.documentElement.lang = language;
 }
 
 export async function restoreLanguage(): Promise<void> {
-  await i18next.use(initReactI18next).init({
+  await i18next.init({
     lng: 'en',
     fallbackLng: 'en',
     resources: { en: { translation: ENGLISH } },

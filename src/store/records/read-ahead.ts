@@ -1,6 +1,6 @@
-// What Home links to is read before it is asked for, so that it opens offline too.
+// What a screen links to is read before it is asked for, so that it opens at once, and offline too.
 import { MINUTE_MS } from '../../../domain/calendar';
-import type { AttentionRow, Dashboard } from '../../../domain/schemas/records';
+import type { AttentionRow, Customer, Dashboard, Mandate } from '../../../domain/schemas/records';
 import { isOffline, useConnection } from '../api/connection';
 import { cachedRows, listKey, queryClient, recordKey } from '../cache/query-client';
 import { prefetchList } from '../cache/use-list';
@@ -24,6 +24,21 @@ export async function prefetchTabs(): Promise<void> {
   ]);
 }
 
+const prefetchSchedule = (mandateId: string, freshSince?: number): Promise<void> =>
+  prefetchList(`/mandates/${mandateId}/debits`, BY_DATE, freshSince);
+
+/** What the detail of a table's row shows that the row does not have. */
+export const readBehindRow = {
+  mandate({ id }: Mandate): void {
+    void prefetchSchedule(id);
+  },
+  customer({ id }: Customer): void {
+    void prefetchRecord(`/customers/${id}`, Date.now());
+    void prefetchList('/mandates', { customerId: id });
+    void prefetchList(`/customers/${id}/payments`);
+  },
+};
+
 function readsBehindHome(dashboard: Dashboard, freshSince: number): (() => Promise<void>)[] {
   const linked = [
     ...cachedRows<AttentionRow>(/^\/attention$/).map(({ mandate }) => [
@@ -42,7 +57,7 @@ function readsBehindHome(dashboard: Dashboard, freshSince: number): (() => Promi
       .slice(0, MANDATES_READ_AHEAD)
       .flatMap(([mandateId, customerId]) => [
         () => prefetchRecord(`/mandates/${mandateId}`, freshSince),
-        () => prefetchList(`/mandates/${mandateId}/debits`, BY_DATE, freshSince),
+        () => prefetchSchedule(mandateId, freshSince),
         () => prefetchRecord(`/customers/${customerId}`, freshSince),
       ]),
   ];
