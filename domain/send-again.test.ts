@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { successorStart, successorTerms } from './send-again';
+import { amountBeforeRise, successorStart, successorTerms } from './send-again';
 
 const ended = {
   amountType: 'fixed',
@@ -100,4 +100,13 @@ test.each([
   const agreed = { ...ended, amountType: 'variable_max', startDate: '2040-01-01' };
   const facts = { dueDates, today: '2040-02-10', noticeLeadHours: 24 };
   expect(successorStart(agreed, ended, facts)).toBe(start);
+});
+
+test.each([
+  ['a rise ahead', [2000, 2000, 5000], 2000],
+  ['one discount', [100, 5000, 5000], 5000],
+  ['a smaller last instalment', [300], 5000],
+  ['nothing ahead', [], 5000],
+])('with %s, instalments of 5,000 are offered as %j allows', (_, ahead, offered) => {
+  expect(amountBeforeRise(5000, ahead)).toBe(offered);
 });

@@ -61,6 +61,16 @@ function coveredBy(coverPaise: number, mostPaise: number): Instalments & { total
   return { amountPaise: Math.floor(coverPaise / totalDebits), lastAmountPaise: null, totalDebits };
 }
 
+/**
+ * The instalment that is paid until a rise that is still ahead, since new terms cannot rise midway.
+ * It is the larger of the next two, so that one discount does not set it.
+ */
+export function amountBeforeRise(amountPaise: number, instalmentsAhead: number[]): number {
+  const nextPaise = Math.max(...instalmentsAhead.slice(0, 2));
+  const rises = instalmentsAhead.some((paise) => paise > nextPaise);
+  return rises ? Math.min(amountPaise, nextPaise) : amountPaise;
+}
+
 /** All that is owed, in instalments no larger than before. With no dues, the same terms again. */
 export function successorTerms(ended: Ended): SuccessorTerms {
   const { amountType, amountPaise, lastAmountPaise, frequency, rail, periodCount: count } = ended;

@@ -134,6 +134,21 @@ describe('Send again', () => {
     expect(await at.balance(second)).toEqual({ uncollected: 7500 });
   });
 
+  test('does not bring forward a rise that is still ahead', async () => {
+    const terms = { amountPaise: 2000_00, maxAmountPaise: 5000_00, totalDebits: 6 };
+    const old = await at.shop.activeMandate(terms);
+    const fourth = (await at.shop.debitsOf(old.id))[3];
+    await at.shop.post(`/mandates/${old.id}/change`, {
+      amountPaise: 5000_00,
+      fromDebitId: fourth.id,
+    });
+    await at.revoke(old);
+    // 3 × ₹2,000 + 3 × ₹5,000, in as few instalments as ₹2,000 allows.
+    const offer = await offered(old);
+    expect(offer).toMatchObject({ owedPaise: 21_000_00, totalDebits: 11, maxAmountPaise: 5000_00 });
+    expect(offer.amountPaise).toBeLessThanOrEqual(2000_00);
+  });
+
   test('on rent paid on 14 February starts on 14 March', async () => {
     const year = Number(at.today.slice(0, 4)) + 1;
     await at.server.moveTo(`${year}-02-10`);
