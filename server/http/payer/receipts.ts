@@ -31,6 +31,14 @@ function whatFor(debits: DebitState[], texts: Texts): string {
   return texts.dueOn(from);
 }
 
+/** Says so where the amount is not the bills' alone. */
+function billsAmong(debits: DebitState[], texts: Texts): Html | false {
+  const labels = debits.flatMap(({ billLabel }) => billLabel ?? []);
+  const others = debits.length - labels.length;
+  const more = others > 0 && ` ${texts.andOtherDues(others)}`;
+  return labels.length > 0 && markup`<bdi>${labels.join(', ')}</bdi>${more} · `;
+}
+
 function receipt(
   { texts, link, book }: Visit,
   entry: Entry,
@@ -46,8 +54,7 @@ function receipt(
   const covered = entry
     .flatMap(({ debitId }) => debits.get(debitId) ?? [])
     .sort((one, other) => one.sequenceNo - other.sequenceNo);
-  const labels = covered.flatMap(({ billLabel }) => billLabel ?? []).join(', ');
-  const bills = labels && markup`<bdi>${labels}</bdi> · `;
+  const bills = billsAmong(covered, texts);
   return markup`<details><summary class="row"><span>${texts.date(first.receivedOn)}
 <span class="small">${name}${bills}<u>${isReceipt ? texts.receipt : texts.details}</u></span></span>
 <b>${amount}</b></summary>${facts([

@@ -275,5 +275,5 @@ test('the list of payments names the bills that each was for', async () => {
   await at.pay(mandate, 3500);
   const { body } = await payer(mandate).open();
   const row = /<summary class="row">.*?<\/summary>/s.exec(body)![0];
-  expect(row).toContain('Lift levy, INV &#60;7&#62;');
+  expect(row).toContain('Lift levy, INV &#60;7&#62;</bdi> and 1 other due');
 });

@@ -169,6 +169,7 @@ export const en = {
   dueOn: (date: string): string => `Due on ${date}`,
   duesBetween: (count: number, from: string, to: string): string =>
     `${count} dues, ${from} to ${to}`,
+  andOtherDues: (count: number): string => `and ${count} other ${count === 1 ? 'due' : 'dues'}`,
   kind: {
     autopay: 'Autopay',
     pay_link: 'Paid on this page',

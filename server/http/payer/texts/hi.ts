@@ -146,6 +146,7 @@ export const hi: typeof en = {
   reference: 'रेफ़रेंस नंबर',
   dueOn: (date) => `${date} की किस्त`,
   duesBetween: (count, from, to) => `${count} किस्तें, ${from} से ${to} तक`,
+  andOtherDues: (count) => `और ${count} अन्य ${count === 1 ? 'किस्त' : 'किस्तें'}`,
   kind: {
     autopay: 'ऑटोपे',
     pay_link: 'इस पेज से चुकाया',
