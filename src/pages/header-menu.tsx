@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { IconButton } from '../components/controls/button';
 import { Icon } from '../components/controls/icon';
 import { Sheet } from '../components/layout/sheet';
+import { useTranslation } from '../components/wording/use-translation';
 import { useOffline } from '../store/api/connection';
-import { useTranslation } from '../store/language/use-translation';
 import { usePageShown } from '../store/navigation/page-shown';
 
 export interface MenuItem {

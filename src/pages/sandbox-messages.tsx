@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Section } from '../components/layout/section';
 import { useDates } from '../components/wording/dates';
 import { dotted, formatMobile } from '../components/wording/phrases';
-import { useTranslation } from '../store/language/use-translation';
+import { useTranslation } from '../components/wording/use-translation';
 import { type PayerText, usePayerTexts } from '../store/sandbox';
 
 /** Every template that has a link ends with it. */

@@ -4,8 +4,8 @@ import type { Mandate } from '../../domain/schemas/records';
 import { useDates } from '../components/wording/dates';
 import { receiptOf } from '../components/wording/payments';
 import { amountOf, dotted, roomOf, subjectOf } from '../components/wording/phrases';
+import { useTranslation } from '../components/wording/use-translation';
 import { copyText, shareText } from '../store/device/share';
-import { useTranslation } from '../store/language/use-translation';
 import { showToast } from './overlays';
 import { useOwnBusiness } from '../store/records/business';
 

@@ -2,7 +2,7 @@ import { callOutline, chatbubbleEllipsesOutline, mailOutline } from 'ionicons/ic
 import type { ReactNode } from 'react';
 import { Button } from '../components/controls/button';
 import { Icon } from '../components/controls/icon';
-import { useTranslation } from '../store/language/use-translation';
+import { useTranslation } from '../components/wording/use-translation';
 import { paths } from '../store/navigation/paths';
 import { useNavigation } from '../store/navigation/use-navigation';
 import { useConfig } from '../store/records/config';

@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect } from 'react';
 import { matchPath, Redirect, useLocation } from 'react-router-dom';
 import { WaitingScreen } from '../components/layout/waiting-screen';
+import { useTranslation } from '../components/wording/use-translation';
 import { tagCrashReports } from '../store/crash-reports/crash-reports';
 import { useBusinessLanguage } from '../store/language/use-business-language';
-import { useTranslation } from '../store/language/use-translation';
 import { paths } from '../store/navigation/paths';
 import { useBusiness } from '../store/records/business';
 import { useToken } from '../store/session/token';

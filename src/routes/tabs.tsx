@@ -3,8 +3,8 @@ import { documentTextOutline, homeOutline, peopleOutline, settingsOutline } from
 import type { ReactNode } from 'react';
 import { Route } from 'react-router-dom';
 import { Icon } from '../components/controls/icon';
+import { useTranslation } from '../components/wording/use-translation';
 import { HomePage } from '../pages/home/home';
-import { useTranslation } from '../store/language/use-translation';
 import { paths } from '../store/navigation/paths';
 import { pages } from './lazy-pages';
 import { PageFrame } from './page-frame';

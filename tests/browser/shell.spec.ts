@@ -108,6 +108,8 @@ test('on Android, Back closes a dialog, then a screen, then the app', async ({ p
       import { Route } from 'react-router-dom';
       import { Screen } from './src/components/layout/screen';
       import { startShell } from './src/store/device/shell';
+      import { restoreLanguage } from './src/store/language/language';
+      void restoreLanguage();
       setupIonicReact({ animated: false });
       startShell();
       const Root = () => <IonPage><IonButton routerLink="/app/screens/1">Push</IonButton></IonPage>;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import type { Batch, BatchRow } from '../../../domain/schemas/batches';
-import { useTranslation } from '../../store/language/use-translation';
 import { Pill } from '../feedback/status';
 import { amountOfRow, problemOfRow, termsOf } from '../wording/batches';
 import { useDates } from '../wording/dates';
 import { dotted } from '../wording/phrases';
+import { useTranslation } from '../wording/use-translation';
 
 const APPROVAL_TONES = { approved: 'good', waiting: 'waiting', ended: 'bad' } as const;
 export type Approval = keyof typeof APPROVAL_TONES;

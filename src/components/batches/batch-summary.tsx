@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { formatRupees } from '../../../domain/money';
 import type { Batch } from '../../../domain/schemas/batches';
-import { useTranslation } from '../../store/language/use-translation';
 import { Pill } from '../feedback/status';
 import { countRows, formatCount } from '../wording/batches';
+import { useTranslation } from '../wording/use-translation';
 import { type Approval, ApprovalPill } from './batch-row';
 import './batches.css';
 

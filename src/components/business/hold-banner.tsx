@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Business, Config } from '../../../domain/schemas/accounts';
-import { useTranslation } from '../../store/language/use-translation';
 import { Notice } from '../feedback/notice';
 import { useDates } from '../wording/dates';
+import { useTranslation } from '../wording/use-translation';
 
 interface HoldBannerProps {
   business: Business;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Business } from '../../../domain/schemas/accounts';
-import { useTranslation } from '../../store/language/use-translation';
 import { Button } from '../controls/button';
 import { Notice } from '../feedback/notice';
+import { useTranslation } from '../wording/use-translation';
 
 interface KycBannerProps {
   business: Business;

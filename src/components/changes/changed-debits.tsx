@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { formatRupees } from '../../../domain/money';
 import type { ChangePreview } from '../../../domain/schemas/term-changes';
-import { useTranslation } from '../../store/language/use-translation';
 import { useDates } from '../wording/dates';
 import { nameDebit } from '../wording/phrases';
+import { useTranslation } from '../wording/use-translation';
 
 const SHOWN_FIRST = 2;
 

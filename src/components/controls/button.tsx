@@ -1,8 +1,8 @@
 import { IonSpinner } from '@ionic/react';
 import { callOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { useTranslation } from '../../store/language/use-translation';
 import { useAppStatus } from '../app-status';
+import { useTranslation } from '../wording/use-translation';
 import { Icon } from './icon';
 
 interface ButtonProps {

@@ -1,7 +1,7 @@
 import { chevronDown } from 'ionicons/icons';
 import { type ComponentProps, type ReactNode, useId } from 'react';
-import { useTranslation } from '../../store/language/use-translation';
 import { wordProblem } from '../wording/refusals';
+import { useTranslation } from '../wording/use-translation';
 import { Icon } from './icon';
 
 interface FieldProps {

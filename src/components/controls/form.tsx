@@ -1,6 +1,6 @@
 import type { BaseSyntheticEvent, KeyboardEvent, ReactNode } from 'react';
-import { useTranslation } from '../../store/language/use-translation';
 import { Notice } from '../feedback/notice';
+import { useTranslation } from '../wording/use-translation';
 import { Button } from './button';
 
 interface FormProps {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { type Language, LANGUAGES } from '../../../domain/vocabulary';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../wording/use-translation';
 import { Choice } from './choice';
 
 /** Each in its own script, so that it can be found from the other. */

@@ -1,6 +1,6 @@
 import { close, searchOutline } from 'ionicons/icons';
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../wording/use-translation';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { useSearchTerm } from './use-search-term';

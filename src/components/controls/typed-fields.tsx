@@ -1,6 +1,6 @@
 // Fields that recur across forms, each with the keyboard that it needs.
 import type { ReactNode } from 'react';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../wording/use-translation';
 import { TextField, type TextFieldProps } from './fields';
 
 type Props = Partial<TextFieldProps>;

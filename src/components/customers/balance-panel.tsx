@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { type Day, daysBetween } from '../../../domain/calendar';
 import { formatRupees, MIN_DEBIT_PAISE } from '../../../domain/money';
 import type { Balance } from '../../../domain/schemas/records';
-import { useTranslation } from '../../store/language/use-translation';
 import { useAppStatus } from '../app-status';
 import { Notice } from '../feedback/notice';
+import { useTranslation } from '../wording/use-translation';
 
 export function owedOf({ overduePaise, toComePaise, uncollectedPaise }: Balance): number {
   return overduePaise + toComePaise + uncollectedPaise;

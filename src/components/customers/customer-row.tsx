@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { formatRupees } from '../../../domain/money';
 import type { Customer } from '../../../domain/schemas/records';
-import { useTranslation } from '../../store/language/use-translation';
 import { Pill } from '../feedback/status';
 import { Avatar, Row } from '../lists/row';
 import { formatMobile } from '../wording/phrases';
+import { useTranslation } from '../wording/use-translation';
 import { useOverdueFor } from './balance-panel';
 
 export function CustomerRow({

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Customer } from '../../../domain/schemas/records';
-import { useTranslation } from '../../store/language/use-translation';
 import { Button } from '../controls/button';
 import { Notice } from '../feedback/notice';
+import { useTranslation } from '../wording/use-translation';
 
 interface Props {
   owner: Customer;

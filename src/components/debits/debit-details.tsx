@@ -2,7 +2,6 @@ import { documentTextOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { formatRupees } from '../../../domain/money';
 import type { Debit } from '../../../domain/schemas/records';
-import { useTranslation } from '../../store/language/use-translation';
 import { CallLink } from '../controls/button';
 import { Icon } from '../controls/icon';
 import { OverpaidNotice } from '../customers/balance-panel';
@@ -12,6 +11,7 @@ import { Facts } from '../layout/section';
 import { Avatar, Row } from '../lists/row';
 import { useDates } from '../wording/dates';
 import { amountOfDebit, dotted, formatMobile, leftOfDebit, namesOfDebit } from '../wording/phrases';
+import { useTranslation } from '../wording/use-translation';
 
 interface SummaryProps {
   debit: Debit;

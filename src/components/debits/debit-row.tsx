@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import type { Debit } from '../../../domain/schemas/records';
-import { useTranslation } from '../../store/language/use-translation';
 import { DebitPill } from '../feedback/status';
 import { MoneyRow } from '../lists/row';
 import { useDates } from '../wording/dates';
@@ -12,6 +11,7 @@ import {
   nameDebit,
   subjectOf,
 } from '../wording/phrases';
+import { useTranslation } from '../wording/use-translation';
 
 interface DebitRowProps {
   debit: Debit;

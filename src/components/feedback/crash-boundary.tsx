@@ -1,8 +1,8 @@
 import { alertCircleOutline } from 'ionicons/icons';
 import { Component, type ReactNode } from 'react';
-import { useTranslation } from '../../store/language/use-translation';
 import { useAppStatus } from '../app-status';
 import { Button } from '../controls/button';
+import { useTranslation } from '../wording/use-translation';
 import { Empty } from './placeholders';
 
 function Crashed(): ReactNode {

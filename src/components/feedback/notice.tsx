@@ -1,7 +1,7 @@
 import { alertCircle, checkmarkCircle, informationCircle } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { useTranslation } from '../../store/language/use-translation';
 import { Icon } from '../controls/icon';
+import { useTranslation } from '../wording/use-translation';
 
 export type Tone = 'neutral' | 'good' | 'waiting' | 'bad';
 

@@ -1,8 +1,8 @@
 import { cloudOfflineOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { useTranslation } from '../../store/language/use-translation';
 import { Button } from '../controls/button';
 import { Icon } from '../controls/icon';
+import { useTranslation } from '../wording/use-translation';
 
 interface EmptyProps {
   icon: string;

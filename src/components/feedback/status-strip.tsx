@@ -1,9 +1,9 @@
 import { cloudOfflineOutline, flaskOutline, syncOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { useTranslation } from '../../store/language/use-translation';
 import { useAppStatus } from '../app-status';
 import { Icon } from '../controls/icon';
 import { useDates } from '../wording/dates';
+import { useTranslation } from '../wording/use-translation';
 
 interface StatusStripProps {
   sandbox: boolean;

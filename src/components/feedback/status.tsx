@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Debit, Mandate } from '../../../domain/schemas/records';
 import type { MandateStatus, StoredDebitStatus } from '../../../domain/vocabulary';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../wording/use-translation';
 import type { Tone } from './notice';
 
 const MANDATE_TONES: Record<MandateStatus, Tone> = {

@@ -2,11 +2,11 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { formatRupees } from '../../../domain/money';
 import type { AttentionRow } from '../../../domain/schemas/records';
-import { useTranslation } from '../../store/language/use-translation';
 import { Button, CallLink } from '../controls/button';
 import { MoneyRow } from '../lists/row';
 import { useDates } from '../wording/dates';
 import { dotted } from '../wording/phrases';
+import { useTranslation } from '../wording/use-translation';
 
 export function causeOf(t: TFunction, { kind, action, debit, mandate }: AttentionRow): string {
   if (kind === 'link_expiring') return t('attention.linkExpiring');

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import type { Figure } from '../../../domain/figures';
 import { formatRupees } from '../../../domain/money';
 import type { Dashboard } from '../../../domain/schemas/records';
-import { useTranslation } from '../../store/language/use-translation';
 import { Icon } from '../controls/icon';
 import { useFigureNames, valueOfFigure } from '../wording/figures';
+import { useTranslation } from '../wording/use-translation';
 
 /** Money counts on the day that it came, so a month can bring more than fell due in it, or less than nothing. */
 function MonthBar({ month }: { month: Dashboard | undefined }): ReactNode {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../wording/use-translation';
 
 const STEPS = ['fill', 'approve', 'collect'] as const;
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Day } from '../../../domain/calendar';
-import { useTranslation } from '../../store/language/use-translation';
 import { Select } from '../controls/fields';
 import { useDates } from '../wording/dates';
+import { useTranslation } from '../wording/use-translation';
 
 interface MonthPickerProps {
   /** The first day of each. */

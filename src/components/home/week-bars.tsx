@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { formatRupees } from '../../../domain/money';
 import type { Dashboard } from '../../../domain/schemas/records';
-import { useTranslation } from '../../store/language/use-translation';
 import { useDates } from '../wording/dates';
 import { shortAmount } from '../wording/short-amount';
+import { useTranslation } from '../wording/use-translation';
 
 export function WeekBars({ days }: { days: Dashboard['upcomingDays'] }): ReactNode {
   const { t } = useTranslation();

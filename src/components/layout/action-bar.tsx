@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
-import { useTranslation } from '../../store/language/use-translation';
 import { useAppStatus } from '../app-status';
 import { Notice } from '../feedback/notice';
+import { useTranslation } from '../wording/use-translation';
 
 interface ActionBarProps {
   problem?: string | null;

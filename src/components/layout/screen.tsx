@@ -1,10 +1,10 @@
 import { IonContent } from '@ionic/react';
 import { arrowBackSharp } from 'ionicons/icons';
 import { createContext, type ReactNode, useEffect, useRef, useState } from 'react';
-import { useTranslation } from '../../store/language/use-translation';
 import { IconButton } from '../controls/button';
 import { lazyPart } from '../lazy-part';
 import { useDelayed } from '../use-delayed';
+import { useTranslation } from '../wording/use-translation';
 
 /** The element that scrolls the screen, for lists that draw only the rows in view. */
 export const Scroller = createContext<HTMLElement | null>(null);

@@ -1,8 +1,8 @@
 import { IonModal } from '@ionic/react';
 import { close } from 'ionicons/icons';
 import { type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from '../../store/language/use-translation';
 import { IconButton } from '../controls/button';
+import { useTranslation } from '../wording/use-translation';
 
 interface SheetProps {
   title: string;

@@ -1,10 +1,10 @@
 import { measureElement, useVirtualizer } from '@tanstack/react-virtual';
 import { type ReactNode, type RefObject, use, useEffect, useRef, useState } from 'react';
-import { useTranslation } from '../../store/language/use-translation';
 import { Notice } from '../feedback/notice';
 import { NotLoaded } from '../feedback/placeholders';
 import { Scroller } from '../layout/screen';
 import { OPENING_MS, useDelayed } from '../use-delayed';
+import { useTranslation } from '../wording/use-translation';
 
 const USUAL_ROW_PX = 72;
 /** Rows drawn beyond each edge of the screen: a fast flick's worth, and a year's schedule. */

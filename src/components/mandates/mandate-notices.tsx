@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { formatRupees } from '../../../domain/money';
 import type { Mandate } from '../../../domain/schemas/records';
-import { useTranslation } from '../../store/language/use-translation';
 import { Button } from '../controls/button';
 import { OverpaidNotice } from '../customers/balance-panel';
 import { Notice } from '../feedback/notice';
 import { Row } from '../lists/row';
 import { useDates } from '../wording/dates';
+import { useTranslation } from '../wording/use-translation';
 import { isUnapproved } from './is-unapproved';
 
 interface Props {

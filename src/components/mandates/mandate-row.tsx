@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { isInForce } from '../../../domain/mandate-lifecycle';
 import { formatRupees } from '../../../domain/money';
 import type { Mandate } from '../../../domain/schemas/records';
-import { useTranslation } from '../../store/language/use-translation';
 import { MandatePill } from '../feedback/status';
 import { MoneyRow } from '../lists/row';
 import { useDates } from '../wording/dates';
 import { amountOf, dotted, progressOf, subjectOf } from '../wording/phrases';
+import { useTranslation } from '../wording/use-translation';
 
 interface MandateRowProps {
   mandate: Mandate;

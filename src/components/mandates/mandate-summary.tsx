@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { formatRupees } from '../../../domain/money';
 import type { Mandate } from '../../../domain/schemas/records';
-import { useTranslation } from '../../store/language/use-translation';
 import { owedOf } from '../customers/balance-panel';
 import { MandatePill } from '../feedback/status';
 import { Facts } from '../layout/section';
 import { Avatar, Row } from '../lists/row';
 import { useDates } from '../wording/dates';
 import { amountOf, dotted, formatMobile, progressOf, roomOf } from '../wording/phrases';
+import { useTranslation } from '../wording/use-translation';
 
 interface SummaryProps {
   mandate: Mandate;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { formatRupees, UPI_PIN_THRESHOLD_PAISE } from '../../../domain/money';
-import { useTranslation } from '../../store/language/use-translation';
 import { Notice } from '../feedback/notice';
+import { useTranslation } from '../wording/use-translation';
 
 export function PinNotice({ action }: { action?: ReactNode }): ReactNode {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { formatRupees } from '../../../domain/money';
 import type { TimelineEntry } from '../../../domain/schemas/records';
 import type { HistoryChange } from '../../../domain/schemas/term-changes';
-import { useTranslation } from '../../store/language/use-translation';
 import { useDates } from '../wording/dates';
 import { dotted, nameDebit } from '../wording/phrases';
+import { useTranslation } from '../wording/use-translation';
 
 const TONES: Record<string, string> = {
   succeeded: 'good',

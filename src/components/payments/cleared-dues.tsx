@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { allocate } from '../../../domain/allocation';
 import { formatRupees, sumPaise } from '../../../domain/money';
 import type { PaymentPreview } from '../../../domain/schemas/payment-requests';
-import { useTranslation } from '../../store/language/use-translation';
 import { useDates } from '../wording/dates';
 import { dotted, subjectOf } from '../wording/phrases';
+import { useTranslation } from '../wording/use-translation';
 
 /** A year of daily dues would push the rest of the sheet out of reach. */
 const SHOWN_DUES = 5;

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { formatRupees } from '../../../domain/money';
 import type { Payment } from '../../../domain/schemas/payments';
-import { useTranslation } from '../../store/language/use-translation';
 import { Notice } from '../feedback/notice';
 import { Facts } from '../layout/section';
 import { Avatar, Row } from '../lists/row';
 import { useDates } from '../wording/dates';
 import { coverOf, kindOf } from '../wording/payments';
 import { dotted } from '../wording/phrases';
+import { useTranslation } from '../wording/use-translation';
 import { PaymentPill } from './payment-row';
 
 interface Props {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { formatRupees } from '../../../domain/money';
 import type { Payment } from '../../../domain/schemas/payments';
-import { useTranslation } from '../../store/language/use-translation';
 import { Pill } from '../feedback/status';
 import { MoneyRow } from '../lists/row';
 import { useDates } from '../wording/dates';
 import { kindOf } from '../wording/payments';
 import { dotted, subjectOf } from '../wording/phrases';
+import { useTranslation } from '../wording/use-translation';
 
 export function PaymentPill({ payment }: { payment: Payment }): ReactNode {
   const { t } = useTranslation();

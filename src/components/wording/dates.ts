@@ -1,7 +1,7 @@
 import { type Day, daysBetween, startOfDay } from '../../../domain/calendar';
 import { clockStyle } from '../../../domain/words/clock-style';
-import { useTranslation } from '../../store/language/use-translation';
 import { useAppStatus } from '../app-status';
+import { useTranslation } from './use-translation';
 
 const STYLES = {
   date: { day: 'numeric', month: 'short', year: 'numeric' },

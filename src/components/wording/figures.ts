@@ -2,8 +2,8 @@ import type { Day } from '../../../domain/calendar';
 import type { Figure } from '../../../domain/figures';
 import { formatRupees } from '../../../domain/money';
 import type { Dashboard } from '../../../domain/schemas/records';
-import { useTranslation } from '../../store/language/use-translation';
 import { useDates } from './dates';
+import { useTranslation } from './use-translation';
 
 const FIELDS = {
   collected: 'collectedThisMonthPaise',

@@ -9,7 +9,7 @@ import { Empty } from '../../components/feedback/placeholders';
 import { Sheet } from '../../components/layout/sheet';
 import { LongList } from '../../components/lists/long-list';
 import { formatCount } from '../../components/wording/batches';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../../components/wording/use-translation';
 import { usePageShown } from '../../store/navigation/page-shown';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';

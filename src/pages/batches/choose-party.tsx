@@ -4,7 +4,7 @@ import { SearchBox } from '../../components/controls/search-box';
 import { NotLoaded } from '../../components/feedback/placeholders';
 import { Row } from '../../components/lists/row';
 import { amountOf, dotted, formatMobile } from '../../components/wording/phrases';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../../components/wording/use-translation';
 import { useMandate, useMandates } from '../../store/records/mandates';
 
 const PARTIES_SHOWN = 5;

@@ -6,8 +6,8 @@ import { DateField } from '../../components/controls/date-field';
 import { optionsOf, SelectField, TextField } from '../../components/controls/fields';
 import { AmountField, EmailField, MobileField } from '../../components/controls/typed-fields';
 import { nameField, type RowField } from '../../components/wording/batches';
+import { useTranslation } from '../../components/wording/use-translation';
 import type { ValuesForm } from '../../store/forms/use-values-form';
-import { useTranslation } from '../../store/language/use-translation';
 
 interface Props {
   form: ValuesForm;

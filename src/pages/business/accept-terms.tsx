@@ -4,8 +4,8 @@ import { FieldProblem } from '../../components/controls/fields';
 import { Icon } from '../../components/controls/icon';
 import { NotLoaded } from '../../components/feedback/placeholders';
 import { Section } from '../../components/layout/section';
+import { useTranslation } from '../../components/wording/use-translation';
 import type { FieldBinding } from '../../store/forms/use-api-form';
-import { useTranslation } from '../../store/language/use-translation';
 import { useEnachTerms } from '../../store/records/business';
 
 const PAGES = ['terms', 'privacy', 'agreement'] as const;

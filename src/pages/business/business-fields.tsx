@@ -6,8 +6,8 @@ import { BUSINESS_CATEGORIES } from '../../../domain/vocabulary';
 import { optionsOf, SelectField } from '../../components/controls/fields';
 import { AccountField, CodeField, NameField } from '../../components/controls/typed-fields';
 import { Section } from '../../components/layout/section';
+import { useTranslation } from '../../components/wording/use-translation';
 import type { FieldBinding } from '../../store/forms/use-api-form';
-import { useTranslation } from '../../store/language/use-translation';
 
 /** An account number has no check digit, so only typing it twice catches a slip. */
 export const businessForm = z.pipe(

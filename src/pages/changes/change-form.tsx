@@ -6,8 +6,8 @@ import { Notice } from '../../components/feedback/notice';
 import { NotLoaded } from '../../components/feedback/placeholders';
 import { useDates } from '../../components/wording/dates';
 import { adviceOn, wordProblem } from '../../components/wording/refusals';
+import { useTranslation } from '../../components/wording/use-translation';
 import type { PreviewedForm } from '../../store/forms/use-previewed-form';
-import { useTranslation } from '../../store/language/use-translation';
 
 interface Props<Name extends string, Answer> {
   form: PreviewedForm<Name, Answer>;

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { isInForce } from '../../../domain/mandate-lifecycle';
 import type { Debit, Mandate } from '../../../domain/schemas/records';
 import { Sheet } from '../../components/layout/sheet';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../../components/wording/use-translation';
 import { usePageShown } from '../../store/navigation/page-shown';
 import type { MenuItem } from '../header-menu';
 import { BillForm } from './bill-form';

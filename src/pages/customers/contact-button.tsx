@@ -1,8 +1,8 @@
 import { personCircleOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/controls/button';
+import { useTranslation } from '../../components/wording/use-translation';
 import { canPickContacts, pickContact } from '../../store/device/contacts';
-import { useTranslation } from '../../store/language/use-translation';
 import { showToast } from '../overlays';
 
 interface Props {

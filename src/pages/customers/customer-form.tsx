@@ -7,8 +7,8 @@ import { EmailField, MobileField, NameField } from '../../components/controls/ty
 import { MobileInUse } from '../../components/customers/mobile-in-use';
 import { FormScreen } from '../../components/layout/form-screen';
 import { WaitingScreen } from '../../components/layout/waiting-screen';
+import { useTranslation } from '../../components/wording/use-translation';
 import { useApiForm } from '../../store/forms/use-api-form';
-import { useTranslation } from '../../store/language/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { showToast } from '../overlays';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { formatRupees } from '../../../domain/money';
 import { Button } from '../../components/controls/button';
 import { Notice } from '../../components/feedback/notice';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../../components/wording/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { useMandates } from '../../store/records/mandates';

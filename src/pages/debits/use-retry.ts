@@ -1,7 +1,7 @@
 import type { Debit } from '../../../domain/schemas/records';
 import { useDates } from '../../components/wording/dates';
 import { namesOfDebit, paragraphs } from '../../components/wording/phrases';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../../components/wording/use-translation';
 import { ask, showToast } from '../overlays';
 import { actOnDebit } from '../../store/records/debits';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Dashboard } from '../../../domain/schemas/records';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../../components/wording/use-translation';
 import { useUpcoming } from '../../store/records/home';
 import { DebitList } from '../debits/debit-list';
 

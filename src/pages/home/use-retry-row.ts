@@ -3,7 +3,7 @@ import { formatRupees } from '../../../domain/money';
 import type { AttentionRow, Debit } from '../../../domain/schemas/records';
 import { useDates } from '../../components/wording/dates';
 import { paragraphs } from '../../components/wording/phrases';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../../components/wording/use-translation';
 import { actOnDebit } from '../../store/records/debits';
 import { readRetriable } from '../../store/records/home';
 import { useRetry } from '../debits/use-retry';

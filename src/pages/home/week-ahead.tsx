@@ -5,8 +5,8 @@ import { DebitRow } from '../../components/debits/debit-row';
 import { WeekBars } from '../../components/home/week-bars';
 import { Section } from '../../components/layout/section';
 import { lazyPart } from '../../components/lazy-part';
+import { useTranslation } from '../../components/wording/use-translation';
 import { afterDrawing } from '../../store/device/after-drawing';
-import { useTranslation } from '../../store/language/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 

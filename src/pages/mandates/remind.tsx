@@ -2,7 +2,7 @@ import { chatbubbleOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/controls/button';
 import { lazyPart } from '../../components/lazy-part';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../../components/wording/use-translation';
 import { usePageShown } from '../../store/navigation/page-shown';
 import type { RemindTarget } from './remind-sheet';
 

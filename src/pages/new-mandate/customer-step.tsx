@@ -12,7 +12,7 @@ import { MobileInUse } from '../../components/customers/mobile-in-use';
 import { Section } from '../../components/layout/section';
 import { Avatar, Row } from '../../components/lists/row';
 import { formatMobile } from '../../components/wording/phrases';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../../components/wording/use-translation';
 import {
   type CustomerFields,
   customerFields,

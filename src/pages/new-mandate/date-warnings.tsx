@@ -6,7 +6,7 @@ import { leavesNoRoomToRetry, leavesNoTimeToApprove } from '../../../domain/term
 import { Button } from '../../components/controls/button';
 import { Notice } from '../../components/feedback/notice';
 import { useDates } from '../../components/wording/dates';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../../components/wording/use-translation';
 import { checkTerms } from '../../store/new-mandate/check-form';
 import type { Calendar, MandateForm } from '../../store/new-mandate/mandate-form';
 import { useChoice } from './form-fields';

@@ -7,7 +7,7 @@ import { Form } from '../../components/controls/form';
 import { Notice } from '../../components/feedback/notice';
 import { Screen } from '../../components/layout/screen';
 import { OPENING_MS, useDelayed } from '../../components/use-delayed';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../../components/wording/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import type { KeptForm, MandateForm } from '../../store/new-mandate/mandate-form';

@@ -8,7 +8,7 @@ import { Icon } from '../../components/controls/icon';
 import { AmountField } from '../../components/controls/typed-fields';
 import { Section } from '../../components/layout/section';
 import { Row } from '../../components/lists/row';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../../components/wording/use-translation';
 import { hasRareTerms, type MandateForm } from '../../store/new-mandate/mandate-form';
 import { useChoice, useTextField } from './form-fields';
 

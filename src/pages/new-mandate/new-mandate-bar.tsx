@@ -2,7 +2,7 @@ import { add } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/controls/button';
 import { ActionBar } from '../../components/layout/action-bar';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../../components/wording/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 

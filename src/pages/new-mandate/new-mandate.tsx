@@ -6,7 +6,7 @@ import { KycBanner } from '../../components/business/kyc-banner';
 import { Notice } from '../../components/feedback/notice';
 import { Screen } from '../../components/layout/screen';
 import { WaitingScreen } from '../../components/layout/waiting-screen';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../../components/wording/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import {

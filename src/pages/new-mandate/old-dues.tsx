@@ -4,7 +4,7 @@ import { formatRupees } from '../../../domain/money';
 import type { SuccessorProposal } from '../../../domain/schemas/successor';
 import { duesTakenOver } from '../../../domain/send-again';
 import { Notice } from '../../components/feedback/notice';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../../components/wording/use-translation';
 import { checkTerms } from '../../store/new-mandate/check-form';
 import type { Calendar, MandateForm } from '../../store/new-mandate/mandate-form';
 

@@ -7,7 +7,7 @@ import { Choice } from '../../components/controls/choice';
 import { EmailField } from '../../components/controls/typed-fields';
 import { Notice } from '../../components/feedback/notice';
 import { Section } from '../../components/layout/section';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../../components/wording/use-translation';
 import { isAboveUpiLimit } from '../../store/new-mandate/check-form';
 import type { MandateForm } from '../../store/new-mandate/mandate-form';
 import { useOwnBusiness } from '../../store/records/business';

@@ -8,7 +8,7 @@ import { Button } from '../../components/controls/button';
 import { ActionBar } from '../../components/layout/action-bar';
 import { useDates } from '../../components/wording/dates';
 import { amountOf, instalmentsOf, roomOf } from '../../components/wording/phrases';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../../components/wording/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { checkTerms, railOf } from '../../store/new-mandate/check-form';

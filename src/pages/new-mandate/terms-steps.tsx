@@ -17,7 +17,7 @@ import { AmountField } from '../../components/controls/typed-fields';
 import { Notice } from '../../components/feedback/notice';
 import { Section } from '../../components/layout/section';
 import { PinNotice } from '../../components/mandates/pin-notice';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../../components/wording/use-translation';
 import { isAboveUpiLimit, splitAmountOf, startOf } from '../../store/new-mandate/check-form';
 import { type Calendar, isLong, type MandateForm } from '../../store/new-mandate/mandate-form';
 import { DateWarnings } from './date-warnings';

@@ -1,5 +1,5 @@
 import { formatRupees } from '../../../domain/money';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../../components/wording/use-translation';
 import type { ConfirmDuplicate } from '../../store/new-mandate/send-new-mandate';
 import { ask } from '../overlays';
 

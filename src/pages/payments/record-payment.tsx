@@ -3,7 +3,7 @@ import { Button } from '../../components/controls/button';
 import { Notice } from '../../components/feedback/notice';
 import { NotLoaded } from '../../components/feedback/placeholders';
 import { Sheet } from '../../components/layout/sheet';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../../components/wording/use-translation';
 import { usePageShown } from '../../store/navigation/page-shown';
 import { type PaymentTarget, usePayableDues } from '../../store/records/payments';
 import { RecordPaymentForm } from './record-payment-form';

@@ -1,7 +1,7 @@
 import { formatRupees } from '../../../domain/money';
 import { useAppStatus } from '../../components/app-status';
 import { useDates } from '../../components/wording/dates';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../../components/wording/use-translation';
 import { type PaymentTarget, readPayableDues } from '../../store/records/payments';
 import { ask } from '../overlays';
 

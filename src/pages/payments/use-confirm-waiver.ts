@@ -1,5 +1,5 @@
 import type { WriteOffScope } from '../../../domain/schemas/payment-requests';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../../components/wording/use-translation';
 import { completesIfWaived, type PaymentTarget } from '../../store/records/payments';
 import { ask } from '../overlays';
 

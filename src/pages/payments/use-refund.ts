@@ -2,7 +2,7 @@ import { formatRupees } from '../../../domain/money';
 import type { Payment } from '../../../domain/schemas/payments';
 import { useDates } from '../../components/wording/dates';
 import { namesOfPayment } from '../../components/wording/payments';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../../components/wording/use-translation';
 import { reversePayment } from '../../store/records/payments';
 import { ask, showToast } from '../overlays';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { Mandate } from '../../../domain/schemas/records';
 import { Tick } from '../../components/lists/tick';
 import { dotted } from '../../components/wording/phrases';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../../components/wording/use-translation';
 import type { Selection } from '../../store/selection';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/controls/button';
 import { ActionBar } from '../../components/layout/action-bar';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../../components/wording/use-translation';
 import type { Selection } from '../../store/selection';
 import { BulkActions } from '../batches/bulk-actions';
 import { SelectAll } from './select-mandate';

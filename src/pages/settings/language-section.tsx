@@ -3,10 +3,10 @@ import type { Language } from '../../../domain/vocabulary';
 import { Button } from '../../components/controls/button';
 import { LanguageSwitch } from '../../components/controls/language-switch';
 import { Section } from '../../components/layout/section';
+import { useTranslation } from '../../components/wording/use-translation';
 import { useOffline } from '../../store/api/connection';
 import { useTask } from '../../store/api/use-task';
 import { chooseLanguage } from '../../store/language/language';
-import { useTranslation } from '../../store/language/use-translation';
 import { changeBusiness } from '../../store/records/business';
 import { toastProblem } from '../overlays';
 

@@ -3,7 +3,7 @@ import type { Period } from '../../../domain/calendar';
 import { formatRupees } from '../../../domain/money';
 import { NotLoaded } from '../../components/feedback/placeholders';
 import { type Fact, Facts, Section } from '../../components/layout/section';
-import { useTranslation } from '../../store/language/use-translation';
+import { useTranslation } from '../../components/wording/use-translation';
 import { useStatementTotals } from '../../store/records/statement';
 
 export function StatementTotals({ period }: { period: Period }): ReactNode {

@@ -18,8 +18,8 @@ import {
   formatMobile,
   subjectOf,
 } from '../../components/wording/phrases';
+import { useTranslation } from '../../components/wording/use-translation';
 import type { List } from '../../store/cache/use-list';
-import { useTranslation } from '../../store/language/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
 import { readBehindRow } from '../../store/records/read-ahead';

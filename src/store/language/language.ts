@@ -3,7 +3,6 @@ import { PROBLEMS } from '../../../domain/problems';
 import type { Language } from '../../../domain/vocabulary';
 import { saved } from '../saved';
 import english from './en';
-import { redrawIn } from './use-translation';
 
 const ENGLISH = { ...english, problems: PROBLEMS };
 
@@ -20,7 +19,6 @@ async function showLanguage(language: Language): Promise<void> {
     i18next.addResourceBundle(language, 'translation', (await import('./hi')).default);
   }
   await i18next.changeLanguage(language);
-  redrawIn(language);
   document.documentElement.lang = language;
 }
 

@@ -13,8 +13,8 @@ const translationInto = (language: Language): Translation => ({
 });
 
 /** One for the whole app. react-i18next's hook would copy the i18next instance for every row. */
-export const useTranslation = create(() => translationInto('en'));
-
-export function redrawIn(language: Language): void {
-  useTranslation.setState(translationInto(language));
-}
+export const useTranslation = create<Translation>((set) => {
+  i18next.on('languageChanged', (language: Language) => set(translationInto(language)));
+  // The language is restored while this file is being fetched, so either may come first.
+  return translationInto((i18next.language as Language | undefined) ?? 'en');
+});
