@@ -49,6 +49,7 @@ export const pages = {
 
 /** One at a time, so that a tap never waits behind more than one page's code. */
 export async function preloadPages(): Promise<void> {
+  await import('./page-transition');
   for (const page of Object.values(pages)) await page.preload();
   await loadOverlays();
 }
