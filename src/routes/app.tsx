@@ -5,13 +5,12 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { AppStatusContext } from '../components/app-status';
 import { CrashBoundary } from '../components/feedback/crash-boundary';
 import { StatusStrip } from '../components/feedback/status-strip';
-import { useDelayed } from '../components/use-delayed';
+import { ReadLater } from '../pages/read-later';
 import { useChecking, useOffline } from '../store/api/connection';
 import { useShownDataReadAt } from '../store/cache/old-data';
 import { queryClient } from '../store/cache/query-client';
 import { reportCrash } from '../store/crash-reports/crash-reports';
 import { useWide } from '../store/device/layout';
-import { PageReads } from '../store/navigation/page-shown';
 import { useNeedsSetUp } from '../store/records/business';
 import { useConfig } from '../store/records/config';
 import { useToken } from '../store/session/token';
@@ -50,11 +49,6 @@ function Shell({ children }: { children: ReactNode }): ReactNode {
 /** Long enough for the browser to paint what it has been handed. */
 const FIRST_PAINT_MS = 100;
 
-/** The first screen is painted from what the store holds, and only then read again. */
-function ReadAfterPaint({ children }: { children: ReactNode }): ReactNode {
-  return <PageReads value={useDelayed(true, FIRST_PAINT_MS, false)}>{children}</PageReads>;
-}
-
 export function App(): ReactNode {
   // Each gate and layout gets a router of its own. One that remembers a tab from before the gate takes the
   // tabs for the page that is leaving, and never shows them again.
@@ -63,13 +57,13 @@ export function App(): ReactNode {
     <QueryClientProvider client={queryClient}>
       <IonApp>
         <CrashBoundary onCrash={reportCrash}>
-          <ReadAfterPaint>
+          <ReadLater ms={FIRST_PAINT_MS}>
             <IonReactRouter key={gate} basename={import.meta.env.BASE_URL}>
               <Shell>
                 <Gates />
               </Shell>
             </IonReactRouter>
-          </ReadAfterPaint>
+          </ReadLater>
         </CrashBoundary>
       </IonApp>
     </QueryClientProvider>

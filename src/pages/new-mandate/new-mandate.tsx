@@ -6,6 +6,7 @@ import { KycBanner } from '../../components/business/kyc-banner';
 import { Notice } from '../../components/feedback/notice';
 import { Screen } from '../../components/layout/screen';
 import { WaitingScreen } from '../../components/layout/waiting-screen';
+import { OPENING_MS } from '../../components/use-delayed';
 import { useTranslation } from '../../components/wording/use-translation';
 import { paths } from '../../store/navigation/paths';
 import { useNavigation } from '../../store/navigation/use-navigation';
@@ -24,6 +25,7 @@ import { useConfig } from '../../store/records/config';
 import { useCustomer } from '../../store/records/customers';
 import { useMandate, useSuccessorProposal } from '../../store/records/mandates';
 import { showToast } from '../overlays';
+import { ReadLater } from '../read-later';
 import { MandateFormScreen } from './mandate-form-screen';
 
 /** The mandate that the form starts from, if any. */
@@ -129,5 +131,10 @@ interface NewMandateProps {
 export function NewMandatePage({ customerId, replacesId, draftId }: NewMandateProps): ReactNode {
   if (draftId) return <EditDraft id={draftId} />;
   if (replacesId) return <SendAgain id={replacesId} />;
-  return customerId ? <ForCustomer id={customerId} /> : <Start />;
+  if (customerId) return <ForCustomer id={customerId} />;
+  return (
+    <ReadLater ms={OPENING_MS}>
+      <Start />
+    </ReadLater>
+  );
 }
