@@ -18,7 +18,7 @@ import { paths } from '../store/navigation/paths';
 import { showToast } from './overlays';
 import { PayerTexts } from './sandbox-messages';
 import { useBusiness } from '../store/records/business';
-import { useConfig } from '../store/records/config';
+import { useServerTime } from '../store/records/config';
 import { useMandate, useMandates } from '../store/records/mandates';
 import * as sandbox from '../store/sandbox';
 
@@ -156,7 +156,7 @@ function OpenPayer({ task, id }: PartProps & { id: string }): ReactNode {
 function Clock({ task }: PartProps): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
-  const now = useConfig().data?.now;
+  const now = useServerTime();
 
   async function move(how: sandbox.ClockMove): Promise<void> {
     if (!(await sandbox.moveClock(how))) showToast(t('sandbox.noNextDebit'));

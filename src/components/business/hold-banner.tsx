@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import type { Business, Config } from '../../../domain/schemas/accounts';
+import type { Business, SteadyConfig } from '../../../domain/schemas/accounts';
 import { Notice } from '../feedback/notice';
 import { useDates } from '../wording/dates';
 import { useTranslation } from '../wording/use-translation';
 
 interface HoldBannerProps {
   business: Business;
-  config: Config | undefined;
+  config: SteadyConfig | undefined;
 }
 
 /** That collection is on hold, and after a restore, from when the merchant's entries are lost. */

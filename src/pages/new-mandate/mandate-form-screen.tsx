@@ -1,7 +1,7 @@
 import { type ReactNode, useId } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { formatRupees } from '../../../domain/money';
-import type { Config } from '../../../domain/schemas/accounts';
+import type { SteadyConfig } from '../../../domain/schemas/accounts';
 import type { SuccessorProposal } from '../../../domain/schemas/successor';
 import { Form } from '../../components/controls/form';
 import { Notice } from '../../components/feedback/notice';
@@ -24,7 +24,7 @@ import { useConfirmDuplicate } from './use-confirm-duplicate';
 interface Props {
   title: string;
   path: string;
-  config: Config;
+  config: SteadyConfig;
   blank: MandateForm;
   unsent: KeptForm | undefined;
   proposal: SuccessorProposal | undefined;

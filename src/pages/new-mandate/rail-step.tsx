@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { whyNotOnRail } from '../../../domain/rail-standing';
-import type { Config } from '../../../domain/schemas/accounts';
+import type { SteadyConfig } from '../../../domain/schemas/accounts';
 import { RAILS } from '../../../domain/vocabulary';
 import { Choice } from '../../components/controls/choice';
 import { EmailField } from '../../components/controls/typed-fields';
@@ -34,7 +34,7 @@ function EnachNeeds(): ReactNode {
   );
 }
 
-export function RailStep({ config }: { config: Config }): ReactNode {
+export function RailStep({ config }: { config: SteadyConfig }): ReactNode {
   const { rails } = config;
   const { t } = useTranslation();
   const rail = useRail(config);

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { termsTotal } from '../../../domain/instalments';
 import { whyNotOnRail } from '../../../domain/rail-standing';
 import { lastPeriodStart, periodCount } from '../../../domain/schedule';
-import type { Config } from '../../../domain/schemas/accounts';
+import type { SteadyConfig } from '../../../domain/schemas/accounts';
 import { Button } from '../../components/controls/button';
 import { ActionBar } from '../../components/layout/action-bar';
 import { useDates } from '../../components/wording/dates';
@@ -48,7 +48,7 @@ function Summary({ terms }: { terms: FormTerms }): ReactNode {
 
 interface SendBarProps {
   formId: string;
-  config: Config;
+  config: SteadyConfig;
   busy: boolean;
   problem: string | null;
   detail: string | undefined;

@@ -25,12 +25,14 @@ export interface Freshness {
   fresh?: boolean;
 }
 
-interface RecordOptions<Item> extends Freshness {
+interface RecordOptions<Item, Shown> extends Freshness {
   read?: () => Promise<Item>;
   /** The same record as a row of a cached list: it shows at once, and offline. */
   fromCache?: () => Item | undefined;
   /** Where it is to be read more often than usual, or less. */
   pollMs?: (record: Item | undefined) => number | false;
+  /** The part that the screen shows. It is not drawn again for a change in the rest. */
+  select?: (record: Item) => Shown;
 }
 
 export function prefetchRecord(path: string, freshSince: number): Promise<void> {
@@ -41,16 +43,17 @@ export function prefetchRecord(path: string, freshSince: number): Promise<void> 
   });
 }
 
-export function useRecord<Item>(
+export function useRecord<Item, Shown = Item>(
   path: string,
-  options: RecordOptions<Item> = {},
-): LoadedRecord<Item> {
-  const { read = () => request<Item>(path), fromCache, pollMs, fresh } = options;
+  options: RecordOptions<Item, Shown> = {},
+): LoadedRecord<Shown> {
+  const { read = () => request<Item>(path), fromCache, pollMs, fresh, select } = options;
   const queryKey = recordKey(path);
   const countReads = (): number => queryClient.getQueryState(queryKey)?.dataUpdateCount ?? 0;
   const [readsAtOpening] = useState(countReads);
-  const result = useQuery<Item>({
+  const result = useQuery<Item, Error, Shown>({
     queryKey,
+    select,
     queryFn: read,
     initialData: fromCache,
     initialDataUpdatedAt: () =>
