@@ -261,3 +261,18 @@ test('what a pause will skip is not due in the statement, as its day moves and a
   await at.moveTo(14);
   expect(await due()).toEqual([3000, 2500]);
 });
+
+test("cash on the mandate's last day leaves no day for a fresh notice, so the rest is overdue", async () => {
+  const terms = {
+    frequency: 'weekly',
+    startDate: at.day(3),
+    endDate: at.day(3),
+    totalDebits: null,
+  };
+  const mandate = await at.shop.activeMandate(terms);
+  await at.moveTo(3, '05:00');
+  await at.pay(mandate, 1000);
+  await at.moveTo(7);
+  expect(await at.balance(mandate)).toEqual({ paid: 1000, overdue: 1500 });
+  expect(await at.taken(mandate)).toEqual([]);
+});

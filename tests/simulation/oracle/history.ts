@@ -6,7 +6,11 @@ function followFailure(world, debit, from, cause) {
   const { terms, business } = debit.mandate;
   debit.hasFailed = true;
   debit.failedOn ??= indianDay(world.scheduler.now);
-  if (cause === 'missed') debit.lastMissedAt = world.scheduler.now;
+  // A fresh notice needs two days, and nothing is debited after the mandate's last.
+  const hasNoDayLeft =
+    debit.noticeVoidAt === world.scheduler.now &&
+    plusDays(indianDay(world.scheduler.now), 2) > debit.mandate.validUntil;
+  if (cause === 'missed' && !hasNoDayLeft) debit.lastMissedAt = world.scheduler.now;
   if (cause === 'notice_void') return;
   // An undo can leave something owed after an attempt that succeeded, which is no failure to rest from.
   if (from === 'processing' && cause !== 'paid') {
@@ -24,6 +28,7 @@ function followFailure(world, debit, from, cause) {
 function followDebitMove(world, debit, from, to, cause) {
   const { pausedOn, pausedUntil, endedPaused, debits, row } = debit.mandate;
   const { now } = world.scheduler;
+  if (cause === 'notice_void') debit.noticeVoidAt = now;
   if (cause === 'approved_late') {
     const isFirst = debits.every((other) => other.date >= debit.date || !other.row.run_date);
     const isLate = isFirst && Date.parse(row.approved_at) === now;
