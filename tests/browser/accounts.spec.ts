@@ -23,6 +23,8 @@ test('a business that was set up on another phone opens on this one', async ({ a
   await app.start(owner);
   await app.expectScreen('Set up your business');
   await expect.poll(() => app.saved()).toContain('/business');
+  // While it is open, the app could read the new business and save that.
+  await app.page.goto('about:blank');
   await owner.setUp();
   await app.visit('/tabs/settings');
   await app.expectScreen(HOME);
