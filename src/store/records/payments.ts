@@ -20,7 +20,7 @@ export interface PaymentTarget {
   debitId?: string;
 }
 
-const paymentsPath = (customerId: string): string => `/customers/${customerId}/payments`;
+export const paymentsPath = (customerId: string): string => `/customers/${customerId}/payments`;
 const previewPath = (customerId: string): string => `${paymentsPath(customerId)}/preview`;
 
 export function usePayments(customerId: string, debitId?: string): List<Payment> {

@@ -9,6 +9,7 @@ import { currentSignIn } from '../session/token';
 import { BY_OVERDUE, RECENT_CUSTOMERS } from './customers';
 import { figureLists } from './figures';
 import { BY_DATE } from './debits';
+import { paymentsPath } from './payments';
 
 /** Each takes three reads, of the merchant's own mobile data. */
 const MANDATES_READ_AHEAD = 12;
@@ -35,7 +36,7 @@ export const readBehindRow = {
   customer({ id }: Customer): void {
     void prefetchRecord(`/customers/${id}`, Date.now());
     void prefetchList('/mandates', { customerId: id });
-    void prefetchList(`/customers/${id}/payments`);
+    void prefetchList(paymentsPath(id));
   },
 };
 
